@@ -1,0 +1,26 @@
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+};
+
+/** Component tests (`*.test.tsx`) run once per phone platform. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupComponentTests.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
