@@ -1,0 +1,12 @@
+export * from './followUps';
+export * from './formatBreakdown';
+export * from './formatFormula';
+export * from './limits';
+export * from './pool';
+export * from './poolEdits';
+export * from './poolValidation';
+export * from './roll';
+export * from './rollTiming';
+export * from './rules';
+export * from './sampling';
+export type * from './types';

@@ -1,0 +1,12 @@
+export const STANDARD_SIDES: readonly number[] = [2, 4, 6, 8, 10, 12, 20, 100];
+export const MIN_SIDES = 2;
+export const MAX_SIDES = 1000;
+export const MAX_GROUP_COUNT = 8;
+/** Applies to the dice of all repetitions together, before explosions. */
+export const MAX_DIE_COUNT = 100;
+export const MAX_MODIFIER = 999;
+export const MAX_REPEAT_COUNT = 20;
+/** Explosions per starting die. */
+export const MAX_EXPLOSION_COUNT = 20;
+export const MAX_DIE_LABEL_LENGTH = 24;
+export const MAX_HISTORY_LENGTH = 500;

@@ -1,0 +1,99 @@
+import { isIntegerInRange } from '../numbers';
+import { MAX_EXPLOSION_COUNT } from './limits';
+import { computeDrawWeights, countMatchingValues, triggersExplosion } from './rules';
+import type { Condition, GroupRules, PoolGroup } from './types';
+
+export interface RuleFault {
+  ruleName: keyof GroupRules;
+  /** Shown to the user. */
+  message: string;
+}
+
+function isSatisfiable(condition: Condition, maxValue: number): boolean {
+  return (
+    isIntegerInRange(condition.value, 0, Number.MAX_SAFE_INTEGER) &&
+    countMatchingValues(condition, maxValue) > 0
+  );
+}
+
+function explodesTooOften(sides: number, rules: GroupRules): boolean {
+  const weightDifference = computeDrawWeights(sides, rules).reduce(
+    (sum, weight, index) => sum + (triggersExplosion(index + 1, rules) ? weight : -weight),
+    0,
+  );
+  return weightDifference > 0;
+}
+
+function findDrawRuleFault(sides: number, rules: GroupRules): RuleFault | null {
+  const { reroll, minimum, explode } = rules;
+  if (reroll && !isSatisfiable(reroll.condition, sides)) {
+    return { ruleName: 'reroll', message: `No face of a D${sides} would be rerolled.` };
+  }
+  if (reroll?.mode === 'repeat' && countMatchingValues(reroll.condition, sides) > sides / 2) {
+    return {
+      ruleName: 'reroll',
+      message: 'A repeated reroll can cover half of the faces at most.',
+    };
+  }
+  if (minimum !== undefined && !isIntegerInRange(minimum, 2, sides)) {
+    return { ruleName: 'minimum', message: `The minimum on a D${sides} must be 2 to ${sides}.` };
+  }
+  if (explode && !isIntegerInRange(explode.threshold, 0, sides)) {
+    return { ruleName: 'explode', message: `No face of a D${sides} would explode.` };
+  }
+  if (explode && explodesTooOften(sides, rules)) {
+    return { ruleName: 'explode', message: 'A die can explode on half of its rolls at most.' };
+  }
+  return null;
+}
+
+function findScoreRuleFault(sides: number, rules: GroupRules): RuleFault | null {
+  const { success, failure, explode } = rules;
+  if (failure && !success) {
+    return { ruleName: 'failure', message: 'Counting failures needs a success rule too.' };
+  }
+  const maxValue = explode?.mode === 'compound' ? sides * (MAX_EXPLOSION_COUNT + 1) : sides;
+  if (success && !isSatisfiable(success, maxValue)) {
+    return { ruleName: 'success', message: `No roll of a D${sides} would be a success.` };
+  }
+  if (failure && !isSatisfiable(failure, maxValue)) {
+    return { ruleName: 'failure', message: `No roll of a D${sides} would be a failure.` };
+  }
+  return null;
+}
+
+const SELECTION_RULE_NAMES = ['keepHighest', 'keepLowest', 'dropHighest', 'dropLowest'] as const;
+
+function findSelectionRuleFault(count: number, rules: GroupRules): RuleFault | null {
+  let hasKeepRule = false;
+  let dropCount = 0;
+  for (const ruleName of SELECTION_RULE_NAMES) {
+    const amount = rules[ruleName];
+    if (amount === undefined) continue;
+    if (hasKeepRule) {
+      return { ruleName, message: "A keep rule can't be combined with another keep or drop." };
+    }
+    hasKeepRule = ruleName === 'keepHighest' || ruleName === 'keepLowest';
+    if (!isIntegerInRange(amount, 1, Infinity)) {
+      return { ruleName, message: `${hasKeepRule ? 'Keep' : 'Drop'} at least 1 die.` };
+    }
+    if (!hasKeepRule) dropCount += amount;
+    if (dropCount >= count) {
+      return { ruleName, message: `Dropping ${dropCount} of ${count} leaves no dice.` };
+    }
+    if (amount > count) {
+      return { ruleName, message: `You can't keep ${amount} dice out of ${count}.` };
+    }
+  }
+  return null;
+}
+
+/** Returns the first impossible rule of a group whose `sides` and `count` are valid. */
+export function findRuleFault({ sides, count, rules }: PoolGroup): RuleFault | null {
+  if (!rules) return null;
+  return (
+    findScoreRuleFault(sides, rules) ??
+    findDrawRuleFault(sides, rules) ??
+    findSelectionRuleFault(count, rules)
+  );
+}

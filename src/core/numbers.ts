@@ -1,0 +1,19 @@
+export function isIntegerInRange(value: unknown, min: number, max: number): value is number {
+  return typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max;
+}
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Maps full-width forms to ASCII, and Unicode minus signs and dashes to a hyphen. */
+export function normalizeNumericText(text: string): string {
+  return text.normalize('NFKC').replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
+/** Parses a decimal integer with an optional sign. Returns null for any other text. */
+export function parseInteger(text: string): number | null {
+  const match = /^([+-]?)\s*(\d+)$/.exec(normalizeNumericText(text).trim());
+  // `|| 0` maps -0 to 0.
+  return match ? Number(match[1] + match[2]) || 0 : null;
+}

@@ -1,0 +1,2 @@
+export * from './findOutcome';
+export type * from './types';

@@ -1,0 +1,20 @@
+/** An inclusive range of totals. A null bound is open-ended. */
+export interface OutcomeRange {
+  min: number | null;
+  max: number | null;
+  label: string;
+}
+
+export interface Preset {
+  id: string;
+  name: string;
+  /** Canonical text. */
+  formula: string;
+  outcomes?: readonly OutcomeRange[];
+}
+
+export interface PresetCollection {
+  id: string;
+  name: string;
+  presets: readonly Preset[];
+}
