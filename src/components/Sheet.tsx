@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADII, useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { EnterTransition } from './EnterTransition';
+import { IconButton } from './IconButton';
+import { ModalFrame } from './ModalFrame';
+import { useSurfaceStyle } from './useSurfaceStyle';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Scrolls when it exceeds the available height. */
+  children: ReactNode;
+  /** A row pinned under the content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet, open while mounted. */
+export function Sheet({ title, onClose, children, footer }: SheetProps) {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const surfaceStyle = useSurfaceStyle('surface');
+  return (
+    <ModalFrame label={title} onClose={onClose} alignment="flex-end">
+      <EnterTransition
+        offsetY={48}
+        style={[surfaceStyle, styles.sheet, { paddingBottom: Math.max(bottom, 12) }]}
+      >
+        <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </EnterTransition>
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.large,
+    borderTopRightRadius: RADII.large,
+  },
+  handle: { alignSelf: 'center', width: 40, height: 4, marginTop: 8, borderRadius: RADII.pill },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingBottom: 4,
+  },
+  title: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  content: { gap: 12, paddingHorizontal: 16, paddingVertical: 4 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingTop: 8 },
+});

@@ -1,0 +1,20 @@
+import type { DieKind } from '@/core';
+
+/** Everything that a renderer needs to draw one die. */
+export interface DieView extends DieKind {
+  /** Unique in its list. An unrolled die keeps its key while other dice are added or removed. */
+  key: string;
+  /** Consecutive dice with the same index rest together: one group, or one repetition. */
+  clusterIndex: number;
+  /**
+   * The number on top; null for an unrolled die. It is -1, 0 or 1 on a Fudge die and can exceed
+   * `sides` on a compounded die.
+   */
+  value: number | null;
+  /** `dimmed`: counted, but not a success. `struck`: dropped or rerolled. */
+  appearance: 'normal' | 'success' | 'failure' | 'dimmed' | 'struck';
+  /** `extra`: added or raised by an explosion. `held`: carried over in a partial reroll. */
+  marker?: 'extra' | 'held';
+  /** Set on the only counted D20 of a roll when its face is 20 or 1. */
+  natural?: 20 | 1;
+}

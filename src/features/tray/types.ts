@@ -1,0 +1,23 @@
+import type { DieView } from '@/features/dice/types';
+
+export interface DiceTrayProps {
+  /** In display order. The tray draws the first 200 and "+N" for the rest. */
+  dice: readonly DieView[];
+  /** Changes with every roll; null while `dice` are unrolled. */
+  rollId: string | null;
+  /** True from the tap until `onLanded`. When it turns false earlier, the dice jump to rest. */
+  isRolling: boolean;
+  /** Shows the eight standard dice: large while `dice` is empty, else small along the edge. */
+  showsQuickDice: boolean;
+  /** The "3D dice" setting. */
+  prefers3d: boolean;
+  /** False while another screen covers the tray. */
+  isVisible: boolean;
+  /** The accessible name of the tap target over `dice`. */
+  rollLabel: string;
+  /** A tap or a flick on `dice`. */
+  onRoll: () => void;
+  onQuickRoll: (sides: number) => void;
+  /** Called once when the animation of `rollId` reaches its end. */
+  onLanded: (rollId: string) => void;
+}

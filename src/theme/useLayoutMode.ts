@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_SPLIT_HEIGHT = 520;
+const MIN_TABLET_WIDTH = 700;
+const MIN_LANDSCAPE_WIDTH = 540;
+const MIN_LARGE_FONT_SCALE = 1.2;
+
+export interface LayoutMode {
+  /** The stage is beside the controls: phone landscape, tablets and desktops. */
+  isSplit: boolean;
+  /** The window is too short for the regular control panel. */
+  isCompact: boolean;
+  /** The system text size is large enough that fixed rows must wrap or scroll. */
+  hasLargeText: boolean;
+}
+
+export function useLayoutMode(): LayoutMode {
+  const { width, height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const isSplit = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
+  const minHeight = isSplit ? MIN_REGULAR_SPLIT_HEIGHT : MIN_REGULAR_HEIGHT;
+  return {
+    isSplit,
+    isCompact: height - top - bottom < minHeight,
+    hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+  };
+}
