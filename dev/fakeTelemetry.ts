@@ -1,0 +1,4 @@
+import type { Telemetry } from '@/services/types';
+
+/** Drops every event. */
+export const fakeTelemetry: Telemetry = { reportEvent: () => undefined };

@@ -1,0 +1,24 @@
+import { getRandomValues } from 'expo-crypto';
+
+import { clipboard } from './clipboard';
+import { createEffects } from './effects/createEffects';
+import { fileTransfer } from './fileTransfer';
+import { createBufferedRandomSource, drawUuid } from './random';
+import { storage } from './storage';
+import type { Services } from './types';
+import { wakeLock } from './wakeLock';
+
+export function createServices(): Services {
+  const auxiliaryRandom = createBufferedRandomSource(getRandomValues);
+  return {
+    storage,
+    random: createBufferedRandomSource(getRandomValues),
+    visualRandom: auxiliaryRandom,
+    effects: createEffects(auxiliaryRandom),
+    clipboard,
+    fileTransfer,
+    wakeLock,
+    createId: () => drawUuid(auxiliaryRandom),
+    getCurrentDate: () => new Date(),
+  };
+}
