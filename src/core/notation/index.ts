@@ -1,1 +1,2 @@
+export * from './parseNotation';
 export type * from './types';

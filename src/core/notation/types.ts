@@ -1,12 +1,28 @@
+import type { PoolFault } from '../dice/poolValidation';
 import type { Pool } from '../dice/types';
 
-export interface NotationError {
-  code: string;
-  /** Shown to the user. */
-  message: string;
+/** A range of UTF-16 code units. */
+export interface TextRange {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
+}
+
+export type NotationErrorCode =
+  | PoolFault['code']
+  | 'ambiguous'
+  /** The text ends where the grammar requires more. */
+  | 'incomplete'
+  | 'malformed'
+  | 'unsupported'
+  | 'no-dice'
+  | 'length-limit'
+  | 'depth-limit';
+
+export interface NotationError extends TextRange {
+  code: NotationErrorCode;
+  /** Shown to the user. */
+  message: string;
   /** Complete canonical formulas, one per valid reading. */
   suggestions: string[];
 }
