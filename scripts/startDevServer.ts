@@ -1,3 +1,11 @@
-import { runExpoCli } from './lib/expoCli';
+import { cpSync } from 'node:fs';
+import path from 'node:path';
 
-void runExpoCli(['start', 'dev', ...process.argv.slice(2)], { EXPO_PUBLIC_FOLDER: '../public' });
+import { runExpoCli } from './lib/expoCli';
+import { PROJECT_DIRECTORY } from './lib/paths';
+
+// Expo serves a public directory only from inside the project root, which is dev/ here.
+cpSync(path.join(PROJECT_DIRECTORY, 'public'), path.join(PROJECT_DIRECTORY, 'dev/public'), {
+  recursive: true,
+});
+void runExpoCli(['start', 'dev', ...process.argv.slice(2)]);

@@ -3,6 +3,13 @@ import { once } from 'node:events';
 
 import { PROJECT_DIRECTORY } from './paths';
 
+const OFFLINE_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Skips the download of the standalone DevTools and the Bonjour announcement.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 /** Runs the Expo CLI without network requests. If it fails, this process exits with its code. */
 export async function runExpoCli(
   cliArguments: readonly string[],
@@ -10,7 +17,7 @@ export async function runExpoCli(
 ): Promise<void> {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: PROJECT_DIRECTORY,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment, ...process.env },
+    env: { ...OFFLINE_ENVIRONMENT, ...environment, ...process.env },
     stdio: 'inherit',
   });
   process.once('SIGTERM', () => child.kill());
