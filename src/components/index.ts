@@ -22,4 +22,5 @@ export * from './ThemedTextInput';
 export * from './Toast';
 export * from './Touchable';
 export * from './useAnnouncement';
+export * from './useDismissTimer';
 export * from './useSurfaceStyle';

@@ -1,4 +1,4 @@
-import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
@@ -51,7 +51,9 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   return (
     <ThemeContext value={{ scheme, colors, isMotionReduced }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        {children}
+      </NavigationContainer>
     </ThemeContext>
   );
 }

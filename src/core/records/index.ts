@@ -1,1 +1,2 @@
+export * from './rollRecords';
 export type * from './types';

@@ -28,6 +28,7 @@ export interface RollRecord {
   /** Present in a repeated roll; `index` is zero-based. */
   repetition?: { index: number; count: number };
   isPartial?: boolean;
+  presetId?: string;
   presetName?: string;
   outcomeLabel?: string;
 }

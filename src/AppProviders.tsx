@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { OverlayHost } from '@/components';
+import { DataLayerContext, type DataLayer } from '@/data';
+import { ToastHost } from '@/features/shell/ToastHost';
+import { ThemeProvider } from '@/theme';
+
+interface AppProvidersProps {
+  /** Already hydrated. */
+  dataLayer: DataLayer;
+  children: ReactNode;
+}
+
+export function AppProviders({ dataLayer, children }: AppProvidersProps) {
+  const themePreference = useStore(dataLayer.stores.settings.state, (settings) => settings.theme);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DataLayerContext value={dataLayer}>
+          <ThemeProvider preference={themePreference}>
+            <OverlayHost>{children}</OverlayHost>
+            <ToastHost />
+          </ThemeProvider>
+        </DataLayerContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  addDie,
+  EMPTY_POOL,
+  findPoolFault,
+  formatFormula,
+  formatGroup,
+  normalizePool,
+  parseModifier,
+  removeGroup,
+  resizeGroup,
+  setGroupCount,
+  type D20Mode,
+  type Pool,
+} from '@/core';
+
+import type { Stores } from '../stores/createStores';
+import type { PoolState, PresetReference } from '../stores/sessionState';
+
+/** Equal for pools that put the same dice on the stage. */
+function getDiceSignature(pool: Pool): string {
+  return pool.groups.length > 0 ? formatFormula({ ...pool, modifier: 0 }) : '';
+}
+
+export function createPoolActions(stores: Stores) {
+  const getPool = () => stores.pool.getState().pool;
+
+  function showMessage(text: string, kind: 'hint' | 'error'): void {
+    stores.pool.setState({ message: { text, kind } });
+  }
+
+  /** The only writer of the pool. Refuses an invalid `pool` with an inline message. */
+  function setPool(pool: Pool, overrides?: Partial<PoolState>): boolean {
+    const fault = findPoolFault(pool);
+    if (fault) {
+      showMessage(fault.message, 'error');
+      return false;
+    }
+    const previousPool = getPool();
+    const hasNewDice = getDiceSignature(pool) !== getDiceSignature(previousPool);
+    const hasChanged =
+      hasNewDice ||
+      pool.modifier !== previousPool.modifier ||
+      pool.d20Mode !== previousPool.d20Mode;
+    stores.pool.setState({
+      ...(hasChanged && { pool, preset: null, message: null }),
+      ...overrides,
+    });
+    if (hasNewDice) stores.stage.setState({ showsRolledDice: false, isRolling: false });
+    if (hasChanged) {
+      void stores.settings.updateValue(
+        (settings) => ({ ...settings, lastPool: pool }),
+        "Couldn't save your pool.",
+      );
+    }
+    return true;
+  }
+
+  function loadPool(pool: Pool, preset: PresetReference | null = null): boolean {
+    return setPool(normalizePool(pool), { preset, modifierDraft: null });
+  }
+
+  function commitModifierDraft(): void {
+    const { pool, modifierDraft } = stores.pool.getState();
+    if (modifierDraft === null) return;
+    const { value, notice } = parseModifier(modifierDraft, pool.modifier);
+    setPool({ ...pool, modifier: value }, { modifierDraft: null });
+    if (notice) showMessage(notice, 'error');
+  }
+
+  function stepGroupCount(groupIndex: number, delta: number): void {
+    const group = getPool().groups.at(groupIndex);
+    if (!group) return;
+    const count = group.count + delta;
+    if (!setPool(setGroupCount(getPool(), groupIndex, count)) || count < 1) return;
+    const adjustedText = formatGroup(resizeGroup(group, count));
+    if (adjustedText !== formatGroup({ ...group, count })) {
+      showMessage(`Rule adjusted to fit: ${adjustedText}.`, 'hint');
+    }
+  }
+
+  return {
+    setPool,
+    loadPool,
+    showMessage,
+    commitModifierDraft,
+    stepGroupCount,
+    clearPool: () => loadPool(EMPTY_POOL),
+    addPoolDie: (sides: number, dieId?: string) => setPool(addDie(getPool(), { sides }, dieId)),
+    removePoolGroup: (groupIndex: number) => setPool(removeGroup(getPool(), groupIndex)),
+    setModifierDraft: (modifierDraft: string) => stores.pool.setState({ modifierDraft }),
+    stepModifier: (delta: number) => {
+      commitModifierDraft();
+      setPool({ ...getPool(), modifier: getPool().modifier + delta });
+    },
+    setD20Mode: (d20Mode: D20Mode) => {
+      const { pool, preset } = stores.pool.getState();
+      setPool({ ...pool, d20Mode }, { preset });
+    },
+    dismissMessage: () => stores.pool.setState({ message: null }),
+  };
+}
+
+export type PoolActions = ReturnType<typeof createPoolActions>;

@@ -1,0 +1,22 @@
+import type { Services } from '@/services/types';
+
+import { createLifecycleActions } from './actions/lifecycleActions';
+import { createPoolActions } from './actions/poolActions';
+import { createRollActions } from './actions/rollActions';
+import { createStoredDataActions } from './actions/storedDataActions';
+import { createStores } from './stores/createStores';
+
+/** Creates the stores and the actions of one running app. Call `actions.hydrateStores` next. */
+export function createDataLayer(services: Services) {
+  const stores = createStores(services);
+  const poolActions = createPoolActions(stores);
+  const actions = {
+    ...poolActions,
+    ...createRollActions(stores, services, poolActions),
+    ...createStoredDataActions(stores, services, poolActions),
+    ...createLifecycleActions(stores, services),
+  };
+  return { services, stores, actions };
+}
+
+export type DataLayer = ReturnType<typeof createDataLayer>;

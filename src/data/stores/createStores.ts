@@ -1,0 +1,47 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Services, TelemetryEvent } from '@/services/types';
+
+import { dieTypeRepository } from '../repositories/dieTypeRepository';
+import { presetRepository } from '../repositories/presetRepository';
+import { rollRepository } from '../repositories/rollRepository';
+import { settingsRepository } from '../repositories/settingsRepository';
+import { PersistedStore, type PersistenceContext } from './PersistedStore';
+import { INITIAL_APP_STATE, INITIAL_POOL_STATE, INITIAL_STAGE_STATE } from './sessionState';
+import { createStorageQueue } from './storageQueue';
+
+export function createStores({ storage, telemetry }: Services) {
+  const context: PersistenceContext = {
+    storage,
+    enqueueTask: createStorageQueue(storage),
+    onFailure: (message) => {
+      showToast(message);
+      reportEvent('storage_failed');
+    },
+  };
+  const app = createStore(() => INITIAL_APP_STATE);
+  const settings = new PersistedStore(settingsRepository, context);
+
+  function showToast(message: string): void {
+    app.setState({ toast: { message } });
+  }
+
+  /** The telemetry gate. It stays closed until the user's stored choice has been read. */
+  function reportEvent(event: TelemetryEvent): void {
+    if (settings.hasBeenRead && settings.getValue().telemetry) telemetry?.reportEvent(event);
+  }
+
+  return {
+    app,
+    pool: createStore(() => INITIAL_POOL_STATE),
+    stage: createStore(() => INITIAL_STAGE_STATE),
+    settings,
+    customDice: new PersistedStore(dieTypeRepository, context),
+    history: new PersistedStore(rollRepository, context),
+    presets: new PersistedStore(presetRepository, context),
+    showToast,
+    reportEvent,
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
