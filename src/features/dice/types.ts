@@ -18,3 +18,7 @@ export interface DieView extends DieKind {
   /** Set on the only counted D20 of a roll when its face is 20 or 1. */
   natural?: 20 | 1;
 }
+
+/** The part of a `DieView` that decides its look. */
+export type DieFace = Omit<DieView, 'key' | 'clusterIndex' | 'appearance'> &
+  Partial<Pick<DieView, 'appearance'>>;

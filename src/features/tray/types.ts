@@ -11,6 +11,8 @@ export interface DiceTrayProps {
   showsQuickDice: boolean;
   /** The "3D dice" setting. */
   prefers3d: boolean;
+  /** The "Animation" setting. When false, every change shows at rest at once. */
+  isAnimationEnabled: boolean;
   /** False while another screen covers the tray. */
   isVisible: boolean;
   /** The accessible name of the tap target over `dice`. */

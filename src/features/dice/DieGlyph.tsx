@@ -1,0 +1,71 @@
+import Svg, { G, Path } from 'react-native-svg';
+
+import { DIE_COLORS } from '@/theme/dieColors';
+
+import { DieMarks } from './DieMarks';
+import { getDieStyle, mixColors } from './dieStyle';
+import { OUTLINE_DIGIT_HEIGHT } from './glyphOutlines.generated';
+import { formatNumeralPath, getGlyphPaths, GLYPH_RADIUS } from './glyphPaths';
+import { layOutNumeral } from './numerals';
+import { getDieShape } from './shapes';
+import type { DieFace } from './types';
+
+interface DieGlyphProps {
+  die: DieFace;
+  /** The width and height in points. */
+  size: number;
+}
+
+/** A resting die as a vector drawing. It is decorative: the caller supplies the accessible text. */
+export function DieGlyph({ die, size }: DieGlyphProps) {
+  const radius = size / 2;
+  const shape = getDieShape(die);
+  const { body, panels, shades, gloss, numeralCenter } = getGlyphPaths(shape);
+  const style = getDieStyle(die);
+  // Edges thicken on a small die, where their true width would be under one pixel.
+  const edgeWidth = shape.bevelWidth * GLYPH_RADIUS * Math.max(1.5, 26 / radius);
+
+  const numeral = layOutNumeral(die, radius);
+  const numeralPath = formatNumeralPath(numeral);
+  const numeralScale = (numeral.height * GLYPH_RADIUS) / OUTLINE_DIGIT_HEIGHT;
+  const hasNumeral = numeralPath !== '';
+
+  return (
+    <Svg width={size} height={size} aria-hidden>
+      <G
+        transform={`translate(${radius} ${radius}) scale(${radius / (GLYPH_RADIUS + edgeWidth)})`}
+        strokeLinejoin="round"
+      >
+        <Path
+          d={body}
+          fill={mixColors(style.edge, DIE_COLORS.ink, 0.2)}
+          stroke={mixColors(style.edge, DIE_COLORS.ink, 0.38)}
+          strokeWidth={edgeWidth * 1.8}
+        />
+        <Path d={panels} fill={style.body} />
+        {shades.map(({ path, level }) => (
+          <Path key={level} d={path} fill={mixColors(style.body, DIE_COLORS.ink, level)} />
+        ))}
+        <Path d={gloss} fill={mixColors(style.body, DIE_COLORS.highlight, 0.1)} />
+        <Path
+          d={panels}
+          fill="none"
+          stroke={style.edge}
+          strokeWidth={edgeWidth}
+          strokeOpacity={hasNumeral ? 1 - 0.4 * numeral.overflow : 1}
+        />
+        {hasNumeral && (
+          <G transform={`translate(${numeralCenter.x} ${numeralCenter.y}) scale(${numeralScale})`}>
+            <Path
+              d={numeralPath}
+              stroke={mixColors(style.body, DIE_COLORS.ink, 0.65)}
+              strokeWidth={OUTLINE_DIGIT_HEIGHT * (0.12 + 0.18 * numeral.overflow)}
+            />
+            <Path d={numeralPath} fill={style.numeral} />
+          </G>
+        )}
+      </G>
+      <DieMarks placements={[{ die, x: radius, y: radius }]} radius={radius} />
+    </Svg>
+  );
+}

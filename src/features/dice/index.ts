@@ -1,0 +1,2 @@
+export { DieGlyph } from './DieGlyph';
+export type { DieView } from './types';
