@@ -1,2 +1,5 @@
 export * from './findOutcome';
+export * from './formatOutcome';
+export * from './limits';
+export * from './presetValidation';
 export type * from './types';

@@ -10,6 +10,7 @@ export interface Preset {
   name: string;
   /** Canonical text. */
   formula: string;
+  /** Absent, never empty, on a preset without outcomes. */
   outcomes?: readonly OutcomeRange[];
 }
 

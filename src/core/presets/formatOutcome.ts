@@ -1,0 +1,13 @@
+import type { OutcomeRange } from './types';
+
+/** Returns `7`, `7–9`, `10+`, `6 or less` or `-4 to -1`. */
+export function formatOutcomeBounds({ min, max }: OutcomeRange): string {
+  if (min === null) return `${max} or less`;
+  if (max === null) return `${min}+`;
+  if (min === max) return `${min}`;
+  return min < 0 ? `${min} to ${max}` : `${min}–${max}`;
+}
+
+export function formatOutcome(outcome: OutcomeRange): string {
+  return `${formatOutcomeBounds(outcome)}: ${outcome.label}`;
+}
