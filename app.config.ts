@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
+const LIGHT_BACKGROUND = '#F4EEE1';
+const DARK_BACKGROUND = '#080A14';
+
 const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
@@ -11,11 +14,11 @@ const BLOCKED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Tumblewick',
   slug: 'tumblewick',
-  description: 'An offline dice roller for tabletop role-playing games.',
   version: '1.0.0',
   platforms: ['android', 'ios', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: 'app.tumblewick',
     buildNumber: '1',
@@ -25,14 +28,28 @@ const config: ExpoConfig = {
   android: {
     package: 'app.tumblewick',
     versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-foreground.png',
+      backgroundImage: './assets/images/adaptive-background.png',
+      monochromeImage: './assets/images/adaptive-monochrome.png',
+    },
     allowBackup: false,
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single' },
+  web: { output: 'single', description: 'An offline dice roller for tabletop role-playing games.' },
   plugins: [
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/images/splash.png', backgroundColor: DARK_BACKGROUND },
+      },
     ],
   ],
   experiments: { reactCompiler: true },

@@ -40,7 +40,7 @@ function createModes(count: number, minHz: number, maxHz: number, qualityFactor:
   });
 }
 
-const TRAY_MODES = createModes(28, 190, 4200, 17);
+const TRAY_MODES = createModes(28, 240, 4600, 20);
 const DIE_MODES = createModes(14, 2100, 9400, 42);
 
 function addModes(samples: Float64Array, modes: readonly Mode[], level: number, pitchRatio = 1) {
@@ -71,7 +71,7 @@ function renderImpacts(impacts: readonly Impact[]): Float64Array {
     const startIndex = Math.floor(startSeconds * SAMPLE_RATE);
     const segment = samples.subarray(startIndex, startIndex + IMPACT_SECONDS * SAMPLE_RATE);
     addModes(segment, TRAY_MODES, strength * (target === 'tray' ? 1 : 0.12));
-    addModes(segment, DIE_MODES, strength * (target === 'tray' ? 0.6 : 1), pitchRatio);
+    addModes(segment, DIE_MODES, strength, pitchRatio);
     // The contact transient, then the room's diffuse reflections.
     addNoise(segment, strength * 0.7, 0.0012, 0.2);
     addNoise(segment, strength * 0.07, 0.022, 0.65);

@@ -5,10 +5,10 @@ import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
+  const environment: NodeJS.Dict<string> = process.env;
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    environment.CHROMIUM_PATH ??
+    environment.PATH?.split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
   if (!executablePath) {

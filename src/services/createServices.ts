@@ -2,7 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 
 import { clipboard } from './clipboard';
 import { createEffects } from './effects/createEffects';
-import { fileTransfer } from './fileTransfer';
+import { createFileTransfer } from './fileTransfer';
 import { createBufferedRandomSource, drawUuid } from './random';
 import { storage } from './storage';
 import type { Services } from './types';
@@ -16,7 +16,7 @@ export function createServices(): Services {
     visualRandom: auxiliaryRandom,
     effects: createEffects(auxiliaryRandom),
     clipboard,
-    fileTransfer,
+    fileTransfer: createFileTransfer(),
     wakeLock,
     createId: () => drawUuid(auxiliaryRandom),
     getCurrentDate: () => new Date(),

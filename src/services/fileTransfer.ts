@@ -1,31 +1,43 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileTransfer } from './types';
 
-export const fileTransfer: FileTransfer = {
-  async exportTextFile(fileName, text) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    try {
-      file.write(text);
-      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-    } finally {
-      file.delete();
-    }
-  },
+export function createFileTransfer(): FileTransfer {
+  const exportDirectory = new Directory(Paths.cache, 'exports');
+  const deleteExports = () => {
+    if (exportDirectory.exists) exportDirectory.delete();
+  };
+  deleteExports();
 
-  async pickTextFile(maxByteCount) {
-    // No type filter: Android providers report a JSON file under several MIME types.
-    const { canceled, assets } = await getDocumentAsync();
-    if (canceled) return { status: 'cancelled' };
-    const cachedCopy = new File(assets[0].uri);
-    try {
-      if (cachedCopy.size > maxByteCount) return { status: 'too-large' };
-      return { status: 'picked', text: await cachedCopy.text() };
-    } finally {
-      cachedCopy.delete();
-    }
-  },
-};
+  return {
+    async exportTextFile(fileName, text) {
+      deleteExports();
+      exportDirectory.create();
+      try {
+        const file = new File(exportDirectory, fileName);
+        file.write(text);
+        await shareAsync(file.uri, { mimeType: 'application/json' });
+      } finally {
+        // On Android the receiving app can still be reading the file after shareAsync resolves,
+        // so the file stays until the next export or start.
+        if (Platform.OS === 'ios') deleteExports();
+      }
+    },
+
+    async pickTextFile(maxByteCount) {
+      // No type filter: Android providers report a JSON file under several MIME types.
+      const { canceled, assets } = await getDocumentAsync();
+      if (canceled) return { status: 'cancelled' };
+      const cachedCopy = new File(assets[0].uri);
+      try {
+        if (cachedCopy.size > maxByteCount) return { status: 'too-large' };
+        return { status: 'picked', text: await cachedCopy.text() };
+      } finally {
+        cachedCopy.delete();
+      }
+    },
+  };
+}

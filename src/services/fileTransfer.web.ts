@@ -1,4 +1,4 @@
-import type { FileTransfer } from './types';
+import type * as native from './fileTransfer';
 
 /** Safari reads the object URL only after the user confirms the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -18,7 +18,7 @@ async function pickFile(): Promise<File | undefined> {
   return input.files?.[0];
 }
 
-export const fileTransfer = {
+export const createFileTransfer = (() => ({
   exportTextFile(fileName, text) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
@@ -34,4 +34,4 @@ export const fileTransfer = {
     if (file.size > maxByteCount) return { status: 'too-large' };
     return { status: 'picked', text: await file.text() };
   },
-} satisfies FileTransfer;
+})) satisfies typeof native.createFileTransfer;

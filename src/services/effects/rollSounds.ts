@@ -40,10 +40,13 @@ export function createRollSoundPlayer(
     return sound;
   }
 
+  /** Sequential, so that input and rendering run between the loads. */
+  async function loadAllSounds(): Promise<void> {
+    for (const asset of Object.values(variantAssets).flat()) await getSound(asset);
+  }
+
   return {
-    preloadSounds() {
-      for (const asset of Object.values(variantAssets).flat()) void getSound(asset);
-    },
+    preloadSounds: () => ignoreRejection(loadAllSounds()),
     playRollSound({ dieCount, isAnimated }) {
       const candidates = variantAssets[selectSoundName(dieCount, isAnimated)].filter(
         (asset) => asset !== previousAsset,
