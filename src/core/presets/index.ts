@@ -1,5 +1,9 @@
+export * from './collectionEdits';
 export * from './findOutcome';
 export * from './formatOutcome';
 export * from './limits';
+export * from './parseOutcomeTable';
+export * from './presetForm';
+export * from './presetPools';
 export * from './presetValidation';
 export type * from './types';

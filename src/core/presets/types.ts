@@ -14,6 +14,8 @@ export interface Preset {
   outcomes?: readonly OutcomeRange[];
 }
 
+export type PresetContent = Omit<Preset, 'id'>;
+
 export interface PresetCollection {
   id: string;
   name: string;

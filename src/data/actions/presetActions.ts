@@ -1,0 +1,102 @@
+import {
+  createCopyName,
+  findPreset,
+  formatFormula,
+  getPresetPool,
+  mapPresetLists,
+  removeItem,
+  reorderItem,
+  upsertItem,
+  upsertPreset,
+  type Preset,
+  type PresetCollection,
+  type PresetContent,
+} from '@/core';
+import type { Services } from '@/services/types';
+
+import { exceedsPresetStorageLimit, presetRepository } from '../repositories/presetRepository';
+import type { Stores } from '../stores/createStores';
+import type { Mutation } from '../stores/PersistedStore';
+import type { PoolActions } from './poolActions';
+
+type CollectionsMutation = Mutation<readonly PresetCollection[]>;
+
+/** An action that can grow the stored value reports a refusal with a toast and changes nothing. */
+export function createPresetActions(stores: Stores, services: Services, poolActions: PoolActions) {
+  function applyMutation(mutation: CollectionsMutation): void {
+    void stores.presets.updateValue(mutation, "Couldn't store the change to your saved rolls.");
+    const { preset } = stores.pool.getState();
+    if (preset && !findPreset(stores.presets.getValue(), preset.id)) {
+      stores.pool.setState({ preset: null });
+    }
+  }
+
+  function applyWithinLimit(mutation: CollectionsMutation): boolean {
+    if (exceedsPresetStorageLimit(mutation(stores.presets.getValue()))) {
+      stores.showToast('Saved rolls are full (1.5 MB). Delete some to make room.');
+      return false;
+    }
+    applyMutation(mutation);
+    return true;
+  }
+
+  return {
+    /** Creates a preset, or replaces the one with `presetId`. Returns false if it is refused. */
+    savePreset: (content: PresetContent, collectionId: string, presetId = services.createId()) => {
+      const preset = { ...content, id: presetId };
+      if (!applyWithinLimit((current) => upsertPreset(current, collectionId, preset))) return false;
+      const { pool, preset: selectedPreset } = stores.pool.getState();
+      const describesPool = selectedPreset
+        ? selectedPreset.id === presetId
+        : formatFormula(pool) === preset.formula;
+      if (describesPool) poolActions.loadPool(getPresetPool(preset), preset);
+      return true;
+    },
+    duplicatePreset: (preset: Preset, { id: collectionId, presets }: PresetCollection) => {
+      const copy = { ...preset, id: services.createId(), name: createCopyName(preset.name, presets) };
+      const index = presets.findIndex(({ id }) => id === preset.id) + 1;
+      applyWithinLimit((current) => upsertPreset(current, collectionId, copy, index));
+    },
+    reorderPreset: (presetId: string, targetIndex: number) =>
+      applyMutation((current) =>
+        mapPresetLists(current, ({ presets }) => reorderItem(presets, presetId, targetIndex)),
+      ),
+    movePreset: (presetId: string, collectionId: string) =>
+      applyMutation((current) => {
+        const preset = findPreset(current, presetId);
+        return preset ? upsertPreset(current, collectionId, preset) : current;
+      }),
+    deletePreset: (presetId: string) =>
+      applyMutation((current) =>
+        mapPresetLists(current, ({ presets }) => removeItem(presets, presetId)),
+      ),
+
+    /** Returns the id of the new collection, or null if it is refused. */
+    addCollection: (name: string) => {
+      const collection: PresetCollection = { id: services.createId(), name, presets: [] };
+      return applyWithinLimit((current) => upsertItem(current, collection)) ? collection.id : null;
+    },
+    renameCollection: (collectionId: string, name: string) =>
+      applyWithinLimit((current) =>
+        current.map((item) => (item.id === collectionId ? { ...item, name } : item)),
+      ),
+    duplicateCollection: (collection: PresetCollection) => {
+      const collections = stores.presets.getValue();
+      const copy: PresetCollection = {
+        id: services.createId(),
+        name: createCopyName(collection.name, collections),
+        presets: collection.presets.map((preset) => ({ ...preset, id: services.createId() })),
+      };
+      const index = collections.findIndex(({ id }) => id === collection.id) + 1;
+      applyWithinLimit((current) => upsertItem(current, copy, index));
+    },
+    reorderCollection: (collectionId: string, targetIndex: number) =>
+      applyMutation((current) => reorderItem(current, collectionId, targetIndex)),
+    /** Deleting the last collection leaves the empty default one. */
+    deleteCollection: (collectionId: string) =>
+      applyMutation((current) => {
+        const remaining = removeItem(current, collectionId);
+        return remaining.length > 0 ? remaining : presetRepository.defaultValue;
+      }),
+  };
+}
