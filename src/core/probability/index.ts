@@ -1,1 +1,4 @@
+export * from './computeDistribution';
+export { countTotals } from './distribution';
+export * from './queries';
 export type * from './types';

@@ -1,0 +1,101 @@
+import { CALL_COST, convolveKernel, createKernel, DoubleBuffer, listFaces } from './convolution';
+import type { DieModel } from './dieModel';
+import {
+  addRanges,
+  addScaled,
+  allocateDistribution,
+  countTotals,
+  createPointMass,
+  MAX_UNTRIMMED_LENGTH,
+  mergeRanges,
+  scaleRange,
+  trimTails,
+} from './distribution';
+import type { Steps } from './slicedTask';
+import type { Distribution, TotalRange } from './types';
+
+/** The width of a trimmed normal distribution, in standard deviations. */
+const TRIMMED_DEVIATION_COUNT = 17;
+
+/** A deferred computation, whose cost is known before it runs. */
+export interface Plan {
+  /** Contains every total of the result. */
+  bounds: TotalRange;
+  /** The estimated length of the result after trimming. */
+  length: number;
+  /** The estimated number of operations. One operation is about one multiply-add. */
+  cost: number;
+  execute: () => Steps<Distribution>;
+}
+
+export function planConstant(total: number): Plan {
+  return {
+    bounds: { min: total, max: total },
+    length: 1,
+    cost: CALL_COST,
+    *execute() {
+      yield CALL_COST;
+      return createPointMass(total);
+    },
+  };
+}
+
+/** Plans the sum of `base` and `dieCount` independent dice. */
+export function planDiceSum(base: Plan, { kernel, variance }: DieModel, dieCount: number): Plan {
+  const dieSpan = kernel.max - kernel.min;
+  let { length, cost } = base;
+  for (let addedCount = 1; addedCount <= dieCount; addedCount++) {
+    cost += length * kernel.passCount + dieSpan + CALL_COST;
+    const normalLength = TRIMMED_DEVIATION_COUNT * Math.sqrt(addedCount * variance);
+    const trimmedLength = Math.hypot(base.length, normalLength) + dieSpan;
+    length = Math.min(length + dieSpan, Math.max(trimmedLength, MAX_UNTRIMMED_LENGTH));
+  }
+  return {
+    bounds: addRanges(base.bounds, scaleRange(kernel, dieCount)),
+    length,
+    cost,
+    *execute() {
+      const buffers = new DoubleBuffer();
+      let sum = yield* base.execute();
+      for (let dieIndex = 0; dieIndex < dieCount; dieIndex++) {
+        sum = trimTails(yield* convolveKernel(sum, kernel, buffers));
+      }
+      return sum;
+    },
+  };
+}
+
+/** Plans the sum of two independent results. */
+export function planSum(left: Plan, right: Plan): Plan {
+  const [shorter, longer] = left.length < right.length ? [left, right] : [right, left];
+  return {
+    bounds: addRanges(left.bounds, right.bounds),
+    length: left.length + right.length - 1,
+    cost: left.cost + right.cost + left.length * right.length + CALL_COST,
+    *execute() {
+      const kernel = createKernel(listFaces(yield* shorter.execute()));
+      return trimTails(yield* convolveKernel(yield* longer.execute(), kernel, new DoubleBuffer()));
+    },
+  };
+}
+
+export interface WeightedPlan {
+  weight: number;
+  plan: Plan;
+}
+
+/** Plans the weighted sum of the distributions of mutually exclusive cases. */
+export function planMixture(components: readonly WeightedPlan[]): Plan {
+  const bounds = components.map(({ plan }) => plan.bounds).reduce(mergeRanges);
+  const length = countTotals(bounds);
+  return {
+    bounds,
+    length,
+    cost: components.reduce((sum, { plan }) => sum + plan.cost + plan.length, length),
+    *execute() {
+      const mixture = allocateDistribution(bounds);
+      for (const { weight, plan } of components) addScaled(mixture, yield* plan.execute(), weight);
+      return mixture;
+    },
+  };
+}
