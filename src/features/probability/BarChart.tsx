@@ -1,0 +1,150 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { AppText, MAX_FONT_SCALE } from '@/components';
+import { clampNumber, countTotals, type TotalRange } from '@/core';
+import { useTheme } from '@/theme';
+
+import { createBarPath, getValueAtFraction, getValueFraction, listTicks } from './chartLayout';
+
+const PLOT_HEIGHT = 132;
+const MAX_BAR_HEIGHT = PLOT_HEIGHT - 12;
+const AXIS_HEIGHT = 14;
+const TICK_DIGIT_WIDTH = 7;
+const TICK_GAP = 8;
+
+export interface Bar extends TotalRange {
+  /** The mean over the values of the bin, in any unit. */
+  magnitude: number;
+  isHighlighted: boolean;
+}
+
+interface BarChartProps {
+  /** The text alternative. */
+  label: string;
+  /** Adjacent bins in ascending order, of which at least one has a positive magnitude. */
+  bars: readonly Bar[];
+  /** A labelled pin on the bar that contains `value`. */
+  marker?: { value: number; label: string };
+  /** Drawn as a dashed horizontal line. */
+  referenceMagnitude?: number;
+  /** Receives the value under a tap or a horizontal drag. */
+  onSelectValue?: (value: number) => void;
+}
+
+function ChartAxis({ domain, width }: { domain: TotalRange; width: number }) {
+  const textScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const digitCount = Math.max(`${domain.min}`.length, `${domain.max}`.length);
+  const tickWidth = (digitCount * TICK_DIGIT_WIDTH + TICK_GAP) * textScale;
+  return (
+    <View style={[styles.axis, { minHeight: AXIS_HEIGHT * textScale }]}>
+      {listTicks(domain, width / tickWidth).map((tick) => {
+        const left = getValueFraction(domain, tick) * width - tickWidth / 2;
+        if (left < -TICK_GAP || left + tickWidth > width + TICK_GAP) return null;
+        return (
+          <AppText
+            key={tick}
+            variant="small"
+            color="textSecondary"
+            style={[styles.tick, { left, width: tickWidth }]}
+          >
+            {tick}
+          </AppText>
+        );
+      })}
+    </View>
+  );
+}
+
+export function BarChart({
+  label,
+  bars,
+  marker,
+  referenceMagnitude,
+  onSelectValue,
+}: BarChartProps) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const domain = { min: bars[0].min, max: bars[bars.length - 1].max };
+  const valueWidth = width / countTotals(domain);
+  const maxMagnitude = Math.max(...bars.map((bar) => bar.magnitude));
+  const getBarHeight = (magnitude: number) => (magnitude * MAX_BAR_HEIGHT) / maxMagnitude;
+  const createPath = (isHighlighted: boolean) =>
+    bars
+      .filter((bar) => bar.isHighlighted === isHighlighted)
+      .map((bar) => {
+        const left = (bar.min - domain.min) * valueWidth;
+        const slot = { left, width: countTotals(bar) * valueWidth, bottom: PLOT_HEIGHT };
+        return createBarPath(slot, getBarHeight(bar.magnitude));
+      })
+      .join('');
+
+  const selectValue = ({ x }: { x: number }) =>
+    onSelectValue?.(getValueAtFraction(domain, x / width));
+  const isInteractive = onSelectValue !== undefined;
+  const gesture = Gesture.Race(
+    // A vertical drag fails the pan, and so scrolls the enclosing view.
+    Gesture.Pan()
+      .enabled(isInteractive)
+      .activeOffsetX([-4, 4])
+      .failOffsetY([-12, 12])
+      .runOnJS(true)
+      .onUpdate(selectValue),
+    Gesture.Tap().enabled(isInteractive).maxDistance(12).runOnJS(true).onStart(selectValue),
+  );
+
+  const markerFraction = marker ? getValueFraction(domain, marker.value) : 0;
+  const markedBar = marker && bars.find((bar) => marker.value <= bar.max);
+  const markerX = markerFraction * width;
+  const markerY = PLOT_HEIGHT - getBarHeight(markedBar?.magnitude ?? 0) - 6;
+  const referenceY = PLOT_HEIGHT - getBarHeight(referenceMagnitude ?? 0);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        {marker && (
+          <View style={styles.markerRow}>
+            <View style={{ flexGrow: markerFraction }} />
+            <AppText variant="small">{marker.label}</AppText>
+            <View style={{ flexGrow: 1 - markerFraction }} />
+          </View>
+        )}
+        <Svg width={width} height={PLOT_HEIGHT}>
+          <Line x2={width} y1={PLOT_HEIGHT - 0.5} y2={PLOT_HEIGHT - 0.5} stroke={colors.border} />
+          <Path d={createPath(false)} fill={colors.borderStrong} />
+          <Path d={createPath(true)} fill={colors.accent} />
+          {referenceMagnitude !== undefined && (
+            <Line
+              x2={width}
+              y1={referenceY}
+              y2={referenceY}
+              stroke={colors.textPrimary}
+              strokeWidth={1.5}
+              strokeDasharray="4 4"
+            />
+          )}
+          {marker && (
+            <>
+              <Line x1={markerX} x2={markerX} y2={markerY} stroke={colors.textPrimary} />
+              <Circle cx={markerX} cy={markerY} r={3} fill={colors.textPrimary} />
+            </>
+          )}
+        </Svg>
+        <ChartAxis domain={domain} width={width} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  markerRow: { flexDirection: 'row', paddingBottom: 2 },
+  axis: { marginTop: 4 },
+  tick: { position: 'absolute', textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+import { ActivityIndicator } from 'react-native';
+
+import { AppText, EmptyState, Icon, Sheet } from '@/components';
+import { formatFormula } from '@/core';
+import { useTheme } from '@/theme';
+
+import { OddsExplorer, type OddsExplorerProps } from './OddsExplorer';
+import { useDistribution } from './useDistribution';
+
+interface OddsSheetProps extends Omit<OddsExplorerProps, 'distribution'> {
+  onClose: () => void;
+}
+
+export function OddsSheet({ pool, total, outcomes, onClose }: OddsSheetProps) {
+  const { colors } = useTheme();
+  const distribution = useDistribution(pool);
+  const formula = formatFormula({ ...pool, repeatCount: 1 });
+  return (
+    <Sheet title="Odds" onClose={onClose}>
+      <AppText color="textSecondary">
+        {pool.repeatCount ? `${formula}, for each of the ${pool.repeatCount} rolls` : formula}
+      </AppText>
+      {distribution === undefined && (
+        <EmptyState
+          illustration={<ActivityIndicator aria-hidden size="large" color={colors.accent} />}
+          title="Working out the odds…"
+        />
+      )}
+      {distribution === null && (
+        <EmptyState
+          illustration={<Icon name="infinite" size={40} color="accent" />}
+          title="Too many combinations"
+          message="This roll has too many combinations to work out exactly. You can still roll it. For odds, try fewer dice or fewer rules."
+        />
+      )}
+      {distribution && (
+        <OddsExplorer
+          key={formula}
+          pool={pool}
+          distribution={distribution}
+          total={total}
+          outcomes={outcomes}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './OddsLine';
+export * from './OddsSheet';
