@@ -1,0 +1,2 @@
+export * from './chiSquare';
+export * from './faceCounts';
