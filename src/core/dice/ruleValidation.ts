@@ -47,12 +47,17 @@ function findDrawRuleFault(sides: number, rules: GroupRules): RuleFault | null {
   return null;
 }
 
+/** Returns the highest value that one die can reach, which exceeds `sides` when it compounds. */
+export function getMaxDieValue(sides: number, { explode }: GroupRules): number {
+  return explode?.mode === 'compound' ? sides * (MAX_EXPLOSION_COUNT + 1) : sides;
+}
+
 function findScoreRuleFault(sides: number, rules: GroupRules): RuleFault | null {
-  const { success, failure, explode } = rules;
+  const { success, failure } = rules;
   if (failure && !success) {
     return { ruleName: 'failure', message: 'Counting failures needs a success rule too.' };
   }
-  const maxValue = explode?.mode === 'compound' ? sides * (MAX_EXPLOSION_COUNT + 1) : sides;
+  const maxValue = getMaxDieValue(sides, rules);
   if (success && !isSatisfiable(success, maxValue)) {
     return { ruleName: 'success', message: `No roll of a D${sides} would be a success.` };
   }

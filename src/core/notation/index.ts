@@ -1,2 +1,3 @@
 export * from './parseNotation';
+export * from './splitRepeatPrefix';
 export type * from './types';

@@ -32,13 +32,16 @@ export interface FormulaSyntax {
 const MAX_NESTING_DEPTH = 8;
 const PERCENTILE_DIE: DieKind = { sides: 100 };
 
-const CHAT_COMMAND = / *(?:\/r(?:oll)?(?![a-ce-z]) *)?/y;
+const CHAT_COMMAND = /\/r(?:oll)?(?![a-ce-z]) */y;
 /** The `d` of `NdS`, as opposed to the first letter of a word or of a drop rule. */
 const DIE_MARKER = /d(?![a-eg-z])/y;
 const TERM_START = /\d+(?: *d *[\d%f]+)?|d *[\d%f]+/y;
 const D20_MODE = /(?:(?:adv|dis|(?:dis)?advantage)|\( *(?:adv|dis|(?:dis)?advantage) *\)?) *$/y;
 
-function parseRepeatCount(scanner: Scanner): FormulaSyntax['repeatCount'] {
+/** Parses the text before the sum: a chat command, which is ignored, and the repeat count. */
+export function parsePrefix(scanner: Scanner): FormulaSyntax['repeatCount'] {
+  scanner.skipSpaces();
+  if (scanner.peekCharacter() === '/') scanner.readPattern(CHAT_COMMAND);
   const startIndex = scanner.index;
   const value = scanner.readInteger();
   scanner.skipSpaces();
@@ -168,12 +171,11 @@ function parseD20Mode(scanner: Scanner): FormulaSyntax['d20Mode'] {
 /** Parses all of the normalized `text`, or throws a `ParseFailure`. */
 export function parseFormula(text: string): FormulaSyntax {
   const scanner = new Scanner(text);
-  scanner.readPattern(CHAT_COMMAND);
   const syntax: FormulaSyntax = {
-    range: { startIndex: scanner.index, endIndex: text.length },
+    range: { startIndex: 0, endIndex: text.length },
     groups: [],
     constants: [],
-    repeatCount: parseRepeatCount(scanner),
+    repeatCount: parsePrefix(scanner),
     d20Mode: null,
   };
   parseSum(scanner, syntax, 1, 0);

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
+import { RADII } from '@/theme';
+
+const VARIANTS = {
+  suggestion: { namePrefix: 'Use', icon: 'arrow-forward', color: 'accent' },
+  recent: { namePrefix: 'Recent', icon: 'time-outline', color: 'textPrimary' },
+  example: { namePrefix: 'Example', icon: 'bulb-outline', color: 'textSecondary' },
+} as const;
+
+interface FormulaStripProps {
+  variant: keyof typeof VARIANTS;
+  formulas: readonly string[];
+  onSelect: (formula: string) => void;
+  /** Shown before the formulas. */
+  children?: ReactNode;
+}
+
+/** A horizontally scrolling row of formulas, each of which is a button. */
+export function FormulaStrip({ variant, formulas, onSelect, children }: FormulaStripProps) {
+  const { namePrefix, icon, color } = VARIANTS[variant];
+  const surfaceStyle = useSurfaceStyle(variant === 'suggestion' ? 'surfaceSelected' : 'surface');
+  return (
+    <ScrollView
+      // Resets the scroll offset.
+      key={variant}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+      {formulas.map((formula) => (
+        <Touchable
+          key={formula}
+          aria-label={`${namePrefix} ${formula}`}
+          onPress={() => onSelect(formula)}
+          style={[styles.chip, surfaceStyle]}
+        >
+          <Icon name={icon} size={14} color={color} />
+          <AppText variant="button" color={color}>
+            {formula}
+          </AppText>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'flex-start', gap: 8 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: RADII.pill,
+  },
+});

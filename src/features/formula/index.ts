@@ -1,0 +1,2 @@
+export * from './FormulaSheet';
+export * from './GroupSheet';
