@@ -18,8 +18,11 @@ export function isId(value: unknown): value is string {
   return isText(value, 64);
 }
 
+/** Requires ISO 8601, because engines disagree on every other form that `Date.parse` accepts. */
 export function isTimestamp(value: unknown): value is string {
-  return isText(value, 40) && !Number.isNaN(Date.parse(value));
+  return (
+    isText(value, 40) && /^\d{4}-\d\d-\d\d(T|$)/.test(value) && !Number.isNaN(Date.parse(value))
+  );
 }
 
 export function isIntegerArray(value: unknown, min: number, max: number): value is number[] {

@@ -7,3 +7,10 @@ export interface Repository<Value> {
   /** Validates parsed JSON and omits invalid items. Returns null if the top-level shape is wrong. */
   decode: (json: unknown) => Value | null;
 }
+
+/** Android writes a storage row of any size, but cannot read one above 2 MiB. */
+export const MAX_ROW_BYTE_COUNT = 2_000_000;
+
+export function exceedsRowLimit(text: string): boolean {
+  return new TextEncoder().encode(text).length > MAX_ROW_BYTE_COUNT;
+}

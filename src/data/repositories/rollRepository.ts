@@ -25,6 +25,17 @@ import type { Repository } from './repository';
 
 const MAX_TEXT_LENGTH = 500;
 
+/** An invalid value in one of these fields is omitted, and the rest of its record is kept. */
+export const OPTIONAL_RECORD_FIELDS = [
+  'repetition',
+  'isPartial',
+  'presetId',
+  'presetName',
+  'outcomeLabel',
+] as const;
+
+type OptionalFields = Pick<RollRecord, (typeof OPTIONAL_RECORD_FIELDS)[number]>;
+
 function decodeRecordGroup(json: unknown): RecordGroup | null {
   if (!isObject(json) || typeof json.sides !== 'number') return null;
   const { sides, values, draws, heldIndices } = json;
@@ -33,12 +44,13 @@ function decodeRecordGroup(json: unknown): RecordGroup | null {
   if (isIntegerArray(draws, 1, sides)) group.draws = draws;
   else if (draws !== undefined) return null;
   if (isIntegerArray(heldIndices, 0, MAX_DIE_COUNT - 1)) group.heldIndices = heldIndices;
+  else if (heldIndices !== undefined) return null;
   return group;
 }
 
-function decodeOptionalFields(json: Record<string, unknown>): Partial<RollRecord> {
+function decodeOptionalFields(json: Record<string, unknown>): OptionalFields {
   const { repetition, isPartial, presetId, presetName, outcomeLabel } = json;
-  const fields: Partial<RollRecord> = {};
+  const fields: OptionalFields = {};
   if (isObject(repetition)) {
     const { index, count } = repetition;
     if (isIntegerInRange(count, 2, MAX_REPEAT_COUNT) && isIntegerInRange(index, 0, count - 1)) {

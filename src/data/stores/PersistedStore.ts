@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/services/types';
 
 import { parseJson } from '../repositories/guards';
-import type { Repository } from '../repositories/repository';
+import { exceedsRowLimit, MAX_ROW_BYTE_COUNT, type Repository } from '../repositories/repository';
 import type { StorageQueue } from './storageQueue';
 
 /**
@@ -11,6 +11,12 @@ import type { StorageQueue } from './storageQueue';
  * at once, and again to the freshly read value on every attempt to write.
  */
 export type Mutation<Value> = (value: Value) => Value;
+
+interface PendingChange<Value> {
+  mutation: Mutation<Value>;
+  /** True when a queued `removeItem` stores this change instead of a write. */
+  isRemoval: boolean;
+}
 
 export interface PersistenceContext {
   storage: KeyValueStorage;
@@ -20,17 +26,17 @@ export interface PersistenceContext {
 }
 
 /**
- * One storage key. The displayed value is the stored value with the pending mutations applied. A
- * mutation stays pending until a read-modify-write that includes it succeeds.
+ * One storage key. The displayed value is the stored value with the pending changes applied. Each
+ * public operation resolves to whether it succeeded, and reports a failure through `onFailure`.
  */
 export class PersistedStore<Value> {
   readonly state: StoreApi<Value>;
-  /** False until a read succeeds: the displayed value is then based on the default. */
+  /** False while the stored value is unknown: the displayed value is then based on the default. */
   hasBeenRead = false;
   private storedText: string | null = null;
   private storedValue: Value;
-  private pendingMutations: Mutation<Value>[] = [];
-  private pendingRemovalCount = 0;
+  /** Oldest first. */
+  private readonly pendingChanges: PendingChange<Value>[] = [];
   /** The queued write that has not started; later mutations join it. */
   private queuedWrite: Promise<void> | null = null;
 
@@ -52,69 +58,83 @@ export class PersistedStore<Value> {
     return this.settleTask(read, `Couldn't load your ${this.repository.displayName}.`);
   }
 
-  /** Resolves to whether the write succeeded. A failed mutation is retried with the next write. */
+  /** Displays `mutation` at once. If its write fails, it is retried with the next write. */
   updateValue(mutation: Mutation<Value>, failureMessage?: string): Promise<boolean> {
-    const mutations = this.pendingMutations;
-    mutations.push(mutation);
+    this.pendingChanges.push({ mutation, isRemoval: false });
+    const write = (this.queuedWrite ??= this.enqueueWrite());
     this.state.setState(mutation(this.getValue()), true);
-    this.queuedWrite ??= this.enqueueWrite(mutations);
-    const message = failureMessage ?? `Couldn't save your ${this.repository.displayName}.`;
-    return this.settleTask(this.queuedWrite, message);
+    return this.settleTask(write, failureMessage);
   }
 
-  /** Removes the key without reading it. If that fails, the stored value is displayed again. */
+  /**
+   * Displays `mutation` only once it is stored, and discards it if it throws or its write fails. A
+   * change that exceeds the storage quota therefore cannot make every later write fail.
+   */
+  commitValue(mutation: Mutation<Value>): Promise<boolean> {
+    const write = this.context.enqueueTask(async () => {
+      await this.writePendingChanges(mutation);
+      this.publishValue();
+    });
+    return this.settleTask(write);
+  }
+
+  /** Removes the key without reading it. If that fails, the previous value is displayed again. */
   removeValue(): Promise<boolean> {
-    // Empties the list that queued writes hold, and gives later mutations a list of their own.
-    this.pendingMutations.length = 0;
-    this.pendingMutations = [];
-    this.queuedWrite = null;
-    this.pendingRemovalCount++;
-    this.publishValue();
+    const { key, defaultValue, displayName } = this.repository;
+    const change = { mutation: () => defaultValue, isRemoval: true };
     const removal = this.context
       .enqueueTask(async () => {
-        await this.context.storage.removeItem(this.repository.key);
-        this.storedText = null;
-        this.storedValue = this.repository.defaultValue;
+        await this.context.storage.removeItem(key);
+        this.setStoredValue(null, defaultValue);
+        this.pendingChanges.splice(0, this.pendingChanges.indexOf(change));
       })
       .finally(() => {
-        this.pendingRemovalCount--;
+        this.pendingChanges.splice(this.pendingChanges.indexOf(change), 1);
         this.publishValue();
       });
-    return this.settleTask(removal, `Couldn't delete your ${this.repository.displayName}.`);
+    this.pendingChanges.push(change);
+    this.queuedWrite = null;
+    this.state.setState(defaultValue, true);
+    return this.settleTask(removal, `Couldn't delete your ${displayName}.`);
   }
 
-  private enqueueWrite(mutations: Mutation<Value>[]): Promise<void> {
+  private enqueueWrite(): Promise<void> {
     const releaseQueuedWrite = () => {
       if (this.queuedWrite === write) this.queuedWrite = null;
     };
     const write: Promise<void> = this.context
       .enqueueTask(() => {
         releaseQueuedWrite();
-        return this.writeMutations(mutations);
+        return this.writePendingChanges();
       })
       // The task never starts if the lock is refused.
       .finally(releaseQueuedWrite);
     return write;
   }
 
-  private async writeMutations(mutations: Mutation<Value>[]): Promise<void> {
+  /** One read-modify-write of the changes that precede the first pending removal. */
+  private async writePendingChanges(finalMutation?: Mutation<Value>): Promise<void> {
+    const { key } = this.repository;
     await this.readStoredValue();
-    const mutationCount = mutations.length;
-    if (mutationCount === 0) return;
-    const value = applyMutations(this.storedValue, mutations);
+    const removalIndex = this.pendingChanges.findIndex((change) => change.isRemoval);
+    const changes = this.pendingChanges.slice(0, removalIndex < 0 ? undefined : removalIndex);
+    if (changes.length === 0 && !finalMutation) return;
+
+    const changedValue = applyChanges(this.storedValue, changes);
+    const value = finalMutation ? finalMutation(changedValue) : changedValue;
     const text = JSON.stringify(value);
-    await this.context.storage.setItem(this.repository.key, text);
-    this.storedText = text;
-    mutations.splice(0, mutationCount);
-    this.storedValue = value;
+    if (exceedsRowLimit(text)) {
+      throw new RangeError(`the value of key "${key}" exceeds ${MAX_ROW_BYTE_COUNT} bytes`);
+    }
+    await this.context.storage.setItem(key, text);
+    this.setStoredValue(text, value);
+    this.pendingChanges.splice(0, changes.length);
   }
 
   private async readStoredValue(): Promise<void> {
     const text = await this.context.storage.getItem(this.repository.key);
-    this.hasBeenRead = true;
-    if (text === this.storedText) return;
-    this.storedText = text;
-    this.storedValue = text === null ? this.repository.defaultValue : this.decodeText(text);
+    if (this.hasBeenRead && text === this.storedText) return;
+    this.setStoredValue(text, text === null ? this.repository.defaultValue : this.decodeText(text));
     this.publishValue();
   }
 
@@ -125,12 +145,20 @@ export class PersistedStore<Value> {
     return value ?? defaultValue;
   }
 
-  private publishValue(): void {
-    const base = this.pendingRemovalCount > 0 ? this.repository.defaultValue : this.storedValue;
-    this.state.setState(applyMutations(base, this.pendingMutations), true);
+  private setStoredValue(text: string | null, value: Value): void {
+    this.hasBeenRead = true;
+    this.storedText = text;
+    this.storedValue = value;
   }
 
-  private async settleTask(task: Promise<void>, failureMessage: string): Promise<boolean> {
+  private publishValue(): void {
+    this.state.setState(applyChanges(this.storedValue, this.pendingChanges), true);
+  }
+
+  private async settleTask(
+    task: Promise<void>,
+    failureMessage = `Couldn't save your ${this.repository.displayName}.`,
+  ): Promise<boolean> {
     try {
       await task;
       return true;
@@ -141,6 +169,6 @@ export class PersistedStore<Value> {
   }
 }
 
-function applyMutations<Value>(value: Value, mutations: readonly Mutation<Value>[]): Value {
-  return mutations.reduce((current, mutation) => mutation(current), value);
+function applyChanges<Value>(value: Value, changes: readonly PendingChange<Value>[]): Value {
+  return changes.reduce((current, { mutation }) => mutation(current), value);
 }
