@@ -1,0 +1,6 @@
+export { BackupError, type Backup } from './backupFormat';
+export * from './exportBackup';
+export * from './findUnreadableNames';
+export * from './formatList';
+export * from './importBackup';
+export { selectImportChanges, type ImportOptions, type ImportPreview } from './previewImport';
