@@ -2,6 +2,7 @@ import type { Services } from '@/services/types';
 
 import { createLifecycleActions } from './actions/lifecycleActions';
 import { createPoolActions } from './actions/poolActions';
+import { createPresetActions } from './actions/presetActions';
 import { createRollActions } from './actions/rollActions';
 import { createStoredDataActions } from './actions/storedDataActions';
 import { createStores } from './stores/createStores';
@@ -14,6 +15,7 @@ export function createDataLayer(services: Services) {
     ...poolActions,
     ...createRollActions(stores, services, poolActions),
     ...createStoredDataActions(stores, services, poolActions),
+    ...createPresetActions(stores, services, poolActions),
     ...createLifecycleActions(stores, services),
   };
   return { services, stores, actions };

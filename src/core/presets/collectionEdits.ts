@@ -33,7 +33,10 @@ export function reorderItem<Item extends Identified>(
 }
 
 /** Falls back to the first collection when `collectionId` is null or no longer exists. */
-export function resolveCollection(collections: Collections, collectionId: string | null): PresetCollection {
+export function resolveCollection(
+  collections: Collections,
+  collectionId: string | null,
+): PresetCollection {
   return collections.find(({ id }) => id === collectionId) ?? collections[0];
 }
 

@@ -43,9 +43,14 @@ const TRAILING_DASH_SYNTAX = defineMaximumSyntax(`${NUMBER}-${SEPARATOR}`);
 
 /** In order of precedence. */
 const RANGE_SYNTAXES = [
-  defineSyntax(String.raw`${NUMBER} *(?:[-~…]|\.{2,3}|to) *${NUMBER}${SEPARATOR}`, createClosedBounds),
+  defineSyntax(
+    String.raw`${NUMBER} *(?:[-~…]|\.{2,3}|to) *${NUMBER}${SEPARATOR}`,
+    createClosedBounds,
+  ),
   defineMaximumSyntax(`${NUMBER} +(?:or|and|&) +(?:less|lower|fewer|under|below)${SEPARATOR}`),
-  defineMinimumSyntax(`${NUMBER} +(?:or|and|&) +(?:more|higher|greater|better|over|above|up)${SEPARATOR}`),
+  defineMinimumSyntax(
+    `${NUMBER} +(?:or|and|&) +(?:more|higher|greater|better|over|above|up)${SEPARATOR}`,
+  ),
   defineMaximumSyntax(`(?:<=|≤|up to) *${NUMBER}${SEPARATOR}`),
   defineMinimumSyntax(`(?:>=|≥) *${NUMBER}${SEPARATOR}`),
   defineMaximumSyntax(`(?:<|under|below) *${NUMBER}${SEPARATOR}`, -1),
@@ -66,7 +71,9 @@ function normalizeLine(line: string): string {
 /** True when `line` starts as `6- Miss` does. */
 export function hasTrailingDash(line: string): boolean {
   const normalizedLine = normalizeLine(line);
-  return RANGE_SYNTAXES.find(({ pattern }) => pattern.test(normalizedLine)) === TRAILING_DASH_SYNTAX;
+  return (
+    RANGE_SYNTAXES.find(({ pattern }) => pattern.test(normalizedLine)) === TRAILING_DASH_SYNTAX
+  );
 }
 
 /**

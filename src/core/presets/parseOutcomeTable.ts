@@ -41,13 +41,14 @@ export function parseOutcomeTable(text: string): OutcomeTableResult {
     const lineOutcomes = parseOutcomeLine(line, isDashSeparator);
     const acceptsHeader = outcomes.length === 0 && headerLines.length < maxHeaderLineCount;
     if (!lineOutcomes && acceptsHeader && isHeaderLine(line)) {
-      headerLines.push(line);
+      headerLines.push(abbreviateLine(line));
       continue;
     }
     const error = lineOutcomes
       ? findOutcomeError(lineOutcomes[0])
       : 'Start with one total or one range, as in “1-3 Wolves”.';
-    if (error) return { ok: false, message: `Line ${lineNumber} (“${abbreviateLine(line)}”): ${error}` };
+    if (error)
+      return { ok: false, message: `Line ${lineNumber} (“${abbreviateLine(line)}”): ${error}` };
     outcomes.push(...(lineOutcomes ?? []));
   }
 

@@ -19,7 +19,9 @@ export function getPresetPool({ formula }: PresetContent): Pool {
 export function createD20Variation(pool: Pool, d20Mode: D20Mode): Pool | null {
   if (!pool.groups.some(isPlainD20)) return null;
   if (supportsD20Mode(pool)) return { ...pool, d20Mode };
-  const groups = pool.groups.map((group) => isPlainD20(group) ? applyD20Mode(group, d20Mode) : group);
+  const groups = pool.groups.map((group) =>
+    isPlainD20(group) ? applyD20Mode(group, d20Mode) : group,
+  );
   return { ...pool, groups };
 }
 

@@ -53,7 +53,11 @@ export function createPresetActions(stores: Stores, services: Services, poolActi
       return true;
     },
     duplicatePreset: (preset: Preset, { id: collectionId, presets }: PresetCollection) => {
-      const copy = { ...preset, id: services.createId(), name: createCopyName(preset.name, presets) };
+      const copy = {
+        ...preset,
+        id: services.createId(),
+        name: createCopyName(preset.name, presets),
+      };
       const index = presets.findIndex(({ id }) => id === preset.id) + 1;
       applyWithinLimit((current) => upsertPreset(current, collectionId, copy, index));
     },
@@ -71,15 +75,14 @@ export function createPresetActions(stores: Stores, services: Services, poolActi
         mapPresetLists(current, ({ presets }) => removeItem(presets, presetId)),
       ),
 
-    /** Returns the id of the new collection, or null if it is refused. */
-    addCollection: (name: string) => {
-      const collection: PresetCollection = { id: services.createId(), name, presets: [] };
-      return applyWithinLimit((current) => upsertItem(current, collection)) ? collection.id : null;
+    /** Creates a collection, or renames the one with `collectionId`. Returns its id unless refused. */
+    saveCollectionName: (name: string, collectionId = services.createId()) => {
+      const isSaved = applyWithinLimit((current) => {
+        const presets = current.find(({ id }) => id === collectionId)?.presets ?? [];
+        return upsertItem(current, { id: collectionId, name, presets });
+      });
+      return isSaved ? collectionId : null;
     },
-    renameCollection: (collectionId: string, name: string) =>
-      applyWithinLimit((current) =>
-        current.map((item) => (item.id === collectionId ? { ...item, name } : item)),
-      ),
     duplicateCollection: (collection: PresetCollection) => {
       const collections = stores.presets.getValue();
       const copy: PresetCollection = {

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, ConfirmDialog, Sheet } from '@/components';
+
+interface FormSheetProps {
+  title: string;
+  /** Closing a dirty form needs confirmation. */
+  isDirty: boolean;
+  onSubmit: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormSheet({ title, isDirty, onSubmit, onClose, children }: FormSheetProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Sheet
+        title={title}
+        onClose={isDirty ? () => setIsConfirming(true) : onClose}
+        footer={<Button label="Save" variant="primary" onPress={onSubmit} style={styles.submit} />}
+      >
+        {children}
+      </Sheet>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Discard changes?"
+          message="What you typed has not been saved."
+          confirmLabel="Discard"
+          onConfirm={onClose}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { flex: 1, minHeight: 48 } });

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { TextField } from '@/components';
+import { findNameError, type PresetCollection } from '@/core';
+import { useActions } from '@/data';
+
+import { FormSheet } from '../FormSheet';
+
+interface CollectionNameSheetProps {
+  /** The collection to rename. Without it, the sheet creates one. */
+  collection?: PresetCollection;
+  onClose: () => void;
+  onSaved: (collectionId: string) => void;
+}
+
+export function CollectionNameSheet({ collection, onClose, onSaved }: CollectionNameSheetProps) {
+  const actions = useActions();
+  const initialName = collection?.name ?? '';
+  const [nameText, setNameText] = useState(initialName);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const name = nameText.trim();
+  const error = findNameError(name);
+
+  function handleSubmit() {
+    setHasSubmitted(true);
+    if (error) return;
+    const collectionId = actions.saveCollectionName(name, collection?.id);
+    if (collectionId) onSaved(collectionId);
+  }
+
+  return (
+    <FormSheet
+      title={collection ? 'Rename bag' : 'New bag'}
+      isDirty={nameText !== initialName}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        label="Bag name"
+        placeholder="A character or a game"
+        returnKeyType="done"
+        value={nameText}
+        error={hasSubmitted || name ? error : null}
+        onChangeText={setNameText}
+        onSubmitEditing={handleSubmit}
+      />
+    </FormSheet>
+  );
+}

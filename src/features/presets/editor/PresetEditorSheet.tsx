@@ -1,0 +1,104 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { AppText, Button, TextField } from '@/components';
+import {
+  findNameError,
+  formatPresetForm,
+  parsePresetForm,
+  resolveCollection,
+  type PresetContent,
+} from '@/core';
+import { useActions, usePresetCollections, useSetting } from '@/data';
+
+import { CollectionSelector } from '../collections/CollectionSelector';
+import { FormSheet } from '../FormSheet';
+import { OutcomesField } from './OutcomesField';
+import { PresetFormulaField } from './PresetFormulaField';
+
+interface PresetEditorSheetProps {
+  /** A preset of the active collection, or without an id the initial content of a new one. */
+  preset: PresetContent & { id?: string };
+  onClose: () => void;
+  onSaved: () => void;
+}
+
+export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorSheetProps) {
+  const actions = useActions();
+  const initialForm = formatPresetForm(preset);
+  const [name, setName] = useState(initialForm.name);
+  const [formula, setFormula] = useState(initialForm.formula);
+  const [outcomes, setOutcomes] = useState(initialForm.outcomes);
+  const [collectionId, setCollectionId] = useState(useSetting('activeCollectionId'));
+  const [showsOutcomes, setShowsOutcomes] = useState(outcomes !== '');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const nameRef = useRef<TextInput>(null);
+  const formulaRef = useRef<TextInput>(null);
+  const outcomesRef = useRef<TextInput>(null);
+  const collection = resolveCollection(usePresetCollections(), collectionId);
+
+  function handleSubmit() {
+    const result = parsePresetForm({ name, formula, outcomes });
+    if (!result.ok) {
+      setHasSubmitted(true);
+      const inputRefs = { name: nameRef, formula: formulaRef, outcomes: outcomesRef };
+      inputRefs[result.invalidField].current?.focus();
+    } else if (actions.savePreset(result.content, collection.id, preset.id)) {
+      onSaved();
+    }
+  }
+
+  return (
+    <FormSheet
+      title={preset.id ? 'Edit roll' : 'Save a roll'}
+      isDirty={
+        name !== initialForm.name ||
+        formula !== initialForm.formula ||
+        outcomes !== initialForm.outcomes
+      }
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <TextField
+        ref={nameRef}
+        testID="preset-name-input"
+        autoFocus={!preset.id}
+        label="Name"
+        placeholder="Longsword attack"
+        returnKeyType={formula ? 'done' : 'next'}
+        submitBehavior="submit"
+        value={name}
+        error={hasSubmitted || name.trim() ? findNameError(name.trim()) : null}
+        onChangeText={setName}
+        onSubmitEditing={formula ? handleSubmit : () => formulaRef.current?.focus()}
+      />
+      <PresetFormulaField
+        ref={formulaRef}
+        text={formula}
+        hasSubmitted={hasSubmitted}
+        onChangeText={setFormula}
+        onSubmit={handleSubmit}
+      />
+      <View style={styles.collectionRow}>
+        <AppText aria-hidden variant="label" color="textSecondary">
+          Bag
+        </AppText>
+        <CollectionSelector collection={collection} onSelect={setCollectionId} />
+      </View>
+      {showsOutcomes ? (
+        <OutcomesField
+          ref={outcomesRef}
+          text={outcomes}
+          hasSubmitted={hasSubmitted}
+          onChangeText={setOutcomes}
+        />
+      ) : (
+        <Button label="Add outcomes" icon="list-outline" onPress={() => setShowsOutcomes(true)} />
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  collectionRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

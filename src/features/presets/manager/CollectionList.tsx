@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components';
+import { formatCount, type PresetCollection } from '@/core';
+import { useActions, usePresetCollections } from '@/data';
+
+import { CollectionNameSheet } from '../collections/CollectionNameSheet';
+import { useActiveCollection } from '../collections/useActiveCollection';
+import { ManagedList } from './ManagedList';
+
+function formatDeleteMessage({ presets }: PresetCollection): string {
+  if (presets.length === 0) return 'This bag is empty.';
+  return `This also deletes the ${formatCount(presets.length, 'saved roll')} in it, and can't be undone.`;
+}
+
+/** Manages the collections. `onOpened` follows a change of the active collection by a row press. */
+export function CollectionList({ onOpened }: { onOpened: () => void }) {
+  const actions = useActions();
+  const activeId = useActiveCollection().id;
+  const [nameSheet, setNameSheet] = useState<{ collection?: PresetCollection } | null>(null);
+  const closeNameSheet = () => setNameSheet(null);
+  return (
+    <>
+      <ManagedList
+        items={usePresetCollections()}
+        header={
+          <AppText variant="caption" color="textSecondary" style={styles.explanation}>
+            Keep one bag for each character or game.
+          </AppText>
+        }
+        createLabel="New bag"
+        formatCaption={({ id, presets }) =>
+          formatCount(presets.length, 'roll') + (id === activeId ? ' · In use' : '')
+        }
+        formatDeleteMessage={formatDeleteMessage}
+        listMenuItems={(collection) => [
+          { label: 'Rename', icon: 'create-outline', onSelect: () => setNameSheet({ collection }) },
+        ]}
+        onCreate={() => setNameSheet({})}
+        onOpen={({ id }) => {
+          actions.updateSettings({ activeCollectionId: id });
+          onOpened();
+        }}
+        onDuplicate={actions.duplicateCollection}
+        onReorder={actions.reorderCollection}
+        onDelete={actions.deleteCollection}
+      />
+      {nameSheet && (
+        <CollectionNameSheet {...nameSheet} onClose={closeNameSheet} onSaved={closeNameSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ explanation: { flex: 1, paddingLeft: 8 } });
