@@ -65,7 +65,7 @@ export function DieGlyph({ die, size }: DieGlyphProps) {
           </G>
         )}
       </G>
-      <DieMarks placements={[{ die, x: radius, y: radius }]} radius={radius} />
+      <DieMarks placements={[{ view: die, x: radius, y: radius }]} radius={radius} />
     </Svg>
   );
 }

@@ -69,7 +69,7 @@ function formatCircle(radius: number): string {
 
 interface DieMarksProps {
   /** Die centres in points. */
-  placements: readonly { die: DieFace; x: number; y: number }[];
+  placements: readonly { view: DieFace; x: number; y: number }[];
   radius: number;
 }
 
@@ -77,7 +77,7 @@ interface DieMarksProps {
 export function DieMarks({ placements, radius }: DieMarksProps) {
   const badgeRadius = clampNumber(radius * 0.3, 4, 12);
   const badgeOffset = Math.min(radius * 0.7, radius - badgeRadius * 1.1);
-  const struck = placements.filter(({ die }) => die.appearance === 'struck');
+  const struck = placements.filter(({ view }) => view.appearance === 'struck');
 
   const repeatPath = (path: string, centers: typeof placements, side = 0) =>
     centers
@@ -97,7 +97,7 @@ export function DieMarks({ placements, radius }: DieMarksProps) {
           />
         ))}
       {BADGES.map(({ appliesTo, color, side, icon }) => {
-        const marked = placements.filter(({ die }) => appliesTo(die));
+        const marked = placements.filter(({ view }) => appliesTo(view));
         if (marked.length === 0) return null;
         return (
           <Fragment key={icon}>

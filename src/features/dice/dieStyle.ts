@@ -2,6 +2,7 @@ import { DIE_BODY_COLORS, DIE_COLORS } from '@/theme/dieColors';
 
 import { getDieShape } from './shapes';
 import type { DieFace } from './types';
+import { mixVectors, type Vector } from './vectors';
 
 export interface DieStyle {
   body: string;
@@ -21,17 +22,14 @@ export function getDieStyle(die: DieFace): DieStyle {
   return { body, edge, numeral: die.natural === 20 ? critical : numeral };
 }
 
-/** Converts `#RRGGBB` to a 24-bit integer. */
-export function parseHexColor(color: string): number {
-  return parseInt(color.slice(1), 16);
+/** Converts `#RRGGBB` to red, green and blue in [0, 1]. */
+export function parseColor(color: string): Vector {
+  const value = parseInt(color.slice(1), 16);
+  return [(value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255];
 }
 
 /** Interpolates between two `#RRGGBB` colours. */
 export function mixColors(from: string, to: string, fraction: number): string {
-  const channels = [16, 8, 0].map((shift) => {
-    const start = (parseHexColor(from) >> shift) & 0xff;
-    const end = (parseHexColor(to) >> shift) & 0xff;
-    return Math.round(start + (end - start) * fraction);
-  });
-  return `rgb(${channels.join(',')})`;
+  const channels = mixVectors(parseColor(from), parseColor(to), fraction);
+  return `rgb(${channels.map((channel) => Math.round(channel * 255)).join(',')})`;
 }

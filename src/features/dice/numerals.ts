@@ -9,13 +9,15 @@ export interface NumeralLayout {
   glyphs: { character: string; centerX: number }[];
   /** The digit height, in units of the die's radius. */
   height: number;
+  /** The digit height at which the numeral fits its face. */
+  fittedHeight: number;
   /** 0 when the numeral fits its face, up to 1 when it has outgrown the face to stay legible. */
   overflow: number;
 }
 
 /** The digit height in points below which a numeral grows past its face. */
 const LEGIBLE_HEIGHT = 12;
-const OVERFLOW_BOX = { width: 1.86, height: 0.92 };
+const OVERFLOW_BOX = { width: 1.72, height: 0.92 };
 const FUDGE_SYMBOLS = ['-', '0', '+'];
 
 function formatNumeral({ sides, isFudge, value }: DieFace): string {
@@ -41,5 +43,5 @@ export function layOutNumeral(die: DieFace, radius: number): NumeralLayout {
   const fittedHeight = Math.min(numeralBox.height, numeralBox.width / width);
   const maxHeight = Math.min(OVERFLOW_BOX.height, OVERFLOW_BOX.width / width);
   const height = clampNumber(LEGIBLE_HEIGHT / radius, fittedHeight, maxHeight);
-  return { glyphs, height, overflow: Math.min(1, 2 * (height / fittedHeight - 1)) };
+  return { glyphs, height, fittedHeight, overflow: Math.min(1, 2 * (height / fittedHeight - 1)) };
 }

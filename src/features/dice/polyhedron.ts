@@ -2,6 +2,7 @@ import {
   addVectors,
   computeCross,
   computeDot,
+  mixVectors,
   normalizeVector,
   scaleVector,
   X_AXIS,
@@ -42,8 +43,7 @@ export function clipPolygon(polygon: readonly Vector[], plane: Plane): readonly 
     const end = elevations[nextIndex];
     if (start < EPSILON) clipped.push(point);
     if (Math.min(start, end) < -EPSILON && Math.max(start, end) > EPSILON) {
-      const edge = addVectors(polygon[nextIndex], point, -1);
-      clipped.push(addVectors(point, edge, start / (start - end)));
+      clipped.push(mixVectors(point, polygon[nextIndex], start / (start - end)));
     }
   });
   return clipped;

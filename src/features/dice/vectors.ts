@@ -23,6 +23,10 @@ export function addVectors(a: Vector, b: Vector, factor = 1): Vector {
   return [a[0] + b[0] * factor, a[1] + b[1] * factor, a[2] + b[2] * factor];
 }
 
+export function mixVectors(from: Vector, to: Vector, fraction: number): Vector {
+  return addVectors(scaleVector(from, 1 - fraction), to, fraction);
+}
+
 export function normalizeVector(vector: Vector): Vector {
   return scaleVector(vector, 1 / Math.hypot(...vector));
 }

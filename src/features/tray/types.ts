@@ -1,4 +1,9 @@
+import type { SharedValue } from 'react-native-reanimated';
+
 import type { DieView } from '@/features/dice/types';
+
+import type { Size } from './logic/restLayout';
+import type { Scene } from './logic/scene';
 
 export interface DiceTrayProps {
   /** In display order. The tray draws the first 200 and "+N" for the rest. */
@@ -22,4 +27,13 @@ export interface DiceTrayProps {
   onQuickRoll: (sides: number) => void;
   /** Called once when the animation of `rollId` reaches its end. */
   onLanded: (rollId: string) => void;
+}
+
+export interface RendererProps {
+  scene: Scene;
+  /** The whole tray, which can be taller than the scene's rest area. */
+  size: Size;
+  /** The scene's progress is `clock - scene.motion.startTime`. */
+  clock: SharedValue<number>;
+  isMoving: boolean;
 }

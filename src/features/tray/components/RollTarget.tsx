@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { Touchable } from '@/components';
+import { RADII } from '@/theme';
+
+const MIN_FLICK_DISTANCE = 16;
+
+interface RollTargetProps {
+  label: string;
+  onTap: () => void;
+  /** `heading` is the flick's direction in radians, clockwise from the x axis. */
+  onFlick: (heading: number) => void;
+}
+
+export function RollTarget({ label, onTap, onFlick }: RollTargetProps) {
+  const isFlicking = useSharedValue(false);
+
+  const flick = Gesture.Pan()
+    .withTestId('tray-flick')
+    .runOnJS(true)
+    .minDistance(MIN_FLICK_DISTANCE)
+    .onStart(() => isFlicking.set(true))
+    .onEnd(({ translationX, translationY, velocityX, velocityY }, isCompleted) => {
+      // The translation decides when the finger stops before it lifts.
+      if (isCompleted) onFlick(Math.atan2(translationY + velocityY, translationX + velocityX));
+      // A browser dispatches a click directly after the mouse is released.
+      setTimeout(() => isFlicking.set(false));
+    });
+
+  return (
+    <GestureDetector gesture={flick}>
+      <View collapsable={false} style={styles.target}>
+        <Touchable
+          aria-label={label}
+          style={styles.target}
+          onPress={() => {
+            if (!isFlicking.get()) onTap();
+          }}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flex: 1, borderRadius: RADII.small, outlineOffset: -3 },
+});

@@ -1,0 +1,132 @@
+import {
+  DynamicDrawUsage,
+  InstancedBufferGeometry,
+  InstancedInterleavedBuffer,
+  InterleavedBuffer,
+  InterleavedBufferAttribute,
+  Mesh,
+  type Material,
+} from 'three';
+
+import type { DieKind } from '@/core';
+import { getDieStyle, parseColor } from '@/features/dice/dieStyle';
+import { layOutNumeral } from '@/features/dice/numerals';
+import { getDieShape } from '@/features/dice/shapes';
+import type { DieFace } from '@/features/dice/types';
+import { multiplyRotations, type Quaternion } from '@/features/dice/vectors';
+
+import { computeOrientation, getResultRotation } from '../logic/orientation';
+import { getTumblingFace, MAX_DRAWN_DIE_COUNT, type SceneDie } from '../logic/scene';
+import { LIFT_PER_HEIGHT, samplePose } from '../logic/trajectory';
+import { buildDieMesh, RESULT_SLOT_COUNT, VERTEX_LAYOUT } from './dieMesh';
+import { DIGIT_ATLAS } from './digitAtlas.generated';
+import { GLYPH_CENTER_RANGE, INSTANCE_LAYOUT } from './shaderChunks';
+
+type AttributeLayout = Record<string, number>;
+
+/** What stays constant for one die during a motion. */
+interface Instance {
+  die: SceneDie;
+  resultRotation: Quaternion;
+  bevelWidth: number;
+  overflow: number;
+  tumblingColors: readonly number[];
+  restColors: readonly number[];
+  numeralData: readonly number[];
+}
+
+function getStride(layout: AttributeLayout): number {
+  return Object.values(layout).reduce((sum, size) => sum + size);
+}
+
+function listColorChannels(die: DieFace): number[] {
+  const { body, edge, numeral } = getDieStyle(die);
+  return [...parseColor(body), ...parseColor(edge), ...parseColor(numeral)];
+}
+
+function createInstance(die: SceneDie): Instance {
+  const { glyphs, height, fittedHeight, overflow } = layOutNumeral(die.view, die.radius);
+  const slots = new Array<number>(RESULT_SLOT_COUNT).fill(-1);
+  glyphs.forEach(({ character, centerX }, slot) => {
+    slots[slot] = DIGIT_ATLAS.characters.indexOf(character) + 0.5 + centerX / GLYPH_CENTER_RANGE;
+  });
+  return {
+    die,
+    resultRotation: getResultRotation(die.view),
+    bevelWidth: getDieShape(die.view).bevelWidth,
+    overflow,
+    tumblingColors: listColorChannels(getTumblingFace(die.view)),
+    restColors: listColorChannels(die.view),
+    numeralData: [...slots, height, fittedHeight],
+  };
+}
+
+/** All dice that share a mesh: one instanced draw call for their shadows and one for the dice. */
+export class DieBatch {
+  readonly mesh: Mesh<InstancedBufferGeometry>;
+  private instances: Instance[] = [];
+  private readonly instanceBuffer = new InstancedInterleavedBuffer(
+    new Float32Array(MAX_DRAWN_DIE_COUNT * getStride(INSTANCE_LAYOUT)),
+    getStride(INSTANCE_LAYOUT),
+  ).setUsage(DynamicDrawUsage);
+
+  constructor(kind: DieKind, materials: [shadow: Material, die: Material]) {
+    const { vertexData, indices, solidIndexCount } = buildDieMesh(kind);
+    const geometry = new InstancedBufferGeometry().setIndex(indices);
+    geometry.addGroup(0, solidIndexCount, 0);
+    geometry.addGroup(0, indices.length, 1);
+    this.mesh = new Mesh(geometry, materials);
+    this.mesh.frustumCulled = false;
+    const vertexArray = new Float32Array(vertexData);
+    this.bindAttributes(
+      VERTEX_LAYOUT,
+      new InterleavedBuffer(vertexArray, getStride(VERTEX_LAYOUT)),
+    );
+    this.bindAttributes(INSTANCE_LAYOUT, this.instanceBuffer);
+  }
+
+  private bindAttributes(layout: AttributeLayout, buffer: InterleavedBuffer): void {
+    let offset = 0;
+    for (const [name, size] of Object.entries(layout)) {
+      this.mesh.geometry.setAttribute(name, new InterleavedBufferAttribute(buffer, size, offset));
+      offset += size;
+    }
+  }
+
+  clearDice(): void {
+    this.instances = [];
+  }
+
+  addDie(die: SceneDie): void {
+    this.instances.push(createInstance(die));
+  }
+
+  /** Writes every die's attributes at `progress`, in the order of `INSTANCE_LAYOUT`. */
+  updateInstances(progress: number): void {
+    const { array } = this.instanceBuffer;
+    let offset = 0;
+    const writeValues = (values: readonly number[]) => {
+      array.set(values, offset);
+      offset += values.length;
+    };
+    for (const instance of this.instances) {
+      const { die, tumblingColors, restColors } = instance;
+      const pose = samplePose(die.trajectory, progress);
+      const orientation = computeOrientation(die, pose);
+      const y = die.y + pose.offsetY - pose.height * LIFT_PER_HEIGHT * die.radius;
+      writeValues([die.x + pose.offsetX, y, die.radius * pose.scale, pose.height]);
+      writeValues(multiplyRotations(orientation, instance.resultRotation));
+      writeValues(orientation);
+      writeValues([pose.opacity, pose.emphasis, instance.bevelWidth, instance.overflow]);
+      for (let index = 0; index < restColors.length; index++) {
+        const start = tumblingColors[index];
+        array[offset++] = start + (restColors[index] - start) * pose.emphasis;
+      }
+      writeValues(instance.numeralData);
+    }
+    this.mesh.visible = this.instances.length > 0;
+    this.mesh.geometry.instanceCount = this.instances.length;
+    // The whole buffer is uploaded: native expo-gl ignores the range of `bufferSubData`.
+    this.instanceBuffer.needsUpdate = true;
+  }
+}

@@ -1,0 +1,153 @@
+import { ENGRAVING_SCALE } from './dieMesh';
+import { DIGIT_ATLAS } from './digitAtlas.generated';
+import { formatFloat, FRAGMENT_PRELUDE, GLYPH_CENTER_RANGE, VERTEX_PRELUDE } from './shaderChunks';
+
+const { characters, cellSize, digitHeight, distanceRange } = DIGIT_ATLAS;
+
+const LIGHTS = /* glsl */ `
+const vec3 KEY_LIGHT = vec3(-0.45, 0.62, 0.64);
+const vec3 KEY_HALF_VECTOR = vec3(-0.2485, 0.3424, 0.9061);
+const vec3 RIM_LIGHT = vec3(0.82, -0.5, -0.28);
+const vec3 RIM_TINT = vec3(0.42, 0.52, 1.0);
+`;
+
+const vertexShader = /* glsl */ `${VERTEX_PRELUDE}${LIGHTS}
+uniform float pixelRatio;
+// The bevel's normal, and the distance from the edge in bevel widths.
+out vec4 vBevel;
+// On a face: the marbling coordinates and the reflection coordinate. On a glyph: atlas coordinates.
+out vec3 vSurface;
+// The lit body colour or the glyph colour, and the opacity.
+flat out vec4 vColor;
+// The metal colour, and the rim's width in pixels.
+flat out vec4 vMetal;
+// A glyph's pixels per atlas value (0 on other parts) and the atlas value of its boundary.
+flat out vec2 vGlyph;
+
+void selectGlyph(float cell, float pixelHeight, float dilation) {
+  const float RANGE = ${formatFloat(distanceRange / digitHeight)};
+  vec2 cellPoint = 0.5 + detail.xy * ${formatFloat(digitHeight / cellSize)};
+  vSurface.xy = vec2(cellPoint.x, (cell + cellPoint.y) / ${formatFloat(characters.length)});
+  vGlyph = vec2(max(pixelHeight * RANGE, 2.0), 0.5 - dilation / RANGE);
+}
+
+void main() {
+  float emphasis = appearance.y;
+  float overflow = appearance.w * emphasis;
+  float pixelRadius = placement.z * pixelRatio;
+  // Bevels thicken on a small die, where their true width would be under one pixel.
+  float bevelWidth = appearance.z * max(1.0, 19.0 / pixelRadius);
+
+  vec4 rotation = part == RESULT_PART ? resultRotation : modelRotation;
+  vec3 point = rotateVector(position, rotation);
+  vec3 faceNormal = rotateVector(normal, rotation);
+  vec3 adjacent = rotateVector(adjacentNormal, rotation);
+  vec3 edgeNormal = normalize(faceNormal + adjacent);
+  bool isResultFace = dot(faceNormal, rotateVector(vec3(0.0, 0.0, 1.0), resultRotation)) > 0.999;
+
+  vCapsule = vec3(0.0);
+  vBevel = vec4(edgeNormal, 0.0);
+  vSurface = vec3(0.0);
+  vColor = vec4(bodyColor, appearance.x);
+  vMetal = vec4(mix(edgeColor, bodyColor, 0.3 * overflow), 1.0);
+  vGlyph = vec2(0.0);
+
+  if (part == RIM_PART) {
+    vec2 outward;
+    vMetal.a = bevelWidth * pixelRadius + 0.5;
+    point.xy += expandRim(faceNormal, adjacent, vMetal.a / pixelRadius, outward);
+    vBevel.xyz = mix(normalize(edgeNormal + vec3(0.0, 0.0, 0.9)), vec3(outward, 0.0), vCapsule.y);
+  } else if (part == FACE_PART) {
+    float inset = detail.x / bevelWidth;
+    vec3 inward = normalize(faceNormal * dot(faceNormal, adjacent) - adjacent);
+    vec3 crest = normalize(edgeNormal + vec3(0.0, 0.0, 0.9));
+    vec3 foot = normalize(faceNormal + 0.9 * inward * (1.0 - detail.y));
+    vBevel = detail.y > 0.5
+      ? vec4(mix(crest, foot, min(inset, 1.0)), 0.0)
+      : vec4(mix(crest, foot, inset), inset);
+
+    float diffuse = 0.5 + 0.5 * dot(faceNormal, KEY_LIGHT);
+    float brightness = 0.2 + 1.05 * diffuse * diffuse;
+    brightness = mix(brightness, isResultFace ? 1.08 : 0.74 * brightness, emphasis);
+    float rim = max(dot(faceNormal, RIM_LIGHT), 0.0);
+    vColor.rgb = bodyColor * brightness + (0.5 * bodyColor + 0.16 * RIM_TINT) * rim * rim;
+    vSurface = vec3(
+      position.xy * 4.2 + position.z * vec2(3.1, -2.7),
+      dot(faceNormal.xy, vec2(-0.75, 1.05)) + dot(point.xy - faceNormal.xy * dot(point, faceNormal), vec2(-0.6, 0.8))
+    );
+  } else if (part == ENGRAVING_PART) {
+    selectGlyph(detail.z, 0.4 * pixelRadius * (0.3 + 0.7 * faceNormal.z), 0.0);
+    float restOpacity = 0.26 * smoothstep(16.0, 30.0, placement.z) * (1.0 - overflow);
+    vColor.rgb = mix(numeralColor, edgeColor, emphasis);
+    vColor.a *= mix(0.92, restOpacity, emphasis) * smoothstep(0.05, 0.45, faceNormal.z);
+    if (isResultFace || leadingGlyphs.x < 0.0) point = vec3(0.0);
+  } else {
+    vec4 slotMask = vec4(equal(vec4(detail.z), vec4(0.0, 1.0, 2.0, 3.0)));
+    float glyph = detail.z > 3.5 ? numeral.x : dot(leadingGlyphs, slotMask);
+    float height = mix(numeral.z * ${formatFloat(ENGRAVING_SCALE)}, numeral.y, emphasis);
+    float centerX = (fract(glyph) - 0.5) * ${formatFloat(GLYPH_CENTER_RANGE)};
+    bool isFill = adjacentNormal.x > 0.5;
+    vec2 dropShadow = isFill ? vec2(0.0) : vec2(0.02, -0.035) * (1.0 - overflow);
+    vec3 offset = vec3((detail.xy + vec2(centerX, 0.0) + dropShadow) * height, 0.0);
+    // A numeral that outgrows its face also turns toward the viewer.
+    if (glyph >= 0.0) point += mix(rotateVector(offset, rotation), offset, max(overflow, 0.35 * emphasis));
+    selectGlyph(floor(glyph), height * pixelRadius, isFill ? 0.0 : 0.045 + 0.1 * overflow);
+    vColor.rgb = isFill ? numeralColor : 0.26 * bodyColor;
+    vColor.a *= mix(isFill ? 0.92 : 0.0, 1.0, emphasis) * smoothstep(0.05, 0.45, faceNormal.z);
+  }
+  gl_Position = projectOffset(point.xy);
+}
+`;
+
+const fragmentShader = /* glsl */ `${FRAGMENT_PRELUDE}${LIGHTS}
+uniform sampler2D digitAtlas;
+in vec4 vBevel;
+in vec3 vSurface;
+flat in vec4 vColor;
+flat in vec4 vMetal;
+flat in vec2 vGlyph;
+
+// A smooth periodic wave in [0, 1] that is cheaper than a sine.
+vec2 computeWave(vec2 phase) {
+  vec2 ramp = abs(2.0 * fract(phase) - 1.0);
+  return ramp * ramp * (3.0 - 2.0 * ramp);
+}
+
+vec3 shadeMetal() {
+  vec3 normal = normalize(vBevel.xyz);
+  float diffuse = clampUnit(0.3 + 0.8 * dot(normal, KEY_LIGHT));
+  float highlight = clampUnit(dot(normal, KEY_HALF_VECTOR) * 7.0 - 6.0);
+  float rim = clampUnit(dot(normal, RIM_LIGHT));
+  return vMetal.rgb * (mix(0.42 * vMetal.rgb, vec3(1.0), diffuse) + 0.42 * rim * rim)
+    + vec3(0.3, 0.32, 0.4) * highlight * highlight;
+}
+
+vec3 shadeBody() {
+  vec2 warp = computeWave(vSurface.yx * 0.21);
+  vec2 veins = computeWave(vSurface.xy * vec2(0.17, 0.3) + warp * 0.6 + warp.yx * 0.35);
+  float marbling = 0.9 + 0.26 * veins.x * veins.y;
+  // The face is recessed, so it darkens toward the bevel.
+  float occlusion = 1.0 - 0.75 / (0.6 + 0.7 * max(vBevel.w, 1.0));
+  // The reflection of a softbox, which sweeps across a face as it turns.
+  float reflection = clampUnit((vSurface.z - 0.2) * 9.0) * clampUnit(1.3 - vSurface.z);
+  return vColor.rgb * (1.12 + 0.2 * vSurface.z) * marbling * occlusion
+    + (0.08 + 0.2 * vColor.rgb) * reflection;
+}
+
+void main() {
+  float bodyCoverage = clampUnit((vBevel.w - 1.0) / max(fwidth(vBevel.w), 1e-4) + 0.5);
+  vec3 color = vColor.rgb;
+  float coverage;
+  if (vGlyph.x > 0.0) {
+    coverage = (textureLod(digitAtlas, vSurface.xy, 0.0).r - vGlyph.y) * vGlyph.x + 0.5;
+  } else {
+    color = mix(shadeMetal(), shadeBody(), bodyCoverage);
+    coverage = (1.0 - computeRimDistance()) * vMetal.a;
+  }
+  float alpha = clampUnit(coverage) * vColor.a * computeBoundaryFade(6.0);
+  fragmentColor = vec4(min(color, 1.0), 1.0) * alpha;
+}
+`;
+
+/** Enamel faces in a raised metal frame. Every edge is antialiased here, without multisampling. */
+export const DIE_SHADER = { vertexShader, fragmentShader };
