@@ -17,3 +17,11 @@ export function parseInteger(text: string): number | null {
   // `|| 0` maps -0 to 0.
   return match ? Number(match[1] + match[2]) || 0 : null;
 }
+
+/** Flips the sign of partly typed text. `0` becomes `-`, ready for the digits. */
+export function toggleSign(text: string): string {
+  const trimmedText = normalizeNumericText(text).trim();
+  return trimmedText.startsWith('-')
+    ? trimmedText.slice(1)
+    : `-${trimmedText.replace(/^\+?0*/, '')}`;
+}

@@ -1,4 +1,4 @@
-import { STANDARD_SIDES } from './limits';
+import { MAX_DIE_COUNT, STANDARD_SIDES } from './limits';
 import type { DieKind, Pool, PoolGroup } from './types';
 
 export const EMPTY_POOL: Pool = { groups: [], modifier: 0, d20Mode: 'normal' };
@@ -15,6 +15,11 @@ export function createGroup({ sides, isFudge }: DieKind, count: number, dieId?: 
 /** Counts the starting dice of one repetition. */
 export function countDice(pool: Pool): number {
   return pool.groups.reduce((sum, group) => sum + group.count, 0);
+}
+
+/** True when one more die per repetition would exceed `MAX_DIE_COUNT`. */
+export function isPoolFull(pool: Pool): boolean {
+  return (countDice(pool) + 1) * (pool.repeatCount ?? 1) > MAX_DIE_COUNT;
 }
 
 export function isSameDieKind(left: DieKind, right: DieKind): boolean {

@@ -85,3 +85,13 @@ export function prependRollRecords(
   const otherRecords = records.filter((record) => !newIds.has(record.id));
   return [...newRecords, ...otherRecords].slice(0, MAX_HISTORY_LENGTH);
 }
+
+/** Returns up to `maxCount` distinct formulas, newest first, with their repeat prefix. */
+export function listRecentFormulas(records: readonly RollRecord[], maxCount: number): string[] {
+  const formulas = new Set<string>();
+  for (const record of records) {
+    if (formulas.size === maxCount) break;
+    formulas.add(formatFormula(getRecordPool(record)));
+  }
+  return [...formulas];
+}

@@ -20,7 +20,14 @@ export function createStoredDataActions(
     poolActions.setPool(normalizePool({ ...pool, groups }));
   }
 
+  /** Empties the pool and the stage in memory, without a write. */
+  function resetSession(): void {
+    stores.pool.setState(INITIAL_POOL_STATE);
+    stores.stage.setState(INITIAL_STAGE_STATE);
+  }
+
   return {
+    resetSession,
     updateSettings: (changes: Partial<Settings>) => {
       void settings.updateValue((current) => ({ ...current, ...changes }));
     },
@@ -53,8 +60,7 @@ export function createStoredDataActions(
     },
     resetSettings: () => settings.removeValue(),
     deleteAllData: async () => {
-      stores.pool.setState(INITIAL_POOL_STATE);
-      stores.stage.setState(INITIAL_STAGE_STATE);
+      resetSession();
       const removals = [history, customDice, presets, settings].map((store) => store.removeValue());
       return (await Promise.all(removals)).every(Boolean);
     },

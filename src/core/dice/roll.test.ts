@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import {
+  createSuccessPool,
+  formatBreakdown,
+  formatFormula,
+  rerollSelectedDice,
+  rollPool,
+  supportsPartialReroll,
+} from '@/core';
+import { parsePool } from '@test/parsePool';
+import { createPoolArbitrary, PROPERTY_OPTIONS } from '@test/poolArbitraries';
+import { ScriptedRandomSource, SeededRandomSource } from '@test/randomSources';
+import { rollFormula } from '@test/rollFormula';
+
+/** Recomputes a total from the text of a breakdown alone, as a player would. */
+function sumBreakdown(breakdown: string): number {
+  const meets = (value: number, condition = '') => {
+    const target = Number(condition.replace(/\D/g, ''));
+    if (condition.startsWith('>')) return value >= target;
+    return condition.startsWith('<') ? value <= target : condition !== '' && value === target;
+  };
+  const groupPattern = /(-?) ?\d+d(?:\d+|F)([<>]?=\d+)?(?:f([<>]?=\d+))?\S* \[(.*?)\]/g;
+  let total = Number(/\] ([+-] \d+)(?: \(\w+\))? =/.exec(breakdown)?.[1].replace(' ', '') ?? 0);
+  for (const [, sign, success, failure, list] of breakdown.matchAll(groupPattern)) {
+    for (const dieText of list.split(', ').filter((text) => !text.startsWith('~~'))) {
+      const faces = dieText.replace(/!|\d+→/g, '').split('+');
+      const value = faces.reduce((sum, face) => sum + Number(face), 0);
+      const successScore = meets(value, success) ? 1 : -Number(meets(value, failure));
+      total += (sign ? -1 : 1) * (success ? successScore : value);
+    }
+  }
+  return total;
+}
+
+describe('rollPool', () => {
+  it.each([
+    ['adv', Math.max],
+    ['dis', Math.min],
+  ])('keeps the right D20 of all 400 pairs in mode %s', (mode, selectValue) => {
+    for (let pairIndex = 0; pairIndex < 400; pairIndex++) {
+      const pair = [Math.floor(pairIndex / 20) + 1, (pairIndex % 20) + 1];
+      const { total, groups } = rollFormula(`1d20 + 3 ${mode}`, pair);
+      expect(total).toBe(selectValue(...pair) + 3);
+      expect(groups[0].draws).toEqual(pair);
+      expect(groups[0].dice.filter((die) => die.status === 'dropped')).toHaveLength(1);
+    }
+  });
+
+  it.each([
+    ['2d6 + 1d8 + 2', [3, 5, 7], '2d6 [3, 5] + 1d8 [7] + 2 = 17'],
+    ['1d4 - 3', [2], '1d4 [2] - 3 = -1'],
+    ['1d20 + 5 adv', [7, 18], '1d20 [~~7~~, 18] + 5 (adv) = 23'],
+    ['2d6ro<=2', [1, 2, 5], '2d6ro<=2 [~~1~~, 2, 5] = 7'],
+    ['1d20min10', [3], '1d20min10 [3→10] = 10'],
+    ['2d6!', [6, 4, 5], '2d6! [6, !4, 5] = 15'],
+    ['2d6!!', [6, 4, 5], '2d6!! [6+4, 5] = 15'],
+    ['3dF', [1, 2, 3], '3dF [-1, 0, +1] = 0'],
+    ['3d10>=8f=1', [8, 1, 9], '3d10>=8f=1 [8, 1, 9] = 1 success'],
+  ])('breaks %s with %j down as %s', (formula, values, expectedBreakdown) => {
+    expect(formatBreakdown(rollFormula(formula, values))).toBe(expectedBreakdown);
+  });
+
+  it('always returns the total that its breakdown shows', () => {
+    fc.assert(
+      fc.property(createPoolArbitrary({ maxSides: 20 }), fc.integer(), (pool, seed) => {
+        const result = rollPool(pool, new SeededRandomSource(seed));
+        const breakdown = formatBreakdown(result);
+        expect(sumBreakdown(breakdown)).toBe(result.total);
+        expect(breakdown).toMatch(new RegExp(` = ${result.total}( success(es)?)?$`));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('rerollSelectedDice', () => {
+  it('draws only the selected dice and applies the keep rule again', () => {
+    const random = new ScriptedRandomSource([6]);
+    const previous = rollFormula('3d6kh2 + 1d4', [1, 3, 5, 2]);
+    const result = rerollSelectedDice(previous, [{ groupIndex: 0, dieIndex: 0 }], random);
+    expect(formatBreakdown(result)).toBe('3d6kh2 [6, ~~3~~, 5] + 1d4 [2] = 13');
+    expect(result.groups.map((group) => group.heldIndices)).toEqual([[1, 2], [0]]);
+  });
+
+  it.each(['2d6!', '2d6ro=1', '2x 2d6'])('is not supported for %s', (formula) => {
+    expect(supportsPartialReroll(parsePool(formula))).toBe(false);
+  });
+});
+
+describe('createSuccessPool', () => {
+  it.each([
+    ['3d6>=4ro=1', [4, 2, 6], '2d6>=4'],
+    ['1d6>=8!!', [6, 3], '1d6'],
+    ['2d6>=4', [1, 2], null],
+    ['2d6', [4, 5], null],
+    ['1d6>=4 + 1d8>=4', [4, 5], null],
+  ])('turns %s with %j into %p', (formula, values, expectedFormula) => {
+    const pool = createSuccessPool(rollFormula(formula, values));
+    expect(pool && formatFormula(pool)).toBe(expectedFormula);
+  });
+});
