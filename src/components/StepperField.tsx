@@ -2,14 +2,20 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '@/theme';
 
-import { MAX_FONT_SCALE } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { RepeatButton } from './RepeatButton';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 import { useSurfaceStyle } from './useSurfaceStyle';
 
+/** A blank as wide as a tabular digit. */
+const FIGURE_SPACE = '\u2007';
+
 interface StepperFieldProps extends Omit<ThemedTextInputProps, 'style'> {
   /** The accessible name of the field; the buttons are "Decrease <label>" and "Increase <label>". */
   label: string;
+  value: string;
+  /** Draws a plus sign before the digits without making it part of `value`. */
+  showsPlusSign?: boolean;
   canDecrease: boolean;
   canIncrease: boolean;
   onStep: (delta: 1 | -1) => void;
@@ -19,6 +25,7 @@ interface StepperFieldProps extends Omit<ThemedTextInputProps, 'style'> {
 /** A numeric text field between − and + buttons. The caller owns the text. */
 export function StepperField({
   label,
+  showsPlusSign,
   canDecrease,
   canIncrease,
   onStep,
@@ -29,6 +36,11 @@ export function StepperField({
   const width = MIN_TOUCH_SIZE * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   return (
     <View style={[styles.stepper, useSurfaceStyle('surfaceRaised'), style]}>
+      {showsPlusSign && (
+        <AppText aria-hidden variant="strong" style={styles.plusSign}>
+          +{FIGURE_SPACE.repeat(inputProps.value.length + 1)}
+        </AppText>
+      )}
       <RepeatButton
         icon="remove"
         label={`Decrease ${label.toLowerCase()}`}
@@ -57,6 +69,7 @@ export function StepperField({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.pill },
+  plusSign: { position: 'absolute', width: '100%', fontSize: 17, textAlign: 'center' },
   overBorder: { margin: -1 },
   input: {
     flexGrow: 1,
@@ -64,6 +77,7 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: 8,
     fontFamily: FONT_FAMILIES.black,
+    fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
 });

@@ -11,12 +11,13 @@ export const FONT_FAMILIES = {
   black: 'Figtree_900Black',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
-function createTextStyle(
-  weight: keyof typeof FONT_FAMILIES,
-  fontSize: number,
-  lineHeight: number,
-): TextStyle {
-  return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, fontVariant: ['tabular-nums'] };
+function createTextStyle(weight: keyof typeof FONT_FAMILIES, fontSize: number, lineHeight: number) {
+  return {
+    fontFamily: FONT_FAMILIES[weight],
+    fontSize,
+    lineHeight,
+    fontVariant: ['tabular-nums'],
+  } satisfies TextStyle;
 }
 
 export const TEXT_STYLES = StyleSheet.create({

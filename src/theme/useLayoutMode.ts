@@ -14,16 +14,24 @@ export interface LayoutMode {
   isCompact: boolean;
   /** The system text size is large enough that fixed rows must wrap or scroll. */
   hasLargeText: boolean;
+  /** The width of the column of controls, with its margins. */
+  controlsWidth: number;
+  /** The space between the parts of the Roll screen. */
+  gutter: number;
 }
 
 export function useLayoutMode(): LayoutMode {
   const { width, height, fontScale } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isSplit = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
   const minHeight = isSplit ? MIN_REGULAR_SPLIT_HEIGHT : MIN_REGULAR_HEIGHT;
+  const isCompact = height - top - bottom < minHeight;
+  const splitWidth = Math.min(Math.max((width - left - right) / 2, 320), 440);
   return {
     isSplit,
-    isCompact: height - top - bottom < minHeight,
+    isCompact,
+    controlsWidth: isSplit ? splitWidth : width,
+    gutter: isCompact ? 4 : 8,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   };
 }

@@ -1,0 +1,23 @@
+/** DOM event handlers that react-native-web forwards to the element. Phones ignore these props. */
+import type { KeyboardEvent, MouseEvent, WheelEvent } from 'react';
+
+/** Lets a mouse wheel, which has one axis, move a horizontal scroller. */
+export const WHEEL_SCROLL_PROPS: object = {
+  onWheel: ({ currentTarget, deltaX, deltaY }: WheelEvent) => {
+    if (deltaX === 0) currentTarget.scrollLeft += deltaY;
+  },
+};
+
+/** Leaves the focus in the current text field when the control is pressed, as phones do. */
+export const KEEP_FOCUS_PROPS: object = {
+  onMouseDown: (event: MouseEvent) => event.preventDefault(),
+};
+
+/** react-native-web handles Space on buttons only; radios, switches and tabs need it too. */
+export const SPACE_KEY_PROPS: object = {
+  onKeyDown: (event: KeyboardEvent<HTMLElement>) => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  },
+};
