@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
+import type { RollResult } from '@/core';
+import { DieGlyph } from '@/features/dice';
+import { RADII } from '@/theme';
+
+import { buildGroupViews, describeDie, type RolledDieView } from '../logic/dieViews';
+
+const MAX_LARGE_DIE_COUNT = 4;
+
+interface DieCellProps {
+  die: RolledDieView;
+  size: number;
+  isSelected: boolean;
+  onToggle?: (die: RolledDieView) => void;
+}
+
+function DieCell({ die, size, isSelected, onToggle }: DieCellProps) {
+  const selectedStyle = useSurfaceStyle('surfaceSelected');
+  const content = (
+    <>
+      <DieGlyph die={die} size={size} />
+      {die.derivation !== null && (
+        <AppText variant="small" color="textSecondary" style={styles.derivation}>
+          {die.derivation}
+        </AppText>
+      )}
+    </>
+  );
+  if (!onToggle) {
+    return (
+      <View accessible role="img" aria-label={describeDie(die)} style={styles.cell}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={describeDie(die)}
+      aria-checked={isSelected}
+      onPress={() => onToggle(die)}
+      style={[styles.cell, isSelected && selectedStyle]}
+    >
+      {content}
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="checkmark-circle" size={16} color="accent" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface ResultDiceProps {
+  result: RollResult;
+  selection?: readonly RolledDieView[];
+  /** Makes each die a checkbox. */
+  onToggle?: DieCellProps['onToggle'];
+}
+
+/** Every die of a result, by group. */
+export function ResultDice({ result, selection = [], onToggle }: ResultDiceProps) {
+  const groups = buildGroupViews(result);
+  const size = groups.every(({ dice }) => dice.length <= MAX_LARGE_DIE_COUNT) ? 60 : 44;
+  return groups.map(({ title, subtotal, dice }, groupIndex) => (
+    <View key={groupIndex} style={styles.group}>
+      {groups.length > 1 && (
+        <View style={styles.groupHeader}>
+          <AppText variant="captionStrong" color="textSecondary">
+            {title}
+          </AppText>
+          <AppText variant="captionStrong">{subtotal}</AppText>
+        </View>
+      )}
+      <View style={styles.grid}>
+        {dice.map((die) => (
+          <DieCell
+            key={die.key}
+            die={die}
+            size={size}
+            isSelected={selection.some(({ key }) => key === die.key)}
+            onToggle={onToggle}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 4 },
+  groupHeader: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  cell: {
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADII.small,
+  },
+  derivation: { maxWidth: 240, textAlign: 'center' },
+  checkmark: { position: 'absolute', top: -4, left: -4 },
+});

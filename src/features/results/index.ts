@@ -1,0 +1,3 @@
+export * from './components/BreakdownText';
+export * from './components/ResultDice';
+export * from './components/ValuesSheet';

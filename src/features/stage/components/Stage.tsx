@@ -1,0 +1,83 @@
+import { startTransition, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components';
+import { usePoolState, useSetting, useStageState } from '@/data';
+import { OddsLine, OddsSheet } from '@/features/probability';
+import { ValuesSheet } from '@/features/results';
+import { MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+
+import { buildStageView, getRollOddsSubject, type OddsSubject } from '../logic/stageView';
+import { ResultArea } from './ResultArea';
+import { MAX_STAGE_FONT_SCALE } from './ResultSummary';
+import { StageBackground } from './StageBackground';
+import { StageTray } from './StageTray';
+
+export function Stage() {
+  const { colors } = useTheme();
+  const pool = usePoolState((state) => state.pool);
+  const preset = usePoolState((state) => state.preset);
+  const stage = useStageState((state) => state);
+  const showsOdds = useSetting('showOdds');
+  const [isValuesSheetOpen, setIsValuesSheetOpen] = useState(false);
+  const [oddsSheetSubject, setOddsSheetSubject] = useState<OddsSubject | null>(null);
+  const { title, isResultStale, oddsSubject } = buildStageView({ pool, preset }, stage);
+  const { roll, isRolling } = stage;
+
+  return (
+    <View testID="stage" style={[styles.stage, { borderColor: colors.borderAccent }]}>
+      <StageBackground />
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {showsOdds && oddsSubject && (
+          <OddsLine
+            pool={oddsSubject.pool}
+            total={oddsSubject.total}
+            isPaused={isRolling}
+            onPress={() => setOddsSheetSubject(oddsSubject)}
+          />
+        )}
+      </View>
+      <StageTray />
+      <ResultArea
+        isStale={isResultStale}
+        onOpenValues={() => startTransition(() => setIsValuesSheetOpen(true))}
+      />
+      {isValuesSheetOpen && roll && (
+        <ValuesSheet
+          roll={roll}
+          onOpenOdds={() => setOddsSheetSubject(getRollOddsSubject(roll))}
+          onClose={() => setIsValuesSheetOpen(false)}
+        />
+      )}
+      {oddsSheetSubject && (
+        <OddsSheet {...oddsSheetSubject} onClose={() => setOddsSheetSubject(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden', borderWidth: 1, borderRadius: RADII.large },
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    height: MIN_TOUCH_SIZE,
+    // The lower part of the odds line's touch target overlaps the tray's margin.
+    marginBottom: -12,
+    paddingHorizontal: 16,
+    pointerEvents: 'box-none',
+  },
+  title: { flex: 1 },
+});
