@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconButton, SegmentedControl, type SegmentOption } from '@/components';
+import { useActions, useSetting, type Settings } from '@/data';
+import { PoolEditor } from '@/features/pool';
+import { PresetGrid, PresetToolbar } from '@/features/presets';
+import { RADII, useLayoutMode } from '@/theme';
+
+import { FormulaButton } from './FormulaButton';
+import type { PoolSheet } from './PoolSheets';
+
+const PANEL_VIEW_OPTIONS: readonly SegmentOption<Settings['panelView']>[] = [
+  { value: 'dice', label: 'Dice' },
+  { value: 'presets', label: 'Saved', testID: 'presets-segment' },
+];
+
+/** The height of `PoolEditor` at the default text size; saved rolls take the same space. */
+const BODY_HEIGHTS = { regular: 228, compact: 164 };
+
+interface ControlPanelProps {
+  onOpenSheet: (sheet: PoolSheet) => void;
+  onOpenCustomDice: () => void;
+  onManagePresets: () => void;
+}
+
+export function ControlPanel({
+  onOpenSheet,
+  onOpenCustomDice,
+  onManagePresets,
+}: ControlPanelProps) {
+  const { updateSettings } = useActions();
+  const panelView = useSetting('panelView');
+  const { isCompact, gutter } = useLayoutMode();
+  const showsPresets = panelView === 'presets';
+  const openFormulaSheet = () => onOpenSheet({ kind: 'formula' });
+  const presetToolbar = <PresetToolbar onManage={onManagePresets} />;
+
+  return (
+    <Card style={[styles.panel, { padding: gutter, gap: gutter }]}>
+      {!isCompact && (
+        <View style={styles.row}>
+          <SegmentedControl
+            label="Control panel"
+            options={PANEL_VIEW_OPTIONS}
+            value={panelView}
+            onChange={(view) => updateSettings({ panelView: view })}
+            style={styles.viewSwitch}
+          />
+          {showsPresets ? (
+            presetToolbar
+          ) : (
+            <>
+              <FormulaButton onPress={openFormulaSheet} />
+              <IconButton
+                testID="save-preset-button"
+                icon="bookmark-outline"
+                label="Save this roll"
+                onPress={() => onOpenSheet({ kind: 'save' })}
+              />
+            </>
+          )}
+        </View>
+      )}
+      {showsPresets ? (
+        <View style={{ height: BODY_HEIGHTS[isCompact ? 'compact' : 'regular'], gap: gutter }}>
+          {isCompact && <View style={styles.row}>{presetToolbar}</View>}
+          <PresetGrid />
+        </View>
+      ) : (
+        <PoolEditor
+          onEditGroup={(groupIndex) => onOpenSheet({ kind: 'group', groupIndex })}
+          onEditRepeat={openFormulaSheet}
+          onOpenCustomDice={onOpenCustomDice}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { overflow: 'hidden', borderRadius: RADII.large },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  viewSwitch: { minWidth: 132 },
+});

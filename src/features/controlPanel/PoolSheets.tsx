@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { listRecentFormulas, type Pool } from '@/core';
+import { useActions, usePoolState, useRollRecords } from '@/data';
+import { FormulaSheet, GroupSheet } from '@/features/formula';
+import { SavePresetSheet } from '@/features/presets';
+
+const RECENT_FORMULA_COUNT = 8;
+
+export type PoolSheet = { kind: 'formula' | 'save' } | { kind: 'group'; groupIndex: number };
+
+/** Connects the open sheet of the control panel to the pool. */
+export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () => void }) {
+  const { setPool, loadPool, loadAndRollPool } = useActions();
+  const pool = usePoolState((state) => state.pool);
+  const records = useRollRecords();
+  const [typedPool, setTypedPool] = useState<Pool | null>(null);
+
+  if (sheet.kind === 'group') {
+    return (
+      <GroupSheet pool={pool} groupIndex={sheet.groupIndex} onChange={setPool} onClose={onClose} />
+    );
+  }
+  if (sheet.kind === 'save') {
+    return <SavePresetSheet pool={pool} onSaved={onClose} onClose={onClose} />;
+  }
+
+  const closeAfter = (applyPool: (newPool: Pool) => void) => (newPool: Pool) => {
+    applyPool(newPool);
+    onClose();
+  };
+  return (
+    <>
+      <FormulaSheet
+        pool={pool}
+        recentFormulas={listRecentFormulas(records, RECENT_FORMULA_COUNT)}
+        onLoad={closeAfter(loadPool)}
+        onRoll={closeAfter(loadAndRollPool)}
+        onSave={setTypedPool}
+        onClose={onClose}
+      />
+      {typedPool && (
+        <SavePresetSheet pool={typedPool} onSaved={onClose} onClose={() => setTypedPool(null)} />
+      )}
+    </>
+  );
+}

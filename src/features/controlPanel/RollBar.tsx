@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconButton } from '@/components';
+import { useActions, usePoolState, useSetting } from '@/data';
+import { useLayoutMode } from '@/theme';
+
+import { FORMULA_BUTTON_LABEL } from './FormulaButton';
+
+/** Clear and Roll. In the compact layout it also holds the Saved and formula controls. */
+export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
+  const { clearPool, rollCurrentPool, updateSettings } = useActions();
+  const { isCompact, hasLargeText } = useLayoutMode();
+  const showsPresets = useSetting('panelView') === 'presets';
+  const canRoll = usePoolState(({ pool }) => pool.groups.length > 0 || pool.d20Mode !== 'normal');
+  const hasModifier = usePoolState(
+    ({ pool, modifierDraft }) => pool.modifier !== 0 || modifierDraft !== null,
+  );
+  const clearProps = {
+    testID: 'clear-pool-button',
+    disabled: !canRoll && !hasModifier,
+    onPress: clearPool,
+  };
+  return (
+    <View style={[styles.bar, !isCompact && styles.regularBar]}>
+      {hasLargeText ? (
+        <IconButton {...clearProps} icon="trash-outline" color="danger" label="Clear pool" />
+      ) : (
+        <Button
+          {...clearProps}
+          variant="danger"
+          label={isCompact ? 'Clear' : 'Clear pool'}
+          aria-label="Clear pool"
+        />
+      )}
+      {isCompact && (
+        <>
+          <IconButton
+            testID="presets-segment"
+            role="switch"
+            aria-checked={showsPresets}
+            icon={showsPresets ? 'bookmarks' : 'bookmarks-outline'}
+            label="Saved"
+            variant={showsPresets ? 'accent' : 'neutral'}
+            onPress={() => updateSettings({ panelView: showsPresets ? 'dice' : 'presets' })}
+          />
+          <IconButton
+            testID="formula-button"
+            icon="create-outline"
+            label={FORMULA_BUTTON_LABEL}
+            onPress={onOpenFormula}
+          />
+        </>
+      )}
+      <Button
+        testID="roll-button"
+        variant="primary"
+        label="Roll"
+        onPress={rollCurrentPool}
+        style={[styles.rollButton, !canRoll && styles.idleRollButton]}
+        labelStyle={styles.rollLabel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 8 },
+  regularBar: { minHeight: 56 },
+  rollButton: { flex: 1, paddingHorizontal: 4 },
+  idleRollButton: { opacity: 0.7 },
+  rollLabel: { fontSize: 18, lineHeight: 22, letterSpacing: 2, textTransform: 'uppercase' },
+});

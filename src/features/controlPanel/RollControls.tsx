@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useActions } from '@/data';
+import { useLayoutMode } from '@/theme';
+
+import { ControlPanel } from './ControlPanel';
+import { PoolSheets, type PoolSheet } from './PoolSheets';
+import { RollBar } from './RollBar';
+import { useRollShortcuts } from './useRollShortcuts';
+
+interface RollControlsProps {
+  onOpenCustomDice: () => void;
+  onManagePresets: () => void;
+}
+
+/** The control panel, the Roll button and the sheets that they open. */
+export function RollControls(props: RollControlsProps) {
+  const { commitModifierDraft, rollCurrentPool } = useActions();
+  const { hasLargeText } = useLayoutMode();
+  const [sheet, setSheet] = useState<PoolSheet | null>(null);
+
+  const openSheet = (newSheet: PoolSheet) => {
+    commitModifierDraft();
+    setSheet(newSheet);
+  };
+  const openFormulaSheet = () => openSheet({ kind: 'formula' });
+  useRollShortcuts({
+    isEnabled: useIsFocused(),
+    onRoll: rollCurrentPool,
+    onOpenFormula: openFormulaSheet,
+  });
+
+  const panel = <ControlPanel {...props} onOpenSheet={openSheet} />;
+  return (
+    <>
+      {hasLargeText ? (
+        <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled" style={styles.scroller}>
+          {panel}
+        </ScrollView>
+      ) : (
+        panel
+      )}
+      <RollBar onOpenFormula={openFormulaSheet} />
+      {sheet && <PoolSheets sheet={sheet} onClose={() => setSheet(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ scroller: { flexGrow: 0 } });

@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { FlatList, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+
+import { MAX_FONT_SCALE, ScrollCueFrame } from '@/components';
+import { clampNumber, STANDARD_SIDES } from '@/core';
+import { useCustomDice } from '@/data';
+import { MIN_TOUCH_SIZE, useLayoutMode } from '@/theme';
+
+import { arrangePaletteColumns, VISIBLE_COLUMN_COUNT } from '../logic/paletteLayout';
+import { CustomDiceTile, DieTile, type PaletteDie } from './PaletteTile';
+
+const STANDARD_DICE: readonly PaletteDie[] = STANDARD_SIDES.map((sides) => ({ sides }));
+
+/** The one-row palette starts centred on D4 to D20: six tiles around the start of the fifth. */
+const COMPACT_CENTER_INDEX = 4;
+const COMPACT_VISIBLE_TILE_COUNT = 6.7;
+
+interface DiePaletteProps {
+  onOpenCustomDice: () => void;
+}
+
+interface PaletteListProps extends DiePaletteProps {
+  scrollProps: ScrollViewProps;
+  width: number;
+}
+
+function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps) {
+  const customDice = useCustomDice();
+  const isFocused = useIsFocused();
+  const { isCompact } = useLayoutMode();
+  const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const listRef = useRef<FlatList>(null);
+  const revealedDieCount = useRef(customDice.length);
+
+  const rowCount = isCompact ? 1 : 2;
+  // Null is the tile that opens the custom dice manager.
+  const columns = arrangePaletteColumns([...STANDARD_DICE, ...customDice, null], rowCount);
+  const gap = isCompact ? 2 : 8;
+  const regularColumnCount = Math.min(columns.length, VISIBLE_COLUMN_COUNT + 0.5);
+  const visibleColumnCount = isCompact ? COMPACT_VISIBLE_TILE_COUNT : regularColumnCount;
+  const stride = Math.max((width + gap) / visibleColumnCount, MIN_TOUCH_SIZE * fontScale + gap);
+  const tileHeight = 38 + 14 * fontScale;
+  const initialOffset = isCompact ? COMPACT_CENTER_INDEX * stride - (width + gap) / 2 : 0;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: initialOffset, animated: false });
+  }, [initialOffset]);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    if (customDice.length > revealedDieCount.current) {
+      listRef.current?.scrollToOffset({
+        offset: columns.length * stride - gap - width,
+        animated: false,
+      });
+    }
+    revealedDieCount.current = customDice.length;
+  }, [isFocused, customDice.length, columns.length, stride, gap, width]);
+
+  return (
+    <View testID="die-palette" style={{ height: rowCount * (tileHeight + gap) - gap }}>
+      {width > 0 && (
+        <FlatList
+          {...scrollProps}
+          ref={listRef}
+          data={columns}
+          contentOffset={{ x: initialOffset, y: 0 }}
+          windowSize={3}
+          maxToRenderPerBatch={4}
+          getItemLayout={(_, index) => ({ index, length: stride, offset: stride * index })}
+          renderItem={({ item, index }: { item: (PaletteDie | null)[]; index: number }) => (
+            <View
+              style={{
+                width: stride - gap,
+                gap,
+                marginRight: index < columns.length - 1 ? gap : 0,
+              }}
+            >
+              {item.map((die) => (
+                <View key={die?.sides ?? 0} style={{ height: tileHeight }}>
+                  {die ? <DieTile die={die} /> : <CustomDiceTile onPress={onOpenCustomDice} />}
+                </View>
+              ))}
+            </View>
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DiePalette({ onOpenCustomDice }: DiePaletteProps) {
+  return (
+    <ScrollCueFrame>
+      {(scrollProps, width) => (
+        <PaletteList scrollProps={scrollProps} width={width} onOpenCustomDice={onOpenCustomDice} />
+      )}
+    </ScrollCueFrame>
+  );
+}

@@ -1,0 +1,111 @@
+import { useEffect, useRef } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+
+import { AppText, Button, MAX_FONT_SCALE, ScrollCueFrame } from '@/components';
+import { isPoolFull } from '@/core';
+import { usePoolState } from '@/data';
+import { MIN_TOUCH_SIZE } from '@/theme';
+
+import { findGrownGroupIndex } from '../logic/findGrownGroupIndex';
+import { GroupChip } from './GroupChip';
+
+const CHIP_GAP = 8;
+
+interface PoolStripProps {
+  onEditGroup: (groupIndex: number) => void;
+  onEditRepeat: () => void;
+}
+
+interface ChipListProps extends PoolStripProps {
+  scrollProps: ScrollViewProps;
+  width: number;
+  height: number;
+}
+
+function ChipList({ onEditGroup, onEditRepeat, scrollProps, width, height }: ChipListProps) {
+  const groups = usePoolState(({ pool }) => pool.groups);
+  const repeatCount = usePoolState(({ pool }) => pool.repeatCount);
+  const isFull = usePoolState(({ pool }) => isPoolFull(pool));
+  const scrollRef = useRef<ScrollView>(null);
+  const chipRefs = useRef<(View | null)[]>([]);
+  const contentRef = useRef<View>(null);
+  const scrollOffset = useRef(0);
+  const previousGroups = useRef(groups);
+
+  // Scrolls the least distance that shows the whole chip of a die that was just added.
+  useEffect(() => {
+    const groupIndex = findGrownGroupIndex(previousGroups.current, groups);
+    previousGroups.current = groups;
+    if (groupIndex < 0 || !contentRef.current) return;
+    chipRefs.current[groupIndex]?.measureLayout(contentRef.current, (left, _top, chipWidth) => {
+      const x = Math.min(left, Math.max(scrollOffset.current, left + chipWidth - width));
+      scrollRef.current?.scrollTo({ x });
+    });
+  }, [groups, width]);
+
+  return (
+    <ScrollView
+      {...scrollProps}
+      ref={scrollRef}
+      onScroll={(event) => {
+        scrollOffset.current = event.nativeEvent.contentOffset.x;
+        scrollProps.onScroll?.(event);
+      }}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.chips, { height }]}>
+        {repeatCount !== undefined && (
+          <Button
+            variant="accent"
+            icon="repeat"
+            label={`${repeatCount}×`}
+            aria-label={`Repeat ${repeatCount}×`}
+            onPress={onEditRepeat}
+          />
+        )}
+        {groups.map((group, groupIndex) => (
+          <GroupChip
+            key={groupIndex}
+            ref={(view) => {
+              chipRefs.current[groupIndex] = view;
+            }}
+            group={group}
+            groupIndex={groupIndex}
+            canIncrease={!isFull}
+            onEdit={onEditGroup}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+export function PoolStrip(props: PoolStripProps) {
+  const isEmpty = usePoolState(({ pool }) => pool.groups.length === 0);
+  const { fontScale } = useWindowDimensions();
+  const height = Math.max(MIN_TOUCH_SIZE, 36 * Math.min(fontScale, MAX_FONT_SCALE));
+  if (isEmpty) {
+    return (
+      <View style={[styles.empty, { height }]}>
+        <AppText color="textSecondary">Add dice to start a pool</AppText>
+      </View>
+    );
+  }
+  return (
+    <ScrollCueFrame>
+      {(scrollProps, width) => (
+        <ChipList {...props} scrollProps={scrollProps} width={width} height={height} />
+      )}
+    </ScrollCueFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: CHIP_GAP },
+  empty: { alignItems: 'center', justifyContent: 'center' },
+});
