@@ -1,0 +1,2 @@
+export * from './components/HistoryList';
+export * from './useVisibleRollRecords';

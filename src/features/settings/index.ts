@@ -1,0 +1,3 @@
+export * from './AboutSection';
+export * from './DataSection';
+export * from './PreferenceSections';

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { CustomDiceScreen } from '@/screens/CustomDiceScreen';
+import { FairnessScreen } from '@/screens/FairnessScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { PresetsScreen } from '@/screens/PresetsScreen';
+import { RollScreen } from '@/screens/RollScreen';
+import type { StackRoutes, TabRoutes } from '@/screens/routes';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Every screen draws its own header. */
+const SCREEN_OPTIONS = { headerShown: false };
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Roll" component={RollScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="CustomDice" component={CustomDiceScreen} />
+      <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen name="Fairness" component={FairnessScreen} />
+    </Stack.Navigator>
+  );
+}
