@@ -6,7 +6,6 @@ import {
   findQuantile,
   getProbability,
   tryComputeDistribution,
-  type DistributionCache,
   type PoolDistribution,
 } from '@/core';
 import referenceCases from '@test/fixtures/distributions.json';
@@ -74,7 +73,7 @@ describe('work limit', () => {
     expectNormalized(await computeFormula(formula));
   });
 
-  test.each(['100d1000kh50', '100d100dh10dl10', '20d1000!dl1'])(
+  test.each(['100d1000kh50', '100d100dh10dl10', '20d1000!dl1', '100d1000!>=501kh50'])(
     'refuses %s from the estimate alone',
     async (formula) => {
       expect(tryComputeDistribution(parsePool(formula), 200_000)).toBeNull();
@@ -86,16 +85,15 @@ describe('work limit', () => {
 describe('scheduling', () => {
   test('a timer can abort the computation, and a later call completes it', async () => {
     const pool = parsePool('100d100kh50');
-    const cache: DistributionCache = new Map();
     const controller = new AbortController();
     setTimeout(() => controller.abort(), 0);
     // Every slice ends after a few steps, however fast the machine is.
     let clockMs = 0;
     const clock = jest.spyOn(performance, 'now').mockImplementation(() => clockMs++);
-    const abortedRun = computeDistribution(pool, { cache, signal: controller.signal });
+    const abortedRun = computeDistribution(pool, { signal: controller.signal });
     await expect(abortedRun).rejects.toThrow('signal aborted the task');
     clock.mockRestore();
-    expect((await computeDistribution(pool, { cache }))?.range).toEqual({ min: 50, max: 5000 });
+    expect((await computeDistribution(pool))?.range).toEqual({ min: 50, max: 5000 });
   });
 
   test('a change of modifier reuses the cached probabilities', async () => {

@@ -13,15 +13,11 @@ const MAX_CACHE_SIZE = 16;
 type DistributionTask = SlicedTask<PoolDistribution | null>;
 
 /** Finished and interrupted tasks by formula, least recently used first. */
-export type DistributionCache = Map<string, DistributionTask>;
+const cache = new Map<string, DistributionTask>();
 
-const sharedCache: DistributionCache = new Map();
-
-export interface DistributionOptions {
+interface DistributionOptions {
   /** Aborting rejects the promise. A later call for the same dice resumes the work. */
   signal?: AbortSignal;
-  /** Defaults to a cache that all callers share. */
-  cache?: DistributionCache;
 }
 
 function* computeDiceDistribution(pool: Pool): Steps<PoolDistribution | null> {
@@ -47,7 +43,7 @@ function* computeDiceDistribution(pool: Pool): Steps<PoolDistribution | null> {
   };
 }
 
-function acquireTask(pool: Pool, cache: DistributionCache): DistributionTask {
+function acquireTask(pool: Pool): DistributionTask {
   const key = formatFormula({ ...pool, modifier: 0, repeatCount: 1 });
   const task = cache.get(key) ?? new SlicedTask(computeDiceDistribution(pool));
   cache.delete(key);
@@ -74,9 +70,9 @@ function applyModifier(distribution: PoolDistribution, modifier: number): PoolDi
  */
 export async function computeDistribution(
   pool: Pool,
-  { signal, cache = sharedCache }: DistributionOptions = {},
+  { signal }: DistributionOptions = {},
 ): Promise<PoolDistribution | null> {
-  const distribution = await acquireTask(pool, cache).runToCompletion(signal);
+  const distribution = await acquireTask(pool).runToCompletion(signal);
   return distribution && applyModifier(distribution, pool.modifier);
 }
 
@@ -88,6 +84,6 @@ export function tryComputeDistribution(
   pool: Pool,
   maxOperationCount: number,
 ): PoolDistribution | null | undefined {
-  const distribution = acquireTask(pool, sharedCache).runWithinBudget(maxOperationCount);
+  const distribution = acquireTask(pool).runWithinBudget(maxOperationCount);
   return distribution && applyModifier(distribution, pool.modifier);
 }

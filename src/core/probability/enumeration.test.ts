@@ -50,8 +50,9 @@ function enumerateDie(group: PoolGroup, segments: readonly Script[]): Script[] {
         const random = { drawUint32: () => (draws.at(drawCount++) ?? drawCount) - 1 };
         const [{ dice }] = rollPool(pool, random).groups;
         const values = dice.filter((die) => die.status === 'counted').map((die) => die.value);
-        if (drawCount > draws.length) mergeScript(unfinished, [...draws].sort().join(), script);
-        else mergeScript(finished, values.sort().join(), script);
+        const key = values.sort().join();
+        if (drawCount > draws.length) mergeScript(unfinished, `${draws.length}:${key}`, script);
+        else mergeScript(finished, key, script);
       }
     }
     prefixes = [...unfinished.values()].filter((prefix) => prefix.probability > 1e-40);
@@ -112,7 +113,10 @@ async function expectEnumeratedDistribution(pool: Pool, dieScripts = listDieScri
 }
 
 test('generated pools match the enumeration', async () => {
-  const pools = createPoolArbitrary({ maxSides: 5, maxCount: 4, maxGroupCount: 2 });
+  // A die with several exploding faces has too many scripts to combine with other dice.
+  const pools = createPoolArbitrary({ maxSides: 5, maxCount: 4, maxGroupCount: 2 }).filter((pool) =>
+    pool.groups.every(({ sides, rules }) => (rules?.explode?.threshold ?? sides) === sides),
+  );
   const property = fc.asyncProperty(pools, async (pool) => {
     const dieScripts = listDieScripts(pool);
     fc.pre(dieScripts.reduce((product, scripts) => product * scripts.length, 1) <= 2000);

@@ -9,18 +9,11 @@ import { MAX_EXPLOSION_COUNT } from '../dice/limits';
 import { getDropCounts } from '../dice/rules';
 import type { GroupRules } from '../dice/types';
 import { clampNumber } from '../numbers';
-import { computeBinomialProbability } from './binomial';
-import { CALL_COST, createKernel, listFaces } from './convolution';
+import { getBinomialCoefficient } from './binomial';
+import { CALL_COST, createKernel } from './convolution';
 import { createDieModel, sumProbabilities, type DrawFaces } from './dieModel';
 import { addRanges, mergeRanges, scaleRange } from './distribution';
-import {
-  planConstant,
-  planDiceSum,
-  planMixture,
-  planSum,
-  type Plan,
-  type WeightedPlan,
-} from './plan';
+import { planMixture, planSum, type Plan, type WeightedPlan } from './plan';
 import { planSelection, type Selection } from './selection';
 import type { Steps } from './slicedTask';
 import type { TotalRange } from './types';
@@ -70,6 +63,44 @@ export function computeExplodingRange(
   return ranges.reduce(mergeRanges);
 }
 
+/** Counts the ways to distribute explosions over uncapped dice, by inclusion-exclusion. */
+function countArrangements(explosionCount: number, dieCount: number): number {
+  if (dieCount === 0) return 1;
+  let arrangementCount = 0;
+  for (let excessCount = 0; excessCount * MAX_CHAIN_LENGTH <= explosionCount; excessCount++) {
+    const freeCount = explosionCount - excessCount * MAX_CHAIN_LENGTH;
+    arrangementCount +=
+      (-1) ** excessCount *
+      getBinomialCoefficient(dieCount, excessCount) *
+      getBinomialCoefficient(freeCount + dieCount - 1, freeCount);
+  }
+  return arrangementCount;
+}
+
+/** Generates the joint distribution of the numbers of terminal and exploding dice. */
+function* generateDieCounts(dieCount: number, explosionProbability: number) {
+  for (let cappedCount = 0; cappedCount <= dieCount; cappedCount++) {
+    const terminalCount = dieCount - cappedCount;
+    const cappedDrawCount = cappedCount * MAX_CHAIN_LENGTH;
+    const capWeight =
+      getBinomialCoefficient(dieCount, cappedCount) * explosionProbability ** cappedDrawCount;
+    if (capWeight < MIN_CASE_PROBABILITY) return;
+    for (let extraCount = 0; extraCount <= terminalCount * MAX_EXPLOSION_COUNT; extraCount++) {
+      const probability =
+        capWeight *
+        countArrangements(extraCount, terminalCount) *
+        explosionProbability ** extraCount *
+        (1 - explosionProbability) ** terminalCount;
+      if (probability >= MIN_CASE_PROBABILITY) {
+        yield { terminalCount, explodingCount: cappedDrawCount + extraCount, probability };
+      } else if (extraCount > terminalCount) {
+        // This is past the mode, because `explosionProbability` is at most 1/2.
+        break;
+      }
+    }
+  }
+}
+
 export function* planExplodingSelection(
   faces: DrawFaces,
   dieCount: number,
@@ -77,34 +108,17 @@ export function* planExplodingSelection(
 ): Steps<Plan> {
   const terminalDie = createDieModel(faces.terminal);
   const explodingDie = createDieModel(faces.exploding);
-  const explosionProbability = sumProbabilities(faces.exploding);
-  const capMass = explosionProbability ** MAX_CHAIN_LENGTH;
-  // Its score is the number of explosions of a starting die that is not capped.
-  const counterDie = createDieModel(
-    Array.from({ length: MAX_CHAIN_LENGTH }, (_, score) => ({
-      score,
-      probability: explosionProbability ** score,
-    })),
-  );
+  const dieCounts = generateDieCounts(dieCount, sumProbabilities(faces.exploding));
 
   // Cases with the same terminal selection share one convolution.
   const branches = new Map<string, { terminal: Selection; cases: WeightedPlan[] }>();
-  for (let cappedCount = 0; cappedCount <= dieCount; cappedCount++) {
-    const capWeight = computeBinomialProbability(dieCount, cappedCount, capMass, 1 - capMass);
-    if (capWeight < MIN_CASE_PROBABILITY) break;
-    const terminalCount = dieCount - cappedCount;
-    const counts = yield* planDiceSum(planConstant(0), counterDie, terminalCount).execute();
-    for (const { score: explosionCount, probability } of listFaces(counts)) {
-      const weight = capWeight * probability;
-      if (weight < MIN_CASE_PROBABILITY) continue;
-      const explodingCount = cappedCount * MAX_CHAIN_LENGTH + explosionCount;
-      const { terminal, exploding } = splitSelection(terminalCount, explodingCount, rules);
-      const key = `${terminal.lowest},${terminal.kept},${terminal.highest}`;
-      const branch = branches.get(key) ?? { terminal, cases: [] };
-      branch.cases.push({ weight, plan: planSelection(explodingDie, exploding) });
-      branches.set(key, branch);
-      yield CALL_COST + exploding.kept;
-    }
+  for (const { terminalCount, explodingCount, probability } of dieCounts) {
+    const { terminal, exploding } = splitSelection(terminalCount, explodingCount, rules);
+    const key = `${terminal.lowest},${terminal.kept},${terminal.highest}`;
+    const branch = branches.get(key) ?? { terminal, cases: [] };
+    branch.cases.push({ weight: probability, plan: planSelection(explodingDie, exploding) });
+    branches.set(key, branch);
+    yield CALL_COST + exploding.kept;
   }
   return planMixture(
     Array.from(branches.values(), ({ terminal, cases }) => ({

@@ -8,7 +8,7 @@ export type Steps<Result> = Generator<number, Result, undefined>;
 const SLICE_DURATION_MS = 8;
 
 /** Runs `steps` in short slices. Concurrent callers share the progress, which survives an abort. */
-export class SlicedTask<Result> {
+export class SlicedTask<Result extends object | null> {
   /** Undefined until the task has finished. */
   result: Result | undefined;
   private readonly steps: Steps<Result>;
@@ -37,9 +37,8 @@ export class SlicedTask<Result> {
   private runWhile(canContinue: () => boolean): Result | undefined {
     while (this.result === undefined && canContinue()) {
       const step = this.steps.next();
-      if (!step.done) this.operationCount += step.value;
-      else if (step.value === undefined) throw new Error('steps ended without a result');
-      else this.result = step.value;
+      if (step.done) this.result = step.value;
+      else this.operationCount += step.value;
     }
     return this.result;
   }

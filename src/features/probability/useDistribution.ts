@@ -9,7 +9,7 @@ import {
 
 import { startAbortable } from './startAbortable';
 
-/** About a millisecond of interpreted work, which gives everyday pools no pending state. */
+/** A few milliseconds of interpreted work, which give everyday pools no pending state. */
 const RENDER_OPERATION_BUDGET = 40_000;
 
 /** Longer than the repeat interval of a held button, so that intermediate pools cost nothing. */
