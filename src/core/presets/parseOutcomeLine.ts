@@ -77,12 +77,12 @@ export function hasTrailingDash(line: string): boolean {
 }
 
 /**
- * Returns the unvalidated outcomes of a trimmed `line`, or null unless it starts with a range.
+ * Returns the unvalidated outcomes of a trimmed `line`, or none unless it starts with a range.
  * With `isDashSeparator`, `6- Wolves` means exactly 6 instead of 6 or less.
  */
-export function parseOutcomeLine(line: string, isDashSeparator: boolean): OutcomeRange[] | null {
+export function parseOutcomeLine(line: string, isDashSeparator: boolean): OutcomeRange[] {
   const normalizedLine = normalizeLine(line);
-  if (NUMBER_LIST.test(normalizedLine)) return null;
+  if (NUMBER_LIST.test(normalizedLine)) return [];
   for (const syntax of RANGE_SYNTAXES) {
     const match = syntax.pattern.exec(normalizedLine);
     if (!match || (isDashSeparator && syntax === TRAILING_DASH_SYNTAX)) continue;
@@ -94,5 +94,5 @@ export function parseOutcomeLine(line: string, isDashSeparator: boolean): Outcom
       .join(' · ');
     return syntax.createBounds(...match.slice(1)).map((bounds) => ({ ...bounds, label }));
   }
-  return null;
+  return [];
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import { MAX_OUTCOME_COUNT } from './limits';
 import { hasTrailingDash, parseOutcomeLine } from './parseOutcomeLine';
 import { findOutcomeError, findOutcomeTableError } from './presetValidation';
@@ -33,23 +34,21 @@ export function parseOutcomeTable(text: string): OutcomeTableResult {
     .slice(0, MAX_HEADER_LINE_COUNT + MAX_OUTCOME_COUNT + 1);
   // Only one range can be open at the low end, so several trailing dashes are list numbering.
   const isDashSeparator = rows.filter(({ line }) => hasTrailingDash(line)).length > 1;
-  const maxHeaderLineCount = Math.min(MAX_HEADER_LINE_COUNT, rows.length - 1);
+  const firstOutcomeIndex = rows.findIndex(({ line }) => !isHeaderLine(line));
+  const headerLineCount = clampNumber(firstOutcomeIndex, 0, MAX_HEADER_LINE_COUNT);
+  const headerLines = rows.slice(0, headerLineCount).map(({ line }) => abbreviateLine(line));
 
   const outcomes: OutcomeRange[] = [];
-  const headerLines: string[] = [];
-  for (const { line, lineNumber } of rows) {
+  for (const { line, lineNumber } of rows.slice(headerLineCount)) {
     const lineOutcomes = parseOutcomeLine(line, isDashSeparator);
-    const acceptsHeader = outcomes.length === 0 && headerLines.length < maxHeaderLineCount;
-    if (!lineOutcomes && acceptsHeader && isHeaderLine(line)) {
-      headerLines.push(abbreviateLine(line));
-      continue;
-    }
-    const error = lineOutcomes
-      ? findOutcomeError(lineOutcomes[0])
-      : 'Start with one total or one range, as in “1-3 Wolves”.';
-    if (error)
+    const error =
+      lineOutcomes.length > 0
+        ? findOutcomeError(lineOutcomes[0])
+        : 'Start with one total or one range, as in “1-3 Wolves”.';
+    if (error) {
       return { ok: false, message: `Line ${lineNumber} (“${abbreviateLine(line)}”): ${error}` };
-    outcomes.push(...(lineOutcomes ?? []));
+    }
+    outcomes.push(...lineOutcomes);
   }
 
   const message = findOutcomeTableError(outcomes);

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button, ConfirmDialog, Sheet } from '@/components';
 
 interface FormSheetProps {
   title: string;
+  initialFocusRef?: RefObject<TextInput | null>;
   /** Closing a dirty form needs confirmation. */
   isDirty: boolean;
   onSubmit: () => void;
@@ -12,8 +13,21 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-export function FormSheet({ title, isDirty, onSubmit, onClose, children }: FormSheetProps) {
+export function FormSheet({
+  title,
+  initialFocusRef,
+  isDirty,
+  onSubmit,
+  onClose,
+  children,
+}: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
+
+  useEffect(() => {
+    // `autoFocus` would run before the web modal records the element to refocus on close.
+    queueMicrotask(() => initialFocusRef?.current?.focus());
+  }, [initialFocusRef]);
+
   return (
     <>
       <Sheet

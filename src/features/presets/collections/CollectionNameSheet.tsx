@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
-import { TextField } from '@/components';
 import { findNameError, type PresetCollection } from '@/core';
 import { useActions } from '@/data';
 
+import { FormField } from '../FormField';
 import { FormSheet } from '../FormSheet';
 
 interface CollectionNameSheetProps {
@@ -18,6 +19,7 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
   const initialName = collection?.name ?? '';
   const [nameText, setNameText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const name = nameText.trim();
   const error = findNameError(name);
 
@@ -31,15 +33,15 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
   return (
     <FormSheet
       title={collection ? 'Rename bag' : 'New bag'}
+      initialFocusRef={inputRef}
       isDirty={nameText !== initialName}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <TextField
-        autoFocus
+      <FormField
+        ref={inputRef}
         label="Bag name"
         placeholder="A character or a game"
-        returnKeyType="done"
         value={nameText}
         error={hasSubmitted || name ? error : null}
         onChangeText={setNameText}

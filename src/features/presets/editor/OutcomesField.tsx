@@ -1,17 +1,11 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components';
 import { formatCount, parseOutcomeTable, type OutcomeTableResult } from '@/core';
 
 import { OutcomeTable } from '../OutcomeTable';
-
-interface OutcomesFieldProps {
-  ref: Ref<TextInput>;
-  text: string;
-  hasSubmitted: boolean;
-  onChangeText: (text: string) => void;
-}
+import type { EditorFieldProps } from './types';
+import { useDeferredError } from './useDeferredError';
 
 function describeTable(table: OutcomeTableResult): string {
   if (!table.ok) return table.message;
@@ -23,26 +17,20 @@ function describeTable(table: OutcomeTableResult): string {
 }
 
 /** The text of an outcome table, with its live reading. */
-export function OutcomesField({ ref, text, hasSubmitted, onChangeText }: OutcomesFieldProps) {
-  const [isFocused, setIsFocused] = useState(false);
-  const table = parseOutcomeTable(text);
-  // Every line is incomplete while it is typed, so its message is a hint until the edit ends.
-  const showsError = !table.ok && (hasSubmitted || !isFocused);
+export function OutcomesField({ hasSubmitted, ...props }: EditorFieldProps) {
+  const table = parseOutcomeTable(props.value);
+  const errorProps = useDeferredError(table.ok ? undefined : table.message, hasSubmitted);
   return (
     <>
       <TextField
-        ref={ref}
         multiline
-        autoFocus={text === ''}
+        autoFocus={props.value === ''}
         label="Outcomes"
         placeholder={'10+ Success\n7-9 Partial success\n6 or less Miss'}
-        value={text}
         hint={describeTable(table)}
-        error={showsError ? table.message : null}
-        onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         style={styles.input}
+        {...errorProps}
+        {...props}
       />
       {table.ok && table.outcomes.length > 0 && <OutcomeTable outcomes={table.outcomes} />}
     </>

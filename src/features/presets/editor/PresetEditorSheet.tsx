@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { AppText, Button, TextField } from '@/components';
+import { AppText, Button } from '@/components';
 import {
   findNameError,
   formatPresetForm,
@@ -12,6 +12,7 @@ import {
 import { useActions, usePresetCollections, useSetting } from '@/data';
 
 import { CollectionSelector } from '../collections/CollectionSelector';
+import { FormField } from '../FormField';
 import { FormSheet } from '../FormSheet';
 import { OutcomesField } from './OutcomesField';
 import { PresetFormulaField } from './PresetFormulaField';
@@ -51,6 +52,7 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
   return (
     <FormSheet
       title={preset.id ? 'Edit roll' : 'Save a roll'}
+      initialFocusRef={preset.id ? undefined : nameRef}
       isDirty={
         name !== initialForm.name ||
         formula !== initialForm.formula ||
@@ -59,14 +61,12 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <TextField
+      <FormField
         ref={nameRef}
         testID="preset-name-input"
-        autoFocus={!preset.id}
         label="Name"
         placeholder="Longsword attack"
         returnKeyType={formula ? 'done' : 'next'}
-        submitBehavior="submit"
         value={name}
         error={hasSubmitted || name.trim() ? findNameError(name.trim()) : null}
         onChangeText={setName}
@@ -74,10 +74,10 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
       />
       <PresetFormulaField
         ref={formulaRef}
-        text={formula}
+        value={formula}
         hasSubmitted={hasSubmitted}
         onChangeText={setFormula}
-        onSubmit={handleSubmit}
+        onSubmitEditing={handleSubmit}
       />
       <View style={styles.collectionRow}>
         <AppText aria-hidden variant="label" color="textSecondary">
@@ -88,7 +88,7 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
       {showsOutcomes ? (
         <OutcomesField
           ref={outcomesRef}
-          text={outcomes}
+          value={outcomes}
           hasSubmitted={hasSubmitted}
           onChangeText={setOutcomes}
         />

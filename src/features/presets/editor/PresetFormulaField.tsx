@@ -1,37 +1,35 @@
-import type { Ref } from 'react';
-import type { TextInput } from 'react-native';
-
-import { TextField } from '@/components';
 import { parseNotation } from '@/core';
+import { FormulaStrip } from '@/features/formula/components/FormulaStrip';
+import { describePool } from '@/features/formula/logic/describePool';
 
-interface PresetFormulaFieldProps {
-  ref: Ref<TextInput>;
-  text: string;
-  hasSubmitted: boolean;
-  onChangeText: (text: string) => void;
-  onSubmit: () => void;
-}
+import { FormField } from '../FormField';
+import type { EditorFieldProps } from './types';
+import { useDeferredError } from './useDeferredError';
 
-export function PresetFormulaField({
-  ref,
-  text,
-  hasSubmitted,
-  onChangeText,
-  onSubmit,
-}: PresetFormulaFieldProps) {
-  const result = parseNotation(text);
+/** The formula, with its reading or its error and suggestions. */
+export function PresetFormulaField({ hasSubmitted, ...props }: EditorFieldProps) {
+  const result = parseNotation(props.value);
+  const error = result.ok ? null : result.error;
+  const isUntouched = props.value === '' && !hasSubmitted;
+  const errorProps = useDeferredError(isUntouched ? undefined : error?.message, hasSubmitted);
   return (
-    <TextField
-      ref={ref}
-      label="Formula"
-      placeholder="1d20 + 7"
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="done"
-      value={text}
-      error={hasSubmitted && !result.ok ? result.error.message : null}
-      onChangeText={onChangeText}
-      onSubmitEditing={onSubmit}
-    />
+    <>
+      <FormField
+        label="Formula"
+        placeholder="1d20 + 7"
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint={result.ok ? describePool(result.pool) : result.error.message}
+        {...errorProps}
+        {...props}
+      />
+      {error && error.suggestions.length > 0 && (
+        <FormulaStrip
+          variant="suggestion"
+          formulas={error.suggestions}
+          onSelect={props.onChangeText}
+        />
+      )}
+    </>
   );
 }
