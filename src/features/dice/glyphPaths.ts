@@ -59,7 +59,7 @@ function projectShape(shape: DieShape): GlyphPaths {
   });
   const [topFace, ...otherFaces] = visibleFaces;
   const sideFaces = shape.hasMetalBlanks ? [] : otherFaces;
-  const center = rotateVector([0, 0, shape.faces[0].distance], shape.restTilt);
+  const center = rotateVector(shape.numeralCenter, shape.restTilt);
   const glossPlane = { normal: GLOSS_NORMAL, distance: computeDot(center, GLOSS_NORMAL) };
   return {
     body: joinPaths(visibleFaces),

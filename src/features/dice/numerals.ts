@@ -16,7 +16,10 @@ export interface NumeralLayout {
 }
 
 /** The digit height in points below which a numeral grows past its face. */
-const LEGIBLE_HEIGHT = 12;
+function getLegibleHeight(radius: number): number {
+  return clampNumber(radius * 0.76, 9, 12);
+}
+
 const OVERFLOW_BOX = { width: 1.72, height: 0.92 };
 const FUDGE_SYMBOLS = ['-', '0', '+'];
 
@@ -42,6 +45,6 @@ export function layOutNumeral(die: DieFace, radius: number): NumeralLayout {
   const { numeralBox } = getDieShape(die);
   const fittedHeight = Math.min(numeralBox.height, numeralBox.width / width);
   const maxHeight = Math.min(OVERFLOW_BOX.height, OVERFLOW_BOX.width / width);
-  const height = clampNumber(LEGIBLE_HEIGHT / radius, fittedHeight, maxHeight);
+  const height = clampNumber(getLegibleHeight(radius) / radius, fittedHeight, maxHeight);
   return { glyphs, height, fittedHeight, overflow: Math.min(1, 2 * (height / fittedHeight - 1)) };
 }

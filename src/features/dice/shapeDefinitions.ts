@@ -8,12 +8,14 @@ export interface ShapeDefinition {
   blankPlanes?: readonly Plane[];
   /** Blank faces have the edge material instead of the body material. */
   hasMetalBlanks?: boolean;
-  /** Balances the shapes' apparent sizes; the outline at rest stays within the layout radius. */
+  /** Balances the shapes' apparent sizes; the outline at rest stays within the layout square. */
   circumradius: number;
   /** The part of a face that the top of its numeral points at. */
   numeralUp: 'vertex' | 'edge';
   /** The largest numeral that fits a face. */
   numeralBox: { width: number; height: number };
+  /** Moves the numeral up from the point of its face that is nearest the die's centre. */
+  numeralOffset?: number;
   /** The rest tilt in degrees, which reveals the side faces. */
   tilt: { yaw: number; pitch: number };
   bevelWidth: number;
@@ -63,7 +65,7 @@ const TRIACONTAHEDRON_AXES = [...CUBE_AXES, ...permuteAxis(1, PHI, PHI * PHI)];
 export const SHAPE_DEFINITIONS = {
   coin: {
     numberedPlanes: createPlanePairs([Z_AXIS], 0.17),
-    blankPlanes: createPlanePairs(createRing(20, Math.PI / 20, 0)),
+    blankPlanes: createPlanePairs(createRing(28, Math.PI / 28, 0)),
     hasMetalBlanks: true,
     circumradius: 0.86,
     numeralUp: 'edge',
@@ -81,9 +83,9 @@ export const SHAPE_DEFINITIONS = {
   },
   cube: {
     numberedPlanes: createPlanePairs(CUBE_AXES),
-    circumradius: 1,
+    circumradius: 1.08,
     numeralUp: 'edge',
-    numeralBox: { width: 0.92, height: 0.66 },
+    numeralBox: { width: 0.94, height: 0.7 },
     tilt: { yaw: -17, pitch: -19 },
     bevelWidth: 0.036,
   },
@@ -99,7 +101,8 @@ export const SHAPE_DEFINITIONS = {
     numberedPlanes: createPlanePairs(createRing(5, (4 * Math.PI) / 5, 0.84)),
     circumradius: 0.98,
     numeralUp: 'vertex',
-    numeralBox: { width: 0.6, height: 0.48 },
+    numeralBox: { width: 0.56, height: 0.46 },
+    numeralOffset: -0.09,
     tilt: { yaw: -5, pitch: -16 },
     bevelWidth: 0.028,
   },
@@ -107,7 +110,7 @@ export const SHAPE_DEFINITIONS = {
     numberedPlanes: createPlanePairs(DODECAHEDRON_AXES),
     circumradius: 0.94,
     numeralUp: 'vertex',
-    numeralBox: { width: 0.68, height: 0.52 },
+    numeralBox: { width: 0.64, height: 0.52 },
     tilt: { yaw: -7, pitch: -8 },
     bevelWidth: 0.028,
   },
@@ -115,7 +118,7 @@ export const SHAPE_DEFINITIONS = {
     numberedPlanes: createPlanePairs(ICOSAHEDRON_AXES),
     circumradius: 0.99,
     numeralUp: 'vertex',
-    numeralBox: { width: 0.52, height: 0.38 },
+    numeralBox: { width: 0.5, height: 0.41 },
     tilt: { yaw: -4, pitch: -3 },
     bevelWidth: 0.022,
   },
@@ -128,7 +131,7 @@ export const SHAPE_DEFINITIONS = {
     ],
     circumradius: 0.95,
     numeralUp: 'edge',
-    numeralBox: { width: 0.7, height: 0.44 },
+    numeralBox: { width: 0.66, height: 0.42 },
     tilt: { yaw: -5, pitch: -6 },
     bevelWidth: 0.017,
   },

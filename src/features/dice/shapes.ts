@@ -11,6 +11,7 @@ import {
   Y_AXIS,
   Z_AXIS,
   type Quaternion,
+  type Vector,
 } from './vectors';
 
 export interface DieShape extends ShapeDefinition {
@@ -19,6 +20,8 @@ export interface DieShape extends ShapeDefinition {
   faces: readonly Face[];
   /** Per numbered face, the rotation that turns it toward the viewer with its numeral upright. */
   faceRotations: readonly Quaternion[];
+  /** The centre of a numeral after its face rotation. */
+  numeralCenter: Vector;
   /** Applied after a face rotation. It keeps the numeral's vertical axis vertical on screen. */
   restTilt: Quaternion;
 }
@@ -59,6 +62,7 @@ function buildShape(name: ShapeName): DieShape {
     name,
     faces,
     faceRotations: numberedPlanes.map((_, index) => computeFaceRotation(faces[index], definition)),
+    numeralCenter: [0, definition.numeralOffset ?? 0, faces[0].distance],
     restTilt: multiplyRotations(
       createRotation(X_AXIS, tilt.pitch * RADIANS_PER_DEGREE),
       createRotation(Y_AXIS, tilt.yaw * RADIANS_PER_DEGREE),

@@ -22,7 +22,7 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  * | Part      | `normal`    | `adjacentNormal`     | `detail`                                |
  * | --------- | ----------- | -------------------- | --------------------------------------- |
  * | rim       | first face  | second face          | end (-1, 1), side (0, 1), edge length   |
- * | face      | the face    | face across the edge | distance from the edge, metal flag      |
+ * | face      | the face    | face across the edge | distance from the edge, metal tone or 0 |
  * | engraving | the face    |                      | corner x, corner y, atlas cell          |
  * | result    |             | x: 0 outline, 1 fill | corner x, corner y, glyph slot          |
  */
@@ -97,25 +97,27 @@ function addSolid(builder: MeshBuilder, { faces, faceRotations, hasMetalBlanks }
     const { normal, distance } = faces[faceIndex];
     const adjacentNormal = faces[adjacentIndex].normal;
     const outward = normalizeVector(computeCross(addVectors(end, start, -1), normal));
-    const metalFlag = hasMetalBlanks && faceIndex >= faceRotations.length ? 1 : 0;
+    // Metal faces alternate in brightness, as the reeding of a coin.
+    const metalTone =
+      hasMetalBlanks && faceIndex >= faceRotations.length ? 1 - 0.13 * (faceIndex % 2) : 0;
     const center = scaleVector(normal, distance);
     builder.addPolygon(MESH_PARTS.face, [
-      [center, normal, adjacentNormal, [computeDot(start, outward), metalFlag, 0]],
-      [start, normal, adjacentNormal, [0, metalFlag, 0]],
-      [end, normal, adjacentNormal, [0, metalFlag, 0]],
+      [center, normal, adjacentNormal, [computeDot(start, outward), metalTone, 0]],
+      [start, normal, adjacentNormal, [0, metalTone, 0]],
+      [end, normal, adjacentNormal, [0, metalTone, 0]],
     ]);
   }
 }
 
 function addEngravings(builder: MeshBuilder, kind: DieKind, shape: DieShape): void {
   listFaceValues(kind).forEach((value, faceIndex) => {
-    const { normal, distance } = shape.faces[faceIndex];
+    const { normal } = shape.faces[faceIndex];
     const [i, j, k, w] = shape.faceRotations[faceIndex];
     const { glyphs, height } = layOutNumeral({ ...kind, value }, Infinity);
     const scale = height * ENGRAVING_SCALE;
     for (const { character, centerX } of glyphs) {
       builder.addQuad(MESH_PARTS.engraving, GLYPH_EXTENT, (x, y) => [
-        rotateVector([(centerX + x) * scale, y * scale, distance], [-i, -j, -k, w]),
+        rotateVector(addVectors(shape.numeralCenter, [centerX + x, y, 0], scale), [-i, -j, -k, w]),
         normal,
         UNUSED,
         [x, y, DIGIT_ATLAS.characters.indexOf(character)],
@@ -129,7 +131,7 @@ function addResultSlots(builder: MeshBuilder, shape: DieShape): void {
   for (const fillFlag of [0, 1]) {
     for (let slot = 0; slot < RESULT_SLOT_COUNT; slot++) {
       builder.addQuad(MESH_PARTS.result, GLYPH_EXTENT, (x, y) => [
-        [0, 0, shape.faces[0].distance],
+        shape.numeralCenter,
         Z_AXIS,
         [fillFlag, 0, 0],
         [x, y, slot],

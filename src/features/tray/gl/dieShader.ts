@@ -45,41 +45,47 @@ void main() {
   vec3 edgeNormal = normalize(faceNormal + adjacent);
   bool isResultFace = dot(faceNormal, rotateVector(vec3(0.0, 0.0, 1.0), resultRotation)) > 0.999;
 
+  float glyphVisibility = smoothstep(0.05, 0.4, faceNormal.z);
+
   vCapsule = vec3(0.0);
   vBevel = vec4(edgeNormal, 0.0);
   vSurface = vec3(0.0);
   vColor = vec4(bodyColor, appearance.x);
-  vMetal = vec4(mix(edgeColor, bodyColor, 0.3 * overflow), 1.0);
+  vMetal = vec4(edgeColor, 1.0);
   vGlyph = vec2(0.0);
 
   if (part == RIM_PART) {
     vec2 outward;
-    vMetal.a = bevelWidth * pixelRadius + 0.5;
+    vMetal.a = max(bevelWidth * pixelRadius, 0.55 * pixelRatio) + 0.5;
     point.xy += expandRim(faceNormal, adjacent, vMetal.a / pixelRadius, outward);
-    vBevel.xyz = mix(normalize(edgeNormal + vec3(0.0, 0.0, 0.9)), vec3(outward, 0.0), vCapsule.y);
+    vBevel.xyz = mix(normalize(edgeNormal + vec3(0.0, 0.0, 0.9)), vec3(outward, 0.7), vCapsule.y);
   } else if (part == FACE_PART) {
     float inset = detail.x / bevelWidth;
     vec3 inward = normalize(faceNormal * dot(faceNormal, adjacent) - adjacent);
     vec3 crest = normalize(edgeNormal + vec3(0.0, 0.0, 0.9));
-    vec3 foot = normalize(faceNormal + 0.9 * inward * (1.0 - detail.y));
-    vBevel = detail.y > 0.5
-      ? vec4(mix(crest, foot, min(inset, 1.0)), 0.0)
-      : vec4(mix(crest, foot, inset), inset);
+    vec3 foot = normalize(faceNormal + 0.9 * inward);
+    // A bevel of about one pixel is shaded flat, since its highlight would flicker.
+    vBevel = vec4(mix(crest, foot, inset * smoothstep(0.7, 2.0, bevelWidth * pixelRadius)), inset);
+    // Inner edges fade behind a numeral that covers them.
+    vMetal.rgb = mix(edgeColor, bodyColor, 0.4 * overflow);
+    if (detail.y > 0.0) {
+      vBevel = vec4(point + vec3(0.0, 0.0, 0.6), 0.0);
+      vMetal.rgb = edgeColor * detail.y;
+    }
 
     float diffuse = 0.5 + 0.5 * dot(faceNormal, KEY_LIGHT);
-    float brightness = 0.2 + 1.05 * diffuse * diffuse;
-    brightness = mix(brightness, isResultFace ? 1.08 : 0.74 * brightness, emphasis);
+    float brightness = 0.24 + 0.82 * diffuse * diffuse;
+    brightness = mix(brightness, isResultFace ? 0.92 : (0.74 + 0.3 * overflow) * brightness, emphasis);
     float rim = max(dot(faceNormal, RIM_LIGHT), 0.0);
-    vColor.rgb = bodyColor * brightness + (0.5 * bodyColor + 0.16 * RIM_TINT) * rim * rim;
-    vSurface = vec3(
-      position.xy * 4.2 + position.z * vec2(3.1, -2.7),
-      dot(faceNormal.xy, vec2(-0.75, 1.05)) + dot(point.xy - faceNormal.xy * dot(point, faceNormal), vec2(-0.6, 0.8))
-    );
+    vColor.rgb = bodyColor * brightness + (0.7 * bodyColor + 0.2 * RIM_TINT) * rim * rim;
+    vec2 facePoint = point.xy - faceNormal.xy * dot(point, faceNormal);
+    vSurface.xy = position.xy * 5.4 + position.z * vec2(4.0, -3.5);
+    vSurface.z = dot(0.6 * faceNormal.xy + facePoint, vec2(-0.6, 0.8));
   } else if (part == ENGRAVING_PART) {
     selectGlyph(detail.z, 0.4 * pixelRadius * (0.3 + 0.7 * faceNormal.z), 0.0);
     float restOpacity = 0.26 * smoothstep(16.0, 30.0, placement.z) * (1.0 - overflow);
     vColor.rgb = mix(numeralColor, edgeColor, emphasis);
-    vColor.a *= mix(0.92, restOpacity, emphasis) * smoothstep(0.05, 0.45, faceNormal.z);
+    vColor.a *= mix(0.92, restOpacity, emphasis) * glyphVisibility;
     if (isResultFace || leadingGlyphs.x < 0.0) point = vec3(0.0);
   } else {
     vec4 slotMask = vec4(equal(vec4(detail.z), vec4(0.0, 1.0, 2.0, 3.0)));
@@ -91,9 +97,12 @@ void main() {
     vec3 offset = vec3((detail.xy + vec2(centerX, 0.0) + dropShadow) * height, 0.0);
     // A numeral that outgrows its face also turns toward the viewer.
     if (glyph >= 0.0) point += mix(rotateVector(offset, rotation), offset, max(overflow, 0.35 * emphasis));
-    selectGlyph(floor(glyph), height * pixelRadius, isFill ? 0.0 : 0.045 + 0.1 * overflow);
+    // The outline is blurred by drawing it as if the glyph were a few pixels tall.
+    float pixelHeight = isFill ? height * pixelRadius : 7.0;
+    selectGlyph(floor(glyph), pixelHeight, isFill ? 0.0 : 0.03 + 0.11 * overflow);
     vColor.rgb = isFill ? numeralColor : 0.26 * bodyColor;
-    vColor.a *= mix(isFill ? 0.92 : 0.0, 1.0, emphasis) * smoothstep(0.05, 0.45, faceNormal.z);
+    vColor.a *= isFill ? mix(0.92, 1.0, emphasis) : 0.7 * emphasis + 0.2 * overflow;
+    vColor.a *= glyphVisibility;
   }
   gl_Position = projectOffset(point.xy);
 }
@@ -115,7 +124,7 @@ vec2 computeWave(vec2 phase) {
 
 vec3 shadeMetal() {
   vec3 normal = normalize(vBevel.xyz);
-  float diffuse = clampUnit(0.3 + 0.8 * dot(normal, KEY_LIGHT));
+  float diffuse = clampUnit(0.36 + 0.76 * dot(normal, KEY_LIGHT));
   float highlight = clampUnit(dot(normal, KEY_HALF_VECTOR) * 7.0 - 6.0);
   float rim = clampUnit(dot(normal, RIM_LIGHT));
   return vMetal.rgb * (mix(0.42 * vMetal.rgb, vec3(1.0), diffuse) + 0.42 * rim * rim)
@@ -129,9 +138,9 @@ vec3 shadeBody() {
   // The face is recessed, so it darkens toward the bevel.
   float occlusion = 1.0 - 0.75 / (0.6 + 0.7 * max(vBevel.w, 1.0));
   // The reflection of a softbox, which sweeps across a face as it turns.
-  float reflection = clampUnit((vSurface.z - 0.2) * 9.0) * clampUnit(1.3 - vSurface.z);
+  float reflection = clampUnit((vSurface.z - 0.17) * 36.0) * clampUnit(1.15 - 1.5 * vSurface.z);
   return vColor.rgb * (1.12 + 0.2 * vSurface.z) * marbling * occlusion
-    + (0.08 + 0.2 * vColor.rgb) * reflection;
+    + (0.11 + 0.2 * vColor.rgb) * reflection;
 }
 
 void main() {
@@ -142,7 +151,9 @@ void main() {
     coverage = (textureLod(digitAtlas, vSurface.xy, 0.0).r - vGlyph.y) * vGlyph.x + 0.5;
   } else {
     color = mix(shadeMetal(), shadeBody(), bodyCoverage);
-    coverage = (1.0 - computeRimDistance()) * vMetal.a;
+    float rimDistance = computeRimDistance();
+    color *= 1.0 - vec3(0.3, 0.38, 0.5) * rimDistance * rimDistance;
+    coverage = (1.0 - rimDistance) * vMetal.a;
   }
   float alpha = clampUnit(coverage) * vColor.a * computeBoundaryFade(6.0);
   fragmentColor = vec4(min(color, 1.0), 1.0) * alpha;

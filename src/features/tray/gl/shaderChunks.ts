@@ -56,8 +56,10 @@ vec4 projectOffset(vec2 offset) {
 vec2 expandRim(vec3 first, vec3 second, float width, out vec2 outward) {
   outward = normalize(first.xy * abs(second.z) + second.xy * abs(first.z) + 1e-6);
   float halfLength = 0.5 * detail.z * length(normalize(cross(first, second)).xy) / width;
+  // Short edges meet at shallow angles, where a full cap would cover the next edge.
+  float capLength = clamp(4.0 * detail.z - 0.3, 0.08, 1.0);
   // The quad starts inside the silhouette, so that no crack opens between it and the faces.
-  vCapsule = vec3(detail.x * (halfLength + 1.0), mix(-0.2, 1.0, detail.y), halfLength);
+  vCapsule = vec3(detail.x * (halfLength + capLength), mix(-0.2, 1.0, detail.y), halfLength);
   vec2 offset = vec2(outward.y, -outward.x) * vCapsule.x + outward * vCapsule.y;
   return first.z * second.z > 0.0 ? vec2(0.0) : offset * width;
 }

@@ -4,7 +4,7 @@ import { formatFloat, FRAGMENT_PRELUDE, VERTEX_PRELUDE } from './shaderChunks';
 /** The die's own silhouette with a penumbra, which widens, fades and moves away with height. */
 export const SHADOW_SHADER = {
   vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-const float UMBRA_SCALE = 0.76;
+const float UMBRA_SCALE = 0.8;
 flat out float vOpacity;
 
 void main() {
@@ -17,7 +17,7 @@ void main() {
     vec3 second = rotateVector(adjacentNormal, modelRotation);
     point += expandRim(first, second, 0.56 + 0.3 * height, outward);
   }
-  vec2 shift = vec2(0.08, -0.15) + height * vec2(0.2, -0.15 - ${formatFloat(LIFT_PER_HEIGHT)});
+  vec2 shift = vec2(0.08, -0.14) + height * vec2(0.2, -0.15 - ${formatFloat(LIFT_PER_HEIGHT)});
   gl_Position = projectOffset(point * UMBRA_SCALE * (1.0 - 0.25 * height) + shift);
   vOpacity = appearance.x * (1.0 - 0.5 * height);
 }

@@ -1,6 +1,6 @@
 import { clampNumber, drawUnitFloat, EARLIEST_REST_FRACTION, type RandomSource } from '@/core';
 
-import { MAX_SCATTER_COUNT, type Point, type Size } from './restLayout';
+import { MAX_SCATTER_COUNT, TUMBLING_EXTENT, type Point, type Size } from './restLayout';
 import { STATIONARY_TRAJECTORY, type Trajectory } from './trajectory';
 
 export interface Circle extends Point {
@@ -15,7 +15,9 @@ export function drawInRange(random: RandomSource, min: number, max: number): num
 
 /** Returns a heading from the left or the right, where the tray's edge is the stage's frame. */
 export function drawHeading(random: RandomSource): number {
-  return (drawUnitFloat(random) < 0.5 ? 0 : Math.PI) + drawInRange(random, -0.1, 0.1);
+  // An upward slope keeps the airborne dice below the tray's top edge.
+  const slope = drawInRange(random, 0.06, 0.2);
+  return drawUnitFloat(random) < 0.5 ? -slope : Math.PI + slope;
 }
 
 /** Moves a die from `start` to `end` without turning it. */
@@ -66,7 +68,7 @@ function computeClearance(die: Circle, dice: readonly Circle[]): number {
   const distances = dice.map((other) =>
     other === die ? Infinity : Math.hypot(other.x - die.x, other.y - die.y),
   );
-  return Math.min(...distances) - 2 * die.radius;
+  return Math.min(...distances) - 2 * die.radius * TUMBLING_EXTENT;
 }
 
 /**
@@ -92,7 +94,7 @@ export function planThrow(
   return dice.map((die, index) => {
     // 0 for the leading die and 1 for the trailing die.
     const lag = advanceRange < 1 ? 1 : (leadingAdvance - advances[index]) / advanceRange;
-    const distance = extent * (isScatter ? 0.42 + 0.08 * lag : drawInRange(random, 0.35, 0.65));
+    const distance = extent * (isScatter ? 0.5 + 0.04 * lag : drawInRange(random, 0.35, 0.65));
     const convergence = isScatter ? 0 : drawInRange(random, 0.3, 0.9);
     const start = {
       x: die.x + (size.width / 2 - die.x) * convergence - cosine * distance,

@@ -31,6 +31,9 @@ interface Grid {
 /** Up to this many dice rest in a loose scatter and never cross in flight. */
 export const MAX_SCATTER_COUNT = 12;
 
+/** A tumbling cube's corners extend this many layout radii from its centre. */
+export const TUMBLING_EXTENT = 1.1;
+
 const PADDING = 6;
 const MAX_RADIUS = 120;
 /** In cells. */
@@ -83,7 +86,7 @@ function selectGrid(items: readonly LayoutItem[], area: Size): Grid {
     clusterSizes[clusterSizes.length - 1]++;
   });
   const dense = findLargestGrid([items.length], items.length, area);
-  if (clusterSizes.length === 1 || clusterSizes.length === items.length) return dense;
+  if (clusterSizes.length === 1 || items.length < 2 * clusterSizes.length) return dense;
   const clustered = findLargestGrid(clusterSizes, items.length, area);
   const minCellSize = Math.max(MIN_CLUSTERED_CELL_SIZE, dense.cellSize * MIN_CLUSTERED_FRACTION);
   return clustered.cellSize >= minCellSize ? clustered : dense;
@@ -112,10 +115,10 @@ export function computeRestLayout(
     MAX_RADIUS,
   );
   const cellWidth = Math.min(area.width / columnSpan, radius * (isScatter ? 2.7 : 2.25));
-  const cellHeight = Math.min(area.height / rows.length, radius * (isScatter ? 2.9 : 2.25));
+  const cellHeight = Math.min(area.height / rows.length, radius * (isScatter ? 3.1 : 2.25));
   const jitterScale = isThrown && isScatter && items.length > 1 ? 0.9 : 0;
-  const slackX = (cellWidth / 2 - radius) * jitterScale;
-  const slackY = (cellHeight / 2 - radius) * jitterScale;
+  const slackX = (cellWidth / 2 - radius * TUMBLING_EXTENT) * jitterScale;
+  const slackY = (cellHeight / 2 - radius * TUMBLING_EXTENT) * jitterScale;
 
   const centers: Point[] = [];
   rows.forEach((row, rowIndex) => {

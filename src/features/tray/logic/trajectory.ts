@@ -52,7 +52,7 @@ export const STATIONARY_TRAJECTORY: Trajectory = {
 
 /** A die at height 1 is drawn this many radii above its position on the tray. */
 export const LIFT_PER_HEIGHT = 0.5;
-const SCALE_PER_HEIGHT = 0.2;
+const SCALE_PER_HEIGHT = 0.15;
 
 /** The arcs between impacts: the fall, then one arc after each bounce. */
 const ARC_BOUNDARIES = [0, ...BOUNCE_FRACTIONS, 1];
@@ -60,7 +60,7 @@ const ARC_HEIGHTS = [1, 0.62, 0.24, 0];
 const BOUNDARY_SWERVES = [0, 1, -0.3, 0.06, 0];
 const DECELERATION_EXPONENT = 2.1;
 /** After its last bounce a die tips past its face by about this angle and rocks back. */
-const ROCK_ANGLE = 0.26;
+const ROCK_ANGLE = 0.23;
 
 /** Evaluates `trajectory` in closed form, so that any frame can be drawn or skipped. */
 export function samplePose(trajectory: Trajectory, progress: number): Pose {
@@ -77,7 +77,7 @@ export function samplePose(trajectory: Trajectory, progress: number): Pose {
   const swerve =
     trajectory.swerve * (BOUNDARY_SWERVES[arc] * (1 - phase) + BOUNDARY_SWERVES[arc + 1] * phase);
   const isLastArc = arc === ARC_HEIGHTS.length - 1;
-  const rock = isLastArc ? dropHeight * ROCK_ANGLE * parabola * (1 - phase) * 1.5 : 0;
+  const rock = isLastArc ? dropHeight * ROCK_ANGLE * parabola * (1 - phase) * 1.7 : 0;
   const emphasis = isLastArc ? phase * phase * (3 - 2 * phase) : 0;
 
   return {
