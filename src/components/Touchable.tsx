@@ -10,38 +10,41 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_SCALE } from '@/theme';
 
 import { SPACE_KEY_PROPS } from './webEventProps';
 
+interface LongPressAction {
+  label: string;
+  run: () => void;
+}
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
-  /** Looks disabled but still receives presses, so that it can explain the refusal. */
-  isBlocked?: boolean;
-  /** A long press, also offered to screen readers as a custom action. */
-  longPressAction?: { label: string; run: () => void };
+  /** A long press, also offered as a screen reader's custom action and as Shift+Enter. */
+  longPressAction?: LongPressAction;
+}
+
+function createLongPressProps({ label, run }: LongPressAction, onPress: PressableProps['onPress']) {
+  const handlers: PressableProps = {
+    onPress: (event) => ('shiftKey' in event && event.shiftKey ? run() : onPress?.(event)),
+    onLongPress: run,
+    accessibilityActions: [{ name: 'longPressAction', label }],
+    onAccessibilityAction: run,
+  };
+  return { ...handlers, 'aria-keyshortcuts': 'Shift+Enter' };
 }
 
 /** The base of every control: it carries the role, the minimum size and the press feedback. */
-export function Touchable({
-  style,
-  isBlocked,
-  longPressAction,
-  role = 'button',
-  ...props
-}: TouchableProps) {
+export function Touchable({ style, longPressAction, role = 'button', ...props }: TouchableProps) {
   return (
     <Pressable
       role={role}
-      {...(role !== 'button' && SPACE_KEY_PROPS)}
-      {...(longPressAction && {
-        onLongPress: longPressAction.run,
-        accessibilityActions: [{ name: 'longPressAction', label: longPressAction.label }],
-        onAccessibilityAction: longPressAction.run,
-      })}
       style={({ pressed }) => [
         styles.base,
         style,
         pressed && styles.pressed,
-        (props.disabled === true || isBlocked) && styles.disabled,
+        props.disabled && styles.disabled,
       ]}
       {...props}
+      {...(role !== 'button' && SPACE_KEY_PROPS)}
+      {...(longPressAction && createLongPressProps(longPressAction, props.onPress))}
     />
   );
 }

@@ -76,10 +76,11 @@ export function HistoryRow({ record, isExpanded, onToggle, onReroll }: HistoryRo
       {isExpanded && (
         <View style={styles.expansion}>
           <ResultDice result={result} />
-          <BreakdownText
-            variant="caption"
-            text={fitBreakdown({ results: [result], preset: null }, MAX_BREAKDOWN_LENGTH)}
-          />
+          <AppText variant="caption" color="textSecondary">
+            <BreakdownText
+              text={fitBreakdown({ results: [result], preset: null }, MAX_BREAKDOWN_LENGTH)}
+            />
+          </AppText>
           <View style={styles.actions}>
             <Button
               variant="accent"

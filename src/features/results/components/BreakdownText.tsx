@@ -1,12 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { AppText, type AppTextProps } from '@/components';
 import { STRIKETHROUGH_DELIMITER } from '@/core';
 
-/** Displays a breakdown with its dropped and rerolled values struck through. */
-export function BreakdownText({ text, ...props }: AppTextProps & { text: string }) {
+/** A span inside an `AppText`: a breakdown with its dropped and rerolled values struck through. */
+export function BreakdownText({ text, testID }: { text: string; testID?: string }) {
   return (
-    <AppText color="textSecondary" {...props}>
+    <Text testID={testID}>
       {text.split(STRIKETHROUGH_DELIMITER).map((segment, index) =>
         index % 2 === 0 ? (
           segment
@@ -16,7 +15,7 @@ export function BreakdownText({ text, ...props }: AppTextProps & { text: string 
           </Text>
         ),
       )}
-    </AppText>
+    </Text>
   );
 }
 

@@ -47,6 +47,7 @@ function listResultBreakdowns(result: RollResult): (string | null)[] {
     formatFaceTallies(result),
     `${formatSum(pool, (group, index) => `${formatGroup(group)}\u00A0(${getSubtotal(index)})`)} = ${total}`,
     `${formatSum(pool, (_, index) => formatTerm(getSubtotal(index)))} = ${total}`,
+    formatSum(pool, (_, index) => formatTerm(getSubtotal(index))).replace(/ ([+-]) /g, '\u200B$1'),
   ];
 }
 

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components';
 import type { StageRoll } from '@/data';
 
-export const PREVIOUS_TOTALS_WIDTH = 40;
-
 /** The totals before the current one, newest at the bottom. */
 export function PreviousTotals({ rolls }: { rolls: readonly StageRoll[] }) {
   const totals = rolls.map(({ results }) => `${results[0].total}${results.length > 1 ? '…' : ''}`);

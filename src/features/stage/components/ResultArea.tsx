@@ -5,9 +5,10 @@ import { clampNumber } from '@/core';
 import { usePoolState, useStageState } from '@/data';
 import { useLayoutMode } from '@/theme';
 
-import { PREVIOUS_TOTALS_WIDTH, PreviousTotals } from './PreviousTotals';
+import { MAX_STAGE_FONT_SCALE } from '../logic/summaryLayout';
+import { PreviousTotals } from './PreviousTotals';
 import { ResultAnnouncer } from './ResultAnnouncer';
-import { MAX_STAGE_FONT_SCALE, ResultSummary } from './ResultSummary';
+import { ResultSummary } from './ResultSummary';
 
 function FirstRollPrompt({ isCompact }: { isCompact: boolean }) {
   const isPoolEmpty = usePoolState((state) => state.pool.groups.length === 0);
@@ -52,7 +53,6 @@ export function ResultArea({ isStale, onOpenValues }: ResultAreaProps) {
             isStale={isStale}
             isCompact={isCompact}
             width={width}
-            reservedWidth={PREVIOUS_TOTALS_WIDTH}
             fontScale={fontScale}
             onPress={onOpenValues}
           />

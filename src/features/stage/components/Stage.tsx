@@ -8,8 +8,8 @@ import { ValuesSheet } from '@/features/results';
 import { MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
 
 import { buildStageView, getRollOddsSubject, type OddsSubject } from '../logic/stageView';
+import { MAX_STAGE_FONT_SCALE } from '../logic/summaryLayout';
 import { ResultArea } from './ResultArea';
-import { MAX_STAGE_FONT_SCALE } from './ResultSummary';
 import { StageBackground } from './StageBackground';
 import { StageTray } from './StageTray';
 

@@ -33,7 +33,8 @@ export function buildStageView(
   else if (dieCount > 0) oddsSubject = { pool, total: null, outcomes: preset?.outcomes };
   if (oddsSubject && isRolling) oddsSubject.total = null;
 
-  const poolTitle = preset?.name ?? formatCount(dieCount, 'die', 'dice');
+  const diceTitle = pool.d20Mode === 'normal' ? formatCount(dieCount, 'die', 'dice') : pool.d20Mode;
+  const poolTitle = preset?.name ?? diceTitle;
   return {
     title: dieCount === 0 || displayedRoll?.isQuickRoll ? 'Quick roll' : poolTitle,
     isResultStale: !isCurrent,
