@@ -1,5 +1,6 @@
 import { D20_MODE_SUFFIXES, formatGroup, formatSum } from './formatFormula';
 import { countsSuccesses } from './pool';
+import { hasRawDrawValues, hasSelectionRule } from './roll';
 import { applyMinimum, NO_RULES } from './rules';
 import type { DieKind, DieResult, PoolGroup, RollResult } from './types';
 
@@ -21,9 +22,23 @@ export function formatDieFaces({ value, faces }: DieResult, group: PoolGroup): s
 /** Encloses each dropped or rerolled value in a breakdown, as in Markdown. */
 export const STRIKETHROUGH_DELIMITER = '~~';
 
-function formatDie(die: DieResult, group: PoolGroup): string {
-  const text = (die.isExtra ? '!' : '') + formatDieFaces(die, group);
-  return die.status === 'counted' ? text : STRIKETHROUGH_DELIMITER + text + STRIKETHROUGH_DELIMITER;
+function formatDice(dice: readonly DieResult[], group: PoolGroup): string {
+  const { isFudge } = group;
+  let list = '';
+  for (let index = 0; index < dice.length; index++) {
+    const die = dice[index];
+    const faces = isFudge || die.faces ? formatDieFaces(die, group) : `${die.value}`;
+    const text = die.isExtra ? '!' + faces : faces;
+    if (index > 0) list += ', ';
+    list +=
+      die.status === 'counted' ? text : STRIKETHROUGH_DELIMITER + text + STRIKETHROUGH_DELIMITER;
+  }
+  return list;
+}
+
+/** True when the text of each die of `group` is its raw draw, which needs no formatting. */
+function showsRawDraws(group: PoolGroup): boolean {
+  return hasRawDrawValues(group) && !(group.rules && hasSelectionRule(group.rules));
 }
 
 /** Returns `success` or `successes` for a success count, and null for a sum. */
@@ -41,8 +56,9 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
 /** Returns every value: `2d6 [3, 5] + 1d8 [7] + 2 = 17`. An extra die has the prefix `!`. */
 export function formatBreakdown(result: RollResult): string {
   const sum = formatSum(result.pool, (group, groupIndex) => {
-    const values = result.groups[groupIndex].dice.map((die) => formatDie(die, group));
-    return `${formatGroup(group)} [${values.join(', ')}]`;
+    const { draws, dice } = result.groups[groupIndex];
+    const isPlain = result.pool.d20Mode === 'normal' && showsRawDraws(group);
+    return `${formatGroup(group)} [${isPlain ? draws.join(', ') : formatDice(dice, group)}]`;
   });
   return `${sum}${D20_MODE_SUFFIXES[result.pool.d20Mode]} = ${formatTotal(result)}`;
 }

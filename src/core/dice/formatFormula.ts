@@ -43,11 +43,12 @@ export function formatSum(
   formatTerm: (group: PoolGroup, groupIndex: number) => string,
 ): string {
   let text = '';
-  groups.forEach((group, groupIndex) => {
+  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
+    const group = groups[groupIndex];
     if (groupIndex > 0) text += group.sign ? ' - ' : ' + ';
     else if (group.sign) text += '-';
     text += formatTerm(group, groupIndex);
-  });
+  }
   return modifier === 0 ? text : `${text} ${modifier < 0 ? '-' : '+'} ${Math.abs(modifier)}`;
 }
 

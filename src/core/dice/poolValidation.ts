@@ -48,14 +48,10 @@ export function findGroupFault(group: PoolGroup): PoolFault | null {
   return ruleFault && { code: 'impossible-rule', ...ruleFault };
 }
 
-/** The validator for every source of pools. Returns null for a valid pool, empty or not. */
-export function findPoolFault(pool: Pool): PoolFault | null {
+/** Checks the limits that span the groups of `pool`. Each group must be valid by itself. */
+export function findAggregateFault(pool: Pool): PoolFault | null {
   const { groups, modifier, d20Mode, repeatCount = 1 } = pool;
   if (groups.length > MAX_GROUP_COUNT) return createFault('group-limit');
-  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
-    const fault = findGroupFault(groups[groupIndex]);
-    if (fault) return { ...fault, groupIndex };
-  }
   if (!isIntegerInRange(repeatCount, 1, MAX_REPEAT_COUNT)) return createFault('repeat-range');
   if (countDice(pool) * repeatCount > MAX_DIE_COUNT) return createFault('dice-limit');
   if (!isIntegerInRange(modifier, -MAX_MODIFIER, MAX_MODIFIER)) {
@@ -63,4 +59,14 @@ export function findPoolFault(pool: Pool): PoolFault | null {
   }
   if (d20Mode !== 'normal' && !supportsD20Mode(pool)) return createFault('d20-mode');
   return null;
+}
+
+/** The validator for every source of pools. Returns null for a valid pool, empty or not. */
+export function findPoolFault(pool: Pool): PoolFault | null {
+  const { groups } = pool;
+  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
+    const fault = findGroupFault(groups[groupIndex]);
+    if (fault) return { ...fault, groupIndex };
+  }
+  return findAggregateFault(pool);
 }

@@ -1,5 +1,6 @@
 import { isIntegerInRange } from '../numbers';
 import { MAX_EXPLOSION_COUNT } from './limits';
+import { hasSelectionRule } from './roll';
 import { computeDrawWeights, countMatchingValues, triggersExplosion } from './rules';
 import type { Condition, GroupRules, PoolGroup } from './types';
 
@@ -16,7 +17,9 @@ function isSatisfiable(condition: Condition, maxValue: number): boolean {
   );
 }
 
-function explodesTooOften(sides: number, rules: GroupRules): boolean {
+function explodesTooOften(sides: number, threshold: number, rules: GroupRules): boolean {
+  const isUniform = !rules.reroll && !rules.minimum;
+  if (isUniform) return sides - threshold + 1 > sides / 2;
   const weightDifference = computeDrawWeights(sides, rules).reduce(
     (sum, weight, index) => sum + (triggersExplosion(index + 1, rules) ? weight : -weight),
     0,
@@ -41,7 +44,7 @@ function findDrawRuleFault(sides: number, rules: GroupRules): RuleFault | null {
   if (explode && !isIntegerInRange(explode.threshold, 0, sides)) {
     return { ruleName: 'explode', message: `No face of a D${sides} would explode.` };
   }
-  if (explode && explodesTooOften(sides, rules)) {
+  if (explode && explodesTooOften(sides, explode.threshold, rules)) {
     return { ruleName: 'explode', message: 'A die can explode on half of its rolls at most.' };
   }
   return null;
@@ -54,11 +57,12 @@ export function getMaxDieValue(sides: number, { explode }: GroupRules): number {
 
 function findScoreRuleFault(sides: number, rules: GroupRules): RuleFault | null {
   const { success, failure } = rules;
-  if (failure && !success) {
+  if (!success && !failure) return null;
+  if (!success) {
     return { ruleName: 'failure', message: 'Counting failures needs a success rule too.' };
   }
   const maxValue = getMaxDieValue(sides, rules);
-  if (success && !isSatisfiable(success, maxValue)) {
+  if (!isSatisfiable(success, maxValue)) {
     return { ruleName: 'success', message: `No roll of a D${sides} would be a success.` };
   }
   if (failure && !isSatisfiable(failure, maxValue)) {
@@ -70,11 +74,14 @@ function findScoreRuleFault(sides: number, rules: GroupRules): RuleFault | null 
 const SELECTION_RULE_NAMES = ['keepHighest', 'keepLowest', 'dropHighest', 'dropLowest'] as const;
 
 function findSelectionRuleFault(count: number, rules: GroupRules): RuleFault | null {
+  // Named reads are several times faster than `rules[ruleName]` in an interpreter.
+  const amounts = [rules.keepHighest, rules.keepLowest, rules.dropHighest, rules.dropLowest];
   let hasKeepRule = false;
   let dropCount = 0;
-  for (const ruleName of SELECTION_RULE_NAMES) {
-    const amount = rules[ruleName];
+  for (let index = 0; index < amounts.length; index++) {
+    const amount = amounts[index];
     if (amount === undefined) continue;
+    const ruleName = SELECTION_RULE_NAMES[index];
     if (hasKeepRule) {
       return { ruleName, message: "A keep rule can't be combined with another keep or drop." };
     }
@@ -99,6 +106,6 @@ export function findRuleFault({ sides, count, rules }: PoolGroup): RuleFault | n
   return (
     findScoreRuleFault(sides, rules) ??
     findDrawRuleFault(sides, rules) ??
-    findSelectionRuleFault(count, rules)
+    (hasSelectionRule(rules) ? findSelectionRuleFault(count, rules) : null)
   );
 }

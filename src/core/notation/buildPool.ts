@@ -1,7 +1,7 @@
 import { formatFormula } from '../dice/formatFormula';
 import { MAX_GROUP_COUNT } from '../dice/limits';
 import { canMergeGroups, countDice, isPlainD20, mergeGroups } from '../dice/pool';
-import { findPoolFault, type PoolFault } from '../dice/poolValidation';
+import { findAggregateFault, type PoolFault } from '../dice/poolValidation';
 import { applyD20Mode } from '../dice/rules';
 import type { Pool } from '../dice/types';
 import { ParseFailure } from './ParseFailure';
@@ -11,11 +11,16 @@ import type { TextRange } from './types';
 /** Returns NaN, which the validator refuses, when the sum cannot be computed exactly. */
 function sumConstants(constants: FormulaSyntax['constants']): number {
   let sum = 0;
-  for (const { value } of constants) {
+  for (let index = 0; index < constants.length; index++) {
+    const { value } = constants[index];
     sum += value;
     if (!Number.isSafeInteger(value) || !Number.isSafeInteger(sum)) return NaN;
   }
   return sum;
+}
+
+function getFullRange({ text }: FormulaSyntax): TextRange {
+  return { startIndex: 0, endIndex: text.length };
 }
 
 /** Returns undefined for a fault of the formula as a whole. */
@@ -60,7 +65,7 @@ function createPoolFailure(fault: PoolFault, pool: Pool, syntax: FormulaSyntax):
   return new ParseFailure(
     code,
     code === 'dice-limit' ? `${message} This makes ${dieCount} in all.` : message,
-    findFaultRange(fault, pool, syntax) ?? syntax.range,
+    findFaultRange(fault, pool, syntax) ?? getFullRange(syntax),
     code === 'd20-mode' ? createD20ModeRewrites(pool) : [],
   );
 }
@@ -69,16 +74,20 @@ function createPoolFailure(fault: PoolFault, pool: Pool, syntax: FormulaSyntax):
 export function buildPool(syntax: FormulaSyntax): Pool {
   const { groups, constants, repeatCount, d20Mode } = syntax;
   if (groups.length === 0) {
-    throw new ParseFailure('no-dice', 'Add at least one die, such as d20 or 2d6.', syntax.range);
+    throw new ParseFailure(
+      'no-dice',
+      'Add at least one die, such as d20 or 2d6.',
+      getFullRange(syntax),
+    );
   }
   const pool: Pool = {
-    groups: mergeGroups(groups.map(({ value }) => value)),
+    groups: groups.length === 1 ? [groups[0].value] : mergeGroups(groups.map(({ value }) => value)),
     modifier: sumConstants(constants),
     d20Mode: d20Mode?.value ?? 'normal',
   };
   if (repeatCount && repeatCount.value !== 1) pool.repeatCount = repeatCount.value;
 
-  const fault = findPoolFault(pool);
+  const fault = findAggregateFault(pool);
   if (fault) throw createPoolFailure(fault, pool, syntax);
   return pool;
 }

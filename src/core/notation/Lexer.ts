@@ -1,0 +1,91 @@
+import type { TextRange } from './types';
+
+export const INTEGER_TOKEN = '<integer>';
+export const END_TOKEN = '<end>';
+
+const SPACE_CODE = ' '.charCodeAt(0);
+const ZERO_CODE = '0'.charCodeAt(0);
+const NINE_CODE = '9'.charCodeAt(0);
+
+/**
+ * In order: a keyword that a letter may follow, a comparison, an explode mark, a chat command, a
+ * word in any script, any other character.
+ */
+const NON_INTEGER_TOKEN =
+  /[kd][hl]|df|x(?=d)|[<>]=?|=[<>]?|!!?|\/r(?:oll)?(?![a-ce-z])|[a-z\u0080-\uffff]+|[^]/y;
+
+/** Reads normalized text one token at a time. Spaces separate tokens and are skipped. */
+export class Lexer {
+  /** The text of the current token, or INTEGER_TOKEN, or END_TOKEN. */
+  token: string = END_TOKEN;
+  /** The value of the latest INTEGER_TOKEN, exact if it is a safe integer. */
+  integer = 0;
+  startIndex = 0;
+  endIndex = 0;
+  previousEndIndex = 0;
+
+  constructor(readonly text: string) {
+    this.advance();
+  }
+
+  /** Moves to the next token and returns it. */
+  advance(): string {
+    const { text } = this;
+    let index = this.endIndex;
+    this.previousEndIndex = index;
+    let code = text.charCodeAt(index);
+    while (code === SPACE_CODE) code = text.charCodeAt(++index);
+    const startIndex = index;
+
+    let token = END_TOKEN;
+    if (code >= ZERO_CODE && code <= NINE_CODE) {
+      let integer = 0;
+      do {
+        integer = integer * 10 + (code - ZERO_CODE);
+        code = text.charCodeAt(++index);
+      } while (code >= ZERO_CODE && code <= NINE_CODE);
+      this.integer = integer;
+      token = INTEGER_TOKEN;
+    } else if (index < text.length) {
+      token = text[index];
+      code = text.charCodeAt(++index);
+      // Except in `!!`, a second character sorts after the digits, so most tokens skip the pattern.
+      if (code > NINE_CODE || token === '!') {
+        NON_INTEGER_TOKEN.lastIndex = startIndex;
+        NON_INTEGER_TOKEN.test(text);
+        index = NON_INTEGER_TOKEN.lastIndex;
+        token = text.slice(startIndex, index);
+      }
+    }
+    this.startIndex = startIndex;
+    this.endIndex = index;
+    this.token = token;
+    return token;
+  }
+
+  /** Returns the match of the sticky `pattern` at the start of the current token, or ''. */
+  peekPattern(pattern: RegExp): string {
+    pattern.lastIndex = this.startIndex;
+    return pattern.exec(this.text)?.[0] ?? '';
+  }
+
+  hasLeadingSpace(): boolean {
+    return this.startIndex > this.previousEndIndex;
+  }
+
+  /** Returns the range from `startIndex` to the end of the previous token. */
+  getRangeFrom(startIndex: number): TextRange {
+    return { startIndex, endIndex: this.previousEndIndex };
+  }
+
+  getText({ startIndex, endIndex }: TextRange): string {
+    return this.text.slice(startIndex, endIndex);
+  }
+
+  /** Returns one copy of the text per item of `replacements`, substituted for `range`. */
+  createRewrites({ startIndex, endIndex }: TextRange, replacements: readonly string[]): string[] {
+    return replacements.map(
+      (replacement) => this.text.slice(0, startIndex) + replacement + this.text.slice(endIndex),
+    );
+  }
+}
