@@ -1,4 +1,4 @@
-import { MAX_PRESET_NAME_LENGTH, type PresetCollection } from '@/core';
+import { createCopyName, type PresetCollection } from '@/core';
 
 import { presetRepository } from '../repositories/presetRepository';
 import type { Backup } from './backupFormat';
@@ -23,18 +23,6 @@ function isInitialValue(collections: readonly PresetCollection[]): boolean {
     collections[0].name === INITIAL_COLLECTION.name &&
     collections[0].presets.length === 0
   );
-}
-
-/** Appends the lowest number that makes `name` unique among `collections`. */
-function createUniqueName(name: string, collections: readonly PresetCollection[]): string {
-  const usedNames = new Set(collections.map((collection) => collection.name));
-  let candidate = name;
-  for (let number = 2; usedNames.has(candidate); number++) {
-    const suffix = ` ${number}`;
-    const characters = Array.from(name).slice(0, MAX_PRESET_NAME_LENGTH - suffix.length);
-    candidate = characters.join('') + suffix;
-  }
-  return candidate;
 }
 
 /** Returns the local collection that `imported` is a copy of. */
@@ -85,7 +73,10 @@ export function mergeCollections(
       collections[index] = { ...local, presets: [...collections[index].presets, ...presets] };
       additions.push({ name: local.name, isNewCollection: false, presetCount: presets.length });
     } else {
-      const name = createUniqueName(imported.name, keptCollections);
+      const isNameInUse = keptCollections.some(({ name }) => name === imported.name);
+      const name = isNameInUse
+        ? createCopyName(imported.name, [...collections, ...backup.presets])
+        : imported.name;
       collections.push({ id: isIdInUse ? createId() : imported.id, name, presets });
       additions.push({ name, isNewCollection: true, presetCount: presets.length });
     }

@@ -55,13 +55,7 @@ export function ImportSheet({ preview, onConfirm, onClose }: ImportSheetProps) {
       footer={footer}
     >
       <AppText color="textSecondary">{summary}</AppText>
-      {additions.length > 0 && (
-        <Section title="Adds">
-          {additions.map((addition, index) => (
-            <AdditionRow key={index} {...addition} />
-          ))}
-        </Section>
-      )}
+      {/* First, so that a short screen never scrolls a replacement out of view. */}
       {(settingsCaption ?? evictionCaption) !== null && (
         <Section title="Replaces, if you choose">
           {settingsCaption !== null && (
@@ -80,6 +74,13 @@ export function ImportSheet({ preview, onConfirm, onClose }: ImportSheetProps) {
               onChange={(evictsOldRecords) => setOptions({ ...options, evictsOldRecords })}
             />
           )}
+        </Section>
+      )}
+      {additions.length > 0 && (
+        <Section title="Adds">
+          {additions.map((addition, index) => (
+            <AdditionRow key={index} {...addition} />
+          ))}
         </Section>
       )}
       {notes.map((note) => (

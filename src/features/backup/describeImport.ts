@@ -15,7 +15,7 @@ const SWITCH_LABELS: Record<SwitchName, string> = {
   dice3d: '3D dice',
   sound: 'Sound',
   haptics: 'Haptics',
-  showOdds: 'Odds',
+  showOdds: 'Show odds',
   keepScreenOn: 'Keep screen on',
   telemetry: 'Reporting',
 };
@@ -61,7 +61,7 @@ function describeAdditions(
       category: 'presets',
       label: name,
       caption: isNewCollection
-        ? `New bag with ${formatCount(presetCount, 'saved roll')}`
+        ? `New bag, ${presetCount > 0 ? formatCount(presetCount, 'saved roll') : 'empty'}`
         : `${formatCount(presetCount, 'more saved roll')} in your bag`,
     }),
   );
@@ -103,12 +103,17 @@ export function describeImport(preview: ImportPreview, options: ImportOptions): 
     conflictNames,
     historyWithEviction: { evictedCount },
   } = preview;
+  const settingsCaption = describeSettingChanges(preview.settingChanges);
 
   const notes: string[] = [];
-  if (!addsItems && history.omittedCount === 0) notes.push('Nothing in this file is new to you.');
+  if (!addsItems && history.omittedCount === 0) {
+    notes.push(`You already have everything ${settingsCaption ? 'else ' : ''}in this file.`);
+  }
   if (history.omittedCount > 0) {
     const omittedRolls = formatCount(history.omittedCount, 'past roll');
-    notes.push(`Leaves out ${omittedRolls} from the file: History holds ${MAX_HISTORY_LENGTH}.`);
+    notes.push(
+      `Leaves out ${omittedRolls} from the file, because History holds ${MAX_HISTORY_LENGTH} at most.`,
+    );
   }
   if (conflictNames.length > 0) {
     notes.push(`Keeps your version of ${formatList(conflictNames, MAX_LISTED_NAME_COUNT)}.`);
@@ -116,7 +121,7 @@ export function describeImport(preview: ImportPreview, options: ImportOptions): 
   return {
     summary: describeContents(preview.backup),
     additions: describeAdditions(preview, history.addedCount),
-    settingsCaption: describeSettingChanges(preview.settingChanges),
+    settingsCaption,
     evictionCaption:
       evictedCount > 0
         ? `Deletes your ${formatCount(evictedCount, 'oldest roll')} to fit newer ones from the file.`
