@@ -9,6 +9,8 @@ export class MemoryStorage implements KeyValueStorage {
   readonly writtenKeys: string[] = [];
   /** Operations in this set throw. */
   readonly failingOperations = new Set<Operation>();
+  /** Restricts `failingOperations` to one key. */
+  failingKey: string | null = null;
   latencyMs = 0;
   private lockTail: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<(key: string | null) => void>();
@@ -21,18 +23,18 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async getItem(key: string): Promise<string | null> {
-    await this.startOperation('read');
+    await this.startOperation('read', key);
     return this.items.get(key) ?? null;
   }
 
   async setItem(key: string, value: string): Promise<void> {
-    await this.startOperation('write');
+    await this.startOperation('write', key);
     this.items.set(key, value);
     this.writtenKeys.push(key);
   }
 
   async removeItem(key: string): Promise<void> {
-    await this.startOperation('remove');
+    await this.startOperation('remove', key);
     this.items.delete(key);
   }
 
@@ -66,8 +68,11 @@ export class MemoryStorage implements KeyValueStorage {
     }
   }
 
-  private async startOperation(operation: Operation): Promise<void> {
+  /** Waits for `latencyMs`, then throws if `operation` is set to fail. */
+  async startOperation(operation: Operation, key: string): Promise<void> {
     if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
-    if (this.failingOperations.has(operation)) throw new Error(`injected ${operation} failure`);
+    if (this.failingOperations.has(operation) && (this.failingKey ?? key) === key) {
+      throw new Error(`injected ${operation} failure for key "${key}"`);
+    }
   }
 }

@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+
+import { parsePool } from '@test/parsePool';
+
+import { getButton, openApp, openTab, readStoredRecords } from './support/app';
+import { expect, test } from './support/test';
+
+const SETTINGS = { lastPool: parsePool('2d6'), sound: false, animation: false, dice3d: false };
+
+/** Taps at multiples of a shared clock, so that the writes of several tabs coincide. */
+function tapRollRepeatedly(page: Page, tapCount: number): Promise<void> {
+  return getButton(page, 'Roll').evaluate(async (button: HTMLElement, count) => {
+    const intervalMs = 25;
+    for (let tapIndex = 0; tapIndex < count; tapIndex++) {
+      await new Promise((resolve) => setTimeout(resolve, intervalMs - (Date.now() % intervalMs)));
+      button.click();
+    }
+  }, tapCount);
+}
+
+async function expectHistoryCount(page: Page, expectedCount: number) {
+  await openTab(page, 'History');
+  await expect(page.getByTestId('history-count')).toHaveText(`${expectedCount} / 500`);
+}
+
+test('two tabs that roll together lose nothing, and a delete in one reaches both', async ({
+  page,
+  context,
+}) => {
+  await openApp(page, { settings: SETTINGS });
+  const otherPage = await context.newPage();
+  await openApp(otherPage);
+  await Promise.all([tapRollRepeatedly(page, 50), tapRollRepeatedly(otherPage, 50)]);
+  await expectHistoryCount(page, 100);
+  await expectHistoryCount(otherPage, 100);
+  expect(await readStoredRecords(page)).toHaveLength(100);
+
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete history').click();
+  await getButton(page, 'Delete').click();
+  await expectHistoryCount(otherPage, 0);
+  await openTab(otherPage, 'Roll');
+  await getButton(otherPage, 'Roll').click();
+  await expectHistoryCount(page, 1);
+});
+
+test('a full quota shows the result and the toast, and the roll is saved later', async ({
+  page,
+}) => {
+  await openApp(page, { settings: SETTINGS });
+  await page.evaluate(() => {
+    for (let length = 2 ** 23; length >= 1; length /= 2) {
+      try {
+        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(length));
+      } catch {
+        // Less than `length` remains, so the next iteration tries half of it.
+      }
+    }
+  });
+  await getButton(page, 'Roll').click();
+  await expect(page.getByText("Couldn't save to history.")).toBeVisible();
+  await expect(page.getByTestId('roll-total')).toHaveText(/^\d+$/);
+  expect(await readStoredRecords(page)).toEqual([]);
+
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await getButton(page, 'Roll').click();
+  await expect.poll(() => readStoredRecords(page)).toHaveLength(2);
+});
+
+test('a reload during the animation keeps the roll, once', async ({ page }) => {
+  await openApp(page, { settings: { ...SETTINGS, animation: true } });
+  const reload = page.waitForEvent('load');
+  await getButton(page, 'Roll').evaluate((button: HTMLElement) => {
+    button.click();
+    setTimeout(() => location.reload(), 300);
+  });
+  await reload;
+  await expectHistoryCount(page, 1);
+});
