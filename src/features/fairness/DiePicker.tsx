@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText, Touchable, useSurfaceStyle } from '@/components';
+import { AppText, Touchable, useSurfaceStyle, WHEEL_SCROLL_PROPS } from '@/components';
 import { formatDieName, isSameDieKind, type DieKind } from '@/core';
 import type { DieTally } from '@/core/fairness';
 import { RADII } from '@/theme';
@@ -20,7 +20,9 @@ export function DiePicker({ tallies, value, onChange }: DiePickerProps) {
   return (
     <View role="radiogroup" aria-label="Die" style={styles.picker}>
       <FlatList
+        {...WHEEL_SCROLL_PROPS}
         horizontal
+        showsHorizontalScrollIndicator={false}
         data={tallies}
         keyExtractor={formatDieName}
         keyboardShouldPersistTaps="handled"

@@ -11,8 +11,13 @@ import { FaceCounts } from './FaceCounts';
 import { formatQuantity } from './formatFairness';
 import { Verdict } from './Verdict';
 
+interface DieTestProps extends DieKind {
+  /** Called when the verdict has been laid out. */
+  onVerdictLayout: () => void;
+}
+
 /** Tests the random source that rolls use. Its draws are not recorded. */
-export function DieTest({ sides, isFudge }: DieKind) {
+export function DieTest({ sides, isFudge, onVerdictLayout }: DieTestProps) {
   const { random } = useServices();
   const [isRunning, setIsRunning] = useState(false);
   const [tally, setTally] = useState<DieTally>();
@@ -32,8 +37,8 @@ export function DieTest({ sides, isFudge }: DieKind) {
   return (
     <>
       <AppText>
-        Roll a {formatDieName({ sides, isFudge })} {formatQuantity(TEST_DRAW_COUNT)} times, with the
-        same randomness as your own rolls. Nothing is added to History.
+        Make {formatQuantity(TEST_DRAW_COUNT)} rolls of a {formatDieName({ sides, isFudge })}, with
+        the same randomness as your own rolls. Nothing is added to History.
       </AppText>
       <Button
         variant="primary"
@@ -44,7 +49,7 @@ export function DieTest({ sides, isFudge }: DieKind) {
       />
       {tally && (
         <>
-          <View role="alert">
+          <View role="alert" onLayout={onVerdictLayout}>
             <Verdict tally={tally} />
           </View>
           <FaceCounts tally={tally} />

@@ -13,6 +13,7 @@ import { formatFace, formatQuantity, formatRollCount } from './formatFairness';
 
 /** A die with more sides shows one face at a time. */
 const MAX_GRID_SIDES = 20;
+const MAX_BAR_COUNT = 100;
 
 function FaceGrid({ tally }: { tally: DieTally }) {
   const { colors } = useTheme();
@@ -49,12 +50,12 @@ export function FaceCounts({ tally }: { tally: DieTally }) {
   const expectedCount = drawCount / sides;
   const expectedText = expectedCount < 0.1 ? 'under 0.1' : formatQuantity(expectedCount);
   const domain = { min: getFaceValue(1, tally), max: getFaceValue(sides, tally) };
-  const bars = splitIntoBins(domain).map((bin) => {
+  const bars = splitIntoBins(domain, MAX_BAR_COUNT).map((bin) => {
     const binCounts = faceCounts.slice(bin.min - domain.min, bin.max - domain.min + 1);
     return {
       ...bin,
       magnitude: sumCounts(binCounts) / binCounts.length,
-      isHighlighted: hasGrid || (bin.min <= selectedFace && selectedFace <= bin.max),
+      isHighlighted: true,
     };
   });
   const binSize = countTotals(bars[0]);
@@ -64,6 +65,7 @@ export function FaceCounts({ tally }: { tally: DieTally }) {
       <BarChart
         label={`Chart of the faces in ${formatRollCount(drawCount)} of a ${formatDieName(tally)}`}
         bars={bars}
+        marker={hasGrid ? undefined : { value: selectedFace, label: `Face ${selectedFace}` }}
         referenceMagnitude={expectedCount}
         onSelectValue={hasGrid ? undefined : setSelectedFace}
       />
@@ -82,7 +84,7 @@ export function FaceCounts({ tally }: { tally: DieTally }) {
             onChange={setSelectedFace}
           />
           <AppText aria-live="polite">
-            {selectedFace} came up in {formatRollCount(faceCounts[selectedFace - 1])}.
+            Face {selectedFace} came up in {formatRollCount(faceCounts[selectedFace - 1])}.
           </AppText>
         </>
       )}

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import {
   ActivityIndicator,
   KeyboardAvoidingView,
@@ -34,9 +34,14 @@ function useDieTallies(): DieTally[] | undefined {
 }
 
 export function FairnessReport() {
-  const { colors } = useTheme();
+  const { colors, isMotionReduced } = useTheme();
   const tallies = useDieTallies();
   const [selectedKind, setSelectedKind] = useState<DieKind>();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const testOffsetRef = useRef(0);
+  const scrollToTest = () =>
+    scrollViewRef.current?.scrollTo({ y: testOffsetRef.current, animated: !isMotionReduced });
+
   if (!tallies) {
     return (
       <ActivityIndicator
@@ -64,11 +69,21 @@ export function FairnessReport() {
               {tally.drawCount > 0 && <FaceCounts tally={tally} />}
             </View>
           </Section>
-          <Section title="Check it yourself">
-            <View style={styles.cardContent}>
-              <DieTest sides={tally.sides} isFudge={tally.isFudge} />
-            </View>
-          </Section>
+          <View
+            onLayout={(event) => {
+              testOffsetRef.current = event.nativeEvent.layout.y;
+            }}
+          >
+            <Section title="Check it yourself">
+              <View style={styles.cardContent}>
+                <DieTest
+                  sides={tally.sides}
+                  isFudge={tally.isFudge}
+                  onVerdictLayout={scrollToTest}
+                />
+              </View>
+            </Section>
+          </View>
         </Fragment>
         <AppText variant="caption" color="textSecondary" style={styles.footnote}>
           A fair die sometimes looks unusual: about 1 check in {1 / SIGNIFICANCE_LEVEL}. A loaded

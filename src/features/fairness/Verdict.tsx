@@ -42,6 +42,8 @@ export function Verdict({ tally }: { tally: DieTally }) {
           <AppText>
             Over {rollsText}, a fair die comes out at least this uneven{' '}
             {formatProbability(Math.max(assessment.pValue, Number.MIN_VALUE), 0)} of the time.
+            {assessment.verdict === 'unusual' &&
+              ' That is rare, but it does happen. Test the die to see if it repeats.'}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             Chi-square {formatQuantity(assessment.statistic)} · df {assessment.degreesOfFreedom} ·{' '}

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { AppText, MAX_FONT_SCALE } from '@/components';
+import { AppText, MAX_FONT_SCALE, useMeasuredWidth } from '@/components';
 import { clampNumber, countTotals, type TotalRange } from '@/core';
 import { useTheme } from '@/theme';
 
@@ -66,7 +65,7 @@ export function BarChart({
   onSelectValue,
 }: BarChartProps) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useMeasuredWidth();
   const domain = { min: bars[0].min, max: bars[bars.length - 1].max };
   const valueWidth = width / countTotals(domain);
   const maxMagnitude = Math.max(...bars.map((bar) => bar.magnitude));
@@ -95,40 +94,40 @@ export function BarChart({
     Gesture.Tap().enabled(isInteractive).maxDistance(12).runOnJS(true).onStart(selectValue),
   );
 
-  const markerFraction = marker ? getValueFraction(domain, marker.value) : 0;
   const markedBar = marker && bars.find((bar) => marker.value <= bar.max);
-  const markerX = markerFraction * width;
+  const markerX = marker ? getValueFraction(domain, marker.value) * width : 0;
   const markerY = PLOT_HEIGHT - getBarHeight(markedBar?.magnitude ?? 0) - 6;
+  // Centers the label on the pin, unless it would then overflow the nearer edge.
+  const markerLabelStyle = {
+    alignSelf: markerX < width / 2 ? 'flex-start' : 'flex-end',
+    minWidth: 2 * Math.min(markerX, width - markerX),
+    opacity: width > 0 ? 1 : 0,
+  } as const;
   const referenceY = PLOT_HEIGHT - getBarHeight(referenceMagnitude ?? 0);
+  const referencePath = `M0 ${referenceY}H${width}`;
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      >
+      <View accessible role="img" aria-label={label} onLayout={handleLayout}>
         {marker && (
-          <View style={styles.markerRow}>
-            <View style={{ flexGrow: markerFraction }} />
-            <AppText variant="small">{marker.label}</AppText>
-            <View style={{ flexGrow: 1 - markerFraction }} />
-          </View>
+          <AppText variant="small" style={[styles.markerLabel, markerLabelStyle]}>
+            {marker.label}
+          </AppText>
         )}
         <Svg width={width} height={PLOT_HEIGHT}>
-          <Line x2={width} y1={PLOT_HEIGHT - 0.5} y2={PLOT_HEIGHT - 0.5} stroke={colors.border} />
-          <Path d={createPath(false)} fill={colors.borderStrong} />
+          <Path d={`M0 ${PLOT_HEIGHT - 0.5}H${width}`} stroke={colors.border} />
+          <Path d={createPath(false)} fill={colors.borderStrong} fillOpacity={0.65} />
           <Path d={createPath(true)} fill={colors.accent} />
           {referenceMagnitude !== undefined && (
-            <Line
-              x2={width}
-              y1={referenceY}
-              y2={referenceY}
-              stroke={colors.textPrimary}
-              strokeWidth={1.5}
-              strokeDasharray="4 4"
-            />
+            <>
+              <Path d={referencePath} stroke={colors.surface} strokeWidth={3} />
+              <Path
+                d={referencePath}
+                stroke={colors.textPrimary}
+                strokeWidth={1.5}
+                strokeDasharray="4 4"
+              />
+            </>
           )}
           {marker && (
             <>
@@ -144,7 +143,7 @@ export function BarChart({
 }
 
 const styles = StyleSheet.create({
-  markerRow: { flexDirection: 'row', paddingBottom: 2 },
+  markerLabel: { paddingBottom: 2, textAlign: 'center' },
   axis: { marginTop: 4 },
   tick: { position: 'absolute', textAlign: 'center' },
 });

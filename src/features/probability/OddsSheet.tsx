@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, EmptyState, Icon, Sheet } from '@/components';
 import { formatFormula } from '@/core';
@@ -17,9 +17,16 @@ export function OddsSheet({ pool, total, outcomes, onClose }: OddsSheetProps) {
   const formula = formatFormula({ ...pool, repeatCount: 1 });
   return (
     <Sheet title="Odds" onClose={onClose}>
-      <AppText color="textSecondary">
-        {pool.repeatCount ? `${formula}, for each of the ${pool.repeatCount} rolls` : formula}
-      </AppText>
+      <View style={styles.subtitle}>
+        <AppText color="textSecondary" style={styles.formula}>
+          {pool.repeatCount ? `${formula}, for each of the ${pool.repeatCount} rolls` : formula}
+        </AppText>
+        {distribution && (
+          <AppText aria-hidden variant="caption" color="textSecondary">
+            Drag the chart
+          </AppText>
+        )}
+      </View>
       {distribution === undefined && (
         <EmptyState
           illustration={<ActivityIndicator aria-hidden size="large" color={colors.accent} />}
@@ -45,3 +52,8 @@ export function OddsSheet({ pool, total, outcomes, onClose }: OddsSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+  formula: { flexGrow: 1, flexShrink: 1 },
+});

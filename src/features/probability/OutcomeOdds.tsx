@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
-import { getProbability, type OutcomeRange, type PoolDistribution } from '@/core';
+import {
+  formatOutcomeBounds,
+  getProbability,
+  type OutcomeRange,
+  type PoolDistribution,
+} from '@/core';
 import { RADII, useTheme } from '@/theme';
 
 import { formatProbability } from './formatOdds';
-
-function formatBounds({ min, max }: OutcomeRange): string {
-  if (min === null) return max === null ? 'Any total' : `${max} or less`;
-  if (max === null) return `${min} or more`;
-  return min === max ? `${min}` : `${min} to ${max}`;
-}
 
 interface OutcomeOddsProps {
   distribution: PoolDistribution;
@@ -26,7 +25,7 @@ export function OutcomeOdds({ distribution, outcome }: OutcomeOddsProps) {
         <AppText variant="button" style={styles.label}>
           {outcome.label}
           <AppText variant="caption" color="textSecondary">
-            {`  ${formatBounds(outcome)}`}
+            {`  ${formatOutcomeBounds(outcome)}`}
           </AppText>
         </AppText>
         <AppText variant="strong">{formatProbability(probability)}</AppText>

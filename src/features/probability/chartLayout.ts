@@ -33,8 +33,8 @@ export function computeChartDomain(
 }
 
 /** Partitions `domain` into bins of equal size. The last one may be smaller. */
-export function splitIntoBins(domain: TotalRange): TotalRange[] {
-  const binSize = Math.ceil(countTotals(domain) / MAX_BIN_COUNT);
+export function splitIntoBins(domain: TotalRange, maxBinCount = MAX_BIN_COUNT): TotalRange[] {
+  const binSize = Math.ceil(countTotals(domain) / maxBinCount);
   return Array.from({ length: Math.ceil(countTotals(domain) / binSize) }, (_, binIndex) => {
     const min = domain.min + binIndex * binSize;
     return { min, max: Math.min(domain.max, min + binSize - 1) };
