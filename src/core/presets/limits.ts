@@ -5,3 +5,6 @@ export const MAX_OUTCOME_LABEL_LENGTH = 60;
 export const MAX_OUTCOME_COUNT = 100;
 /** The magnitude of a range bound. It exceeds every total that a valid pool can reach. */
 export const MAX_OUTCOME_BOUND = 9_999_999;
+/** The UTF-8 size of all stored collections. Android cannot read a row above about 2 MB. */
+export const MAX_PRESET_BYTE_COUNT = 1_500_000;
+export const PRESET_STORAGE_FULL_MESSAGE = `Saved rolls are full (${MAX_PRESET_BYTE_COUNT / 1e6} MB). Delete some to make room.`;

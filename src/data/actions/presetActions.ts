@@ -4,6 +4,7 @@ import {
   formatFormula,
   getPresetPool,
   mapPresetLists,
+  PRESET_STORAGE_FULL_MESSAGE,
   removeItem,
   reorderItem,
   upsertItem,
@@ -33,7 +34,7 @@ export function createPresetActions(stores: Stores, services: Services, poolActi
 
   function applyWithinLimit(mutation: CollectionsMutation): boolean {
     if (exceedsPresetStorageLimit(mutation(stores.presets.getValue()))) {
-      stores.showToast('Saved rolls are full (1.5 MB). Delete some to make room.');
+      stores.showToast(PRESET_STORAGE_FULL_MESSAGE);
       return false;
     }
     applyMutation(mutation);

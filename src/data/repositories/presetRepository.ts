@@ -2,6 +2,7 @@ import {
   findNameError,
   findOutcomeError,
   findOutcomeTableError,
+  MAX_PRESET_BYTE_COUNT,
   parseNotation,
   type OutcomeRange,
   type Preset,
@@ -10,9 +11,6 @@ import {
 
 import { decodeEveryItem, decodeItems, isId, isObject } from './guards';
 import type { Repository } from './repository';
-
-/** Android cannot read a storage row above about 2 MB. */
-const MAX_STORED_BYTE_COUNT = 1_500_000;
 
 const DEFAULT_COLLECTIONS: readonly PresetCollection[] = [
   { id: 'default', name: 'My rolls', presets: [] },
@@ -54,7 +52,7 @@ export function decodePresetCollection(json: unknown): PresetCollection | null {
 
 /** True when the stored JSON of `collections` is larger than 1.5 MB in UTF-8. */
 export function exceedsPresetStorageLimit(collections: readonly PresetCollection[]): boolean {
-  return new TextEncoder().encode(JSON.stringify(collections)).length > MAX_STORED_BYTE_COUNT;
+  return new TextEncoder().encode(JSON.stringify(collections)).length > MAX_PRESET_BYTE_COUNT;
 }
 
 /** The value always holds at least one collection. */

@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { Button, ConfirmDialog, Sheet } from '@/components';
+import { Button, ConfirmDialog, ErrorText, Sheet } from '@/components';
 
 interface FormSheetProps {
   title: string;
+  /** Pinned above the Save button. */
+  error: string | null;
   initialFocusRef?: RefObject<TextInput | null>;
   /** Closing a dirty form needs confirmation. */
   isDirty: boolean;
@@ -15,6 +17,7 @@ interface FormSheetProps {
 
 export function FormSheet({
   title,
+  error,
   initialFocusRef,
   isDirty,
   onSubmit,
@@ -33,7 +36,12 @@ export function FormSheet({
       <Sheet
         title={title}
         onClose={isDirty ? () => setIsConfirming(true) : onClose}
-        footer={<Button label="Save" variant="primary" onPress={onSubmit} style={styles.submit} />}
+        footer={
+          <>
+            {error ? <ErrorText style={styles.error}>{error}</ErrorText> : null}
+            <Button label="Save" variant="primary" onPress={onSubmit} style={styles.submit} />
+          </>
+        }
       >
         {children}
       </Sheet>
@@ -50,4 +58,7 @@ export function FormSheet({
   );
 }
 
-const styles = StyleSheet.create({ submit: { flex: 1, minHeight: 48 } });
+const styles = StyleSheet.create({
+  error: { width: '100%' },
+  submit: { flexGrow: 1, minHeight: 48 },
+});

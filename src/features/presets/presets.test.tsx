@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
+import { Profiler, type ReactElement } from 'react';
 
 import { EMPTY_POOL, formatFormula, type PresetCollection } from '@/core';
 import { MemoryStorage } from '@test/MemoryStorage';
@@ -7,6 +7,7 @@ import { parsePool } from '@test/parsePool';
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import { PresetGrid, PresetManager, PresetToolbar, SavePresetSheet } from '.';
+import { PresetTile } from './panel/PresetTile';
 
 const COLLECTIONS: PresetCollection[] = [
   {
@@ -51,6 +52,21 @@ describe('PresetGrid', () => {
       { total: 15, presetName: 'Bow', outcomeLabel: 'Hit' },
     ]);
     expect(screen.getByRole('button', { name: 'Bow, 1d20 + 1d4, loaded' })).toBeOnTheScreen();
+  });
+
+  test('a roll renders only the tiles whose selection changes', async () => {
+    const renderedIds = new Set<string>();
+    const tiles = COLLECTIONS[0].presets.map((preset) => (
+      <Profiler key={preset.id} id={preset.id} onRender={(id) => renderedIds.add(id)}>
+        <PresetTile preset={preset} onOpenMenu={jest.fn()} />
+      </Profiler>
+    ));
+    await renderWithPresets(<>{tiles}</>);
+    for (const expectedIds of [['bow'], []]) {
+      renderedIds.clear();
+      await pressControls(/^Bow,/);
+      expect([...renderedIds]).toEqual(expectedIds);
+    }
   });
 
   test('a variation rolls without changing the preset', async () => {
@@ -151,7 +167,9 @@ describe('PresetManager', () => {
     const { listNames } = await renderWithPresets(<PresetManager />);
     await pressControls('Bags', 'New bag');
     await typeText('Bag name', 'Monk');
-    await pressControls('Save', 'Manage Monk', 'Move to top', 'Manage Bard', 'Rename');
+    await pressControls('Save', 'Manage Monk', 'Move to top');
+    expect(screen.getByText('2 rolls · In use')).toBeOnTheScreen();
+    await pressControls('Manage Bard', 'Rename');
     await typeText('Bag name', 'Skald');
     await pressControls('Save', 'Manage Ranger', 'Delete');
     expect(screen.getByText(/also deletes the 2 saved rolls/)).toBeOnTheScreen();

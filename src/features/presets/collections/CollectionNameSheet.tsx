@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { findNameError, type PresetCollection } from '@/core';
+import { findNameError, PRESET_STORAGE_FULL_MESSAGE, type PresetCollection } from '@/core';
 import { useActions } from '@/data';
 
 import { FormField } from '../FormField';
@@ -19,6 +19,7 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
   const initialName = collection?.name ?? '';
   const [nameText, setNameText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isStorageFull, setIsStorageFull] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const name = nameText.trim();
   const error = findNameError(name);
@@ -28,11 +29,13 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
     if (error) return;
     const collectionId = actions.saveCollectionName(name, collection?.id);
     if (collectionId) onSaved(collectionId);
+    else setIsStorageFull(true);
   }
 
   return (
     <FormSheet
       title={collection ? 'Rename bag' : 'New bag'}
+      error={isStorageFull ? PRESET_STORAGE_FULL_MESSAGE : null}
       initialFocusRef={inputRef}
       isDirty={nameText !== initialName}
       onSubmit={handleSubmit}

@@ -26,7 +26,7 @@ export function OutcomesField({ hasSubmitted, ...props }: EditorFieldProps) {
         multiline
         autoFocus={props.value === ''}
         label="Outcomes"
-        placeholder={'10+ Success\n7-9 Partial success\n6 or less Miss'}
+        placeholder={'For example:\n10+ Success\n7-9 Partial success\n6 or less Miss'}
         hint={describeTable(table)}
         style={styles.input}
         {...errorProps}

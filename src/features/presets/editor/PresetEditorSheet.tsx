@@ -6,6 +6,7 @@ import {
   findNameError,
   formatPresetForm,
   parsePresetForm,
+  PRESET_STORAGE_FULL_MESSAGE,
   resolveCollection,
   type PresetContent,
 } from '@/core';
@@ -33,25 +34,32 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
   const [collectionId, setCollectionId] = useState(useSetting('activeCollectionId'));
   const [showsOutcomes, setShowsOutcomes] = useState(outcomes !== '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isStorageFull, setIsStorageFull] = useState(false);
   const nameRef = useRef<TextInput>(null);
   const formulaRef = useRef<TextInput>(null);
   const outcomesRef = useRef<TextInput>(null);
   const collection = resolveCollection(usePresetCollections(), collectionId);
+  const result = parsePresetForm({ name, formula, outcomes });
+  // The error under the outcomes, the last field, can be scrolled out of view.
+  const hasOutcomesError = hasSubmitted && !result.ok && result.invalidField === 'outcomes';
+  const storageError = isStorageFull ? PRESET_STORAGE_FULL_MESSAGE : null;
 
   function handleSubmit() {
-    const result = parsePresetForm({ name, formula, outcomes });
     if (!result.ok) {
       setHasSubmitted(true);
       const inputRefs = { name: nameRef, formula: formulaRef, outcomes: outcomesRef };
       inputRefs[result.invalidField].current?.focus();
     } else if (actions.savePreset(result.content, collection.id, preset.id)) {
       onSaved();
+    } else {
+      setIsStorageFull(true);
     }
   }
 
   return (
     <FormSheet
       title={preset.id ? 'Edit roll' : 'Save a roll'}
+      error={hasOutcomesError ? 'Correct the outcomes, then save.' : storageError}
       initialFocusRef={preset.id ? undefined : nameRef}
       isDirty={
         name !== initialForm.name ||
@@ -65,7 +73,7 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
         ref={nameRef}
         testID="preset-name-input"
         label="Name"
-        placeholder="Longsword attack"
+        placeholder="e.g. Longsword attack"
         returnKeyType={formula ? 'done' : 'next'}
         value={name}
         error={hasSubmitted || name.trim() ? findNameError(name.trim()) : null}

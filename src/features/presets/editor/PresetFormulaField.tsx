@@ -16,7 +16,7 @@ export function PresetFormulaField({ hasSubmitted, ...props }: EditorFieldProps)
     <>
       <FormField
         label="Formula"
-        placeholder="1d20 + 7"
+        placeholder="e.g. 1d20 + 7"
         autoCapitalize="none"
         autoCorrect={false}
         hint={result.ok ? describePool(result.pool) : result.error.message}

@@ -26,7 +26,7 @@ export function CollectionList({ onOpened }: { onOpened: () => void }) {
         items={usePresetCollections()}
         header={
           <AppText variant="caption" color="textSecondary" style={styles.explanation}>
-            Keep one bag for each character or game.
+            One bag per character or game.
           </AppText>
         }
         createLabel="New bag"
@@ -43,7 +43,11 @@ export function CollectionList({ onOpened }: { onOpened: () => void }) {
           onOpened();
         }}
         onDuplicate={actions.duplicateCollection}
-        onReorder={actions.reorderCollection}
+        onReorder={(collectionId, targetIndex) => {
+          // Without a stored id, whichever collection moves to index 0 would become active.
+          actions.updateSettings({ activeCollectionId: activeId });
+          actions.reorderCollection(collectionId, targetIndex);
+        }}
         onDelete={actions.deleteCollection}
       />
       {nameSheet && (

@@ -51,7 +51,7 @@ export function StarterGrid({ collectionId }: { collectionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', flexWrap: 'wrap' },
+  content: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, alignContent: 'stretch' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, width: '100%', padding: 4 },
   explanation: { flex: 1, paddingLeft: 4 },
   starter: { borderWidth: 1, borderStyle: 'dashed' },
