@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import { Path } from 'react-native-svg';
 
-import { clampNumber } from '@/core';
 import { DIE_COLORS } from '@/theme/dieColors';
 
 import type { DieFace } from './types';
@@ -54,6 +53,7 @@ const BADGES: readonly Badge[] = [
   },
 ];
 
+const MAX_BADGE_RADIUS = 12;
 const STRIKE_LINE = 'm-0.85 0.34l1.7 -0.68';
 /** The heavy ends of the strike line, which leave the numeral uncovered. */
 const STRIKE_ENDS = 'm-0.85 0.34l0.3 -0.12m1.1 -0.44l0.3 -0.12';
@@ -75,8 +75,8 @@ interface DieMarksProps {
 
 /** Strike lines and badges, with one path per kind of mark however many dice carry it. */
 export function DieMarks({ placements, radius }: DieMarksProps) {
-  const badgeRadius = clampNumber(radius * 0.3, 4, 12);
-  const badgeOffset = Math.min(radius * 0.7, radius - badgeRadius * 1.1);
+  const badgeRadius = Math.min(radius * 0.29, MAX_BADGE_RADIUS);
+  const badgeOffset = radius * 0.69;
   const struck = placements.filter(({ view }) => view.appearance === 'struck');
 
   const repeatPath = (path: string, centers: typeof placements, side = 0) =>

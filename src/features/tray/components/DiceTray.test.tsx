@@ -95,7 +95,13 @@ test.each([[[]], [[D20]]])('all eight quick dice are buttons beside the dice %j'
 });
 
 test('dice past 200 are counted instead of drawn', async () => {
-  const dice = Array.from({ length: 230 }, (_, index) => ({ ...D20, key: `${index}` }));
+  const dice = Array.from({ length: 230 }, (_, index) => ({
+    ...D20,
+    key: `${index}`,
+    sides: 2,
+    value: null,
+    natural: undefined,
+  }));
   await renderTray({ dice, isAnimationEnabled: false });
   expect(screen.UNSAFE_getAllByType(DieGlyph)).toHaveLength(200);
   expect(screen.getByText('+30')).toBeOnTheScreen();

@@ -111,7 +111,7 @@ export function computeRestLayout(
   // A lone row leaves space above it for the bounces, except in a tray too short to afford it.
   const radius = Math.min(
     cellSize * (isScatter ? 0.44 : 0.485),
-    Math.max(48, area.height * 0.35),
+    Math.max(56, area.height * 0.36),
     MAX_RADIUS,
   );
   const cellWidth = Math.min(area.width / columnSpan, radius * (isScatter ? 2.7 : 2.25));

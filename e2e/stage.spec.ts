@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import { parsePool } from '@test/parsePool';
+
+import { getButton, openApp, openTab, readStoredRecords } from './support/app';
+import { expect, test } from './support/test';
+
+const SETTINGS = { lastPool: parsePool('2d6 + 1d8') };
+
+async function openRolledStage(page: Page) {
+  await openApp(page, { settings: SETTINGS });
+  await page.getByTestId('gl-dice').waitFor();
+  await rollDice(page);
+}
+
+async function rollDice(page: Page) {
+  await getButton(page, /^Throw /).click();
+  await expect(page.getByTestId('roll-total')).toHaveText(/^\d+$/);
+}
+
+/** Compares the tray's pixels with and without its canvas. */
+async function expectDiceOnCanvas(page: Page) {
+  const tray = page.getByTestId('dice-tray');
+  await expect(page.getByTestId('gl-dice')).toBeVisible();
+  await expect(page.getByTestId('svg-dice')).toHaveCount(0);
+  await expect(async () => {
+    const blankPixels = await tray.screenshot({ style: 'canvas { visibility: hidden }' });
+    expect(blankPixels.equals(await tray.screenshot())).toBe(false);
+  }).toPass();
+}
+
+test('the 3D stage draws no frame at rest', async ({ page }) => {
+  await openRolledStage(page);
+  await expectDiceOnCanvas(page);
+  const counter = await page.evaluateHandle(() => {
+    const state = { drawCallCount: 0 };
+    WebGL2RenderingContext.prototype.drawElementsInstanced = () => state.drawCallCount++;
+    return state;
+  });
+  await page.waitForTimeout(400);
+  expect(await counter.jsonValue()).toEqual({ drawCallCount: 0 });
+  await rollDice(page);
+  expect((await counter.jsonValue()).drawCallCount).toBeGreaterThan(0);
+});
+
+test('the 3D stage survives a tab change, a rotation and a context loss', async ({ page }) => {
+  await openRolledStage(page);
+  await openTab(page, 'Settings');
+  await openTab(page, 'Roll');
+  await expectDiceOnCanvas(page);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expectDiceOnCanvas(page);
+
+  const extension = await page
+    .locator('canvas')
+    .evaluateHandle((canvas: HTMLCanvasElement) =>
+      canvas.getContext('webgl2')?.getExtension('WEBGL_lose_context'),
+    );
+  await extension.evaluate((handle) => handle?.loseContext());
+  await expect(page.getByTestId('svg-dice').locator('svg')).toHaveCount(3);
+  await rollDice(page);
+  await extension.evaluate((handle) => handle?.restoreContext());
+  await expectDiceOnCanvas(page);
+});
+
+test('a renderer error in mid-roll hands the roll to the SVG stage', async ({ page }) => {
+  await openRolledStage(page);
+  await page.evaluate(() => {
+    let frameCount = 0;
+    WebGL2RenderingContext.prototype.clear = () => {
+      if (++frameCount > 1) throw new Error('injected draw failure');
+    };
+  });
+  await rollDice(page);
+  await expect(page.getByTestId('svg-dice').locator('svg')).toHaveCount(3);
+  await expect.poll(() => readStoredRecords(page)).toHaveLength(2);
+});
+
+test('without WebGL the SVG stage rolls', async ({ page, expectedMessages }) => {
+  expectedMessages.push(/does not support WebGL|Minified exception/);
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  const failure = page.waitForEvent('console', (message) => message.type() === 'error');
+  await openApp(page, { settings: SETTINGS });
+  await failure;
+  await rollDice(page);
+  await expect(page.getByTestId('svg-dice').locator('svg')).toHaveCount(3);
+});
+
+test('the "3D dice" switch selects the renderer', async ({ page }) => {
+  await openApp(page, { settings: { ...SETTINGS, dice3d: false } });
+  await rollDice(page);
+  await expect(page.locator('canvas')).toHaveCount(0);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: '3D dice' }).click();
+  await openTab(page, 'Roll');
+  await expectDiceOnCanvas(page);
+});
+
+test('a flick, a tap in mid-roll and the Enter key each roll once', async ({ page }) => {
+  await openApp(page, { settings: SETTINGS });
+  const target = getButton(page, /^Throw /);
+  await target.hover();
+  await page.mouse.down();
+  await page.mouse.move(320, 90, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(() => readStoredRecords(page)).toHaveLength(1);
+  await target.click();
+  await target.press('Enter');
+  await page.getByTestId('roll-total').waitFor();
+  expect(await readStoredRecords(page)).toHaveLength(3);
+});
