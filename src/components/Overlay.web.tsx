@@ -1,12 +1,25 @@
+import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 
 import type * as native from './Overlay';
 
 export const OverlayHost = (({ children }) => children) satisfies typeof native.OverlayHost;
 
-/** The web `Modal` traps focus, handles Escape and returns focus to the opener. */
-export const Overlay = (({ label, onClose, children }) => (
-  <Modal transparent aria-label={label} onRequestClose={onClose}>
-    {children}
-  </Modal>
-)) satisfies typeof native.Overlay;
+/** The web `Modal` traps focus and handles Escape. */
+function WebOverlay({ label, onClose, children }: native.OverlayProps) {
+  // Read before the first commit: `Modal` reads it after an `autoFocus` field has taken the focus.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement) opener.focus();
+    },
+    [opener],
+  );
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+export const Overlay = WebOverlay satisfies typeof native.Overlay;

@@ -1,7 +1,9 @@
 /** The text of a result: its totals, notes, breakdown and clipboard form. */
 import {
+  countDice,
   findOutcome,
   formatBreakdown,
+  formatCount,
   formatDieValue,
   formatFormula,
   formatGroup,
@@ -48,6 +50,7 @@ function listResultBreakdowns(result: RollResult): (string | null)[] {
     `${formatSum(pool, (group, index) => `${formatGroup(group)}\u00A0(${getSubtotal(index)})`)} = ${total}`,
     `${formatSum(pool, (_, index) => formatTerm(getSubtotal(index)))} = ${total}`,
     formatSum(pool, (_, index) => formatTerm(getSubtotal(index))).replace(/ ([+-]) /g, '\u200B$1'),
+    formatCount(countDice(pool), 'die', 'dice') + formatSum({ ...pool, groups: [] }, formatGroup),
   ];
 }
 
