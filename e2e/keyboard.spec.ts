@@ -1,0 +1,66 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { addDice, getButton, openApp, readStoredRecords } from './support/app';
+import { expect, test } from './support/test';
+
+const MAX_TAB_COUNT = 80;
+
+/** Moves the focus to `target` with Tab alone, then presses `key`. */
+async function activateByKeyboard(page: Page, target: Locator, key = 'Enter') {
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
+    if (await target.evaluate((element) => element === document.activeElement)) break;
+    await page.keyboard.press('Tab');
+  }
+  await expect(target).toBeFocused();
+  await expect(target).toHaveCSS('outline-style', 'solid');
+  await page.keyboard.press(key);
+}
+
+test('Space rolls, / opens the formula sheet and Escape returns the focus', async ({ page }) => {
+  await openApp(page);
+  await addDice(page, [8]);
+  await page.keyboard.press('Space');
+  await expect(page.getByTestId('roll-breakdown')).toHaveText(/^1d8 /);
+
+  await page.keyboard.press('/');
+  await expect(page.getByTestId('formula-input')).toBeFocused();
+  await expect(page.getByTestId('formula-input')).toHaveValue('1d8');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getButton(page, /^Add D8/)).toBeFocused();
+  expect(await readStoredRecords(page)).toHaveLength(1);
+});
+
+test('the main jobs work by keyboard alone', async ({ page }) => {
+  await openApp(page, { settings: { animation: false } });
+  await activateByKeyboard(page, getButton(page, 'Add D12'), 'Shift+Enter');
+  await activateByKeyboard(page, getButton(page, 'Add D20'), 'Space');
+  await activateByKeyboard(page, page.getByRole('radio', { name: 'Disadvantage' }), 'Space');
+  await activateByKeyboard(page, getButton(page, 'Roll'));
+
+  await activateByKeyboard(page, page.getByRole('tab', { name: 'History' }));
+  await activateByKeyboard(page, getButton(page, /^1d12/));
+  await activateByKeyboard(page, getButton(page, 'Re-roll'));
+
+  await activateByKeyboard(page, getButton(page, 'Custom dice'));
+  await activateByKeyboard(page, getButton(page, 'Add'));
+  await page.keyboard.type('7\n');
+  await expect(getButton(page, 'Delete D7')).toBeVisible();
+  await activateByKeyboard(page, getButton(page, 'Back'));
+
+  await activateByKeyboard(page, getButton(page, 'Save this roll'));
+  await page.keyboard.type('Great axe\n');
+  await activateByKeyboard(page, page.getByRole('radio', { name: 'Saved' }));
+  await activateByKeyboard(page, getButton(page, /^Great axe/));
+
+  await activateByKeyboard(page, page.getByRole('tab', { name: 'Settings' }), 'Space');
+  await activateByKeyboard(page, page.getByRole('switch', { name: 'Sound' }), 'Space');
+  await expect(page.getByRole('switch', { name: 'Sound' })).not.toBeChecked();
+  const records = await readStoredRecords(page);
+  expect(records.map((record) => record.presetName ?? record.formula)).toEqual([
+    'Great axe',
+    '1d12',
+    '1d20 (dis)',
+    '1d12',
+  ]);
+});
