@@ -29,6 +29,9 @@ interface RuleNode {
   range: TextRange;
 }
 
+/** Keeps the canonical text of every parsed pool within MAX_FORMULA_LENGTH. */
+const MAX_RULE_NUMBER = 999_999;
+
 const COMPARISON_TOKENS = ['>=', '<=', '=', '>', '<', '=>', '=<'];
 const NON_NUMERIC_DIE = /d *[%f]/y;
 const GROUP_START = /\d+ *d *[\d%f]/y;
@@ -47,7 +50,7 @@ function parseNumber({ lexer, startIndex }: RuleContext): number {
   const { token, integer } = lexer;
   if (token !== INTEGER_TOKEN) throw createMissingPartFailure(lexer, startIndex, 'a number');
   lexer.advance();
-  if (integer <= Number.MAX_SAFE_INTEGER) return integer;
+  if (integer <= MAX_RULE_NUMBER) return integer;
   const range = lexer.getRangeFrom(startIndex);
   throw new ParseFailure('impossible-rule', 'The number in this rule is too large.', range);
 }

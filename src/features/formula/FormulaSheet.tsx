@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Sheet } from '@/components';
-import { clampNumber, MAX_REPEAT_COUNT, splitRepeatPrefix, type Pool } from '@/core';
+import {
+  clampNumber,
+  MAX_REPEAT_COUNT,
+  splitRepeatPrefix,
+  type ParseResult,
+  type Pool,
+} from '@/core';
 import { IntegerStepper } from '@/features/forms/IntegerStepper';
 import { useLayoutMode } from '@/theme';
 
@@ -13,8 +19,15 @@ import { Keypad } from './components/Keypad';
 import { useFormulaDraft } from './hooks/useFormulaDraft';
 import { createTextState, deleteBackward, insertKey } from './logic/textEdits';
 
-/** Shown until there are recent formulas. */
 const EXAMPLE_FORMULAS = ['4d6kh3', '2d20kh1 + 5', '10d10>=8', '3d6!'];
+
+function selectStripContent(result: ParseResult, recentFormulas: readonly string[]) {
+  if (!result.ok && result.error.suggestions.length > 0) {
+    return { variant: 'suggestion', formulas: result.error.suggestions } as const;
+  }
+  if (recentFormulas.length > 0) return { variant: 'recent', formulas: recentFormulas } as const;
+  return { variant: 'example', formulas: EXAMPLE_FORMULAS } as const;
+}
 
 interface FormulaSheetProps {
   pool: Pool;
@@ -48,7 +61,6 @@ export function FormulaSheet({
     setUsesSystemKeyboard(!usesSystemKeyboard);
     applyEdit((current) => createTextState(current.text));
   };
-  const selectFormula = (formula: string) => applyEdit(() => createTextState(formula));
 
   const repeatStepper = (
     <IntegerStepper
@@ -59,23 +71,16 @@ export function FormulaSheet({
       onChange={draft.setRepeatCount}
     />
   );
-  const hasRecentFormulas = recentFormulas.length > 0;
-  const strip =
-    !result.ok && result.error.suggestions.length > 0 ? (
-      <FormulaStrip
-        variant="suggestion"
-        formulas={result.error.suggestions}
-        onSelect={selectFormula}
-      />
-    ) : (
-      <FormulaStrip
-        variant={hasRecentFormulas ? 'recent' : 'example'}
-        formulas={hasRecentFormulas ? recentFormulas : EXAMPLE_FORMULAS}
-        onSelect={selectFormula}
-      >
-        {isCompact && repeatStepper}
-      </FormulaStrip>
-    );
+  const stripContent = selectStripContent(result, recentFormulas);
+  const strip = (
+    <FormulaStrip
+      {...stripContent}
+      isFullWidth={!isLandscapePhone}
+      onSelect={(formula) => applyEdit(() => createTextState(formula))}
+    >
+      {isCompact && stripContent.variant !== 'suggestion' && repeatStepper}
+    </FormulaStrip>
+  );
 
   const footer = (
     <>

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type BlurEvent, type TextInput } from 'react-native';
 
 import { AppText, Icon, ThemedTextInput, Touchable } from '@/components';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+import { FONT_FAMILIES, RADII, useTheme } from '@/theme';
 
 import type { TextSelection } from '../logic/textEdits';
 
@@ -37,8 +37,16 @@ export function FormulaField({
     if (requestedSelection) queueMicrotask(() => inputRef.current?.focus());
   }, [requestedSelection]);
 
+  // React DOM reports no selection change after a paste or a drag of the caret by touch. A keypad
+  // press blurs a browser's field first, so the selection is read from the element then.
+  const handleBlur = ({ target }: BlurEvent) => {
+    const { selectionStart: start, selectionEnd: end } =
+      target as unknown as Partial<HTMLInputElement>;
+    if (typeof start === 'number' && typeof end === 'number') onSelectionChange({ start, end });
+  };
+
   return (
-    <View style={[styles.field, { backgroundColor: colors.background, borderColor }]}>
+    <View>
       <ThemedTextInput
         // Android and browsers apply `inputMode` only when a field takes the focus.
         key={String(usesSystemKeyboard)}
@@ -46,7 +54,7 @@ export function FormulaField({
         testID="formula-input"
         aria-label="Formula"
         aria-invalid={isInvalid}
-        placeholder="2d6 + 3"
+        placeholder="e.g. 2d6 + 3"
         inputMode={usesSystemKeyboard ? 'text' : 'none'}
         autoCapitalize="none"
         autoCorrect={false}
@@ -57,8 +65,13 @@ export function FormulaField({
         selection={requestedSelection}
         onChangeText={onChangeText}
         onSelectionChange={(event) => onSelectionChange(event.nativeEvent.selection)}
+        onBlur={handleBlur}
         onSubmitEditing={onSubmit}
-        style={[styles.input, text !== '' && styles.filledInput]}
+        style={[
+          styles.input,
+          text !== '' && styles.filledInput,
+          { backgroundColor: colors.background, borderColor, outlineColor: borderColor },
+        ]}
       />
       <Touchable
         aria-label={usesSystemKeyboard ? 'Use the dice keypad' : 'Use the keyboard'}
@@ -68,7 +81,7 @@ export function FormulaField({
         {usesSystemKeyboard ? (
           <Icon name="keypad" />
         ) : (
-          <AppText variant="label" color="textSecondary">
+          <AppText variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
             abc
           </AppText>
         )}
@@ -77,24 +90,28 @@ export function FormulaField({
   );
 }
 
+const TOGGLE_WIDTH = 52;
+
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', borderWidth: 1, borderRadius: RADII.small },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: 46,
     paddingLeft: 14,
+    paddingRight: TOGGLE_WIDTH,
     paddingVertical: 4,
-    fontSize: 20,
-    // The caret indicates focus. An outline would flash as each key press takes and returns it.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    // Matches the web focus ring, which each keypad press removes and restores.
+    borderWidth: 2,
+    borderRadius: RADII.small,
+    fontSize: 19,
   },
   filledInput: { fontFamily: FONT_FAMILIES.bold },
   toggle: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: TOGGLE_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
     borderRadius: RADII.small,
   },
 });

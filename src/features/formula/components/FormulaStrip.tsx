@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
 import { RADII } from '@/theme';
 
+import { abbreviateFormulas } from '../logic/abbreviateFormulas';
+
 const VARIANTS = {
   suggestion: { namePrefix: 'Use', icon: 'arrow-forward', color: 'accent' },
   recent: { namePrefix: 'Recent', icon: 'time-outline', color: 'textPrimary' },
@@ -14,14 +16,23 @@ interface FormulaStripProps {
   variant: keyof typeof VARIANTS;
   formulas: readonly string[];
   onSelect: (formula: string) => void;
+  /** Extends the scroll area over the sheet's horizontal padding. */
+  isFullWidth?: boolean;
   /** Shown before the formulas. */
   children?: ReactNode;
 }
 
 /** A horizontally scrolling row of formulas, each of which is a button. */
-export function FormulaStrip({ variant, formulas, onSelect, children }: FormulaStripProps) {
+export function FormulaStrip({
+  variant,
+  formulas,
+  onSelect,
+  isFullWidth,
+  children,
+}: FormulaStripProps) {
   const { namePrefix, icon, color } = VARIANTS[variant];
   const surfaceStyle = useSurfaceStyle(variant === 'suggestion' ? 'surfaceSelected' : 'surface');
+  const labels = variant === 'suggestion' ? abbreviateFormulas(formulas) : formulas;
   return (
     <ScrollView
       // Resets the scroll offset.
@@ -29,10 +40,11 @@ export function FormulaStrip({ variant, formulas, onSelect, children }: FormulaS
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={styles.content}
+      style={isFullWidth && styles.fullWidthScroller}
+      contentContainerStyle={[styles.content, isFullWidth && styles.fullWidthContent]}
     >
       {children}
-      {formulas.map((formula) => (
+      {formulas.map((formula, index) => (
         <Touchable
           key={formula}
           aria-label={`${namePrefix} ${formula}`}
@@ -41,7 +53,7 @@ export function FormulaStrip({ variant, formulas, onSelect, children }: FormulaS
         >
           <Icon name={icon} size={14} color={color} />
           <AppText variant="button" color={color}>
-            {formula}
+            {labels[index]}
           </AppText>
         </Touchable>
       ))}
@@ -51,6 +63,8 @@ export function FormulaStrip({ variant, formulas, onSelect, children }: FormulaS
 
 const styles = StyleSheet.create({
   content: { alignItems: 'flex-start', gap: 8 },
+  fullWidthScroller: { marginHorizontal: -16 },
+  fullWidthContent: { paddingHorizontal: 16 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

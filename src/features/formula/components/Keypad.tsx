@@ -12,7 +12,7 @@ const KEY_APPEARANCES: Record<
 > = {
   digit: { surface: 'surfaceRaised', variant: 'heading', color: 'textPrimary' },
   sign: { surface: 'surfaceRaised', variant: 'heading', color: 'accent' },
-  die: { surface: 'surfaceSelected', variant: 'strong', color: 'accent' },
+  die: { surface: 'surfaceSelected', variant: 'button', color: 'accent' },
   rule: { surface: 'surface', variant: 'button', color: 'textPrimary' },
   mode: { surface: 'surface', variant: 'button', color: 'textPrimary' },
 };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import {
   countDice,
   findPoolFault,
+  formatCount,
   MAX_DIE_COUNT,
   removeGroup,
   replaceGroup,
@@ -11,6 +12,15 @@ import {
   type Pool,
   type PoolGroup,
 } from '@/core';
+
+import { describeSelection } from '../logic/describePool';
+
+/** Returns null when the count of `group` left `requestedRules` unchanged. */
+function describeAdjustment({ count, rules = {} }: PoolGroup, requestedRules: GroupRules = {}) {
+  const selection = describeSelection(rules);
+  if (selection === describeSelection(requestedRules)) return null;
+  return `Changed to fit ${formatCount(count, 'die', 'dice')}: ${selection || 'nothing is dropped'}.`;
+}
 
 /**
  * Edits one group. Each edit is applied to `initialPool` as it was on mount, so `groupIndex` stays
@@ -25,6 +35,7 @@ export function useGroupDraft(
   const baseGroup = basePool.groups[groupIndex];
   // Its keep and drop rules may exceed its count, so typing "10" loses no rule at "1".
   const [requestedGroup, setRequestedGroup] = useState(baseGroup);
+  const [faultMessage, setFaultMessage] = useState<string>();
 
   const fitGroup = (target: PoolGroup) => resizeGroup(target, target.count);
   const createPool = (target: PoolGroup) => replaceGroup(basePool, groupIndex, target);
@@ -34,26 +45,22 @@ export function useGroupDraft(
   const updateGroup = (patch: Partial<PoolGroup>) => {
     const nextGroup = { ...requestedGroup, ...patch };
     setRequestedGroup(nextGroup);
+    setFaultMessage(undefined);
     onChange(createPool(fitGroup(nextGroup)));
   };
 
-  /** Applies the first valid item of `patches` and returns null, or returns the last one's fault. */
-  const updateRules = (patches: readonly GroupRules[]) => {
-    let fault = null;
-    for (const patch of patches) {
-      const rules = { ...group.rules, ...patch };
-      fault = findPoolFault(createPool({ ...group, rules }));
-      if (fault) continue;
-      updateGroup({ rules });
-      break;
-    }
-    return fault;
+  /** Applies the first valid item of `patches`. If none is valid, the notice names the fault. */
+  const updateRules = (...patches: GroupRules[]) => {
+    const candidates = patches.map((patch) => ({ ...group.rules, ...patch }));
+    const faults = candidates.map((rules) => findPoolFault(createPool({ ...group, rules })));
+    if (faults.includes(null)) updateGroup({ rules: candidates[faults.indexOf(null)] });
+    else setFaultMessage(faults[0]?.message);
   };
 
   return {
     group,
     pool: createPool(group),
-    requestedRules: requestedGroup.rules,
+    notice: faultMessage ?? describeAdjustment(group, requestedGroup.rules),
     maxCount: Math.floor(MAX_DIE_COUNT / (basePool.repeatCount ?? 1)) - otherDieCount,
     updateGroup,
     updateRules,

@@ -17,6 +17,8 @@ const TRAILING_GROUP = /d[^+\-(x]*$/i;
 /** What one key inserts, or one code point. A die's sides are deleted digit by digit. */
 const TRAILING_TOKEN = /(?: *[+-]| *\(?(?:adv|dis)\)?|[kd][hl]|r[or]|min|df|[<>]=|[^]) *$/iu;
 
+const TRAILING_D20_MODE = / \((?:adv|dis)\)$/;
+
 /** Places the cursor between `before` and `after`. */
 export function createTextState(before: string, after = ''): TextState {
   return { text: before + after, selection: { start: before.length, end: before.length } };
@@ -24,7 +26,6 @@ export function createTextState(before: string, after = ''): TextState {
 
 function appendToken(before: string, { token, kind }: KeypadKey): string {
   if (kind === 'sign' && before.trim()) return `${before.trimEnd()} ${token} `;
-  if (kind === 'mode') return `${before.trimEnd() || 'd20'} (${token})`;
   // Without the sign, `2d6` and `d4` would join into the drop rule `2d6d4`.
   if (kind === 'die' && TRAILING_GROUP.test(before)) return `${before.trimEnd()} + ${token}`;
   return before + token;
@@ -32,17 +33,20 @@ function appendToken(before: string, { token, kind }: KeypadKey): string {
 
 /**
  * Replaces the selection with the token of `key`. When all of the text is selected, a key that
- * cannot start a formula extends the text instead.
+ * cannot start a formula extends the text instead. A D20 mode always stays last.
  */
 export function insertKey({ text, selection }: TextState, key: KeypadKey): TextState {
+  if (key.kind === 'mode') {
+    const sum = text.replace(TRAILING_D20_MODE, '').trimEnd();
+    return createTextState(`${sum || 'd20'} (${key.token})`);
+  }
   const isAllSelected = selection.end - selection.start === text.length;
   const extendsText = isAllSelected && key.kind !== 'digit' && key.kind !== 'die';
   const before = extendsText ? text : text.slice(0, selection.start);
-  // A D20 mode must stay last, so the token goes before it, or replaces it if it is a mode too.
-  const mode = / \((?:adv|dis)\)$/.exec(before)?.[0] ?? '';
+  const d20Mode = TRAILING_D20_MODE.exec(before)?.[0] ?? '';
   return createTextState(
-    appendToken(before.slice(0, before.length - mode.length), key),
-    (key.kind === 'mode' ? '' : mode) + text.slice(selection.end),
+    appendToken(before.replace(TRAILING_D20_MODE, ''), key),
+    d20Mode + text.slice(selection.end),
   );
 }
 

@@ -1,0 +1,93 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { formatFormula, getRecordPool } from '@/core';
+
+import { addDice, getButton, openApp, readStoredRecords } from './support/app';
+import { expect, test } from './support/test';
+
+const KEY_NAMES_BY_FORMULA = {
+  '6x 4d6kh3': ['4', 'd6', 'Keep highest', '3', ...Array<string>(5).fill('Increase repeat')],
+  '2d20kh1 + 1d4 + 5': ['2', 'd20', 'Keep highest', 'd4', 'Plus', '5'],
+  '40d6>=4': ['4', '0', 'd6', 'At least', '4'],
+  '4dF + 2': ['4', 'dF', 'Plus', '2'],
+};
+
+async function openFormulaSheet(page: Page) {
+  await page.getByTestId('formula-button').click();
+  const input = page.getByRole('textbox', { name: 'Formula' });
+  await expect(input).toBeFocused();
+  return { input, sheet: page.getByRole('dialog') };
+}
+
+async function expectLastRoll(page: Page, formula: string) {
+  const readLastFormula = async () => {
+    const record = (await readStoredRecords(page)).at(0);
+    return record && formatFormula(getRecordPool(record));
+  };
+  await expect.poll(readLastFormula).toBe(formula);
+}
+
+async function expectNoAxeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).include('[role="dialog"]').analyze();
+  expect(violations).toEqual([]);
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { settings: { animation: false } });
+});
+
+test('rolls each typed formula on Enter, replacing the selected previous one', async ({ page }) => {
+  for (const formula of Object.keys(KEY_NAMES_BY_FORMULA)) {
+    await openFormulaSheet(page);
+    await page.keyboard.type(`${formula}\n`);
+    await expectLastRoll(page, formula);
+    await expect(page.getByTestId('formula-button')).toBeFocused();
+  }
+  expect(await readStoredRecords(page)).toHaveLength(9);
+});
+
+test('builds each formula on a small phone without the system keyboard', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const [formula, keyNames] of Object.entries(KEY_NAMES_BY_FORMULA)) {
+    const { input, sheet } = await openFormulaSheet(page);
+    await expect(input).toHaveAttribute('inputmode', 'none');
+    await expect(getButton(sheet, 'Backspace')).toBeInViewport({ ratio: 0.95 });
+    for (const name of [...keyNames, 'Roll']) await getButton(sheet, name).click();
+    await expectLastRoll(page, formula);
+  }
+});
+
+test('corrects an ambiguous formula without moving the keypad', async ({ page }) => {
+  const { input, sheet } = await openFormulaSheet(page);
+  await getButton(sheet, '3').click();
+  const keypad = sheet.getByRole('group', { name: 'Dice keypad' });
+  const keypadBounds = await keypad.boundingBox();
+  await input.fill('3d6>5 + ');
+  await getButton(sheet, '1').click();
+  await page.keyboard.press('Enter');
+  await expect(sheet.getByRole('alert')).toContainText('5 or more, or more than 5');
+  expect(await keypad.boundingBox()).toEqual(keypadBounds);
+  await expectNoAxeViolations(page);
+
+  await getButton(sheet, 'Use 3d6>=5 + 1').click();
+  await page.keyboard.press('Home');
+  await getButton(sheet, '1').click();
+  await expect(input).toHaveValue('13d6>=5 + 1');
+
+  await page.keyboard.press('Escape');
+  await openFormulaSheet(page);
+  await expect(input).toHaveValue('13d6>=5 + 1');
+});
+
+test('builds a rule in the group sheet and keeps it on Escape', async ({ page }) => {
+  await addDice(page, [6]);
+  await getButton(page, /^Edit 1×D6/).click();
+  await page.getByRole('textbox', { name: 'Number of dice' }).fill('4');
+  await page.getByRole('switch', { name: 'Keep or drop' }).click();
+  await expectNoAxeViolations(page);
+
+  await page.keyboard.press('Escape');
+  await page.getByTestId('roll-button').click();
+  await expectLastRoll(page, '4d6kh3');
+});
