@@ -83,7 +83,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await getButton(page, 'Back').click();
       await openTab(page, 'Settings');
       await expectNoViolations(page);
-      page.on('filechooser', (chooser) => chooser.setFiles('test/fixtures/backup-v1.json'));
+      page.on('filechooser', (chooser) => chooser.setFiles('test/fixtures/backupVersion1.json'));
       await checkSheets(page, ['Share a bag', 'Import a file', 'Delete all local data']);
     });
   });
