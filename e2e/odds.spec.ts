@@ -31,11 +31,12 @@ test('the target of the odds sheet follows a tap, a drag and the keyboard', asyn
   await expect(headline).toHaveText(/58.33%\s*to roll at least 7/);
 
   const chart = sheet.getByRole('img', { name: /^Chart/ });
-  await chart.click({ position: { x: 48, y: 60 } });
+  const getTick = (total: number) => chart.getByText(`${total}`, { exact: true });
+  await getTick(3).click();
   await expect(headline).toHaveText(/97.22%\s*to roll at least 3/);
   await page.mouse.down();
-  await chart.hover({ position: { x: 100, y: 60 } });
-  await chart.hover({ position: { x: 350, y: 60 } });
+  await getTick(5).hover();
+  await getTick(12).hover();
   await expect(sheet.getByRole('textbox', { name: 'Target' })).toHaveValue('12');
   await page.mouse.up();
 
@@ -58,6 +59,7 @@ test('the largest plain pool has odds, and a pool past the work limit says why n
 });
 
 test('the fairness screen counts raw draws and tests a die outside History', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await rollTypedFormula(page, '4d6kh3');
   await openTab(page, 'History');
   await getButton(page, 'Fairness').click();
@@ -66,7 +68,8 @@ test('the fairness screen counts raw draws and tests a die outside History', asy
 
   await getButton(page, 'Test this die').click();
   // The real source is flagged in 1% of runs, so either verdict is correct.
-  await expect(page.getByText(/^Over 100,000 rolls/)).toBeInViewport();
+  await expect(page.getByText(/^Over 100,000 rolls/)).toBeVisible();
+  await expect(page.getByRole('img', { name: /100,000 rolls/ })).toBeInViewport({ ratio: 0.5 });
   expect(await readStoredRecords(page)).toHaveLength(1);
   await expectAccessible(page);
 });

@@ -58,6 +58,7 @@ export function FairnessReport() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
       >

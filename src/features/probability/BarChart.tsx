@@ -10,6 +10,7 @@ import { createBarPath, getValueAtFraction, getValueFraction, listTicks } from '
 
 const PLOT_HEIGHT = 132;
 const MAX_BAR_HEIGHT = PLOT_HEIGHT - 12;
+const PIN_RADIUS = 3;
 const AXIS_HEIGHT = 14;
 const TICK_DIGIT_WIDTH = 7;
 const TICK_GAP = 8;
@@ -82,7 +83,7 @@ export function BarChart({
 
   const selectValue = ({ x }: { x: number }) =>
     onSelectValue?.(getValueAtFraction(domain, x / width));
-  const isInteractive = onSelectValue !== undefined;
+  const isInteractive = onSelectValue !== undefined && width > 0;
   const gesture = Gesture.Race(
     // A vertical drag fails the pan, and so scrolls the enclosing view.
     Gesture.Pan()
@@ -95,12 +96,13 @@ export function BarChart({
   );
 
   const markedBar = marker && bars.find((bar) => marker.value <= bar.max);
-  const markerX = marker ? getValueFraction(domain, marker.value) * width : 0;
+  const markerFraction = marker ? getValueFraction(domain, marker.value) : 0;
+  const markerX = clampNumber(markerFraction * width, PIN_RADIUS, width - PIN_RADIUS);
   const markerY = PLOT_HEIGHT - getBarHeight(markedBar?.magnitude ?? 0) - 6;
   // Centers the label on the pin, unless it would then overflow the nearer edge.
   const markerLabelStyle = {
-    alignSelf: markerX < width / 2 ? 'flex-start' : 'flex-end',
-    minWidth: 2 * Math.min(markerX, width - markerX),
+    alignSelf: markerFraction < 0.5 ? 'flex-start' : 'flex-end',
+    minWidth: 2 * width * Math.min(markerFraction, 1 - markerFraction),
     opacity: width > 0 ? 1 : 0,
   } as const;
   const referenceY = PLOT_HEIGHT - getBarHeight(referenceMagnitude ?? 0);
@@ -132,7 +134,7 @@ export function BarChart({
           {marker && (
             <>
               <Line x1={markerX} x2={markerX} y2={markerY} stroke={colors.textPrimary} />
-              <Circle cx={markerX} cy={markerY} r={3} fill={colors.textPrimary} />
+              <Circle cx={markerX} cy={markerY} r={PIN_RADIUS} fill={colors.textPrimary} />
             </>
           )}
         </Svg>
