@@ -7,6 +7,16 @@ import { ConditionEditor } from './ConditionEditor';
 import { RuleSection } from './RuleSection';
 import type { RuleEditorProps } from './types';
 
+const EXPLODE_MODE_OPTIONS = [
+  { value: 'separate', label: 'As an extra die' },
+  { value: 'compound', label: 'Into the same die' },
+] as const;
+
+const REROLL_MODE_OPTIONS = [
+  { value: 'once', label: 'Reroll once' },
+  { value: 'repeat', label: 'Keep rerolling' },
+] as const;
+
 const DEFAULT_REROLL: GroupRules['reroll'] = {
   mode: 'once',
   condition: { operator: '=', value: 1 },
@@ -34,12 +44,7 @@ export function ExplodeEditor({ group: { sides, rules }, onChange }: RuleEditorP
           />
           <SegmentedControl
             label="Where the extra roll goes"
-            options={
-              [
-                { value: 'separate', label: 'As an extra die' },
-                { value: 'compound', label: 'Into the same die' },
-              ] as const
-            }
+            options={EXPLODE_MODE_OPTIONS}
             value={explode.mode}
             onChange={(mode) => onChange({ explode: { ...explode, mode } })}
           />
@@ -70,12 +75,7 @@ export function RerollEditor({ group: { sides, rules }, onChange }: RuleEditorPr
           />
           <SegmentedControl
             label="How often to reroll"
-            options={
-              [
-                { value: 'once', label: 'Reroll once' },
-                { value: 'repeat', label: 'Keep rerolling' },
-              ] as const
-            }
+            options={REROLL_MODE_OPTIONS}
             value={reroll.mode}
             onChange={(mode) => onChange({ reroll: { ...reroll, mode } })}
           />

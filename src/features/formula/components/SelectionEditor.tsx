@@ -7,6 +7,11 @@ import { IntegerStepper } from '@/features/forms/IntegerStepper';
 import { RuleSection } from './RuleSection';
 import type { RuleEditorProps } from './types';
 
+const ACTION_OPTIONS = [
+  { value: 'Keep', label: 'Keep' },
+  { value: 'Drop', label: 'Drop' },
+] as const;
+
 const AMOUNT_LABELS = {
   keepHighest: 'Keep the highest',
   keepLowest: 'Keep the lowest',
@@ -60,12 +65,7 @@ export function SelectionEditor({ group: { count, rules }, onChange }: RuleEdito
           <View style={styles.row}>
             <SegmentedControl
               label="Keep or drop dice"
-              options={
-                [
-                  { value: 'Keep', label: 'Keep' },
-                  { value: 'Drop', label: 'Drop' },
-                ] as const
-              }
+              options={ACTION_OPTIONS}
               value={mode.action}
               onChange={(action) => onChange(action === mode.action ? {} : defaultPatches[action])}
               style={styles.control}

@@ -27,19 +27,28 @@ export const KEYPAD_LAYOUTS = {
   ]),
 };
 
+const RULE_KEYS = [
+  ['kh', 'Keep highest', 'keep hi'],
+  ['kl', 'Keep lowest', 'keep lo'],
+  ['dh', 'Drop highest', 'drop hi'],
+  ['dl', 'Drop lowest', 'drop lo'],
+  ['ro', 'Reroll once', '1 reroll'],
+  ['rr', 'Keep rerolling', 'rerolls'],
+  ['>=', 'At least', 'at least'],
+  ['<=', 'At most', 'at most'],
+  ['=', 'Exactly', 'exactly'],
+  ['f', 'Failure', 'failure'],
+  ['!', 'Explode', 'explode'],
+  ['min', 'Minimum', 'raise to'],
+].map(([token, accessibleName, caption]): KeypadKey => ({
+  token,
+  kind: 'rule',
+  accessibleName,
+  caption,
+}));
+
 const NAMED_KEYS: readonly KeypadKey[] = [
-  { token: 'kh', kind: 'rule', accessibleName: 'Keep highest', caption: 'keep hi' },
-  { token: 'kl', kind: 'rule', accessibleName: 'Keep lowest', caption: 'keep lo' },
-  { token: 'dh', kind: 'rule', accessibleName: 'Drop highest', caption: 'drop hi' },
-  { token: 'dl', kind: 'rule', accessibleName: 'Drop lowest', caption: 'drop lo' },
-  { token: 'ro', kind: 'rule', accessibleName: 'Reroll once', caption: '1 reroll' },
-  { token: 'rr', kind: 'rule', accessibleName: 'Keep rerolling', caption: 'rerolls' },
-  { token: '>=', kind: 'rule', accessibleName: 'At least', caption: 'at least' },
-  { token: '<=', kind: 'rule', accessibleName: 'At most', caption: 'at most' },
-  { token: '=', kind: 'rule', accessibleName: 'Exactly', caption: 'exactly' },
-  { token: 'f', kind: 'rule', accessibleName: 'Failure', caption: 'failure' },
-  { token: '!', kind: 'rule', accessibleName: 'Explode', caption: 'explode' },
-  { token: 'min', kind: 'rule', accessibleName: 'Minimum', caption: 'raise to' },
+  ...RULE_KEYS,
   { token: 'adv', kind: 'mode', accessibleName: 'Advantage' },
   { token: 'dis', kind: 'mode', accessibleName: 'Disadvantage' },
   { token: '+', kind: 'sign', accessibleName: 'Plus' },
