@@ -12,8 +12,7 @@ export interface RuleFault {
 
 function isSatisfiable(condition: Condition, maxValue: number): boolean {
   return (
-    isIntegerInRange(condition.value, 0, Number.MAX_SAFE_INTEGER) &&
-    countMatchingValues(condition, maxValue) > 0
+    isIntegerInRange(condition.value, 0, Infinity) && countMatchingValues(condition, maxValue) > 0
   );
 }
 
@@ -25,6 +24,18 @@ function explodesTooOften(sides: number, threshold: number, rules: GroupRules): 
     0,
   );
   return weightDifference > 0;
+}
+
+/** Keeps the canonical text of every valid pool short enough to parse, as its record requires. */
+const MAX_CONDITION_VALUE = 99_999;
+
+function findConditionValueFault({ success, failure, reroll }: GroupRules): RuleFault | null {
+  const message = `A rule's number can be ${MAX_CONDITION_VALUE} at most.`;
+  if (success && success.value > MAX_CONDITION_VALUE) return { ruleName: 'success', message };
+  if (failure && failure.value > MAX_CONDITION_VALUE) return { ruleName: 'failure', message };
+  return reroll && reroll.condition.value > MAX_CONDITION_VALUE
+    ? { ruleName: 'reroll', message }
+    : null;
 }
 
 function findDrawRuleFault(sides: number, rules: GroupRules): RuleFault | null {
@@ -104,6 +115,7 @@ function findSelectionRuleFault(count: number, rules: GroupRules): RuleFault | n
 export function findRuleFault({ sides, count, rules }: PoolGroup): RuleFault | null {
   if (!rules) return null;
   return (
+    findConditionValueFault(rules) ??
     findScoreRuleFault(sides, rules) ??
     findDrawRuleFault(sides, rules) ??
     (hasSelectionRule(rules) ? findSelectionRuleFault(count, rules) : null)

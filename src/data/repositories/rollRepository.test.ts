@@ -74,6 +74,14 @@ test('a roll without rules is stored in exactly the plain shape', async () => {
   );
 });
 
+test('the longest valid formula opens again, and a longer one is refused before the roll', () => {
+  const createFormula = (value: number) =>
+    `-12d1000<=${value}f<=${value}ro<=${value}min100!!>=999dh10dl`.repeat(8) + '-999';
+  const result = rollPool(parsePool(createFormula(99_999)), new SeededRandomSource(1));
+  expect(replayRecord(storeAndLoadResult(result))).toEqual(result);
+  expect(() => parsePool(createFormula(100_000))).toThrow('impossible-rule');
+});
+
 describe('for any valid pool', () => {
   const singlePool = createPoolArbitrary({ maxRepeatCount: 1 });
 
