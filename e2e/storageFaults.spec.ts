@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { parsePool } from '@test/parsePool';
+import { createPlainHistory } from '@test/recordFactories';
 
 import { getButton, openApp, openTab, readStoredRecords } from './support/app';
 import { expect, test } from './support/test';
@@ -27,13 +28,20 @@ test('two tabs that roll together lose nothing, and a delete in one reaches both
   page,
   context,
 }) => {
-  await openApp(page, { settings: SETTINGS });
+  // A large value takes longer to reach the other tab than the release of the lock does.
+  const rolls = createPlainHistory('old', 300).map((record) => ({
+    ...record,
+    formula: '100d1000',
+    groups: [{ sides: 1000, values: Array(100).fill(1000) }],
+    total: 100_000,
+  }));
+  await openApp(page, { settings: SETTINGS, rolls });
   const otherPage = await context.newPage();
   await openApp(otherPage);
   await Promise.all([tapRollRepeatedly(page, 50), tapRollRepeatedly(otherPage, 50)]);
-  await expectHistoryCount(page, 100);
-  await expectHistoryCount(otherPage, 100);
-  expect(await readStoredRecords(page)).toHaveLength(100);
+  await expectHistoryCount(page, 400);
+  await expectHistoryCount(otherPage, 400);
+  expect(await readStoredRecords(page)).toHaveLength(400);
 
   await openTab(page, 'Settings');
   await getButton(page, 'Delete history').click();
