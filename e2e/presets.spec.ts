@@ -20,7 +20,7 @@ function createPresets(names: readonly string[]): Preset[] {
 async function expectNoViolations(page: Page) {
   // Contrast is measured on rendered colours, so each sheet must have finished fading in.
   await expect(page.locator('[role=dialog] [style*="opacity: 0"]')).toHaveCount(0);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
 }
 
 test('two saved rolls survive a reload and alternate 24 times in 48 taps', async ({ page }) => {

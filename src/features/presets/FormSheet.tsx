@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, ConfirmDialog, ErrorText, Sheet } from '@/components';
 
@@ -7,7 +7,6 @@ interface FormSheetProps {
   title: string;
   /** Pinned above the Save button. */
   error: string | null;
-  initialFocusRef?: RefObject<TextInput | null>;
   /** Closing a dirty form needs confirmation. */
   isDirty: boolean;
   onSubmit: () => void;
@@ -15,22 +14,8 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-export function FormSheet({
-  title,
-  error,
-  initialFocusRef,
-  isDirty,
-  onSubmit,
-  onClose,
-  children,
-}: FormSheetProps) {
+export function FormSheet({ title, error, isDirty, onSubmit, onClose, children }: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
-
-  useEffect(() => {
-    // `autoFocus` would run before the web modal records the element to refocus on close.
-    queueMicrotask(() => initialFocusRef?.current?.focus());
-  }, [initialFocusRef]);
-
   return (
     <>
       <Sheet

@@ -1,5 +1,4 @@
-import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useState } from 'react';
 
 import { findNameError, PRESET_STORAGE_FULL_MESSAGE, type PresetCollection } from '@/core';
 import { useActions } from '@/data';
@@ -20,7 +19,6 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
   const [nameText, setNameText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isStorageFull, setIsStorageFull] = useState(false);
-  const inputRef = useRef<TextInput>(null);
   const name = nameText.trim();
   const error = findNameError(name);
 
@@ -36,13 +34,12 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
     <FormSheet
       title={collection ? 'Rename bag' : 'New bag'}
       error={isStorageFull ? PRESET_STORAGE_FULL_MESSAGE : null}
-      initialFocusRef={inputRef}
       isDirty={nameText !== initialName}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
       <FormField
-        ref={inputRef}
+        autoFocus
         label="Bag name"
         placeholder="A character or a game"
         value={nameText}

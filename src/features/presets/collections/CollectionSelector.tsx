@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
@@ -26,7 +26,8 @@ export function CollectionSelector({ collection, onSelect, onManage }: Collectio
         aria-expanded={isOpen}
         onPress={() => {
           Keyboard.dismiss();
-          setIsOpen(true);
+          // A transition renders a long list of collections in several short tasks.
+          startTransition(() => setIsOpen(true));
         }}
         style={[styles.selector, surfaceStyle]}
       >

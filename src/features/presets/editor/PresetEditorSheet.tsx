@@ -60,7 +60,6 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
     <FormSheet
       title={preset.id ? 'Edit roll' : 'Save a roll'}
       error={hasOutcomesError ? 'Correct the outcomes, then save.' : storageError}
-      initialFocusRef={preset.id ? undefined : nameRef}
       isDirty={
         name !== initialForm.name ||
         formula !== initialForm.formula ||
@@ -72,6 +71,7 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
       <FormField
         ref={nameRef}
         testID="preset-name-input"
+        autoFocus={!preset.id}
         label="Name"
         placeholder="e.g. Longsword attack"
         returnKeyType={formula ? 'done' : 'next'}

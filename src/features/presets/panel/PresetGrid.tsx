@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import type { Preset } from '@/core';
 
@@ -35,7 +35,8 @@ function TileList({ presets, onOpenMenu }: TileListProps) {
 
 /** The tiles of the active collection. Fills its parent. */
 export function PresetGrid() {
-  const { id, presets } = useActiveCollection();
+  // Deferred, so that new tiles render in short tasks after the picker or the editor has closed.
+  const { id, presets } = useDeferredValue(useActiveCollection());
   const [menuPreset, setMenuPreset] = useState<Preset | null>(null);
   const [editedPreset, setEditedPreset] = useState<Preset | null>(null);
   const closeEditor = () => setEditedPreset(null);

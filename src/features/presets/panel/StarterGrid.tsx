@@ -22,7 +22,7 @@ export function StarterGrid({ collectionId }: { collectionId: string }) {
         <View style={styles.explanation}>
           {!isCompact && <AppText variant="strong">No saved rolls yet</AppText>}
           <AppText variant="caption" color="textSecondary">
-            A saved roll takes one tap. Add your own with +, or pick a starter.
+            A saved roll takes one tap. Add yours with +, or pick a starter.
           </AppText>
         </View>
         <Button
