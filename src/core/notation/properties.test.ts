@@ -4,9 +4,6 @@ import { findPoolFault, formatBreakdown, formatFormula, parseNotation, rollPool 
 import { createPoolArbitrary, PROPERTY_OPTIONS } from '@test/poolArbitraries';
 import { SeededRandomSource } from '@test/randomSources';
 
-// Jest raises this to 100 frames, whose capture dominates the cost of each refused text.
-Error.stackTraceLimit = 3;
-
 const FUZZ_CASE_COUNT = 50_000;
 const FRAGMENTS = [
   ...'0 1 2 6 20 100 99999999999999999999 d D d6 4d6 2d10 d% dF + - − ( ) x × k kh kl dh dl'.split(
