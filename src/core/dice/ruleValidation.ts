@@ -27,7 +27,7 @@ function explodesTooOften(sides: number, threshold: number, rules: GroupRules): 
 }
 
 /** Keeps the canonical text of every valid pool short enough to parse, as its record requires. */
-const MAX_CONDITION_VALUE = 99_999;
+export const MAX_CONDITION_VALUE = 99_999;
 
 function findConditionValueFault({ success, failure, reroll }: GroupRules): RuleFault | null {
   const message = `A rule's number can be ${MAX_CONDITION_VALUE} at most.`;

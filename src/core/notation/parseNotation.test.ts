@@ -108,7 +108,7 @@ describe('accepted text', () => {
 });
 
 it('parses the longest canonical formula', () => {
-  const group = '-12d1000<=999999f<=999999ro<=999999min499!!>=999dh10dl1';
+  const group = '-12d1000<=99999f<=99999ro<=99999min499!!>=999dh10dl1';
   const pool = parsePool(`${group.repeat(8)}-999`);
   expect(parsePool(formatFormula(pool))).toEqual(pool);
 });
@@ -149,7 +149,7 @@ describe('refused text', () => {
     ['1d6rr<=4', 'impossible-rule', 'rr<=4', 'half'],
     ['1d6ro1!>=4', 'impossible-rule', '!>=4', 'half'],
     ['1d6min6!', 'impossible-rule', '!', 'half'],
-    ['2d6<=1000000', 'impossible-rule', '<=1000000', 'too large'],
+    ['2d6<=100000', 'impossible-rule', '<=100000', 'too large'],
     ['4dFkh1', 'fudge-rules', '4dFkh1', 'dF'],
     ['1d6 + 0d6', 'count-range', '0d6', 'at least 1'],
     ['60d6 + 41d6', 'dice-limit', '60d6 + 41d6', '101'],

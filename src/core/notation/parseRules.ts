@@ -1,4 +1,5 @@
 import { MIN_SIDES } from '../dice/limits';
+import { MAX_CONDITION_VALUE } from '../dice/ruleValidation';
 import type { Condition, GroupRules } from '../dice/types';
 import { INTEGER_TOKEN, type Lexer } from './Lexer';
 import { ParseFailure } from './ParseFailure';
@@ -29,9 +30,6 @@ interface RuleNode {
   range: TextRange;
 }
 
-/** Keeps the canonical text of every parsed pool within MAX_FORMULA_LENGTH. */
-const MAX_RULE_NUMBER = 999_999;
-
 const COMPARISON_TOKENS = ['>=', '<=', '=', '>', '<', '=>', '=<'];
 const NON_NUMERIC_DIE = /d *[%f]/y;
 const GROUP_START = /\d+ *d *[\d%f]/y;
@@ -50,7 +48,7 @@ function parseNumber({ lexer, startIndex }: RuleContext): number {
   const { token, integer } = lexer;
   if (token !== INTEGER_TOKEN) throw createMissingPartFailure(lexer, startIndex, 'a number');
   lexer.advance();
-  if (integer <= MAX_RULE_NUMBER) return integer;
+  if (integer <= MAX_CONDITION_VALUE) return integer;
   const range = lexer.getRangeFrom(startIndex);
   throw new ParseFailure('impossible-rule', 'The number in this rule is too large.', range);
 }
