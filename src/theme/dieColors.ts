@@ -30,4 +30,4 @@ export const DIE_COLORS = {
 export const DIE_SHADOWS = {
   dark: { color: '#010106', opacity: 0.8 },
   light: { color: '#3F2A0C', opacity: 0.5 },
-} as const;
+};

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components';
@@ -43,7 +43,9 @@ export function DiceTray(props: DiceTrayProps) {
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
     const { width, height } = nativeEvent.layout;
     // A hidden tab measures 0 on the web; the dice keep their positions meanwhile.
-    if (width > 0 && (width !== size.width || height !== size.height)) setSize({ width, height });
+    if (width === 0 || (width === size.width && height === size.height)) return;
+    // A transition lets React mount up to 200 SVG dice in short slices.
+    startTransition(() => setSize({ width, height }));
   };
 
   const handleFlick = (heading: number) => {

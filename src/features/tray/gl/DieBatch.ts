@@ -18,7 +18,12 @@ import { multiplyRotations, type Quaternion } from '@/features/dice/vectors';
 import { computeOrientation, getResultRotation } from '../logic/orientation';
 import { getTumblingFace, MAX_DRAWN_DIE_COUNT, type SceneDie } from '../logic/scene';
 import { LIFT_PER_HEIGHT, samplePose } from '../logic/trajectory';
-import { buildDieMesh, RESULT_SLOT_COUNT, VERTEX_LAYOUT } from './dieMesh';
+import {
+  buildDieMesh,
+  INDICES_PER_RESULT_GLYPH,
+  RESULT_SLOT_COUNT,
+  VERTEX_LAYOUT,
+} from './dieMesh';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
 import { GLYPH_CENTER_RANGE, INSTANCE_LAYOUT } from './shaderChunks';
 
@@ -33,6 +38,7 @@ interface Instance {
   tumblingColors: readonly number[];
   restColors: readonly number[];
   numeralData: readonly number[];
+  glyphCount: number;
 }
 
 function getStride(layout: AttributeLayout): number {
@@ -46,7 +52,7 @@ function listColorChannels(die: DieFace): number[] {
 
 function createInstance(die: SceneDie): Instance {
   const { glyphs, height, fittedHeight, overflow } = layOutNumeral(die.view, die.radius);
-  const slots = new Array<number>(RESULT_SLOT_COUNT).fill(-1);
+  const slots = new Array<number>(RESULT_SLOT_COUNT).fill(0);
   glyphs.forEach(({ character, centerX }, slot) => {
     slots[slot] = DIGIT_ATLAS.characters.indexOf(character) + 0.5 + centerX / GLYPH_CENTER_RANGE;
   });
@@ -57,25 +63,28 @@ function createInstance(die: SceneDie): Instance {
     overflow,
     tumblingColors: listColorChannels(getTumblingFace(die.view)),
     restColors: listColorChannels(die.view),
-    numeralData: [...slots, height, fittedHeight],
+    numeralData: [...slots, height, fittedHeight, glyphs.length],
+    glyphCount: glyphs.length,
   };
 }
 
 /** All dice that share a mesh: one instanced draw call for their shadows and one for the dice. */
 export class DieBatch {
   readonly mesh: Mesh<InstancedBufferGeometry>;
+  private readonly engravedIndexCount: number;
   private instances: Instance[] = [];
   private readonly instanceBuffer = new InstancedInterleavedBuffer(
     new Float32Array(MAX_DRAWN_DIE_COUNT * getStride(INSTANCE_LAYOUT)),
     getStride(INSTANCE_LAYOUT),
   ).setUsage(DynamicDrawUsage);
 
-  constructor(kind: DieKind, materials: [shadow: Material, die: Material]) {
-    const { vertexData, indices, solidIndexCount } = buildDieMesh(kind);
+  constructor(kind: DieKind) {
+    const { vertexData, indices, solidIndexCount, engravedIndexCount } = buildDieMesh(kind);
+    this.engravedIndexCount = engravedIndexCount;
     const geometry = new InstancedBufferGeometry().setIndex(indices);
     geometry.addGroup(0, solidIndexCount, 0);
     geometry.addGroup(0, indices.length, 1);
-    this.mesh = new Mesh(geometry, materials);
+    this.mesh = new Mesh(geometry, []);
     this.mesh.frustumCulled = false;
     const vertexArray = new Float32Array(vertexData);
     this.bindAttributes(
@@ -93,12 +102,14 @@ export class DieBatch {
     }
   }
 
-  clearDice(): void {
-    this.instances = [];
-  }
-
-  addDie(die: SceneDie): void {
-    this.instances.push(createInstance(die));
+  setDice(dice: readonly SceneDie[], materials: [shadow: Material, die: Material]): void {
+    this.instances = dice.map(createInstance);
+    const glyphCount = Math.max(0, ...this.instances.map((instance) => instance.glyphCount));
+    const { geometry } = this.mesh;
+    geometry.groups[1].count = this.engravedIndexCount + glyphCount * INDICES_PER_RESULT_GLYPH;
+    geometry.instanceCount = dice.length;
+    this.mesh.material = materials;
+    this.mesh.visible = dice.length > 0;
   }
 
   /** Writes every die's attributes at `progress`, in the order of `INSTANCE_LAYOUT`. */
@@ -124,8 +135,6 @@ export class DieBatch {
       }
       writeValues(instance.numeralData);
     }
-    this.mesh.visible = this.instances.length > 0;
-    this.mesh.geometry.instanceCount = this.instances.length;
     // The whole buffer is uploaded: native expo-gl ignores the range of `bufferSubData`.
     this.instanceBuffer.needsUpdate = true;
   }

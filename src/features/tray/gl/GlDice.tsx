@@ -1,5 +1,5 @@
-import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
-import { useEffect, useEffectEvent, useLayoutEffect, useReducer, useState } from 'react';
+import { GLView } from 'expo-gl';
+import { useEffect, useEffectEvent, useLayoutEffect, useReducer } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -10,7 +10,7 @@ import { useTheme } from '@/theme';
 
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import type { RendererProps } from '../types';
-import { GlRenderer } from './GlRenderer';
+import { useGlRenderer } from './useGlRenderer';
 
 export interface GlDiceProps extends RendererProps {
   /** False while the SVG renderer is showing the dice. */
@@ -20,32 +20,17 @@ export interface GlDiceProps extends RendererProps {
   onFailure: () => void;
 }
 
-/** The first draw blocks until the shaders are linked, so the driver gets this time before it. */
-const SHADER_COMPILE_DELAY_MS = 120;
 const WEB_CONTEXT_ATTRIBUTES: WebGLContextAttributes = { antialias: false, depth: false };
 
 /** The 3D renderer. An error in one of its effects reaches the enclosing error boundary. */
 export default function GlDice(props: GlDiceProps) {
   const { scene, size, clock, isMoving, isActive, isVisible, onReadyChange, onFailure } = props;
   const { scheme } = useTheme();
-  const [context, setContext] = useState<{ gl: ExpoWebGLRenderingContext } | null>(null);
-  const [prepared, setPrepared] = useState<{ context: object; renderer: GlRenderer } | null>(null);
   const [layoutCount, countLayout] = useReducer((count: number) => count + 1, 0);
   const isFramePending = useSharedValue(false);
   // iOS stops executing GL commands while the app is inactive, and a query would then block.
   const canDraw = useIsAppActive() && isVisible;
-  const renderer = prepared && prepared.context === context ? prepared.renderer : null;
-
-  useEffect(() => {
-    if (!context || renderer || !canDraw) return;
-    const created = new GlRenderer(context.gl);
-    created.compileShaders();
-    const timer = setTimeout(
-      () => setPrepared({ context, renderer: created }),
-      SHADER_COMPILE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [context, renderer, canDraw]);
+  const { renderer, setContext } = useGlRenderer(canDraw, onFailure);
 
   useLayoutEffect(() => {
     onReadyChange(renderer !== null);
@@ -60,8 +45,9 @@ export default function GlDice(props: GlDiceProps) {
   useEffect(() => showScene(), [layoutCount]);
 
   const drawFrame = (time: number) => {
+    const activeRenderer = canDraw && isActive ? renderer : null;
     try {
-      if (canDraw && isActive) renderer?.advanceClock(time);
+      if (activeRenderer) activeRenderer.advanceClock(time);
     } catch {
       onFailure();
     }
@@ -88,8 +74,7 @@ export default function GlDice(props: GlDiceProps) {
         testID={isActive ? 'gl-dice' : undefined}
         style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}
         msaaSamples={0}
-        // A restored web context is the same object, so each creation gets its own wrapper.
-        onContextCreate={(gl) => setContext({ gl })}
+        onContextCreate={setContext}
         onLayout={countLayout}
         {...Platform.select({ web: webProps })}
       />
@@ -102,5 +87,5 @@ export default function GlDice(props: GlDiceProps) {
   );
 }
 
-// Android creates a `TextureView`'s surface when it first draws, which it skips at opacity 0.
+// Not 0: Android creates the context only once the view is drawn.
 const styles = StyleSheet.create({ hidden: { opacity: 0.01 } });

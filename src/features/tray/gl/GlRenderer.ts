@@ -7,12 +7,13 @@ import {
   Group,
   LinearFilter,
   MaxEquation,
+  Mesh,
   RawShaderMaterial,
   RedFormat,
   WebGLRenderer,
 } from 'three';
 
-import type { DieKind } from '@/core';
+import { clampNumber, STANDARD_SIDES, type DieKind } from '@/core';
 import { parseColor } from '@/features/dice/dieStyle';
 import { getDieShape } from '@/features/dice/shapes';
 import type { ColorScheme } from '@/theme/colors';
@@ -20,7 +21,7 @@ import { DIE_SHADOWS } from '@/theme/dieColors';
 
 import { listFaceValues } from '../logic/orientation';
 import type { Size } from '../logic/restLayout';
-import type { Scene } from '../logic/scene';
+import type { Scene, SceneDie } from '../logic/scene';
 import { DieBatch } from './DieBatch';
 import { DIE_SHADER } from './dieShader';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
@@ -28,10 +29,13 @@ import { SHADOW_SHADER } from './shadowShader';
 
 /** A smaller advance of the clock belongs to the display frame that is already drawn. */
 const MIN_TIME_STEP = 0.005;
+/** In points. */
+const MIN_DETAILED_RADIUS = 17;
 
 function createAtlasTexture(): DataTexture {
   const { base64, cellSize } = DIGIT_ATLAS;
-  const texels = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const bytes = atob(base64);
+  const texels = new Uint8Array(bytes.length).map((_, index) => bytes.charCodeAt(index));
   const texture = new DataTexture(texels, cellSize, texels.length / cellSize, RedFormat);
   texture.minFilter = texture.magFilter = LinearFilter;
   texture.needsUpdate = true;
@@ -62,58 +66,92 @@ export class GlRenderer {
     shadowColor: { value: [0, 0, 0, 0] },
     digitAtlas: { value: createAtlasTexture() },
   };
-  /** Not `transparent`, so that three draws every shadow before any die. */
-  private readonly shadowMaterial = new RawShaderMaterial({
-    ...SHADOW_SHADER,
+  private readonly materialOptions = {
     glslVersion: GLSL3,
     uniforms: this.uniforms,
     depthTest: false,
+  };
+  /** Not `transparent`, so that three draws every shadow before any die. */
+  private readonly shadowMaterial = new RawShaderMaterial({
+    ...SHADOW_SHADER,
+    ...this.materialOptions,
     // The pieces of a penumbra overlap; their maximum is the distance to the silhouette.
     blending: CustomBlending,
     blendEquation: MaxEquation,
   });
-  private readonly dieMaterial = new RawShaderMaterial({
-    ...DIE_SHADER,
-    glslVersion: GLSL3,
-    uniforms: this.uniforms,
-    depthTest: false,
-    transparent: true,
-    premultipliedAlpha: true,
-  });
+  private readonly dieMaterial = this.createDieMaterial({});
+  private readonly lowDetailMaterial = this.createDieMaterial({ LOW_DETAIL: true });
+  private dice: readonly SceneDie[] = [];
+  private isLowDetail = false;
+  private shadow = DIE_SHADOWS.dark;
   private startTime = 0;
   private drawnTime = 0;
 
   constructor(private readonly gl: ExpoWebGLRenderingContext) {
+    // three rejects a WebGL 1 context on the web; native reports OpenGL ES 2 by this property.
+    if ('supportsWebGL2' in gl && !gl.supportsWebGL2) throw new Error('gl.supportsWebGL2 is false');
     this.renderer = new WebGLRenderer({ canvas: createCanvasShim(gl), context: gl });
     this.renderer.sortObjects = false;
-    this.renderer.debug.onShaderError = (_, program) => {
-      throw new Error(`shader program failed to link: ${gl.getProgramInfoLog(program) ?? ''}`);
+    this.renderer.debug.onShaderError = (_, program, ...shaders) => {
+      const logs = [
+        gl.getProgramInfoLog(program),
+        ...shaders.map((shader) => gl.getShaderInfoLog(shader)),
+      ];
+      throw new Error(`shader program failed to link: ${logs.join(' ')}`);
     };
   }
 
-  /** Starts compiling the shaders without waiting for the driver. */
-  compileShaders(): void {
-    this.getBatch({ sides: 6 });
-    this.renderer.compile(this.root, this.camera);
+  private createDieMaterial(defines: Record<string, boolean>): RawShaderMaterial {
+    return new RawShaderMaterial({
+      ...DIE_SHADER,
+      ...this.materialOptions,
+      defines,
+      transparent: true,
+      premultipliedAlpha: true,
+    });
+  }
+
+  /** Returns the one-time work that would otherwise delay a roll, as steps of a few milliseconds. */
+  listWarmUpSteps(): (() => void)[] {
+    const materials = [this.shadowMaterial, this.dieMaterial, this.lowDetailMaterial];
+    const compileMaterial = (material: RawShaderMaterial) => {
+      const { geometry } = this.getBatch({ sides: 6 }).mesh;
+      this.renderer.compile(new Mesh(geometry, material), this.camera);
+    };
+    return [
+      ...materials.map((material) => () => compileMaterial(material)),
+      // The driver compiles while the meshes are built; reading the uniforms then waits for it.
+      ...STANDARD_SIDES.map((sides) => () => this.getBatch({ sides })),
+      ...materials.map((_, index) => () => this.renderer.info.programs?.[index].getUniforms()),
+    ];
   }
 
   private getBatch(kind: DieKind): DieBatch {
-    const key = `${getDieShape(kind).name} ${listFaceValues(kind).join()}`;
+    const key = listFaceValues(kind).join() + getDieShape(kind).name;
     let batch = this.batches.get(key);
     if (!batch) {
-      batch = new DieBatch(kind, [this.shadowMaterial, this.dieMaterial]);
+      batch = new DieBatch(kind);
       this.batches.set(key, batch);
       this.root.add(batch.mesh);
     }
     return batch;
   }
 
+  private loadDice(dice: readonly SceneDie[]): void {
+    this.dice = dice;
+    this.isLowDetail = dice.some(({ radius }) => radius < MIN_DETAILED_RADIUS);
+    const dieMaterial = this.isLowDetail ? this.lowDetailMaterial : this.dieMaterial;
+    const dieBatches = dice.map(({ view }) => this.getBatch(view));
+    for (const batch of this.batches.values()) {
+      const batchDice = dice.filter((_, index) => dieBatches[index] === batch);
+      batch.setDice(batchDice, [this.shadowMaterial, dieMaterial]);
+    }
+  }
+
   /** Replaces the scene and draws it: at rest, or else as far as its motion has come. */
   showScene(scene: Scene, size: Size, scheme: ColorScheme, isMoving: boolean): void {
-    for (const batch of this.batches.values()) batch.clearDice();
-    for (const die of scene.dice) this.getBatch(die.view).addDie(die);
-    const { color, opacity } = DIE_SHADOWS[scheme];
-    this.uniforms.shadowColor.value = [...parseColor(color), opacity];
+    if (scene.dice !== this.dice) this.loadDice(scene.dice);
+    this.shadow = DIE_SHADOWS[scheme];
     this.uniforms.traySize.value = [size.width, size.height];
     this.startTime = scene.motion.startTime;
     this.drawFrame(isMoving ? Math.max(this.startTime, this.drawnTime) : this.startTime + 1);
@@ -127,7 +165,13 @@ export class GlRenderer {
   private drawFrame(time: number): void {
     const { drawingBufferWidth, drawingBufferHeight } = this.gl;
     this.drawnTime = time;
-    for (const batch of this.batches.values()) batch.updateInstances(time - this.startTime);
+    const progress = time - this.startTime;
+    for (const batch of this.batches.values()) batch.updateInstances(progress);
+    // Many small dice hide their shadows in flight, so that pass runs only as they stop.
+    const shadowFade = this.isLowDetail ? clampNumber(10 * progress - 9, 0, 1) : 1;
+    const { color, opacity } = this.shadow;
+    this.shadowMaterial.visible = shadowFade > 0;
+    this.uniforms.shadowColor.value = [...parseColor(color), opacity * shadowFade];
     this.uniforms.pixelRatio.value = drawingBufferWidth / this.uniforms.traySize.value[0];
     this.renderer.setViewport(0, 0, drawingBufferWidth, drawingBufferHeight);
     this.renderer.render(this.root, this.camera);

@@ -24,7 +24,7 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  * | rim       | first face  | second face          | end (-1, 1), side (0, 1), edge length   |
  * | face      | the face    | face across the edge | distance from the edge, metal tone or 0 |
  * | engraving | the face    |                      | corner x, corner y, atlas cell          |
- * | result    |             | x: 0 outline, 1 fill | corner x, corner y, glyph slot          |
+ * | result    |             |                      | corner x, corner y, quad index          |
  */
 export const MESH_PARTS = { rim: 0, face: 1, engraving: 2, result: 3 } as const;
 
@@ -32,6 +32,8 @@ export const MESH_PARTS = { rim: 0, face: 1, engraving: 2, result: 3 } as const;
 export const VERTEX_LAYOUT = { position: 3, normal: 3, adjacentNormal: 3, detail: 3, part: 1 };
 
 export const RESULT_SLOT_COUNT = 5;
+/** An outline quad and a fill quad. */
+export const INDICES_PER_RESULT_GLYPH = 12;
 /** Engravings are smaller than a result, so that they clear the bevel on every face. */
 export const ENGRAVING_SCALE = 0.8;
 /** Half the side of a glyph quad, in digit heights. */
@@ -126,27 +128,26 @@ function addEngravings(builder: MeshBuilder, kind: DieKind, shape: DieShape): vo
   });
 }
 
-function addResultSlots(builder: MeshBuilder, shape: DieShape): void {
-  // Every outline precedes every fill, since an outline reaches into the neighbouring glyph.
-  for (const fillFlag of [0, 1]) {
-    for (let slot = 0; slot < RESULT_SLOT_COUNT; slot++) {
-      builder.addQuad(MESH_PARTS.result, GLYPH_EXTENT, (x, y) => [
-        shape.numeralCenter,
-        Z_AXIS,
-        [fillFlag, 0, 0],
-        [x, y, slot],
-      ]);
-    }
+function addResultQuads(builder: MeshBuilder, shape: DieShape): void {
+  for (let index = 0; index < 2 * RESULT_SLOT_COUNT; index++) {
+    builder.addQuad(MESH_PARTS.result, GLYPH_EXTENT, (x, y) => [
+      shape.numeralCenter,
+      Z_AXIS,
+      UNUSED,
+      [x, y, index],
+    ]);
   }
 }
 
-/** `solidIndexCount` covers the rim and the faces, which also cast the shadow. */
+/** `solidIndexCount` covers the parts that cast a shadow; `engravedIndexCount` all but the result. */
 export function buildDieMesh(kind: DieKind) {
   const shape = getDieShape(kind);
   const builder = new MeshBuilder();
+  const { vertexData, indices } = builder;
   addSolid(builder, shape);
-  const solidIndexCount = builder.indices.length;
+  const solidIndexCount = indices.length;
   addEngravings(builder, kind, shape);
-  addResultSlots(builder, shape);
-  return { vertexData: builder.vertexData, indices: builder.indices, solidIndexCount };
+  const engravedIndexCount = indices.length;
+  addResultQuads(builder, shape);
+  return { vertexData, indices, solidIndexCount, engravedIndexCount };
 }

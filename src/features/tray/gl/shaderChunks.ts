@@ -12,10 +12,10 @@ export const INSTANCE_LAYOUT = {
   bodyColor: 3,
   edgeColor: 3,
   numeralColor: 3,
-  /** Glyph slots 0 to 3: the atlas cell plus a fraction that encodes the centre, or -1. */
+  /** Glyph slots 0 to 3: the atlas cell plus a fraction that encodes the centre. */
   leadingGlyphs: 4,
-  /** Glyph slot 4, then the numeral's height in radii at rest and when fitted to its face. */
-  numeral: 3,
+  /** Glyph slot 4, the height in radii at rest and when fitted to the face, and the glyph count. */
+  numeral: 4,
 };
 
 /** A glyph slot's fraction is `0.5 + centerX / GLYPH_CENTER_RANGE`. */
@@ -34,11 +34,20 @@ const PART_DECLARATIONS = Object.entries(MESH_PARTS)
   .map(([name, value]) => `const float ${name.toUpperCase()}_PART = ${formatFloat(value)};`)
   .join('\n');
 
-export const VERTEX_PRELUDE = /* glsl */ `
+const SHARED_PRELUDE = /* glsl */ `
 precision highp float;
+// In points, and pixels per point.
+uniform vec2 traySize;
+uniform float pixelRatio;
+
+float clampUnit(float value) {
+  return clamp(value, 0.0, 1.0);
+}
+`;
+
+export const VERTEX_PRELUDE = /* glsl */ `${SHARED_PRELUDE}
 ${ATTRIBUTE_DECLARATIONS}
 ${PART_DECLARATIONS}
-uniform vec2 traySize;
 out vec3 vCapsule;
 
 vec3 rotateVector(vec3 vector, vec4 rotation) {
@@ -65,16 +74,9 @@ vec2 expandRim(vec3 first, vec3 second, float width, out vec2 outward) {
 }
 `;
 
-export const FRAGMENT_PRELUDE = /* glsl */ `
-precision highp float;
-uniform vec2 traySize;
-uniform float pixelRatio;
+export const FRAGMENT_PRELUDE = /* glsl */ `${SHARED_PRELUDE}
 in vec3 vCapsule;
 out vec4 fragmentColor;
-
-float clampUnit(float value) {
-  return clamp(value, 0.0, 1.0);
-}
 
 // 0 on the silhouette and inside it, 1 at the outer boundary of the rim.
 float computeRimDistance() {
