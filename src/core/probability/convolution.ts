@@ -97,31 +97,36 @@ function addWindowSums(target: Distribution, source: Distribution, run: Run): vo
   }
 }
 
-/** Returns the distribution of the sum of `source` and `kernel`, as a view into `buffers`. */
+/**
+ * Returns the distribution of the sum of `source` and `kernel`, as a view into `buffers`.
+ * `isSymmetric` asserts that both are symmetric; the upper half is then mirrored, not computed.
+ */
 export function* convolveKernel(
   source: Distribution,
   kernel: Kernel,
   buffers: DoubleBuffer,
+  isSymmetric = false,
 ): Steps<Distribution> {
-  const sourceLength = source.probabilities.length;
-  const target = {
-    minTotal: source.minTotal + kernel.min,
-    probabilities: buffers.acquireView(sourceLength + countTotals(kernel) - 1),
-  };
+  const output = buffers.acquireView(source.probabilities.length + countTotals(kernel) - 1);
+  const computedLength = isSymmetric ? Math.ceil(output.length / 2) : output.length;
+  const input = source.probabilities.subarray(0, computedLength);
+  const operand = { minTotal: source.minTotal, probabilities: input };
+  const target = { minTotal: source.minTotal + kernel.min, probabilities: output };
   let operationCount = CALL_COST;
   for (const run of kernel.runs) {
     if (run.min === run.max) {
-      addScaled(target, source, run.probability, run.min);
-      operationCount += sourceLength;
+      addScaled(target, operand, run.probability, run.min);
+      operationCount += input.length;
     } else {
-      addWindowSums(target, source, run);
-      operationCount += 2 * sourceLength + countTotals(run);
+      addWindowSums(target, operand, run);
+      operationCount += 2 * input.length + countTotals(run);
     }
     if (operationCount >= OPERATIONS_PER_STEP) {
       yield operationCount;
       operationCount = 0;
     }
   }
+  if (isSymmetric) output.copyWithin(computedLength, 0).subarray(computedLength).reverse();
   yield operationCount;
   return target;
 }

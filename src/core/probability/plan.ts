@@ -25,6 +25,8 @@ export interface Plan {
   length: number;
   /** The estimated number of operations. One operation is about one multiply-add. */
   cost: number;
+  /** True when the result is known to equal its own mirror image. */
+  isSymmetric?: boolean;
   execute: () => Steps<Distribution>;
 }
 
@@ -33,6 +35,7 @@ export function planConstant(total: number): Plan {
     bounds: { min: total, max: total },
     length: 1,
     cost: CALL_COST,
+    isSymmetric: true,
     *execute() {
       yield CALL_COST;
       return createPointMass(total);
@@ -43,9 +46,11 @@ export function planConstant(total: number): Plan {
 /** Plans the sum of `base` and `dieCount` independent dice. */
 export function planDiceSum(base: Plan, { kernel, variance }: DieModel, dieCount: number): Plan {
   const dieSpan = kernel.max - kernel.min;
+  const isSymmetric = base.isSymmetric && kernel.runs.length === 1;
+  const passCount = isSymmetric ? kernel.passCount / 2 : kernel.passCount;
   let { length, cost } = base;
   for (let addedCount = 1; addedCount <= dieCount; addedCount++) {
-    cost += length * kernel.passCount + dieSpan + CALL_COST;
+    cost += length * passCount + dieSpan + CALL_COST;
     const normalLength = TRIMMED_DEVIATION_COUNT * Math.sqrt(addedCount * variance);
     const trimmedLength = Math.hypot(base.length, normalLength) + dieSpan;
     length = Math.min(length + dieSpan, Math.max(trimmedLength, MAX_UNTRIMMED_LENGTH));
@@ -54,11 +59,12 @@ export function planDiceSum(base: Plan, { kernel, variance }: DieModel, dieCount
     bounds: addRanges(base.bounds, scaleRange(kernel, dieCount)),
     length,
     cost,
+    isSymmetric,
     *execute() {
       const buffers = new DoubleBuffer();
       let sum = yield* base.execute();
       for (let dieIndex = 0; dieIndex < dieCount; dieIndex++) {
-        sum = trimTails(yield* convolveKernel(sum, kernel, buffers));
+        sum = trimTails(yield* convolveKernel(sum, kernel, buffers, isSymmetric));
       }
       return sum;
     },

@@ -37,7 +37,7 @@ test('shows the counts of the most rolled die, and withholds a verdict on few ro
   fireEvent.press(screen.getByRole('radio', { name: 'D1000, 1 roll' }));
   expect(screen.getByText('Too few rolls to judge')).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Face'), '777');
-  expect(screen.getByText('777 came up in 1 roll.')).toBeOnTheScreen();
+  expect(screen.getByText('Face 777 came up in 1 roll.')).toBeOnTheScreen();
 });
 
 test('the die test flags a constant source and leaves History unchanged', async () => {
