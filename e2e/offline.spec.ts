@@ -11,6 +11,7 @@ import { test as baseTest, expect } from './support/test';
 
 /** Each test hosts its own copy of the build, which it may replace or delete. */
 const test = baseTest.extend<{ hostedDirectory: string }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   hostedDirectory: async ({}, runTest, testInfo) => {
     const hostedDirectory = testInfo.outputPath('dist');
     cpSync(WEB_BUILD_DIRECTORY, hostedDirectory, { recursive: true });

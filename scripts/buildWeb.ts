@@ -6,6 +6,11 @@ import { listFiles } from './lib/listFiles';
 import { WEB_BUILD_DIRECTORY } from './lib/paths';
 import { writeServiceWorker } from './lib/serviceWorker';
 
+const TREE_SHAKING_ENVIRONMENT = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
 /** The delay keeps the precache downloads from competing with start-up. */
 const SERVICE_WORKER_REGISTRATION = `<script>
 addEventListener('load', () => setTimeout(() => navigator.serviceWorker?.register('/sw.js'), 1000));
@@ -23,7 +28,10 @@ function addBuildTags(): void {
 }
 
 async function buildWeb(): Promise<void> {
-  await runExpoCli(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY]);
+  await runExpoCli(
+    ['export', '--platform', 'web', '--source-maps', '--output-dir', WEB_BUILD_DIRECTORY],
+    TREE_SHAKING_ENVIRONMENT,
+  );
   addBuildTags();
   await writeServiceWorker(WEB_BUILD_DIRECTORY);
 }

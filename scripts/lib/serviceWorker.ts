@@ -10,7 +10,7 @@ export async function writeServiceWorker(buildDirectory: string): Promise<void> 
     globDirectory: buildDirectory,
     globPatterns: ['**/*'],
     // Replaces the default, which would omit the fonts under assets/node_modules/.
-    globIgnores: ['metadata.json', 'keep-previous-build.js'],
+    globIgnores: ['**/*.map', 'metadata.json', 'keep-previous-build.js'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: CONTENT_HASHED_URL,
     navigateFallback: 'index.html',

@@ -1,8 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
 import { useTheme, type ColorRole } from '@/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import type glyphMap from '../../assets/fonts/icons.generated.json';
+import { IconSet } from './IconSet';
+
+/** After using another Ionicons name, run `npm run generate:icon-font` to add it to this type. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -13,5 +15,5 @@ interface IconProps {
 /** Decorative: the enclosing control carries the accessible name. */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }
