@@ -8,4 +8,6 @@ import { PROJECT_DIRECTORY } from './lib/paths';
 cpSync(path.join(PROJECT_DIRECTORY, 'public'), path.join(PROJECT_DIRECTORY, 'dev/public'), {
   recursive: true,
 });
-void runExpoCli(['start', 'dev', ...process.argv.slice(2)]);
+
+// Metro cannot serve a lazy chunk from outside the project root, so development uses one bundle.
+void runExpoCli(['start', 'dev', ...process.argv.slice(2)], { EXPO_NO_METRO_LAZY: '1' });
