@@ -6,11 +6,11 @@ import { PROJECT_DIRECTORY } from './paths';
 const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  // Skips the download of the standalone DevTools and the Bonjour announcement.
-  EXPO_UNSTABLE_HEADLESS: '1',
+  // Skips the optional DevTools download and Bonjour, but also the terminal's QR code and menu.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
 };
 
-/** Runs the Expo CLI without network requests. If it fails, this process exits with its code. */
+/** Runs the Expo CLI in offline mode. If it fails, this process exits with its code. */
 export async function runExpoCli(
   cliArguments: readonly string[],
   environment: Record<string, string> = {},
