@@ -1,7 +1,6 @@
 import { D20_MODE_SUFFIXES, formatGroup, formatSum } from './formatFormula';
 import { countsSuccesses } from './pool';
-import { hasRawDrawValues, hasSelectionRule } from './roll';
-import { applyMinimum, NO_RULES } from './rules';
+import { applyMinimum, hasRawDrawValues, hasSelectionRule, NO_RULES } from './rules';
 import type { DieKind, DieResult, PoolGroup, RollResult } from './types';
 
 /** A Fudge die shows its sign, so that `+1` is distinct from a numbered face. */

@@ -4,6 +4,8 @@ import {
   applyMinimum,
   getDropCounts,
   getFaceValue,
+  hasRawDrawValues,
+  hasSelectionRule,
   meetsCondition,
   NO_RULES,
   scoreValue,
@@ -20,17 +22,6 @@ interface DrawnDice {
   dice: DieResult[];
   /** The sum of the scores, before keep and drop rules. */
   scoreSum: number;
-}
-
-/** True when each die of `group` takes one draw, and that draw is its value. */
-export function hasRawDrawValues({ isFudge, rules }: PoolGroup): boolean {
-  return rules ? !rules.reroll && !rules.minimum && !rules.explode : !isFudge;
-}
-
-export function hasSelectionRule(rules: GroupRules): boolean {
-  return (
-    (rules.keepHighest ?? rules.keepLowest ?? rules.dropHighest ?? rules.dropLowest) !== undefined
-  );
 }
 
 /** The fast path of `drawDice`, for a `group` that satisfies `hasRawDrawValues`. */

@@ -1,7 +1,11 @@
 import { isIntegerInRange } from '../numbers';
 import { MAX_EXPLOSION_COUNT } from './limits';
-import { hasSelectionRule } from './roll';
-import { computeDrawWeights, countMatchingValues, triggersExplosion } from './rules';
+import {
+  computeDrawWeights,
+  countMatchingValues,
+  hasSelectionRule,
+  triggersExplosion,
+} from './rules';
 import type { Condition, GroupRules, PoolGroup } from './types';
 
 export interface RuleFault {

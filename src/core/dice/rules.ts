@@ -70,3 +70,14 @@ export function applyD20Mode(group: PoolGroup, d20Mode: D20Mode): PoolGroup {
   const rules = d20Mode === 'advantage' ? { keepHighest: 1 } : { keepLowest: 1 };
   return { ...group, count: 2, rules };
 }
+
+/** True when each die of `group` takes one draw, and that draw is its value. */
+export function hasRawDrawValues({ isFudge, rules }: PoolGroup): boolean {
+  return rules ? !rules.reroll && !rules.minimum && !rules.explode : !isFudge;
+}
+
+export function hasSelectionRule(rules: GroupRules): boolean {
+  return (
+    (rules.keepHighest ?? rules.keepLowest ?? rules.dropHighest ?? rules.dropLowest) !== undefined
+  );
+}
