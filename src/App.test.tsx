@@ -1,5 +1,5 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createTestServices } from '@test/createTestDataLayer';
 import { MemoryStorage } from '@test/MemoryStorage';
@@ -63,18 +63,16 @@ describe('App', () => {
     expect(screen.getByTestId('roll-total')).toHaveTextContent('4');
   });
 
-  it('closes only the top sheet on the Back key', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  it('closes only the top sheet on Back or the escape gesture', async () => {
     await renderApp([4]);
     await pressButton('Add D6');
     await pressButton('Roll');
     await pressButton(/Show all dice/);
     await pressButton('Odds');
-    expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
-
-    const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
-    await act(() => Promise.resolve(handleBackPress()));
-    expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+    const eventName = Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose';
+    await fireEventAsync(screen.getByRole('heading', { name: 'Odds' }), eventName);
+    expect(screen.queryByRole('heading', { name: 'Odds' })).toBeNull();
+    expect(screen.getByRole('heading', { name: 'All dice' })).toBeOnTheScreen();
   });
 
   it('holds the wake lock only while the Roll tab is focused', async () => {

@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { OverlayHost } from '@/components';
 import { DataLayerContext, type DataLayer } from '@/data';
 import { ToastHost } from '@/features/shell/ToastHost';
 import { ThemeProvider } from '@/theme';
@@ -21,7 +20,7 @@ export function AppProviders({ dataLayer, children }: AppProvidersProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DataLayerContext value={dataLayer}>
           <ThemeProvider preference={themePreference}>
-            <OverlayHost>{children}</OverlayHost>
+            {children}
             <ToastHost />
           </ThemeProvider>
         </DataLayerContext>

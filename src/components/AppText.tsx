@@ -1,13 +1,11 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TEXT_STYLES, useTheme, type ColorRole, type TextVariant } from '@/theme';
+import { MAX_FONT_SCALE, TEXT_STYLES, useTheme, type ColorRole, type TextVariant } from '@/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
 }
-
-export const MAX_FONT_SCALE = 2;
 
 /** Display sizes are already large, so they follow the system text size less than body text. */
 const DISPLAY_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -27,8 +25,11 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={DISPLAY_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[styles.text, TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...props}
     />
   );
 }
+
+// On the web, a long word would otherwise overflow a parent that does not stretch its children.
+const styles = StyleSheet.create({ text: { maxWidth: '100%' } });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 8,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: 'flex-start' },
 });

@@ -1,48 +1,6 @@
-/**
- * Overlays render in a host at the root instead of in a native `Modal`, because iOS cannot present
- * a view controller (another sheet, the share sheet) while one is being dismissed.
- */
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
-
-/** In stacking order. */
-type LayerMap = ReadonlyMap<string, ReactNode>;
-
-const SetLayersContext = createContext<Dispatch<SetStateAction<LayerMap>>>(() => {
-  throw new Error('Overlay must be rendered inside an OverlayHost');
-});
-
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const [layers, setLayers] = useState<LayerMap>(new Map());
-  return (
-    <SetLayersContext value={setLayers}>
-      <View aria-hidden={layers.size > 0} collapsable={false} style={styles.fill}>
-        {children}
-      </View>
-      {Array.from(layers, ([layerId, content], index) => (
-        <View
-          key={layerId}
-          aria-hidden={index < layers.size - 1}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        >
-          {content}
-        </View>
-      ))}
-    </SetLayersContext>
-  );
-}
+import type { ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 export interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -54,33 +12,25 @@ export interface OverlayProps {
 
 /** A modal layer over the whole app, shown while mounted. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const setLayers = use(SetLayersContext);
-  const layerId = useId();
-
-  useLayoutEffect(() => {
-    const content = (
-      <View role="dialog" aria-label={label} onAccessibilityEscape={onClose} style={styles.fill}>
-        {children}
-      </View>
-    );
-    setLayers((layers) => new Map(layers).set(layerId, content));
-  }, [setLayers, layerId, label, onClose, children]);
-
-  useLayoutEffect(
-    () => () => setLayers((layers) => new Map([...layers].filter(([id]) => id !== layerId))),
-    [setLayers, layerId],
+  const dialog = (
+    <View
+      role="dialog"
+      aria-label={label}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={styles.dialog}
+    >
+      {children}
+    </View>
   );
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
-  }, []);
-
-  return null;
+  // An iOS `Modal` is a view controller: two siblings cannot both be presented, and the share
+  // sheet cannot open while one is being dismissed.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {dialog}
+    </Modal>
+  );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ dialog: { flex: 1 } });

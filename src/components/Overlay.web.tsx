@@ -3,8 +3,6 @@ import { Modal } from 'react-native';
 
 import type * as native from './Overlay';
 
-export const OverlayHost = (({ children }) => children) satisfies typeof native.OverlayHost;
-
 /** The web `Modal` traps focus and handles Escape. */
 function WebOverlay({ label, onClose, children }: native.OverlayProps) {
   // Read before the first commit: `Modal` reads it after an `autoFocus` field has taken the focus.

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, useTheme } from '@/theme';
@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { EnterTransition } from './EnterTransition';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
+import { RevealingScrollView } from './RevealingScrollView';
 import { useSurfaceStyle } from './useSurfaceStyle';
 
 interface SheetProps {
@@ -37,14 +38,14 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           </AppText>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <ScrollView
+        <RevealingScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </RevealingScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </EnterTransition>
     </ModalFrame>

@@ -1,8 +1,8 @@
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '@/theme';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, useLayoutMode } from '@/theme';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { RepeatButton } from './RepeatButton';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 import { useSurfaceStyle } from './useSurfaceStyle';
@@ -32,8 +32,8 @@ export function StepperField({
   style,
   ...inputProps
 }: StepperFieldProps) {
-  const { fontScale } = useWindowDimensions();
-  const width = MIN_TOUCH_SIZE * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const { fontScale } = useLayoutMode();
+  const width = MIN_TOUCH_SIZE * fontScale;
   return (
     <View style={[styles.stepper, useSurfaceStyle('surfaceRaised'), style]}>
       {showsPlusSign && (

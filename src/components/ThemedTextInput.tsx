@@ -1,9 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILIES, useTheme } from '@/theme';
-
-import { MAX_FONT_SCALE } from './AppText';
+import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme } from '@/theme';
 
 export interface ThemedTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;

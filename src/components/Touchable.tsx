@@ -8,7 +8,7 @@ import {
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_SCALE } from '@/theme';
 
-import { SPACE_KEY_PROPS } from './webEventProps';
+import { createShiftEnterProps, SPACE_KEY_PROPS } from './webEventProps';
 
 interface LongPressAction {
   label: string;
@@ -21,14 +21,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   longPressAction?: LongPressAction;
 }
 
-function createLongPressProps({ label, run }: LongPressAction, onPress: PressableProps['onPress']) {
-  const handlers: PressableProps = {
-    onPress: (event) => ('shiftKey' in event && event.shiftKey ? run() : onPress?.(event)),
+function createLongPressProps({ label, run }: LongPressAction): PressableProps {
+  return {
+    ...createShiftEnterProps(run),
     onLongPress: run,
     accessibilityActions: [{ name: 'longPressAction', label }],
     onAccessibilityAction: run,
   };
-  return { ...handlers, 'aria-keyshortcuts': 'Shift+Enter' };
 }
 
 /** The base of every control: it carries the role, the minimum size and the press feedback. */
@@ -44,7 +43,7 @@ export function Touchable({ style, longPressAction, role = 'button', ...props }:
       ]}
       {...props}
       {...(role !== 'button' && SPACE_KEY_PROPS)}
-      {...(longPressAction && createLongPressProps(longPressAction, props.onPress))}
+      {...(longPressAction && createLongPressProps(longPressAction))}
     />
   );
 }

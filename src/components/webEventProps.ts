@@ -21,3 +21,16 @@ export const SPACE_KEY_PROPS: object = {
     if (!event.repeat) event.currentTarget.click();
   },
 };
+
+/** Calls `onShortcut` for Shift+Enter, in place of the control's press. */
+export function createShiftEnterProps(onShortcut: () => void): object {
+  return {
+    'aria-keyshortcuts': 'Shift+Enter',
+    onKeyDownCapture: (event: KeyboardEvent) => {
+      if (event.key !== 'Enter' || !event.shiftKey) return;
+      event.preventDefault();
+      event.stopPropagation();
+      if (!event.repeat) onShortcut();
+    },
+  };
+}

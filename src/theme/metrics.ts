@@ -8,3 +8,5 @@ export const DISABLED_OPACITY = 0.4;
 
 /** The width of lists, forms and sheets on tablets and desktops. */
 export const MAX_CONTENT_WIDTH = 640;
+
+export const MAX_FONT_SCALE = 2;

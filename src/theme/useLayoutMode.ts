@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_FONT_SCALE } from './metrics';
+
 const MIN_REGULAR_HEIGHT = 740;
 const MIN_REGULAR_SPLIT_HEIGHT = 520;
+const MIN_EXPANDED_HEIGHT = 640;
 const MIN_TABLET_WIDTH = 700;
 const MIN_LANDSCAPE_WIDTH = 540;
 const MIN_LARGE_FONT_SCALE = 1.2;
@@ -12,8 +15,12 @@ export interface LayoutMode {
   isSplit: boolean;
   /** The window is too short for the regular control panel. */
   isCompact: boolean;
+  /** The split layout has spare height above the control panel. */
+  isExpanded: boolean;
   /** The system text size is large enough that fixed rows must wrap or scroll. */
   hasLargeText: boolean;
+  /** The system text scale, limited to [1, MAX_FONT_SCALE]. */
+  fontScale: number;
   /** The width of the column of controls, with its margins. */
   controlsWidth: number;
   /** The space between the parts of the Roll screen. */
@@ -27,11 +34,14 @@ export function useLayoutMode(): LayoutMode {
   const minHeight = isSplit ? MIN_REGULAR_SPLIT_HEIGHT : MIN_REGULAR_HEIGHT;
   const isCompact = height - top - bottom < minHeight;
   const splitWidth = Math.min(Math.max((width - left - right) / 2, 320), 440);
+  const hasLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
   return {
     isSplit,
     isCompact,
+    isExpanded: isSplit && height >= MIN_EXPANDED_HEIGHT && !hasLargeText,
     controlsWidth: isSplit ? splitWidth : width,
     gutter: isCompact ? 4 : 8,
-    hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    hasLargeText,
+    fontScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
   };
 }

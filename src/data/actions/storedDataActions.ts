@@ -22,7 +22,8 @@ export function createStoredDataActions(
 
   /** Empties the pool and the stage in memory, without a write. */
   function resetSession(): void {
-    stores.pool.setState(INITIAL_POOL_STATE);
+    // A new pool object, because the formula sheet retains unsubmitted text per pool.
+    stores.pool.setState({ ...INITIAL_POOL_STATE, pool: { ...INITIAL_POOL_STATE.pool } });
     stores.stage.setState(INITIAL_STAGE_STATE);
   }
 

@@ -30,13 +30,20 @@ export function ControlPanel({
 }: ControlPanelProps) {
   const { updateSettings } = useActions();
   const panelView = useSetting('panelView');
-  const { isCompact, gutter } = useLayoutMode();
+  const { isCompact, isExpanded, gutter, fontScale } = useLayoutMode();
+  const bodyHeight = BODY_HEIGHTS[isCompact ? 'compact' : 'regular'] * fontScale;
   const showsPresets = panelView === 'presets';
   const openFormulaSheet = () => onOpenSheet({ kind: 'formula' });
   const presetToolbar = <PresetToolbar onManage={onManagePresets} />;
 
   return (
-    <Card style={[styles.panel, { padding: gutter, gap: gutter }]}>
+    <Card
+      style={[
+        styles.panel,
+        { padding: gutter, gap: gutter },
+        isExpanded && showsPresets && styles.fill,
+      ]}
+    >
       {!isCompact && (
         <View style={styles.row}>
           <SegmentedControl
@@ -62,7 +69,7 @@ export function ControlPanel({
         </View>
       )}
       {showsPresets ? (
-        <View style={{ height: BODY_HEIGHTS[isCompact ? 'compact' : 'regular'], gap: gutter }}>
+        <View style={[{ gap: gutter }, isExpanded ? styles.fill : { height: bodyHeight }]}>
           {isCompact && <View style={styles.row}>{presetToolbar}</View>}
           <PresetGrid />
         </View>
@@ -78,6 +85,7 @@ export function ControlPanel({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   panel: { overflow: 'hidden', borderRadius: RADII.large },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   viewSwitch: { minWidth: 132 },

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useActions } from '@/data';
+import { useActions, useSetting } from '@/data';
+import { RecentRolls } from '@/features/history';
 import { useLayoutMode } from '@/theme';
 
 import { ControlPanel } from './ControlPanel';
@@ -18,7 +19,8 @@ interface RollControlsProps {
 /** The control panel, the Roll button and the sheets that they open. */
 export function RollControls(props: RollControlsProps) {
   const { commitModifierDraft, rollCurrentPool } = useActions();
-  const { hasLargeText } = useLayoutMode();
+  const { hasLargeText, isExpanded } = useLayoutMode();
+  const panelView = useSetting('panelView');
   const [sheet, setSheet] = useState<PoolSheet | null>(null);
 
   const openSheet = (newSheet: PoolSheet) => {
@@ -35,6 +37,7 @@ export function RollControls(props: RollControlsProps) {
   const panel = <ControlPanel {...props} onOpenSheet={openSheet} />;
   return (
     <>
+      {isExpanded && panelView === 'dice' && <RecentRolls />}
       {hasLargeText ? (
         <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled" style={styles.scroller}>
           {panel}

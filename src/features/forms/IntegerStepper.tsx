@@ -22,8 +22,14 @@ export function IntegerStepper({ label, value, min, max, onChange }: IntegerStep
     const parsedValue = parseInteger(text);
     const isIncomplete = /^\s*[+-]?\s*$/.test(text);
     setDraft(text);
-    setHasNotice(parsedValue === null ? !isIncomplete : parsedValue < min || parsedValue > max);
+    setHasNotice(parsedValue === null ? !isIncomplete : parsedValue > max);
     if (parsedValue !== null) onChange(clampNumber(parsedValue, min, max));
+  };
+
+  // A value below `min` can be the start of a valid one, so its notice waits for the blur.
+  const handleBlur = () => {
+    if ((parseInteger(draft ?? '') ?? min) < min) setHasNotice(true);
+    setDraft(null);
   };
 
   const handleStep = (delta: number) => {
@@ -44,7 +50,7 @@ export function IntegerStepper({ label, value, min, max, onChange }: IntegerStep
           canDecrease={value > min}
           canIncrease={value < max}
           onChangeText={handleTextChange}
-          onBlur={() => setDraft(null)}
+          onBlur={handleBlur}
           onStep={handleStep}
           style={styles.stepper}
         />

@@ -1,2 +1,3 @@
 export * from './components/HistoryList';
+export * from './components/RecentRolls';
 export * from './useVisibleRollRecords';

@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { AppText, MAX_FONT_SCALE, useMeasuredWidth } from '@/components';
+import { AppText, useMeasuredWidth } from '@/components';
 import { clampNumber, countTotals, type TotalRange } from '@/core';
-import { useTheme } from '@/theme';
+import { useLayoutMode, useTheme } from '@/theme';
 
 import { createBarPath, getValueAtFraction, getValueFraction, listTicks } from './chartLayout';
 
@@ -35,7 +35,7 @@ interface BarChartProps {
 }
 
 function ChartAxis({ domain, width }: { domain: TotalRange; width: number }) {
-  const textScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const textScale = useLayoutMode().fontScale;
   const digitCount = Math.max(`${domain.min}`.length, `${domain.max}`.length);
   const tickWidth = (digitCount * TICK_DIGIT_WIDTH + TICK_GAP) * textScale;
   return (

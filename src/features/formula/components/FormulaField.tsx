@@ -33,8 +33,7 @@ export function FormulaField({
   const borderColor = isInvalid ? colors.danger : colors.accent;
 
   useEffect(() => {
-    // Deferred past the effect in which the web modal records the element to refocus on close.
-    if (requestedSelection) queueMicrotask(() => inputRef.current?.focus());
+    if (requestedSelection) inputRef.current?.focus();
   }, [requestedSelection]);
 
   // React DOM reports no selection change after a paste or a drag of the caret by touch. A keypad

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SwitchRow, type IconName } from '@/components';
+import { SwitchRow, useRevealView, type IconName } from '@/components';
 
 interface RuleSectionProps {
   label: string;
@@ -14,10 +14,27 @@ interface RuleSectionProps {
 
 export function RuleSection({ onToggle, children, ...rowProps }: RuleSectionProps) {
   const isEnabled = Boolean(children);
+  const revealView = useRevealView();
+  const settingsRef = useRef<View>(null);
+  const wasToggled = useRef(false);
+
+  const handleToggle = (isOn: boolean) => {
+    wasToggled.current = true;
+    onToggle(isOn);
+  };
+  const handleLayout = () => {
+    if (wasToggled.current) revealView(settingsRef.current);
+    wasToggled.current = false;
+  };
+
   return (
     <>
-      <SwitchRow value={isEnabled} onChange={onToggle} {...rowProps} />
-      {isEnabled && <View style={styles.settings}>{children}</View>}
+      <SwitchRow value={isEnabled} onChange={handleToggle} {...rowProps} />
+      {isEnabled && (
+        <View ref={settingsRef} onLayout={handleLayout} style={styles.settings}>
+          {children}
+        </View>
+      )}
     </>
   );
 }

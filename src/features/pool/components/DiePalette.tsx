@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { FlatList, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { FlatList, View, type ScrollViewProps } from 'react-native';
 
-import { MAX_FONT_SCALE, ScrollCueFrame } from '@/components';
-import { clampNumber, STANDARD_SIDES } from '@/core';
+import { ScrollCueFrame } from '@/components';
+import { STANDARD_SIDES } from '@/core';
 import { useCustomDice } from '@/data';
 import { MIN_TOUCH_SIZE, useLayoutMode } from '@/theme';
 
@@ -28,8 +28,7 @@ interface PaletteListProps extends DiePaletteProps {
 function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps) {
   const customDice = useCustomDice();
   const isFocused = useIsFocused();
-  const { isCompact } = useLayoutMode();
-  const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const { isCompact, fontScale } = useLayoutMode();
   const listRef = useRef<FlatList>(null);
   const revealedDieCount = useRef(customDice.length);
 

@@ -1,16 +1,10 @@
 import { useEffect, useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { AppText, Button, MAX_FONT_SCALE, ScrollCueFrame } from '@/components';
+import { AppText, Button, ScrollCueFrame } from '@/components';
 import { isPoolFull } from '@/core';
 import { usePoolState } from '@/data';
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE, useLayoutMode } from '@/theme';
 
 import { findGrownGroupIndex } from '../logic/findGrownGroupIndex';
 import { GroupChip } from './GroupChip';
@@ -87,8 +81,8 @@ function ChipList({ onEditGroup, onEditRepeat, scrollProps, width, height }: Chi
 
 export function PoolStrip(props: PoolStripProps) {
   const isEmpty = usePoolState(({ pool }) => pool.groups.length === 0);
-  const { fontScale } = useWindowDimensions();
-  const height = Math.max(MIN_TOUCH_SIZE, 36 * Math.min(fontScale, MAX_FONT_SCALE));
+  const { fontScale } = useLayoutMode();
+  const height = Math.max(MIN_TOUCH_SIZE, 36 * fontScale);
   if (isEmpty) {
     return (
       <View style={[styles.empty, { height }]}>

@@ -1,6 +1,5 @@
 import { parseNotation } from '@/core';
-import { FormulaStrip } from '@/features/formula/components/FormulaStrip';
-import { describePool } from '@/features/formula/logic/describePool';
+import { describePool, FormulaStrip } from '@/features/formula';
 
 import { FormField } from '../FormField';
 import type { EditorFieldProps } from './types';

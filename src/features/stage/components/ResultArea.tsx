@@ -1,7 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, useMeasuredWidth } from '@/components';
-import { clampNumber } from '@/core';
 import { usePoolState, useStageState } from '@/data';
 import { useLayoutMode } from '@/theme';
 
@@ -39,8 +38,8 @@ interface ResultAreaProps {
 /** The bottom of the stage. Its height is fixed, so a result never resizes the tray. */
 export function ResultArea({ isStale, onOpenValues }: ResultAreaProps) {
   const { roll, previousRolls, isRolling } = useStageState((state) => state);
-  const { isCompact } = useLayoutMode();
-  const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_STAGE_FONT_SCALE);
+  const { isCompact, fontScale: systemFontScale } = useLayoutMode();
+  const fontScale = Math.min(systemFontScale, MAX_STAGE_FONT_SCALE);
   const [width, handleLayout] = useMeasuredWidth();
   const landedRoll = isRolling ? null : roll;
   return (
