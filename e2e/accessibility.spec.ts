@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { getButton, openApp, openTab, rollTypedFormula } from './support/app';
+import { expectNoAxeViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 const OUTCOMES = [{ min: 15, max: null, label: 'Hit' }];
@@ -17,23 +17,13 @@ const STORED_VALUES = {
   ],
 };
 
-async function expectNoViolations(page: Page) {
-  // A sheet that is still fading in would fail the contrast rule.
-  await page.waitForFunction(() => !document.querySelector('[aria-modal] [style*="opacity: 0"]'));
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const findings = violations.map(
-    ({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary ?? ''}`,
-  );
-  expect.soft(findings).toEqual([]);
-}
-
 /** Opens the sheet of each button in turn, checks it and closes it. */
 async function checkSheets(page: Page, buttonNames: readonly (string | RegExp)[]) {
   for (const name of buttonNames) {
     await test.step(String(name), async () => {
       await getButton(page, name).first().click();
       await page.getByRole('dialog').waitFor();
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await page.keyboard.press('Escape');
       await expect(getButton(page, name).first()).toBeFocused();
     });
@@ -46,9 +36,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test.beforeEach(({ page }) => openApp(page, STORED_VALUES));
 
     test('Roll, its sheets and the custom dice manager', async ({ page }) => {
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await rollTypedFormula(page, '4d6>=4f=1ro=2min2!kh3 + 1d20');
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await checkSheets(page, [
         /Show all dice/,
         /odds/i,
@@ -57,18 +47,18 @@ for (const colorScheme of ['light', 'dark'] as const) {
         'Save this roll',
       ]);
       await getButton(page, 'Custom dice').click();
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await checkSheets(page, ['Add', 'Delete D7']);
     });
 
     test('saved rolls', async ({ page }) => {
       await page.getByRole('radio', { name: 'Saved' }).click();
       await getButton(page, /^Attack,/).click();
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await checkSheets(page, ['Options for Attack', /odds/i, /Show all dice/, /^Bag: /]);
       await getButton(page, /^Bag: /).click();
       await getButton(page, /^Manage/).click();
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await checkSheets(page, ['Manage Attack']);
     });
 
@@ -76,13 +66,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await rollTypedFormula(page, '1d20 adv');
       await openTab(page, 'History');
       await getButton(page, /^1d20/).click();
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await getButton(page, 'Fairness').click();
       await getButton(page, /^Test this die/).waitFor();
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       await getButton(page, 'Back').click();
       await openTab(page, 'Settings');
-      await expectNoViolations(page);
+      await expectNoAxeViolations(page);
       page.on('filechooser', (chooser) => chooser.setFiles('test/fixtures/backupVersion1.json'));
       await checkSheets(page, ['Share a bag', 'Import a file', 'Delete all local data']);
     });

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { createBackupText, STORED_VALUES } from '@test/backupActions';
 import backupFixture from '@test/fixtures/backupVersion1.json';
 
 import { getButton, openApp, openTab } from './support/app';
+import { expectNoAxeViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 const { presets } = STORED_VALUES;
@@ -58,9 +58,7 @@ test('the version-1 fixture imports once, with a byte-order mark and CRLF', asyn
     `\uFEFF${JSON.stringify(backupFixture, null, '\t').replaceAll('\n', '\r\n')}`,
   );
   await expect(getButton(page, 'Import')).toBeEnabled();
-  expect((await new AxeBuilder({ page }).include('[role="dialog"]').analyze()).violations).toEqual(
-    [],
-  );
+  await expectNoAxeViolations(page);
   await getButton(page, 'Import').press('Enter');
   await expect.poll(() => readStoredValues(page)).toEqual(STORED_VALUES);
 

@@ -1,6 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import {
   addDice,
   getButton,
@@ -9,6 +6,7 @@ import {
   readStoredRecords,
   rollTypedFormula,
 } from './support/app';
+import { expectNoAxeViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -16,12 +14,6 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.beforeEach(({ page }) =>
   openApp(page, { settings: { animation: false, sound: false, dice3d: false } }),
 );
-
-async function expectAccessible(page: Page) {
-  await expect
-    .poll(async () => (await new AxeBuilder({ page }).setLegacyMode().analyze()).violations)
-    .toEqual([]);
-}
 
 test('the target of the odds sheet follows a tap, a drag and the keyboard', async ({ page }) => {
   await addDice(page, [6, 6]);
@@ -43,7 +35,7 @@ test('the target of the odds sheet follows a tap, a drag and the keyboard', asyn
   await getButton(sheet, 'Decrease target').press('Enter');
   await sheet.getByRole('radio', { name: /^Exactly/ }).press('Space');
   await expect(headline).toHaveText(/5.56%\s*to roll exactly 11/);
-  await expectAccessible(page);
+  await expectNoAxeViolations(page);
 });
 
 test('the largest plain pool has odds, and a pool past the work limit says why not', async ({
@@ -71,5 +63,5 @@ test('the fairness screen counts raw draws and tests a die outside History', asy
   await expect(page.getByText(/^Over 100,000 rolls/)).toBeVisible();
   await expect(page.getByRole('img', { name: /100,000 rolls/ })).toBeInViewport({ ratio: 0.5 });
   expect(await readStoredRecords(page)).toHaveLength(1);
-  await expectAccessible(page);
+  await expectNoAxeViolations(page);
 });

@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import type { Preset } from '@/core';
 
 import { getButton, openApp, readStoredRecords } from './support/app';
+import { expectNoAxeViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 function openPresets(page: Page, presets: readonly Preset[]) {
@@ -15,12 +15,6 @@ function openPresets(page: Page, presets: readonly Preset[]) {
 
 function createPresets(names: readonly string[]): Preset[] {
   return names.map((name, index) => ({ id: `preset-${index}`, name, formula: '1d20' }));
-}
-
-async function expectNoViolations(page: Page) {
-  // Contrast is measured on rendered colours, so each sheet must have finished fading in.
-  await expect(page.locator('[role=dialog] [style*="opacity: 0"]')).toHaveCount(0);
-  expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
 }
 
 test('two saved rolls survive a reload and alternate 24 times in 48 taps', async ({ page }) => {
@@ -59,7 +53,7 @@ test('a pasted table labels the total, and its new tile scrolls into view', asyn
   await page.keyboard.type('Encounter\nd%');
   await getButton(page, 'Add outcomes').click();
   await page.keyboard.insertText('d100\tFoe\r\n01–50\tWolves\r\n51–00\tBandits\r\n');
-  await expectNoViolations(page);
+  await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();
 
   const tile = getButton(page, 'Encounter, 1d100');
@@ -79,7 +73,7 @@ test('names display as typed', async ({ page }) => {
     await getButton(page, `${name}, 1d20`).click();
     await expect(page.getByTestId('stage')).toContainText(name);
   }
-  await expectNoViolations(page);
+  await expectNoAxeViolations(page);
 });
 
 test('a tile is edited and reordered by keyboard', async ({ page }) => {
@@ -99,7 +93,7 @@ test('a tile is edited and reordered by keyboard', async ({ page }) => {
   await getButton(page, 'Reorder').press('Enter');
   await getButton(page, 'Move Dart down').press('Enter');
   await page.keyboard.press('Enter');
-  await expectNoViolations(page);
+  await expectNoAxeViolations(page);
   await getButton(page, 'Back').press('Enter');
   await expect(page.getByTestId('preset-tile')).toContainText(['Bow', 'Club', 'Dart']);
 });

@@ -36,8 +36,10 @@ export async function rollTypedFormula(page: Page, formula: string) {
   await page.getByTestId('roll-total').waitFor();
 }
 
+/** Reads under the app's storage lock, so a write that is in progress finishes first. */
 export async function readStoredRecords(page: Page): Promise<RollRecord[]> {
-  return JSON.parse(
-    await page.evaluate(() => localStorage.getItem('rolls') ?? '[]'),
-  ) as RollRecord[];
+  const text = await page.evaluate(() =>
+    navigator.locks.request('tumblewick-storage', () => localStorage.getItem('rolls') ?? '[]'),
+  );
+  return JSON.parse(text) as RollRecord[];
 }
