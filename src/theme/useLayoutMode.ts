@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE } from './metrics';
 
 const MIN_REGULAR_HEIGHT = 740;
 const MIN_REGULAR_SPLIT_HEIGHT = 520;
+const MIN_TWO_ROW_SPLIT_HEIGHT = 340;
 const MIN_EXPANDED_HEIGHT = 640;
 const MIN_TABLET_WIDTH = 700;
 const MIN_LANDSCAPE_WIDTH = 540;
@@ -21,6 +22,7 @@ export interface LayoutMode {
   hasLargeText: boolean;
   /** The system text scale, limited to [1, MAX_FONT_SCALE]. */
   fontScale: number;
+  paletteRowCount: 1 | 2;
   /** The width of the column of controls, with its margins. */
   controlsWidth: number;
   /** The space between the parts of the Roll screen. */
@@ -32,13 +34,15 @@ export function useLayoutMode(): LayoutMode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isSplit = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
   const minHeight = isSplit ? MIN_REGULAR_SPLIT_HEIGHT : MIN_REGULAR_HEIGHT;
-  const isCompact = height - top - bottom < minHeight;
+  const safeHeight = height - top - bottom;
+  const isCompact = safeHeight < minHeight;
   const splitWidth = Math.min(Math.max((width - left - right) / 2, 320), 440);
   const hasLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
   return {
     isSplit,
     isCompact,
     isExpanded: isSplit && height >= MIN_EXPANDED_HEIGHT && !hasLargeText,
+    paletteRowCount: safeHeight < (isSplit ? MIN_TWO_ROW_SPLIT_HEIGHT : minHeight) ? 1 : 2,
     controlsWidth: isSplit ? splitWidth : width,
     gutter: isCompact ? 4 : 8,
     hasLargeText,

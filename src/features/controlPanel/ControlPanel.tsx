@@ -30,20 +30,16 @@ export function ControlPanel({
 }: ControlPanelProps) {
   const { updateSettings } = useActions();
   const panelView = useSetting('panelView');
-  const { isCompact, isExpanded, gutter, fontScale } = useLayoutMode();
+  const { isCompact, isSplit, isExpanded, hasLargeText, gutter, fontScale } = useLayoutMode();
   const bodyHeight = BODY_HEIGHTS[isCompact ? 'compact' : 'regular'] * fontScale;
   const showsPresets = panelView === 'presets';
+  // In the expanded layout, the recent rolls take the height that the pool editor leaves.
+  const fillsColumn = isSplit && !hasLargeText && (showsPresets || !isExpanded);
   const openFormulaSheet = () => onOpenSheet({ kind: 'formula' });
   const presetToolbar = <PresetToolbar onManage={onManagePresets} />;
 
   return (
-    <Card
-      style={[
-        styles.panel,
-        { padding: gutter, gap: gutter },
-        isExpanded && showsPresets && styles.fill,
-      ]}
-    >
+    <Card style={[styles.panel, { padding: gutter, gap: gutter }, fillsColumn && styles.fill]}>
       {!isCompact && (
         <View style={styles.row}>
           <SegmentedControl
@@ -69,7 +65,7 @@ export function ControlPanel({
         </View>
       )}
       {showsPresets ? (
-        <View style={[{ gap: gutter }, isExpanded ? styles.fill : { height: bodyHeight }]}>
+        <View style={[{ gap: gutter }, fillsColumn ? styles.fill : { height: bodyHeight }]}>
           {isCompact && <View style={styles.row}>{presetToolbar}</View>}
           <PresetGrid />
         </View>

@@ -13,8 +13,8 @@ import { CustomDiceTile, DieTile, type PaletteDie } from './PaletteTile';
 const STANDARD_DICE: readonly PaletteDie[] = STANDARD_SIDES.map((sides) => ({ sides }));
 
 /** The one-row palette starts centred on D4 to D20: six tiles around the start of the fifth. */
-const COMPACT_CENTER_INDEX = 4;
-const COMPACT_VISIBLE_TILE_COUNT = 6.7;
+const SINGLE_ROW_CENTER_INDEX = 4;
+const SINGLE_ROW_VISIBLE_TILE_COUNT = 6.7;
 
 interface DiePaletteProps {
   onOpenCustomDice: () => void;
@@ -28,19 +28,19 @@ interface PaletteListProps extends DiePaletteProps {
 function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps) {
   const customDice = useCustomDice();
   const isFocused = useIsFocused();
-  const { isCompact, fontScale } = useLayoutMode();
+  const { paletteRowCount: rowCount, gutter, fontScale } = useLayoutMode();
   const listRef = useRef<FlatList>(null);
   const revealedDieCount = useRef(customDice.length);
 
-  const rowCount = isCompact ? 1 : 2;
+  const isSingleRow = rowCount === 1;
   // Null is the tile that opens the custom dice manager.
   const columns = arrangePaletteColumns([...STANDARD_DICE, ...customDice, null], rowCount);
-  const gap = isCompact ? 2 : 8;
+  const gap = isSingleRow ? 2 : gutter;
   const regularColumnCount = Math.min(columns.length, VISIBLE_COLUMN_COUNT + 0.5);
-  const visibleColumnCount = isCompact ? COMPACT_VISIBLE_TILE_COUNT : regularColumnCount;
+  const visibleColumnCount = isSingleRow ? SINGLE_ROW_VISIBLE_TILE_COUNT : regularColumnCount;
   const stride = Math.max((width + gap) / visibleColumnCount, MIN_TOUCH_SIZE * fontScale + gap);
   const tileHeight = 38 + 14 * fontScale;
-  const initialOffset = isCompact ? COMPACT_CENTER_INDEX * stride - (width + gap) / 2 : 0;
+  const initialOffset = isSingleRow ? SINGLE_ROW_CENTER_INDEX * stride - (width + gap) / 2 : 0;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: initialOffset, animated: false });

@@ -17,7 +17,7 @@ interface PoolEditorProps {
 export function PoolEditor({ onEditGroup, onEditRepeat, onOpenCustomDice }: PoolEditorProps) {
   const { gutter } = useLayoutMode();
   return (
-    <View>
+    <View style={styles.editor}>
       <PoolStrip onEditGroup={onEditGroup} onEditRepeat={onEditRepeat} />
       <PoolMessage />
       <DiePalette onOpenCustomDice={onOpenCustomDice} />
@@ -30,5 +30,6 @@ export function PoolEditor({ onEditGroup, onEditRepeat, onOpenCustomDice }: Pool
 }
 
 const styles = StyleSheet.create({
+  editor: { flexGrow: 1, justifyContent: 'space-evenly' },
   modifierRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

@@ -13,11 +13,15 @@ import { useTileStyles } from './useTileStyles';
 export function StarterGrid({ collectionId }: { collectionId: string }) {
   const actions = useActions();
   const { colors } = useTheme();
-  const { isCompact } = useLayoutMode();
+  const { isCompact, isExpanded } = useLayoutMode();
   const { gridStyle, cellStyle, tileStyle } = useTileStyles();
   const addStarter = (starter: PresetContent) => actions.savePreset(starter, collectionId);
   return (
-    <ScrollView nestedScrollEnabled style={gridStyle} contentContainerStyle={styles.content}>
+    <ScrollView
+      nestedScrollEnabled
+      style={gridStyle}
+      contentContainerStyle={[styles.content, isExpanded && styles.expandedContent]}
+    >
       <View style={styles.header}>
         <View style={styles.explanation}>
           {!isCompact && <AppText variant="strong">No saved rolls yet</AppText>}
@@ -52,6 +56,7 @@ export function StarterGrid({ collectionId }: { collectionId: string }) {
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, alignContent: 'stretch' },
+  expandedContent: { alignContent: 'flex-start' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, width: '100%', padding: 4 },
   explanation: { flex: 1, paddingLeft: 4 },
   starter: { borderWidth: 1, borderStyle: 'dashed' },
