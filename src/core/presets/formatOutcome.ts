@@ -1,7 +1,7 @@
 import type { OutcomeRange } from './types';
 
 /** Returns `7`, `7–9`, `10+`, `6 or less` or `-4 to -1`. */
-export function formatOutcomeBounds({ min, max }: OutcomeRange): string {
+export function formatOutcomeBounds({ min, max }: Omit<OutcomeRange, 'label'>): string {
   if (min === null) return `${max} or less`;
   if (max === null) return `${min}+`;
   if (min === max) return `${min}`;

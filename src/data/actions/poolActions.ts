@@ -2,8 +2,10 @@ import {
   addDie,
   EMPTY_POOL,
   findPoolFault,
+  findPreset,
   formatFormula,
   formatGroup,
+  includesPresetDice,
   normalizePool,
   parseModifier,
   removeGroup,
@@ -35,14 +37,17 @@ export function createPoolActions(stores: Stores) {
       showMessage(fault.message, 'error');
       return false;
     }
-    const previousPool = getPool();
+    const { pool: previousPool, preset, isPresetPinned } = stores.pool.getState();
+    const pinnedPreset =
+      isPresetPinned && preset && findPreset(stores.presets.getValue(), preset.id);
+    const keptPreset = pinnedPreset && includesPresetDice(pool, pinnedPreset) ? preset : null;
     const hasNewDice = getDiceSignature(pool) !== getDiceSignature(previousPool);
     const hasChanged =
       hasNewDice ||
       pool.modifier !== previousPool.modifier ||
       pool.d20Mode !== previousPool.d20Mode;
     stores.pool.setState({
-      ...(hasChanged && { pool, preset: null, message: null }),
+      ...(hasChanged && { pool, preset: keptPreset, message: null }),
       ...overrides,
     });
     if (hasNewDice) stores.stage.setState({ showsRolledDice: false, isRolling: false });
@@ -56,7 +61,7 @@ export function createPoolActions(stores: Stores) {
   }
 
   function loadPool(pool: Pool, preset: PresetReference | null = null): boolean {
-    return setPool(normalizePool(pool), { preset, modifierDraft: null });
+    return setPool(normalizePool(pool), { preset, isPresetPinned: true, modifierDraft: null });
   }
 
   function commitModifierDraft(): void {

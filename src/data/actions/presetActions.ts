@@ -50,7 +50,8 @@ export function createPresetActions(stores: Stores, services: Services, poolActi
       const describesPool = selectedPreset
         ? selectedPreset.id === presetId
         : formatFormula(pool) === preset.formula;
-      if (describesPool) poolActions.loadPool(getPresetPool(preset), preset);
+      if (describesPool)
+        poolActions.setPool(getPresetPool(preset), { preset, isPresetPinned: false });
       return true;
     },
     duplicatePreset: (preset: Preset, { id: collectionId, presets }: PresetCollection) => {

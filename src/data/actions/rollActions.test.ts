@@ -90,13 +90,47 @@ describe('pool actions', () => {
     actions.stepGroupCount(0, -1);
     expect(formatFormula(stores.pool.getState().pool)).toBe('2d6');
   });
+});
 
-  it('keeps the preset through a mode change and drops it on a modifier change', async () => {
-    const { actions, stores } = await createTestDataLayer();
-    actions.loadPool(parsePool('1d20 + 7'), { id: 'a', name: 'Attack' });
-    actions.setD20Mode('advantage');
-    expect(stores.pool.getState().preset?.name).toBe('Attack');
+describe('the preset of the pool', () => {
+  const outcomes = [{ min: 1, max: null, label: 'Hit' }];
+  const preset = { id: 'attack', name: 'Attack', formula: '1d20 + 7', outcomes };
+
+  async function createWithLoadedPreset() {
+    const dataLayer = await createTestDataLayer();
+    dataLayer.actions.savePreset(preset, 'default', preset.id);
+    dataLayer.actions.loadPool(parsePool(preset.formula), preset);
+    return dataLayer;
+  }
+
+  it('survives a bonus added before the roll, and ends with an edit after it', async () => {
+    const { actions, stores } = await createWithLoadedPreset();
+    actions.stepModifier(2);
+    actions.addPoolDie(4);
+    actions.rollCurrentPool();
+    expect(stores.history.getValue()).toMatchObject([
+      { formula: '1d20 + 1d4 + 9', presetName: 'Attack', outcomeLabel: 'Hit' },
+    ]);
     actions.stepModifier(1);
     expect(stores.pool.getState().preset).toBeNull();
+  });
+
+  it('survives a mode change and a restart', async () => {
+    const { actions, services } = await createWithLoadedPreset();
+    actions.rollCurrentPool();
+    actions.setD20Mode('advantage');
+    actions.rollCurrentPool();
+    await services.storage.waitUntilIdle();
+    const { stores } = await createTestDataLayer({ storage: services.storage });
+    expect(stores.pool.getState().preset).toEqual({ id: 'attack', name: 'Attack', outcomes });
+  });
+
+  it('gives a re-roll no outcome once the preset has other dice', async () => {
+    const { actions, stores } = await createWithLoadedPreset();
+    actions.rollCurrentPool();
+    actions.savePreset({ ...preset, formula: '2d6' }, 'default', preset.id);
+    actions.rerollRecord(stores.history.getValue()[0]);
+    const labels = stores.history.getValue().map((record) => record.outcomeLabel);
+    expect(labels).toEqual([undefined, 'Hit']);
   });
 });

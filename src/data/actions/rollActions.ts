@@ -14,6 +14,7 @@ import type { Services } from '@/services/types';
 
 import type { Stores } from '../stores/createStores';
 import type { PresetReference, StageRoll } from '../stores/sessionState';
+import { getRecordPreset } from './getRecordPreset';
 import type { PoolActions } from './poolActions';
 
 const PREVIOUS_ROLL_COUNT = 3;
@@ -82,6 +83,7 @@ export function createRollActions(stores: Stores, services: Services, poolAction
     const { pool, preset } = stores.pool.getState();
     if (pool.groups.length > 0) {
       const results = Array.from({ length: pool.repeatCount ?? 1 }, () => rollPool(pool, random));
+      stores.pool.setState({ isPresetPinned: false });
       publishRoll({ results, isQuickRoll: false, preset });
     } else if (pool.d20Mode === 'normal') {
       poolActions.showMessage('Tap a die above to roll it, or add dice below.', 'hint');
@@ -92,14 +94,6 @@ export function createRollActions(stores: Stores, services: Services, poolAction
 
   function loadAndRollPool(pool: Pool, preset: PresetReference | null = null): void {
     if (poolActions.loadPool(pool, preset)) rollCurrentPool();
-  }
-
-  /** The record keeps its name; its outcomes apply for as long as the preset exists. */
-  function getRecordPreset({ presetId, presetName }: RollRecord): PresetReference | null {
-    if (!presetId || !presetName) return null;
-    const presets = stores.presets.getValue().flatMap((collection) => collection.presets);
-    const outcomes = presets.find((preset) => preset.id === presetId)?.outcomes;
-    return { id: presetId, name: presetName, outcomes };
   }
 
   return {
@@ -113,7 +107,7 @@ export function createRollActions(stores: Stores, services: Services, poolAction
       else rollCurrentPool();
     },
     rerollRecord: (record: RollRecord) =>
-      loadAndRollPool(getRecordPool(record), getRecordPreset(record)),
+      loadAndRollPool(getRecordPool(record), getRecordPreset(record, stores.presets.getValue())),
     rerollDice: (roll: StageRoll, selection: readonly DieAddress[]) => {
       const [previous] = roll.results;
       if (!roll.isQuickRoll) poolActions.loadPool(previous.pool, roll.preset);

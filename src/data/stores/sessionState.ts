@@ -6,8 +6,10 @@ export type PresetReference = Omit<Preset, 'formula'>;
 
 export interface PoolState {
   pool: Pool;
-  /** Null once the groups or the modifier are edited. */
+  /** Null once the groups or the modifier are edited, unless `isPresetPinned`. */
   preset: PresetReference | null;
+  /** True from loading a preset until its roll: a situational bonus keeps its name and outcomes. */
+  isPresetPinned: boolean;
   /** The uncommitted text of the modifier field; null while it is not being edited. */
   modifierDraft: string | null;
   /** The inline message under the pool strip. */
@@ -17,6 +19,7 @@ export interface PoolState {
 export const INITIAL_POOL_STATE: PoolState = {
   pool: EMPTY_POOL,
   preset: null,
+  isPresetPinned: false,
   modifierDraft: null,
   message: null,
 };
