@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
+    maxWidth: '100%',
     paddingHorizontal: 16,
     paddingVertical: 4,
     borderRadius: RADII.pill,

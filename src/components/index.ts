@@ -2,6 +2,7 @@ export * from './AppText';
 export * from './Badge';
 export * from './Button';
 export * from './Card';
+export * from './ClearButton';
 export * from './ConfirmDialog';
 export * from './EmptyState';
 export * from './EnterTransition';

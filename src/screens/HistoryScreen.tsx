@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { AppText, Button, IconButton, ScreenFrame } from '@/components';
+import { AppText, ClearButton, IconButton, ScreenFrame } from '@/components';
 import { MAX_HISTORY_LENGTH, type RollRecord } from '@/core';
 import { useActions } from '@/data';
 import { HistoryList, useVisibleRollRecords } from '@/features/history';
@@ -35,8 +35,7 @@ export function HistoryScreen() {
             color="accent"
             onPress={() => navigation.navigate('Fairness')}
           />
-          <Button
-            variant="danger"
+          <ClearButton
             label="Clear all"
             disabled={records.length === 0}
             onPress={() => setIsConfirming(true)}

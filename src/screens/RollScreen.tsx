@@ -10,7 +10,8 @@ import { useLayoutMode } from '@/theme';
 import { useAppNavigation } from './routes';
 
 const MARGIN = 8;
-const MIN_STAGE_HEIGHT = 240;
+/** At large text sizes the control panel scrolls instead of taking more from the stage. */
+const MIN_STAGE_HEIGHT = '48%';
 
 export function RollScreen() {
   const navigation = useAppNavigation();

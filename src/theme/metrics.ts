@@ -10,3 +10,5 @@ export const DISABLED_OPACITY = 0.4;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const MAX_FONT_SCALE = 2;
+/** The stage is pinned, so its text follows the system text size only this far. */
+export const MAX_STAGE_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '@/components';
+import { Button, ClearButton, IconButton } from '@/components';
 import { useActions, usePoolState, useSetting } from '@/data';
 import { useLayoutMode } from '@/theme';
 
@@ -9,29 +9,21 @@ import { FORMULA_BUTTON_LABEL } from './FormulaButton';
 /** Clear and Roll. In the compact layout it also holds the Saved and formula controls. */
 export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
   const { clearPool, rollCurrentPool, updateSettings } = useActions();
-  const { isCompact, hasLargeText } = useLayoutMode();
+  const { isCompact } = useLayoutMode();
   const showsPresets = useSetting('panelView') === 'presets';
   const canRoll = usePoolState(({ pool }) => pool.groups.length > 0 || pool.d20Mode !== 'normal');
   const hasModifier = usePoolState(
     ({ pool, modifierDraft }) => pool.modifier !== 0 || modifierDraft !== null,
   );
-  const clearProps = {
-    testID: 'clear-pool-button',
-    disabled: !canRoll && !hasModifier,
-    onPress: clearPool,
-  };
   return (
     <View style={[styles.bar, !isCompact && styles.regularBar]}>
-      {hasLargeText ? (
-        <IconButton {...clearProps} icon="trash-outline" color="danger" label="Clear pool" />
-      ) : (
-        <Button
-          {...clearProps}
-          variant="danger"
-          label={isCompact ? 'Clear' : 'Clear pool'}
-          aria-label="Clear pool"
-        />
-      )}
+      <ClearButton
+        testID="clear-pool-button"
+        label={isCompact ? 'Clear' : 'Clear pool'}
+        aria-label="Clear pool"
+        disabled={!canRoll && !hasModifier}
+        onPress={clearPool}
+      />
       {isCompact && (
         <>
           <IconButton

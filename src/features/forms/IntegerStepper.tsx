@@ -62,7 +62,7 @@ export function IntegerStepper({ label, value, min, max, onChange }: IntegerStep
 
 const styles = StyleSheet.create({
   container: { gap: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  label: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
+  label: { flexGrow: 1 },
   stepper: { minWidth: 148 },
 });

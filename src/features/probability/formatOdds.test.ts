@@ -31,10 +31,17 @@ test.each([
   ['1d20', 1, '100% to roll 1+'],
   ['10d6>=5', null, 'Avg 3.3 successes'],
   ['2d6>=4', null, 'Avg 1 success'],
-  ['40d6>=4', 21, '21+ successes: 44%'],
-  ['2d6>=4', 0, '0 successes: 25%'],
+  ['40d6>=4', 21, '44% to roll 21+'],
+  ['2d6>=4', 0, '100% to roll 0+'],
   ['100d1000kh50', null, 'Too big for odds'],
 ])('formatOddsLine describes %s with total %s as "%s"', async (formula, total, expected) => {
   const pool = parsePool(formula);
   expect(formatOddsLine(pool, total, await computeDistribution(pool))).toBe(expected);
+});
+
+test('the odds line gives the probability of the matching outcome', async () => {
+  const pool = parsePool('1d100');
+  const outcomes = [{ min: 1, max: 12, label: 'Extreme' }];
+  const distribution = await computeDistribution(pool);
+  expect(formatOddsLine(pool, 10, distribution, outcomes)).toBe('12% to roll 1–12');
 });

@@ -1,8 +1,11 @@
 import {
   computePlainMean,
   countsSuccesses,
+  findOutcome,
   formatCount,
+  formatOutcomeBounds,
   getProbability,
+  type OutcomeRange,
   type Pool,
   type PoolDistribution,
 } from '@/core';
@@ -29,11 +32,15 @@ export function formatSuccessCount(successCount: number): string {
   return formatCount(successCount, 'success', 'successes');
 }
 
-/** `distribution` is undefined while it is being computed, and null past the work limit. */
+/**
+ * After a roll, gives the probability of its outcome's range, or else of `total` or more.
+ * `distribution` is undefined while it is being computed, and null past the work limit.
+ */
 export function formatOddsLine(
   pool: Pool,
   total: number | null,
   distribution: PoolDistribution | null | undefined,
+  outcomes?: readonly OutcomeRange[],
 ): string {
   if (distribution === null) return 'Too big for odds';
   const isSuccessCount = countsSuccesses(pool);
@@ -45,11 +52,7 @@ export function formatOddsLine(
     return `Avg ${formatSuccessCount(Number(meanText))}`;
   }
   if (!distribution) return 'Odds…';
-
-  // "0+ successes" is certain unless failures subtract, so the exact probability says more.
-  const isExact = isSuccessCount && total === distribution.range.min;
-  const probability = getProbability(distribution, { min: total, max: isExact ? total : null });
-  const percentText = formatProbability(probability, 0);
-  if (!isSuccessCount) return `${percentText} to roll ${total}+`;
-  return `${isExact ? formatSuccessCount(total) : `${total}+ successes`}: ${percentText}`;
+  const range = findOutcome(outcomes, total) ?? { min: total, max: null };
+  const percentText = formatProbability(getProbability(distribution, range), 0);
+  return `${percentText} to roll ${formatOutcomeBounds(range)}`;
 }

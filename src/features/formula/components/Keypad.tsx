@@ -40,7 +40,13 @@ function TokenKey({ token, onInsert }: { token: string; onInsert: (key: KeypadKe
         {({ pressed }) => (
           <>
             {pressed && <PressHighlight />}
-            <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant={variant}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+              adjustsFontSizeToFit
+            >
               {token === '-' ? '−' : token}
             </AppText>
             {key.caption && !hasLargeText ? (

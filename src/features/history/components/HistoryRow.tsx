@@ -1,7 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, Button, Card, Touchable } from '@/components';
-import { getTotalUnit, replayRecord, type D20Mode, type RollRecord } from '@/core';
+import {
+  getEffectiveD20Mode,
+  getTotalUnit,
+  replayRecord,
+  type D20Mode,
+  type RollRecord,
+} from '@/core';
 import { useActions } from '@/data';
 import { BreakdownText, ResultDice } from '@/features/results';
 import { fitBreakdown, getNaturalNote, TEXT_SEPARATOR } from '@/features/results/logic/rollText';
@@ -26,8 +32,9 @@ interface HistoryRowProps {
 
 export function HistoryRow({ record, isExpanded, onToggle, onReroll }: HistoryRowProps) {
   const { deleteRollRecord } = useActions();
-  const { formula, total, d20Mode, repetition, presetName, outcomeLabel } = record;
+  const { formula, total, repetition, presetName, outcomeLabel } = record;
   const result = replayRecord(record);
+  const d20Mode = getEffectiveD20Mode(result.pool);
   const natural = getNaturalNote(result);
   const unit = getTotalUnit(result);
   const details = [

@@ -69,7 +69,7 @@ export function DieTile({ die }: { die: PaletteDie }) {
       </View>
       {count > 0 && (
         <View style={[styles.countBadge, { backgroundColor: colors.accent }]}>
-          <AppText variant="small" color="textInverse">
+          <AppText variant="small" color="textInverse" maxFontSizeMultiplier={1.4}>
             {count}
           </AppText>
         </View>

@@ -86,7 +86,9 @@ export function PoolStrip(props: PoolStripProps) {
   if (isEmpty) {
     return (
       <View style={[styles.empty, { height }]}>
-        <AppText color="textSecondary">Add dice to start a pool</AppText>
+        <AppText color="textSecondary" maxFontSizeMultiplier={1.6}>
+          Add dice to start a pool
+        </AppText>
       </View>
     );
   }

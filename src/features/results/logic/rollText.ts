@@ -47,7 +47,7 @@ function listResultBreakdowns(result: RollResult): (string | null)[] {
   return [
     formatBreakdown(result),
     formatFaceTallies(result),
-    `${formatSum(pool, (group, index) => `${formatGroup(group)}\u00A0(${getSubtotal(index)})`)} = ${total}`,
+    `${formatSum(pool, (group, index) => `${formatGroup(group)} (${getSubtotal(index)})`)} = ${total}`,
     `${formatSum(pool, (_, index) => formatTerm(getSubtotal(index)))} = ${total}`,
     formatSum(pool, (_, index) => formatTerm(getSubtotal(index))).replace(/ ([+-]) /g, '\u200B$1'),
     formatCount(countDice(pool), 'die', 'dice') + formatSum({ ...pool, groups: [] }, formatGroup),
@@ -57,11 +57,16 @@ function listResultBreakdowns(result: RollResult): (string | null)[] {
 function listRepeatBreakdowns({ results, preset }: RollContent): string[] {
   if (preset?.outcomes?.length) {
     const labels = results.map(({ total }) => findOutcome(preset.outcomes, total)?.label ?? '—');
-    return [labels.join(TEXT_SEPARATOR), formatTallies(labels)];
+    return [
+      labels.join(TEXT_SEPARATOR),
+      formatTallies(labels),
+      formatCount(labels.length, 'outcome'),
+    ];
   }
   const { pool } = results[0];
   const total = results.reduce((sum, result) => sum + result.total, 0);
-  return [`${formatFormula(pool)}${TEXT_SEPARATOR}${formatTotal({ pool, total })} in all`];
+  const sumText = `${formatTotal({ pool, total })} in all`;
+  return [formatFormula(pool) + TEXT_SEPARATOR + sumText, sumText];
 }
 
 /** Returns the most detailed breakdown of at most `maxLength` characters, or else the shortest. */

@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, useMeasuredWidth } from '@/components';
 import { usePoolState, useStageState } from '@/data';
-import { useLayoutMode } from '@/theme';
+import { MAX_STAGE_FONT_SCALE, useLayoutMode } from '@/theme';
 
-import { MAX_STAGE_FONT_SCALE } from '../logic/summaryLayout';
 import { PreviousTotals } from './PreviousTotals';
 import { ResultAnnouncer } from './ResultAnnouncer';
 import { ResultSummary } from './ResultSummary';

@@ -5,14 +5,9 @@ import { STRIKETHROUGH_DELIMITER } from '@/core';
 import type { StageRoll } from '@/data';
 import { BreakdownText } from '@/features/results';
 import { describeRoll, TEXT_SEPARATOR } from '@/features/results/logic/rollText';
-import { FONT_FAMILIES, RADII, TEXT_STYLES, useTheme } from '@/theme';
+import { FONT_FAMILIES, MAX_STAGE_FONT_SCALE, RADII, TEXT_STYLES, useTheme } from '@/theme';
 
-import {
-  computeSummaryLayout,
-  MAX_STAGE_FONT_SCALE,
-  PREVIOUS_TOTALS_WIDTH,
-  TOTAL_GAP,
-} from '../logic/summaryLayout';
+import { computeSummaryLayout, PREVIOUS_TOTALS_WIDTH, TOTAL_GAP } from '../logic/summaryLayout';
 
 const REGULAR_VARIANTS = { total: 'total', notes: 'strong', breakdown: 'body' } as const;
 const COMPACT_VARIANTS = {

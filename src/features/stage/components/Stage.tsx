@@ -5,10 +5,9 @@ import { AppText } from '@/components';
 import { usePoolState, useSetting, useStageState } from '@/data';
 import { OddsLine, OddsSheet } from '@/features/probability';
 import { ValuesSheet } from '@/features/results';
-import { MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+import { MAX_STAGE_FONT_SCALE, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
 
 import { buildStageView, getRollOddsSubject, type OddsSubject } from '../logic/stageView';
-import { MAX_STAGE_FONT_SCALE } from '../logic/summaryLayout';
 import { ResultArea } from './ResultArea';
 import { StageBackground } from './StageBackground';
 import { StageTray } from './StageTray';
@@ -21,7 +20,10 @@ export function Stage() {
   const showsOdds = useSetting('showOdds');
   const [isValuesSheetOpen, setIsValuesSheetOpen] = useState(false);
   const [oddsSheetSubject, setOddsSheetSubject] = useState<OddsSubject | null>(null);
-  const { title, isResultStale, oddsSubject } = buildStageView({ pool, preset }, stage);
+  const { title, hasPresetTitle, isResultStale, oddsSubject } = buildStageView(
+    { pool, preset },
+    stage,
+  );
   const { roll, isRolling } = stage;
 
   return (
@@ -30,7 +32,7 @@ export function Stage() {
       <View style={styles.header}>
         <AppText
           role="heading"
-          variant="label"
+          variant={hasPresetTitle ? 'captionStrong' : 'label'}
           color="textSecondary"
           maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
           numberOfLines={2}
@@ -40,8 +42,7 @@ export function Stage() {
         </AppText>
         {showsOdds && oddsSubject && (
           <OddsLine
-            pool={oddsSubject.pool}
-            total={oddsSubject.total}
+            {...oddsSubject}
             isPaused={isRolling}
             onPress={() => setOddsSheetSubject(oddsSubject)}
           />
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     pointerEvents: 'box-none',
   },
-  title: { flex: 1 },
+  title: { flex: 1, textAlign: 'left' },
 });

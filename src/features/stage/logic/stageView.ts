@@ -15,6 +15,8 @@ export function getRollOddsSubject({ results, preset }: StageRoll): OddsSubject 
 
 export interface StageView {
   title: string;
+  /** The title is the user's text, which is displayed as typed. */
+  hasPresetTitle: boolean;
   /** True when the displayed result belongs to a pool that has changed since. */
   isResultStale: boolean;
   oddsSubject: OddsSubject | null;
@@ -35,8 +37,10 @@ export function buildStageView(
 
   const diceTitle = pool.d20Mode === 'normal' ? formatCount(dieCount, 'die', 'dice') : pool.d20Mode;
   const poolTitle = preset?.name ?? diceTitle;
+  const isQuickRoll = dieCount === 0 || displayedRoll?.isQuickRoll;
   return {
-    title: dieCount === 0 || displayedRoll?.isQuickRoll ? 'Quick roll' : poolTitle,
+    title: isQuickRoll ? 'Quick roll' : poolTitle,
+    hasPresetTitle: !isQuickRoll && preset !== null,
     isResultStale: !isCurrent,
     oddsSubject,
   };

@@ -8,8 +8,6 @@ import {
   type ResultNote,
 } from '@/features/results/logic/rollText';
 
-/** The stage is pinned, so its text follows the system text size only this far. */
-export const MAX_STAGE_FONT_SCALE = 1.3;
 export const PREVIOUS_TOTALS_WIDTH = 36;
 export const TOTAL_GAP = 8;
 
@@ -67,8 +65,7 @@ export function computeSummaryLayout(
   // In the compact layout the notes and the breakdown share three lines.
   const breakdownLineCount = isCompact && (isRepeat || notesLength > lineLength) ? 1 : 2;
   const maxLength = lineLength * breakdownLineCount;
-  const showsLink =
-    !isCompact && fitBreakdown(roll, maxLength) !== formatBreakdown(roll.results[0]);
+  const showsLink = !isInline && fitBreakdown(roll, maxLength) !== formatBreakdown(roll.results[0]);
 
   return {
     isInline,
