@@ -91,7 +91,8 @@ export function DiceTray(props: DiceTrayProps) {
 }
 
 const styles = StyleSheet.create({
-  tray: { flex: 1 },
-  drawing: { overflow: 'hidden', pointerEvents: 'none' },
-  overflowLabel: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+  // Whatever paints above the canvas needs its own compositor layer, blended in every frame.
+  tray: { flex: 1, zIndex: 2, pointerEvents: 'box-none' },
+  drawing: { zIndex: 1, overflow: 'hidden', pointerEvents: 'none' },
+  overflowLabel: { pointerEvents: 'none', position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

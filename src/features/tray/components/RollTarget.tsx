@@ -31,7 +31,7 @@ export function RollTarget({ label, onTap, onFlick }: RollTargetProps) {
 
   return (
     <GestureDetector gesture={flick}>
-      <View collapsable={false} style={styles.target}>
+      <View collapsable={false} style={styles.area}>
         <Touchable
           aria-label={label}
           style={styles.target}
@@ -45,5 +45,7 @@ export function RollTarget({ label, onTap, onFlick }: RollTargetProps) {
 }
 
 const styles = StyleSheet.create({
+  // The margin leaves the touch targets of the stage's header their full height.
+  area: { flex: 1, marginTop: 12 },
   target: { flex: 1, borderRadius: RADII.small, outlineOffset: -3 },
 });

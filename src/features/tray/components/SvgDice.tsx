@@ -32,11 +32,13 @@ function SvgDie({ die, startTime, clock, isMoving }: SvgDieProps) {
       ],
     };
   });
+  // A blurred shadow would be rasterized again at every angle.
+  const isTumbling = isMoving && trajectory.dropHeight > 0;
   const boxShadow = `${radius * 0.08}px ${radius * 0.16}px ${radius * 0.4}px ${radius * 0.5}px ${colors.shadow}`;
 
   return (
     <Animated.View style={[styles.die, { left: x - radius, top: y - radius }, animatedStyle]}>
-      <View style={[styles.shadow, { borderRadius: radius, boxShadow }]} />
+      {!isTumbling && <View style={[styles.shadow, { borderRadius: radius, boxShadow }]} />}
       <View>
         <DieGlyph die={isMoving ? getTumblingFace(view) : view} size={2 * radius} />
       </View>

@@ -73,6 +73,8 @@ export default function GlDice(props: GlDiceProps) {
       <GLView
         testID={isActive ? 'gl-dice' : undefined}
         style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}
+        // On the web only this prop reaches the canvas, which otherwise takes pointer events.
+        pointerEvents="none"
         msaaSamples={0}
         onContextCreate={setContext}
         onLayout={countLayout}
