@@ -12,7 +12,7 @@ import { useIsAppActive } from '../hooks/useIsAppActive';
 import type { RendererProps } from '../types';
 import { useGlRenderer } from './useGlRenderer';
 
-export interface GlDiceProps extends RendererProps {
+interface GlDiceProps extends RendererProps {
   /** False while the SVG renderer is showing the dice. */
   isActive: boolean;
   isVisible: boolean;

@@ -54,7 +54,7 @@ export interface Scene {
 }
 
 export const MAX_DRAWN_DIE_COUNT = 200;
-export const MAX_REST_ANGLE = 0.1;
+const MAX_REST_ANGLE = 0.1;
 
 export const QUICK_DICE: readonly DieView[] = STANDARD_SIDES.map((sides) => ({
   key: `quick-${sides}`,
