@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
 export interface OverlayProps {
@@ -13,15 +14,18 @@ export interface OverlayProps {
 /** A modal layer over the whole app, shown while mounted. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const dialog = (
-    <View
-      role="dialog"
-      aria-label={label}
-      collapsable={false}
-      onAccessibilityEscape={onClose}
-      style={styles.dialog}
-    >
-      {children}
-    </View>
+    // Both hosts are outside the app's gesture root in the native view tree.
+    <GestureHandlerRootView>
+      <View
+        role="dialog"
+        aria-label={label}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}
+      >
+        {children}
+      </View>
+    </GestureHandlerRootView>
   );
   // An iOS `Modal` is a view controller: two siblings cannot both be presented, and the share
   // sheet cannot open while one is being dismissed.

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 
 import type * as native from './Overlay';
+import { useBrowserBack } from './useBrowserBack';
 
 /** The web `Modal` traps focus and handles Escape. */
 function WebOverlay({ label, onClose, children }: native.OverlayProps) {
@@ -13,6 +14,7 @@ function WebOverlay({ label, onClose, children }: native.OverlayProps) {
     },
     [opener],
   );
+  useBrowserBack(onClose);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

@@ -6,6 +6,7 @@ import { MAX_CONTENT_WIDTH } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useBrowserBack } from './useBrowserBack';
 
 interface ScreenFrameProps {
   title: string;
@@ -26,6 +27,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  useBrowserBack(onBack);
   const insetStyle = {
     paddingTop: top,
     paddingBottom: onBack ? bottom : 0,

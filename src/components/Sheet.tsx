@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, useTheme } from '@/theme';
@@ -9,6 +11,7 @@ import { EnterTransition } from './EnterTransition';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { RevealingScrollView } from './RevealingScrollView';
+import { useDragToClose } from './useDragToClose';
 import { useSurfaceStyle } from './useSurfaceStyle';
 
 interface SheetProps {
@@ -18,46 +21,56 @@ interface SheetProps {
   children: ReactNode;
   /** A row pinned under the content. */
   footer?: ReactNode;
+  /** Keeps the top edge still while the content changes. By default the sheet fits its content. */
+  height?: number;
 }
 
 /** A bottom sheet, open while mounted. */
-export function Sheet({ title, onClose, children, footer }: SheetProps) {
+export function Sheet({ title, onClose, children, footer, height }: SheetProps) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const surfaceStyle = useSurfaceStyle('surface');
+  const { dragGesture, dragStyle } = useDragToClose(onClose);
   return (
     <ModalFrame label={title} onClose={onClose} alignment="flex-end">
-      <EnterTransition
-        offsetY={48}
-        style={[surfaceStyle, styles.sheet, { paddingBottom: Math.max(bottom, 12) }]}
-      >
-        <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
-        <View style={styles.header}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </View>
-        <RevealingScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
+      <EnterTransition offsetY={48} style={styles.frame}>
+        <Animated.View
+          style={[
+            surfaceStyle,
+            styles.sheet,
+            { height, paddingBottom: Math.max(bottom, 12) },
+            dragStyle,
+          ]}
         >
-          {children}
-        </RevealingScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
+              <View style={styles.header}>
+                <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+          <RevealingScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </RevealingScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
       </EnterTransition>
     </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   sheet: {
     flexShrink: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     borderBottomWidth: 0,
     borderTopLeftRadius: RADII.large,
     borderTopRightRadius: RADII.large,
@@ -70,8 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingBottom: 4,
   },
-  title: { flex: 1 },
-  scroller: { flexGrow: 0 },
+  title: { flex: 1, textAlign: 'left' },
   content: { gap: 12, paddingHorizontal: 16, paddingVertical: 4 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingTop: 8 },
 });

@@ -3,9 +3,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, useLayoutMode } from '@/theme';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { RepeatButton } from './RepeatButton';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 import { useSurfaceStyle } from './useSurfaceStyle';
+import { KEEP_FOCUS_PROPS } from './webEventProps';
 
 /** A blank as wide as a tabular digit. */
 const FIGURE_SPACE = '\u2007';
@@ -16,6 +18,8 @@ interface StepperFieldProps extends Omit<ThemedTextInputProps, 'style'> {
   value: string;
   /** Draws a plus sign before the digits without making it part of `value`. */
   showsPlusSign?: boolean;
+  /** Replaces the − button with a ± key, since number pads have no minus. */
+  onToggleSign?: () => void;
   canDecrease: boolean;
   canIncrease: boolean;
   onStep: (delta: 1 | -1) => void;
@@ -26,6 +30,7 @@ interface StepperFieldProps extends Omit<ThemedTextInputProps, 'style'> {
 export function StepperField({
   label,
   showsPlusSign,
+  onToggleSign,
   canDecrease,
   canIncrease,
   onStep,
@@ -41,13 +46,25 @@ export function StepperField({
           +{FIGURE_SPACE.repeat(inputProps.value.length + 1)}
         </AppText>
       )}
-      <RepeatButton
-        icon="remove"
-        label={`Decrease ${label.toLowerCase()}`}
-        disabled={!canDecrease}
-        onStep={() => onStep(-1)}
-        style={styles.overBorder}
-      />
+      {onToggleSign ? (
+        <Button
+          {...KEEP_FOCUS_PROPS}
+          variant="accent"
+          label="±"
+          aria-label="Change sign"
+          tabIndex={-1}
+          onPress={onToggleSign}
+          style={[styles.overBorder, styles.signKey]}
+        />
+      ) : (
+        <RepeatButton
+          icon="remove"
+          label={`Decrease ${label.toLowerCase()}`}
+          disabled={!canDecrease}
+          onStep={() => onStep(-1)}
+          style={styles.overBorder}
+        />
+      )}
       <ThemedTextInput
         aria-label={label}
         keyboardType="number-pad"
@@ -69,7 +86,14 @@ export function StepperField({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.pill },
-  plusSign: { position: 'absolute', width: '100%', fontSize: 17, textAlign: 'center' },
+  plusSign: {
+    position: 'absolute',
+    width: '100%',
+    fontSize: 17,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
+  signKey: { paddingHorizontal: 0, paddingVertical: 0 },
   overBorder: { margin: -1 },
   input: {
     flexGrow: 1,

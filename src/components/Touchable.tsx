@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -21,17 +22,28 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   longPressAction?: LongPressAction;
 }
 
-function createLongPressProps({ label, run }: LongPressAction): PressableProps {
+function useLongPressProps(action: LongPressAction | undefined): PressableProps | undefined {
+  const hasFired = useRef(false);
+  if (!action) return undefined;
   return {
-    ...createShiftEnterProps(run),
-    onLongPress: run,
-    accessibilityActions: [{ name: 'longPressAction', label }],
-    onAccessibilityAction: run,
+    ...createShiftEnterProps(action.run),
+    accessibilityActions: [{ name: 'longPressAction', label: action.label }],
+    onAccessibilityAction: action.run,
+    onLongPress: () => {
+      hasFired.current = true;
+      action.run();
+    },
+    // A browser would send the release as a click to whichever control is now under the finger.
+    onTouchEnd: (event) => {
+      if (hasFired.current && event.cancelable) event.preventDefault();
+      hasFired.current = false;
+    },
   };
 }
 
 /** The base of every control: it carries the role, the minimum size and the press feedback. */
 export function Touchable({ style, longPressAction, role = 'button', ...props }: TouchableProps) {
+  const longPressProps = useLongPressProps(longPressAction);
   return (
     <Pressable
       role={role}
@@ -43,7 +55,7 @@ export function Touchable({ style, longPressAction, role = 'button', ...props }:
       ]}
       {...props}
       {...(role !== 'button' && SPACE_KEY_PROPS)}
-      {...(longPressAction && createLongPressProps(longPressAction))}
+      {...longPressProps}
     />
   );
 }

@@ -11,7 +11,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './ListRow';
 export * from './RepeatButton';
-export { useRevealView } from './RevealingScrollView';
+export * from './RevealingScrollView';
 export * from './ScreenFrame';
 export * from './ScrollCueFrame';
 export * from './Section';

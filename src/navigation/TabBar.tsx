@@ -23,8 +23,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" style={[styles.bar, barStyle]}>
       <View role="tablist" style={styles.tabList}>
-        {TABS.map(({ name, icon, activeIcon }) => {
-          const isActive = state.routes[state.index].name === name;
+        {TABS.map(({ name, icon, activeIcon }, index) => {
+          const isActive = state.index === index;
           const color = isActive ? 'accent' : 'textSecondary';
           return (
             <Touchable
@@ -33,7 +33,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={name}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({
+                  type: 'tabPress',
+                  target: state.routes[index].key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(name);
+              }}
               style={[
                 styles.tab,
                 !isCompact && styles.regularTab,

@@ -1,5 +1,6 @@
 import {
   addDie,
+  countsSuccesses,
   EMPTY_POOL,
   findPoolFault,
   findPreset,
@@ -16,17 +17,17 @@ import {
 } from '@/core';
 
 import type { Stores } from '../stores/createStores';
-import type { PoolState, PresetReference } from '../stores/sessionState';
+import type { MessageKind, PoolState, PresetReference } from '../stores/sessionState';
 
 /** Equal for pools that put the same dice on the stage. */
 function getDiceSignature(pool: Pool): string {
-  return pool.groups.length > 0 ? formatFormula({ ...pool, modifier: 0 }) : '';
+  return pool.groups.length > 0 ? formatFormula({ ...pool, modifier: 0 }) : pool.d20Mode;
 }
 
 export function createPoolActions(stores: Stores) {
   const getPool = () => stores.pool.getState().pool;
 
-  function showMessage(text: string, kind: 'hint' | 'error'): void {
+  function showMessage(text: string, kind: MessageKind): void {
     stores.pool.setState({ message: { text, kind } });
   }
 
@@ -37,17 +38,16 @@ export function createPoolActions(stores: Stores) {
       showMessage(fault.message, 'error');
       return false;
     }
-    const { pool: previousPool, preset, isPresetPinned } = stores.pool.getState();
+    const { pool: previousPool, preset, isPresetPinned, message } = stores.pool.getState();
     const pinnedPreset =
       isPresetPinned && preset && findPreset(stores.presets.getValue(), preset.id);
     const keptPreset = pinnedPreset && includesPresetDice(pool, pinnedPreset) ? preset : null;
     const hasNewDice = getDiceSignature(pool) !== getDiceSignature(previousPool);
-    const hasChanged =
-      hasNewDice ||
-      pool.modifier !== previousPool.modifier ||
-      pool.d20Mode !== previousPool.d20Mode;
+    const hasNewModifier = pool.modifier !== previousPool.modifier;
+    const hasChanged = hasNewDice || hasNewModifier;
+    const keptMessage = message?.kind === 'modifierNotice' && !hasNewModifier ? message : null;
     stores.pool.setState({
-      ...(hasChanged && { pool, preset: keptPreset, message: null }),
+      ...(hasChanged && { pool, preset: keptPreset, message: keptMessage }),
       ...overrides,
     });
     if (hasNewDice) stores.stage.setState({ showsRolledDice: false, isRolling: false });
@@ -69,7 +69,7 @@ export function createPoolActions(stores: Stores) {
     if (modifierDraft === null) return;
     const { value, notice } = parseModifier(modifierDraft, pool.modifier);
     setPool({ ...pool, modifier: value }, { modifierDraft: null });
-    if (notice) showMessage(notice, 'error');
+    if (notice) showMessage(notice, 'modifierNotice');
   }
 
   function stepGroupCount(groupIndex: number, delta: number): void {
@@ -90,7 +90,12 @@ export function createPoolActions(stores: Stores) {
     commitModifierDraft,
     stepGroupCount,
     clearPool: () => loadPool(EMPTY_POOL),
-    addPoolDie: (sides: number, dieId?: string) => setPool(addDie(getPool(), { sides }, dieId)),
+    addPoolDie: (sides: number, dieId?: string) => {
+      const previousPool = getPool();
+      if (setPool(addDie(previousPool, { sides }, dieId)) && countsSuccesses(previousPool)) {
+        showMessage(`This D${sides} adds its value, not a success.`, 'hint');
+      }
+    },
     removePoolGroup: (groupIndex: number) => setPool(removeGroup(getPool(), groupIndex)),
     setModifierDraft: (modifierDraft: string) => stores.pool.setState({ modifierDraft }),
     stepModifier: (delta: number) => {

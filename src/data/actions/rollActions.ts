@@ -110,7 +110,6 @@ export function createRollActions(stores: Stores, services: Services, poolAction
       loadAndRollPool(getRecordPool(record), getRecordPreset(record, stores.presets.getValue())),
     rerollDice: (roll: StageRoll, selection: readonly DieAddress[]) => {
       const [previous] = roll.results;
-      if (!roll.isQuickRoll) poolActions.loadPool(previous.pool, roll.preset);
       publishRoll({ ...roll, results: [rerollSelectedDice(previous, selection, random)] });
     },
     /** Ends the animation of `rollId` at its natural end. */

@@ -4,6 +4,9 @@ import { EMPTY_POOL, type Pool, type Preset, type RollResult } from '@/core';
 /** The saved roll that a pool came from. */
 export type PresetReference = Omit<Preset, 'formula'>;
 
+/** A roll clears a hint; an edit clears an error; only a new modifier clears a modifier notice. */
+export type MessageKind = 'hint' | 'error' | 'modifierNotice';
+
 export interface PoolState {
   pool: Pool;
   /** Null once the groups or the modifier are edited, unless `isPresetPinned`. */
@@ -13,7 +16,7 @@ export interface PoolState {
   /** The uncommitted text of the modifier field; null while it is not being edited. */
   modifierDraft: string | null;
   /** The inline message under the pool strip. */
-  message: { text: string; kind: 'hint' | 'error' } | null;
+  message: { text: string; kind: MessageKind } | null;
 }
 
 export const INITIAL_POOL_STATE: PoolState = {

@@ -13,6 +13,9 @@ import { useGroupDraft } from './hooks/useGroupDraft';
 
 const RULE_EDITORS = [SelectionEditor, SuccessEditor, ExplodeEditor, RerollEditor, MinimumEditor];
 
+/** Fixed, so that a rule's switch stays under the finger when its settings appear. */
+const SHEET_HEIGHT = 660;
+
 interface GroupSheetProps {
   /** Read on mount only. */
   pool: Pool;
@@ -41,7 +44,12 @@ export function GroupSheet({ pool, groupIndex, onChange, onClose }: GroupSheetPr
   );
 
   return (
-    <Sheet title={`Edit ${group.count}×${formatDieName(group)}`} onClose={onClose} footer={footer}>
+    <Sheet
+      title={`Edit ${group.count}×${formatDieName(group)}`}
+      onClose={onClose}
+      footer={footer}
+      height={SHEET_HEIGHT}
+    >
       <IntegerStepper
         label="Number of dice"
         value={group.count}

@@ -1,7 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SwitchRow, useRevealView, type IconName } from '@/components';
+import { SwitchRow, useRevealOnLayout, type IconName } from '@/components';
 
 interface RuleSectionProps {
   label: string;
@@ -14,28 +14,16 @@ interface RuleSectionProps {
 
 export function RuleSection({ onToggle, children, ...rowProps }: RuleSectionProps) {
   const isEnabled = Boolean(children);
-  const revealView = useRevealView();
-  const settingsRef = useRef<View>(null);
-  const wasToggled = useRef(false);
-
+  const { requestReveal, revealProps } = useRevealOnLayout();
   const handleToggle = (isOn: boolean) => {
-    wasToggled.current = true;
+    requestReveal();
     onToggle(isOn);
   };
-  const handleLayout = () => {
-    if (wasToggled.current) revealView(settingsRef.current);
-    wasToggled.current = false;
-  };
-
   return (
-    <>
+    <View {...revealProps}>
       <SwitchRow value={isEnabled} onChange={handleToggle} {...rowProps} />
-      {isEnabled && (
-        <View ref={settingsRef} onLayout={handleLayout} style={styles.settings}>
-          {children}
-        </View>
-      )}
-    </>
+      {isEnabled && <View style={styles.settings}>{children}</View>}
+    </View>
   );
 }
 

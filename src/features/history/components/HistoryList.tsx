@@ -1,7 +1,13 @@
-import { startTransition, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { EmptyState, SCREEN_CONTENT_STYLE, SectionHeading } from '@/components';
+import {
+  EmptyState,
+  RevealingScrollView,
+  SCREEN_CONTENT_STYLE,
+  SectionHeading,
+} from '@/components';
 import type { RollRecord } from '@/core';
 import { useServices } from '@/data';
 import { DieGlyph } from '@/features/dice';
@@ -17,6 +23,10 @@ interface HistoryListProps {
 export function HistoryList({ records, onReroll }: HistoryListProps) {
   const { getCurrentDate } = useServices();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
+  const listRef = useRef<FlatList<RollRecord>>(null);
+  const newestId = records.at(0)?.id;
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [newestId]);
 
   // A transition lets React render a row of several hundred dice in slices.
   const toggleRecord = (recordId: string) =>
@@ -28,6 +38,8 @@ export function HistoryList({ records, onReroll }: HistoryListProps) {
 
   return (
     <FlatList
+      ref={listRef}
+      renderScrollComponent={(props) => <RevealingScrollView {...props} />}
       data={records}
       initialNumToRender={10}
       maxToRenderPerBatch={5}

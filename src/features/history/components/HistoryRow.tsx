@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Button, Card, Touchable } from '@/components';
+import { AppText, Badge, Button, Card, Touchable, useRevealOnLayout } from '@/components';
 import {
   getEffectiveD20Mode,
   getTotalUnit,
@@ -41,10 +41,15 @@ export function HistoryRow({ record, isExpanded, onToggle, onReroll }: HistoryRo
     formatRecordTime(record),
     repetition && `${repetition.index + 1} of ${repetition.count}`,
   ];
+  const { requestReveal, revealProps } = useRevealOnLayout();
+  const handlePress = () => {
+    requestReveal();
+    onToggle(record.id);
+  };
 
   return (
-    <Card>
-      <Touchable aria-expanded={isExpanded} onPress={() => onToggle(record.id)} style={styles.row}>
+    <Card {...revealProps}>
+      <Touchable aria-expanded={isExpanded} onPress={handlePress} style={styles.row}>
         <View style={styles.description}>
           {presetName !== undefined && (
             <AppText variant="captionStrong" color="textSecondary" style={styles.userText}>

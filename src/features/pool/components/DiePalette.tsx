@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { FlatList, View, type ScrollViewProps } from 'react-native';
 
 import { ScrollCueFrame } from '@/components';
@@ -23,13 +23,13 @@ interface DiePaletteProps {
 interface PaletteListProps extends DiePaletteProps {
   scrollProps: ScrollViewProps;
   width: number;
+  listRef: RefObject<FlatList | null>;
 }
 
-function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps) {
+function PaletteList({ onOpenCustomDice, scrollProps, width, listRef }: PaletteListProps) {
   const customDice = useCustomDice();
   const isFocused = useIsFocused();
   const { paletteRowCount: rowCount, gutter, fontScale } = useLayoutMode();
-  const listRef = useRef<FlatList>(null);
   const revealedDieCount = useRef(customDice.length);
 
   const isSingleRow = rowCount === 1;
@@ -44,7 +44,7 @@ function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps)
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: initialOffset, animated: false });
-  }, [initialOffset]);
+  }, [listRef, initialOffset]);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -55,7 +55,7 @@ function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps)
       });
     }
     revealedDieCount.current = customDice.length;
-  }, [isFocused, customDice.length, columns.length, stride, gap, width]);
+  }, [listRef, isFocused, customDice.length, columns.length, stride, gap, width]);
 
   return (
     <View testID="die-palette" style={{ height: rowCount * (tileHeight + gap) - gap }}>
@@ -90,10 +90,16 @@ function PaletteList({ onOpenCustomDice, scrollProps, width }: PaletteListProps)
 }
 
 export function DiePalette({ onOpenCustomDice }: DiePaletteProps) {
+  const listRef = useRef<FlatList>(null);
   return (
-    <ScrollCueFrame>
+    <ScrollCueFrame onScrollRequest={(offset) => listRef.current?.scrollToOffset({ offset })}>
       {(scrollProps, width) => (
-        <PaletteList scrollProps={scrollProps} width={width} onOpenCustomDice={onOpenCustomDice} />
+        <PaletteList
+          listRef={listRef}
+          scrollProps={scrollProps}
+          width={width}
+          onOpenCustomDice={onOpenCustomDice}
+        />
       )}
     </ScrollCueFrame>
   );

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
-import { Button, KEEP_FOCUS_PROPS, StepperField } from '@/components';
+import { StepperField } from '@/components';
 import { MAX_MODIFIER, toggleSign } from '@/core';
 import { useActions, usePoolState } from '@/data';
 
@@ -18,38 +18,24 @@ export function ModifierStepper() {
   }, [isEditing]);
 
   return (
-    <View style={styles.container}>
-      <StepperField
-        ref={inputRef}
-        testID="modifier-input"
-        label="Modifier"
-        value={draft ?? `${modifier}`}
-        showsPlusSign={!isEditing && modifier > 0}
-        canDecrease={modifier > -MAX_MODIFIER}
-        canIncrease={modifier < MAX_MODIFIER}
-        onFocus={() => setModifierDraft(`${modifier}`)}
-        onChangeText={setModifierDraft}
-        onBlur={commitModifierDraft}
-        onStep={stepModifier}
-      />
-      {isEditing && (
-        <Button
-          {...KEEP_FOCUS_PROPS}
-          variant="primary"
-          label="±"
-          aria-label="Change sign"
-          tabIndex={-1}
-          onPress={() => setModifierDraft(toggleSign(draft))}
-          style={styles.signKey}
-          labelStyle={styles.signLabel}
-        />
-      )}
-    </View>
+    <StepperField
+      ref={inputRef}
+      testID="modifier-input"
+      label="Modifier"
+      value={draft ?? `${modifier}`}
+      showsPlusSign={!isEditing && modifier > 0}
+      canDecrease={modifier > -MAX_MODIFIER}
+      canIncrease={modifier < MAX_MODIFIER}
+      onFocus={() => setModifierDraft(`${modifier}`)}
+      onChangeText={setModifierDraft}
+      onBlur={commitModifierDraft}
+      onStep={stepModifier}
+      onToggleSign={isEditing ? () => setModifierDraft(toggleSign(draft)) : undefined}
+      style={styles.stepper}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
-  signKey: { position: 'absolute', top: -48, alignSelf: 'center', width: 64 },
-  signLabel: { fontSize: 20 },
+  stepper: { flexGrow: 1 },
 });

@@ -15,7 +15,7 @@ export function PoolMessage() {
       {text !== null && (
         <ErrorText
           variant="small"
-          color={message?.kind === 'error' ? 'danger' : 'accent'}
+          color={message && message.kind !== 'hint' ? 'danger' : 'accent'}
           style={styles.text}
         >
           {text}

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { AppText, Button, ScrollCueFrame } from '@/components';
@@ -10,6 +10,20 @@ import { findGrownGroupIndex } from '../logic/findGrownGroupIndex';
 import { GroupChip } from './GroupChip';
 
 const CHIP_GAP = 8;
+const REMOVAL_PAUSE_MS = 400;
+
+/** True briefly after a removal, when a repeated tap would hit the chip that took its position. */
+function useRemovalPause(groupCount: number): boolean {
+  const [settledCount, setSettledCount] = useState(groupCount);
+  if (groupCount > settledCount) setSettledCount(groupCount);
+  const isPaused = groupCount < settledCount;
+  useEffect(() => {
+    if (!isPaused) return;
+    const timeoutId = setTimeout(() => setSettledCount(groupCount), REMOVAL_PAUSE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [groupCount, isPaused]);
+  return isPaused;
+}
 
 interface PoolStripProps {
   onEditGroup: (groupIndex: number) => void;
@@ -20,13 +34,21 @@ interface ChipListProps extends PoolStripProps {
   scrollProps: ScrollViewProps;
   width: number;
   height: number;
+  scrollRef: RefObject<ScrollView | null>;
 }
 
-function ChipList({ onEditGroup, onEditRepeat, scrollProps, width, height }: ChipListProps) {
+function ChipList({
+  onEditGroup,
+  onEditRepeat,
+  scrollProps,
+  width,
+  height,
+  scrollRef,
+}: ChipListProps) {
   const groups = usePoolState(({ pool }) => pool.groups);
   const repeatCount = usePoolState(({ pool }) => pool.repeatCount);
   const isFull = usePoolState(({ pool }) => isPoolFull(pool));
-  const scrollRef = useRef<ScrollView>(null);
+  const isInputPaused = useRemovalPause(groups.length);
   const chipRefs = useRef<(View | null)[]>([]);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
@@ -41,7 +63,7 @@ function ChipList({ onEditGroup, onEditRepeat, scrollProps, width, height }: Chi
       const x = Math.min(left, Math.max(scrollOffset.current, left + chipWidth - width));
       scrollRef.current?.scrollTo({ x });
     });
-  }, [groups, width]);
+  }, [groups, width, scrollRef]);
 
   return (
     <ScrollView
@@ -52,7 +74,11 @@ function ChipList({ onEditGroup, onEditRepeat, scrollProps, width, height }: Chi
         scrollProps.onScroll?.(event);
       }}
     >
-      <View ref={contentRef} collapsable={false} style={[styles.chips, { height }]}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.chips, { height }, isInputPaused && styles.paused]}
+      >
         {repeatCount !== undefined && (
           <Button
             variant="accent"
@@ -80,6 +106,7 @@ function ChipList({ onEditGroup, onEditRepeat, scrollProps, width, height }: Chi
 }
 
 export function PoolStrip(props: PoolStripProps) {
+  const scrollRef = useRef<ScrollView>(null);
   const isEmpty = usePoolState(({ pool }) => pool.groups.length === 0);
   const { fontScale } = useLayoutMode();
   const height = Math.max(MIN_TOUCH_SIZE, 36 * fontScale);
@@ -93,9 +120,15 @@ export function PoolStrip(props: PoolStripProps) {
     );
   }
   return (
-    <ScrollCueFrame>
+    <ScrollCueFrame onScrollRequest={(x) => scrollRef.current?.scrollTo({ x })}>
       {(scrollProps, width) => (
-        <ChipList {...props} scrollProps={scrollProps} width={width} height={height} />
+        <ChipList
+          {...props}
+          scrollRef={scrollRef}
+          scrollProps={scrollProps}
+          width={width}
+          height={height}
+        />
       )}
     </ScrollCueFrame>
   );
@@ -103,5 +136,6 @@ export function PoolStrip(props: PoolStripProps) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: CHIP_GAP },
+  paused: { pointerEvents: 'box-only' },
   empty: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,18 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Sheet } from '@/components';
-import {
-  createSuccessPool,
-  formatCount,
-  formatFormula,
-  formatTotal,
-  supportsPartialReroll,
-} from '@/core';
-import { useActions, type StageRoll } from '@/data';
+import { createSuccessPool, formatFormula, formatTotal, supportsPartialReroll } from '@/core';
+import { useActions, useStageState, type StageRoll } from '@/data';
 
 import type { RolledDieView } from '../logic/dieViews';
 import { formatClipboardText, listResultNotes } from '../logic/rollText';
 import { CopyButton } from './CopyButton';
+import { RerollButtons } from './RerollButtons';
 import { ResultDice } from './ResultDice';
 
 interface ValuesSheetProps {
@@ -24,11 +19,12 @@ interface ValuesSheetProps {
 
 /** Every value of a roll, with its follow-up actions. */
 export function ValuesSheet({ roll, onOpenOdds, onClose }: ValuesSheetProps) {
-  const { rerollDice, loadPool } = useActions();
+  const { rerollDice, loadPool, showMessage } = useActions();
   const [selection, setSelection] = useState<readonly RolledDieView[]>([]);
   const { results, preset } = roll;
   const [firstResult] = results;
-  const canSelect = supportsPartialReroll(firstResult.pool);
+  const isOnStage = useStageState((state) => state.showsRolledDice);
+  const canSelect = isOnStage && supportsPartialReroll(firstResult.pool);
   const successPool = results.length === 1 ? createSuccessPool(firstResult) : null;
 
   const toggleDie = (die: RolledDieView) =>
@@ -42,20 +38,14 @@ export function ValuesSheet({ roll, onOpenOdds, onClose }: ValuesSheetProps) {
     rerollDice(roll, selection);
   };
 
-  const hasSelection = selection.length > 0;
   const footer = (
     <>
       {canSelect && (
-        <Button
-          variant={hasSelection ? 'primary' : 'neutral'}
-          label={
-            hasSelection
-              ? `Reroll ${formatCount(selection.length, 'die', 'dice')}`
-              : 'Select dice to reroll'
-          }
-          disabled={!hasSelection}
-          onPress={rerollSelection}
-          style={styles.followUp}
+        <RerollButtons
+          result={firstResult}
+          selectedCount={selection.length}
+          onSelect={setSelection}
+          onReroll={rerollSelection}
         />
       )}
       {successPool && (
@@ -65,6 +55,7 @@ export function ValuesSheet({ roll, onOpenOdds, onClose }: ValuesSheetProps) {
           onPress={() => {
             onClose();
             loadPool(successPool);
+            showMessage('Dice loaded. Tap their chip to change the target.', 'hint');
           }}
           style={styles.followUp}
         />
@@ -106,5 +97,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   formula: { flex: 1 },
   action: { flexGrow: 1 },
-  followUp: { flexGrow: 1, minWidth: 260 },
+  followUp: { flexGrow: 1, flexBasis: 280 },
 });

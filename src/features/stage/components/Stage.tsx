@@ -2,7 +2,7 @@ import { startTransition, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
-import { usePoolState, useSetting, useStageState } from '@/data';
+import { useCustomDice, usePoolState, useSetting, useStageState } from '@/data';
 import { OddsLine, OddsSheet } from '@/features/probability';
 import { ValuesSheet } from '@/features/results';
 import { MAX_STAGE_FONT_SCALE, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
@@ -20,9 +20,10 @@ export function Stage() {
   const showsOdds = useSetting('showOdds');
   const [isValuesSheetOpen, setIsValuesSheetOpen] = useState(false);
   const [oddsSheetSubject, setOddsSheetSubject] = useState<OddsSubject | null>(null);
-  const { title, hasPresetTitle, isResultStale, oddsSubject } = buildStageView(
+  const { title, hasUserTitle, isResultStale, oddsSubject } = buildStageView(
     { pool, preset },
     stage,
+    useCustomDice(),
   );
   const { roll, isRolling } = stage;
 
@@ -32,7 +33,7 @@ export function Stage() {
       <View style={styles.header}>
         <AppText
           role="heading"
-          variant={hasPresetTitle ? 'captionStrong' : 'label'}
+          variant={hasUserTitle ? 'captionStrong' : 'label'}
           color="textSecondary"
           maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
           numberOfLines={2}

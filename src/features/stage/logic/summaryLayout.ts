@@ -16,6 +16,7 @@ const CHARACTER_WIDTH_EM = 0.5;
 const DIGIT_WIDTH_EM = 0.66;
 /** The space that the "All dice" link takes after a shortened breakdown, in characters. */
 const LINK_LENGTH = 10;
+const MIN_SINGLE_LINE_FONT_SIZE = 15;
 
 export interface SummaryConstraints {
   isCompact: boolean;
@@ -38,13 +39,13 @@ export interface SummaryLayout {
   showsLink: boolean;
 }
 
-/** Returns the largest font size at which the totals of a repeat fit, on one to three lines. */
+/** Fits the totals of a repeat on one line while they stay legible, and else on up to three. */
 function fitRepeatFontSize(text: string, width: number, height: number): number {
   const sizes = [1, 2, 3].map((lineCount) => {
     const lineLength = text.length / lineCount + (lineCount > 1 ? 2 : 0);
     return Math.min(width / (lineLength * CHARACTER_WIDTH_EM), height / lineCount / 1.1);
   });
-  return clampNumber(Math.max(...sizes), 11, 44);
+  return clampNumber(sizes[0] >= MIN_SINGLE_LINE_FONT_SIZE ? sizes[0] : Math.max(...sizes), 11, 44);
 }
 
 export function computeSummaryLayout(
