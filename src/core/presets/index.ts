@@ -2,6 +2,7 @@ export * from './collectionEdits';
 export * from './findOutcome';
 export * from './formatOutcome';
 export * from './limits';
+export * from './outcomeCoverage';
 export * from './parseOutcomeTable';
 export * from './presetForm';
 export * from './presetPools';

@@ -10,6 +10,8 @@ const PREFIX = String.raw`^(?:\|\s*|[-*•]\s+)?(?:[([]|\*\*)?`;
 const SEPARATOR = String.raw`(?:[)\]]|[.:]?\*\*)?(?:\s*(?:[:|→]|[-=]>|=)|\.\)|\.(?!\.|\d)|[,;](?! ?\d)|\s*-(?![\d-])|\s|$)`;
 /** Matches `1 or 2`, `1 & 2` and `1 / 2`, which would otherwise be read as 1 and a label. */
 const NUMBER_LIST = new RegExp(String.raw`${PREFIX}[-\d]+ +(?:or|and|[&/]) +\d`, 'i');
+/** Matches a mistyped range, such as `1-3Wolves`, `1.5` or `1, 2`, but not `1,000`. */
+const MALFORMED_RANGE = new RegExp(String.raw`${PREFIX}\d+ *(?:[-.]|,(?!\d{3})) *\d`);
 
 /** Percentile dice show 100 as `00`, and 1000 as `000`. */
 function parseBound(text: string): number {
@@ -66,6 +68,13 @@ function normalizeLine(line: string): string {
     const normalized = normalizeNumericText(character);
     return normalized.length === 1 ? normalized : character;
   });
+}
+
+/** True when `line` starts with a range, or with an invalid attempt at one. */
+export function startsWithRange(line: string): boolean {
+  const normalizedLine = normalizeLine(line);
+  const patterns = [NUMBER_LIST, MALFORMED_RANGE, ...RANGE_SYNTAXES.map(({ pattern }) => pattern)];
+  return patterns.some((pattern) => pattern.test(normalizedLine));
 }
 
 /** True when `line` starts as `6- Miss` does. */

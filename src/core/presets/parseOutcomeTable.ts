@@ -1,11 +1,11 @@
 import { clampNumber } from '../numbers';
 import { MAX_OUTCOME_COUNT } from './limits';
-import { hasTrailingDash, parseOutcomeLine } from './parseOutcomeLine';
+import { hasTrailingDash, parseOutcomeLine, startsWithRange } from './parseOutcomeLine';
 import { findOutcomeError, findOutcomeTableError } from './presetValidation';
 import type { OutcomeRange } from './types';
 
 export type OutcomeTableResult =
-  | { ok: true; outcomes: OutcomeRange[]; headerLines: string[] }
+  | { ok: true; outcomes: OutcomeRange[]; headerLines: string[]; isAutoNumbered: boolean }
   /** `message` is shown to the user. */
   | { ok: false; message: string };
 
@@ -13,6 +13,7 @@ export type OutcomeTableResult =
 const MAX_HEADER_LINE_COUNT = 2;
 /** A blank line, or a Markdown rule such as `|:--|---|`. */
 const EMPTY_LINE = /^[\s|:=+-]*$/;
+const LIST_BULLET = /^[-*•]\s+/;
 
 /** A header has no number, except in a formula such as `d100` or `2d6+1`. */
 function isHeaderLine(line: string): boolean {
@@ -24,8 +25,11 @@ function abbreviateLine(line: string): string {
   return line.replace(/^(.{20}).+/u, '$1…');
 }
 
-/** Parses typed or pasted text with one outcome per line. Blank `text` has no outcomes. */
-export function parseOutcomeTable(text: string): OutcomeTableResult {
+/**
+ * Parses typed or pasted text with one outcome per line. Blank `text` has no outcomes. If no line
+ * starts with a range, the lines are numbered from `minTotal`.
+ */
+export function parseOutcomeTable(text: string, minTotal = 1): OutcomeTableResult {
   const rows = text
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .map((line, index) => ({ line: line.trim(), lineNumber: index + 1 }))
@@ -34,13 +38,18 @@ export function parseOutcomeTable(text: string): OutcomeTableResult {
     .slice(0, MAX_HEADER_LINE_COUNT + MAX_OUTCOME_COUNT + 1);
   // Only one range can be open at the low end, so several trailing dashes are list numbering.
   const isDashSeparator = rows.filter(({ line }) => hasTrailingDash(line)).length > 1;
-  const firstOutcomeIndex = rows.findIndex(({ line }) => !isHeaderLine(line));
+  const isAutoNumbered = !rows.some(({ line }) => startsWithRange(line));
+  // Without ranges, a header is indistinguishable from an outcome.
+  const firstOutcomeIndex = isAutoNumbered ? 0 : rows.findIndex(({ line }) => !isHeaderLine(line));
   const headerLineCount = clampNumber(firstOutcomeIndex, 0, MAX_HEADER_LINE_COUNT);
   const headerLines = rows.slice(0, headerLineCount).map(({ line }) => abbreviateLine(line));
 
   const outcomes: OutcomeRange[] = [];
   for (const { line, lineNumber } of rows.slice(headerLineCount)) {
-    const lineOutcomes = parseOutcomeLine(line, isDashSeparator);
+    const total = minTotal + outcomes.length;
+    const lineOutcomes = isAutoNumbered
+      ? [{ min: total, max: total, label: line.replace(LIST_BULLET, '') }]
+      : parseOutcomeLine(line, isDashSeparator);
     const error =
       lineOutcomes.length > 0
         ? findOutcomeError(lineOutcomes[0])
@@ -52,5 +61,5 @@ export function parseOutcomeTable(text: string): OutcomeTableResult {
   }
 
   const message = findOutcomeTableError(outcomes);
-  return message ? { ok: false, message } : { ok: true, outcomes, headerLines };
+  return message ? { ok: false, message } : { ok: true, outcomes, headerLines, isAutoNumbered };
 }

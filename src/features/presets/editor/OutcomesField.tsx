@@ -1,24 +1,23 @@
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components';
-import { formatCount, parseOutcomeTable, type OutcomeTableResult } from '@/core';
+import { computeTotalRange, parseNotation, parseOutcomeTable } from '@/core';
 
 import { OutcomeTable } from '../OutcomeTable';
+import { describeOutcomeTable } from './describeOutcomeTable';
 import type { EditorFieldProps } from './types';
 import { useDeferredError } from './useDeferredError';
 
-function describeTable(table: OutcomeTableResult): string {
-  if (!table.ok) return table.message;
-  if (table.outcomes.length === 0) {
-    return 'One per line: a total or a range, then what it means. You can paste a whole table.';
-  }
-  const headerNotes = table.headerLines.map((line) => ` Heading skipped: “${line}”.`);
-  return `${formatCount(table.outcomes.length, 'outcome')}.${headerNotes.join('')}`;
+interface OutcomesFieldProps extends EditorFieldProps {
+  /** The text of the formula field, which may be invalid. */
+  formula: string;
 }
 
 /** The text of an outcome table, with its live reading. */
-export function OutcomesField({ hasSubmitted, ...props }: EditorFieldProps) {
-  const table = parseOutcomeTable(props.value);
+export function OutcomesField({ formula, hasSubmitted, ...props }: OutcomesFieldProps) {
+  const notation = parseNotation(formula);
+  const totalRange = notation.ok ? computeTotalRange(notation.pool) : null;
+  const table = parseOutcomeTable(props.value, totalRange?.min);
   const errorProps = useDeferredError(table.ok ? undefined : table.message, hasSubmitted);
   return (
     <>
@@ -27,7 +26,7 @@ export function OutcomesField({ hasSubmitted, ...props }: EditorFieldProps) {
         autoFocus={props.value === ''}
         label="Outcomes"
         placeholder={'For example:\n10+ Success\n7-9 Partial success\n6 or less Miss'}
-        hint={describeTable(table)}
+        hint={describeOutcomeTable(table, totalRange)}
         style={styles.input}
         {...errorProps}
         {...props}

@@ -10,9 +10,10 @@ import {
   resolveCollection,
   type PresetContent,
 } from '@/core';
-import { useActions, usePresetCollections, useSetting } from '@/data';
+import { useActions, usePresetCollections } from '@/data';
 
 import { CollectionSelector } from '../collections/CollectionSelector';
+import { useActiveCollection } from '../collections/useActiveCollection';
 import { FormField } from '../FormField';
 import { FormSheet } from '../FormSheet';
 import { OutcomesField } from './OutcomesField';
@@ -31,7 +32,8 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
   const [name, setName] = useState(initialForm.name);
   const [formula, setFormula] = useState(initialForm.formula);
   const [outcomes, setOutcomes] = useState(initialForm.outcomes);
-  const [collectionId, setCollectionId] = useState(useSetting('activeCollectionId'));
+  const activeCollectionId = useActiveCollection().id;
+  const [collectionId, setCollectionId] = useState(activeCollectionId);
   const [showsOutcomes, setShowsOutcomes] = useState(outcomes !== '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isStorageFull, setIsStorageFull] = useState(false);
@@ -50,6 +52,7 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
       const inputRefs = { name: nameRef, formula: formulaRef, outcomes: outcomesRef };
       inputRefs[result.invalidField].current?.focus();
     } else if (actions.savePreset(result.content, collection.id, preset.id)) {
+      if (collection.id !== activeCollectionId) actions.showToast(`Saved to ${collection.name}`);
       onSaved();
     } else {
       setIsStorageFull(true);
@@ -96,6 +99,7 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
       {showsOutcomes ? (
         <OutcomesField
           ref={outcomesRef}
+          formula={formula}
           value={outcomes}
           hasSubmitted={hasSubmitted}
           onChangeText={setOutcomes}
