@@ -85,9 +85,13 @@ test("a shared first bag is added beside the recipient's first bag", async ({ pa
   await pickFile(page, text);
   await getButton(page, 'Import').click();
   await expect(page.getByText('Bag imported.')).toBeVisible();
-  expect(await readStoredValues(page)).toEqual({
-    presets: [ownCollection, { ...presets[1], id: expect.not.stringMatching('default') }],
-  });
+  expect((await readStoredValues(page)).presets).toEqual([
+    ownCollection,
+    { ...presets[1], id: expect.not.stringMatching('default') },
+  ]);
+  await openTab(page, 'Roll');
+  await page.getByTestId('presets-segment').click();
+  await expect(getButton(page, 'Bag: Maren')).toBeVisible();
 });
 
 test('a refused file gets a message that names the cause, and changes nothing', async ({

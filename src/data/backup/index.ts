@@ -1,3 +1,4 @@
+export * from './applyImport';
 export { BackupError, type Backup } from './backupFormat';
 export * from './exportBackup';
 export * from './findUnreadableNames';

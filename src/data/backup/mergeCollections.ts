@@ -9,7 +9,7 @@ const [INITIAL_COLLECTION] = presetRepository.defaultValue;
 export interface CollectionAddition {
   name: string;
   isNewCollection: boolean;
-  presetCount: number;
+  presetNames: readonly string[];
 }
 
 interface CollectionMerge {
@@ -26,7 +26,7 @@ function isInitialValue(collections: readonly PresetCollection[]): boolean {
 }
 
 /** Returns the local collection that `imported` is a copy of. */
-function findLocalCollection(
+export function findLocalCollection(
   localCollections: readonly PresetCollection[],
   imported: PresetCollection,
   backup: Backup,
@@ -68,17 +68,18 @@ export function mergeCollections(
     const local = findLocalCollection(keptCollections, imported, backup);
     const isIdInUse = keptCollections.some(({ id }) => id === imported.id);
     if (presets.length === 0 && (local || isIdInUse)) continue;
+    const presetNames = presets.map(({ name }) => name);
     if (local) {
       const index = keptCollections.indexOf(local);
       collections[index] = { ...local, presets: [...collections[index].presets, ...presets] };
-      additions.push({ name: local.name, isNewCollection: false, presetCount: presets.length });
+      additions.push({ name: local.name, isNewCollection: false, presetNames });
     } else {
       const isNameInUse = keptCollections.some(({ name }) => name === imported.name);
       const name = isNameInUse
         ? createCopyName(imported.name, [...collections, ...backup.presets])
         : imported.name;
       collections.push({ id: isIdInUse ? createId() : imported.id, name, presets });
-      additions.push({ name, isNewCollection: true, presetCount: presets.length });
+      additions.push({ name, isNewCollection: true, presetNames });
     }
   }
   return { collections, additions };

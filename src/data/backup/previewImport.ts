@@ -1,11 +1,4 @@
-import {
-  appendCustomDice,
-  EMPTY_POOL,
-  formatDieName,
-  formatFormula,
-  type DieType,
-  type PresetCollection,
-} from '@/core';
+import { appendCustomDice, EMPTY_POOL, formatFormula, type DieType } from '@/core';
 
 import type { DataLayer } from '../createDataLayer';
 import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
@@ -14,9 +7,11 @@ import { DEFAULT_SETTINGS, type Settings } from '../repositories/settingsReposit
 import { BackupError, type Backup } from './backupFormat';
 import { mergeCollections, type CollectionAddition } from './mergeCollections';
 import { mergeHistory, type HistoryMerge } from './mergeHistory';
+import { findPresetConflicts, type PresetConflict } from './presetConflicts';
 
 /** The parts of an import that replace or remove local data. */
 export interface ImportOptions {
+  replacesPresets?: boolean;
   replacesSettings: boolean;
   evictsOldRecords: boolean;
 }
@@ -29,8 +24,9 @@ export interface ImportPreview {
   historyWithEviction: HistoryMerge;
   /** The imported settings that differ from the local ones. */
   settingChanges: Partial<Settings>;
-  /** The names of local presets and dice that differ from their copy in the file, and are kept. */
-  conflictNames: readonly string[];
+  presetConflicts: readonly PresetConflict[];
+  /** The local dice that differ from their copy in the file. They are always kept. */
+  conflictingDice: readonly DieType[];
   /** Replaces no theme or switch that the user chose, and removes nothing. */
   defaultOptions: ImportOptions;
 }
@@ -52,33 +48,16 @@ function diffSettings(base: Settings, target: Settings): Partial<Settings> {
 
 /** Ignores the settings that only record the state of the Roll screen. */
 function hasDefaultPreferences(settings: Settings): boolean {
-  const { lastPool, panelView, activeCollectionId } = settings;
-  const base = { ...DEFAULT_SETTINGS, lastPool, panelView, activeCollectionId };
-  return Object.keys(diffSettings(base, settings)).length === 0;
+  const { theme, ...changes } = diffSettings(DEFAULT_SETTINGS, settings);
+  return !theme && !Object.values(changes).some((value) => typeof value === 'boolean');
 }
 
-function findConflictNames(
-  localCollections: readonly PresetCollection[],
-  localDice: readonly DieType[],
-  backup: Backup,
-): string[] {
-  const importedPresets = backup.presets.flatMap(({ presets }) => presets);
-  const importedPresetsById = new Map(importedPresets.map((preset) => [preset.id, preset]));
-  const presets = localCollections
-    .flatMap((collection) => collection.presets)
-    .filter((preset) => {
-      const [localText, importedText] = [preset, importedPresetsById.get(preset.id) ?? preset].map(
-        ({ name, formula, outcomes = [] }) =>
-          JSON.stringify([name, formula, outcomes], ['min', 'max', 'label']),
-      );
-      return localText !== importedText;
-    });
-  const dice = localDice.filter((die) =>
+function findConflictingDice(localDice: readonly DieType[], backup: Backup): DieType[] {
+  return localDice.filter((die) =>
     backup.dieTypes.some(({ id, sides, label }) =>
       sides === die.sides ? label !== die.label : id === die.id,
     ),
   );
-  return [...presets.map(({ name }) => `“${name}”`), ...dice.map(formatDieName)];
 }
 
 /** Changes nothing. Throws a `BackupError` if the merged data would exceed a storage limit. */
@@ -107,8 +86,10 @@ export function previewImport({ stores, services }: DataLayer, backup: Backup): 
     historyWithoutEviction: historyMerges[0],
     historyWithEviction: historyMerges[1],
     settingChanges: diffSettings(localSettings, backup.settings ?? localSettings),
-    conflictNames: findConflictNames(localCollections, localDice, backup),
+    presetConflicts: findPresetConflicts(localCollections, backup),
+    conflictingDice: findConflictingDice(localDice, backup),
     defaultOptions: {
+      replacesPresets: false,
       replacesSettings: hasDefaultPreferences(localSettings),
       evictsOldRecords: false,
     },
@@ -124,5 +105,7 @@ export function selectImportChanges(preview: ImportPreview, options: ImportOptio
   const changesSettings =
     options.replacesSettings && Object.keys(preview.settingChanges).length > 0;
   const addsItems = collectionAdditions.length + addedDice.length + history.addedCount > 0;
-  return { history, changesSettings, addsItems, hasChanges: addsItems || changesSettings };
+  const changesPresets = Boolean(options.replacesPresets) && preview.presetConflicts.length > 0;
+  const hasChanges = addsItems || changesSettings || changesPresets;
+  return { history, changesSettings, changesPresets, addsItems, hasChanges };
 }

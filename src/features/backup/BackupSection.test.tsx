@@ -26,6 +26,7 @@ test('an import lists its changes, and writes only after confirmation', async ()
   expect(
     screen.getByText(/4 saved rolls in 3 bags, 2 custom dice, 9 past rolls and settings/),
   ).toBeOnTheScreen();
+  expect(screen.getByText(/New bag, 2 saved rolls: “Longsword/)).toBeOnTheScreen();
   expect(screen.getByText('D30 and D3')).toBeOnTheScreen();
   expect(
     screen.getByText(/Theme: dark.*Reporting: off.*Pool: 4d6kh3 \+ 1d30 \+ 2/),
@@ -43,6 +44,21 @@ test('a file that adds nothing cannot be imported', async () => {
   await pickFile(createBackupText(), new MemoryStorage(STORED_VALUES));
   expect(screen.getByText('You already have everything in this file.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+test('a changed preset is offered as a replacement', async () => {
+  const presetsText = JSON.stringify(STORED_VALUES.presets).replace('Longsword', 'Dagger');
+  const presets: unknown = JSON.parse(presetsText);
+  const storage = await pickFile(
+    createBackupText(),
+    new MemoryStorage({ ...STORED_VALUES, presets }),
+  );
+  expect(screen.queryByText(/already have everything/)).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  await pressControl("Use the file's version", 'switch');
+  expect(screen.queryByText(/Keeps your version/)).not.toBeOnTheScreen();
+  await pressControl('Import');
+  expect(storage.readJson('presets')).toEqual(STORED_VALUES.presets);
 });
 
 test('the user chooses each part that replaces or removes data', async () => {

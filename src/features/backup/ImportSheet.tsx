@@ -34,8 +34,15 @@ interface ImportSheetProps {
 
 export function ImportSheet({ preview, onConfirm, onClose }: ImportSheetProps) {
   const [options, setOptions] = useState(preview.defaultOptions);
-  const { summary, additions, settingsCaption, evictionCaption, notes, hasChanges } =
-    describeImport(preview, options);
+  const {
+    summary,
+    additions,
+    conflictCaption,
+    settingsCaption,
+    evictionCaption,
+    notes,
+    hasChanges,
+  } = describeImport(preview, options);
   const footer = (
     <>
       <Button label="Cancel" onPress={onClose} style={styles.action} />
@@ -56,8 +63,16 @@ export function ImportSheet({ preview, onConfirm, onClose }: ImportSheetProps) {
     >
       <AppText color="textSecondary">{summary}</AppText>
       {/* First, so that a short screen never scrolls a replacement out of view. */}
-      {(settingsCaption ?? evictionCaption) !== null && (
+      {(conflictCaption ?? settingsCaption ?? evictionCaption) !== null && (
         <Section title="Replaces, if you choose">
+          {conflictCaption !== null && (
+            <SwitchRow
+              label="Use the file's version"
+              caption={conflictCaption}
+              value={Boolean(options.replacesPresets)}
+              onChange={(replacesPresets) => setOptions({ ...options, replacesPresets })}
+            />
+          )}
           {settingsCaption !== null && (
             <SwitchRow
               label="Use the file's settings"

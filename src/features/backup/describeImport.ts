@@ -1,4 +1,10 @@
-import { formatCount, formatDieName, formatFormula, MAX_HISTORY_LENGTH } from '@/core';
+import {
+  formatCount,
+  formatDieName,
+  formatFormula,
+  formatPresetForm,
+  MAX_HISTORY_LENGTH,
+} from '@/core';
 import type { Settings, SwitchName } from '@/data';
 import {
   formatList,
@@ -9,6 +15,7 @@ import {
 } from '@/data/backup';
 
 const MAX_LISTED_NAME_COUNT = 6;
+const MAX_PREVIEWED_PRESET_COUNT = 4;
 
 const SWITCH_LABELS: Record<SwitchName, string> = {
   animation: 'Animation',
@@ -30,10 +37,15 @@ export interface AdditionDescription {
 interface ImportDescription {
   summary: string;
   additions: AdditionDescription[];
+  conflictCaption: string | null;
   settingsCaption: string | null;
   evictionCaption: string | null;
   notes: string[];
   hasChanges: boolean;
+}
+
+function quoteName(name: string): string {
+  return `“${name}”`;
 }
 
 function describeContents({ exportedAt, presets, dieTypes, rolls, settings }: Backup): string {
@@ -57,13 +69,14 @@ function describeAdditions(
   addedRecordCount: number,
 ): AdditionDescription[] {
   const additions = collectionAdditions.map(
-    ({ name, isNewCollection, presetCount }): AdditionDescription => ({
-      category: 'presets',
-      label: name,
-      caption: isNewCollection
-        ? `New bag, ${presetCount > 0 ? formatCount(presetCount, 'saved roll') : 'empty'}`
-        : `${formatCount(presetCount, 'more saved roll')} in your bag`,
-    }),
+    ({ name, isNewCollection, presetNames }): AdditionDescription => {
+      const countText = isNewCollection
+        ? `New bag, ${formatCount(presetNames.length, 'saved roll')}`
+        : `${formatCount(presetNames.length, 'more saved roll')} in your bag`;
+      const nameList = formatList(presetNames.map(quoteName), MAX_PREVIEWED_PRESET_COUNT);
+      const caption = presetNames.length > 0 ? `${countText}: ${nameList}` : 'New bag, empty';
+      return { category: 'presets', label: name, caption };
+    },
   );
   if (addedDice.length > 0) {
     additions.push({
@@ -82,6 +95,23 @@ function describeAdditions(
   return additions;
 }
 
+function describeConflicts({ presetConflicts }: ImportPreview): string | null {
+  const descriptions = presetConflicts.map(({ local, imported }) => {
+    const changes: string[] = [];
+    if (local.name !== imported.name) changes.push(`renamed ${quoteName(imported.name)}`);
+    if (local.formula !== imported.formula)
+      changes.push(`${local.formula} becomes ${imported.formula}`);
+    const [localTable, importedTable] = [local, imported].map(
+      (preset) => formatPresetForm(preset).outcomes,
+    );
+    if (localTable !== importedTable) changes.push('different outcomes');
+    return `${quoteName(local.name)} (${changes.join('; ')})`;
+  });
+  return descriptions.length > 0
+    ? `Replaces ${formatList(descriptions, MAX_PREVIEWED_PRESET_COUNT)}.`
+    : null;
+}
+
 function describeSettingChanges(changes: Partial<Settings>): string | null {
   const { theme, lastPool, panelView, activeCollectionId } = changes;
   const parts: string[] = [];
@@ -92,6 +122,7 @@ function describeSettingChanges(changes: Partial<Settings>): string | null {
   if (lastPool !== undefined) {
     parts.push(`Pool: ${lastPool?.groups.length ? formatFormula(lastPool) : 'empty'}`);
   }
+  if ('lastPresetId' in changes) parts.push('Which saved roll is loaded');
   if (panelView) parts.push(`Roll tab: ${panelView === 'dice' ? 'Dice' : 'Saved'}`);
   if (activeCollectionId !== undefined) parts.push('Which bag is open');
   return parts.join(' · ') || null;
@@ -99,14 +130,17 @@ function describeSettingChanges(changes: Partial<Settings>): string | null {
 
 export function describeImport(preview: ImportPreview, options: ImportOptions): ImportDescription {
   const { history, addsItems, hasChanges } = selectImportChanges(preview, options);
-  const {
-    conflictNames,
-    historyWithEviction: { evictedCount },
-  } = preview;
+  const { presetConflicts, conflictingDice } = preview;
+  const { evictedCount } = preview.historyWithEviction;
+  const hasConflicts = presetConflicts.length + conflictingDice.length > 0;
+  const keptNames = [
+    ...(options.replacesPresets ? [] : presetConflicts.map(({ local }) => quoteName(local.name))),
+    ...conflictingDice.map(formatDieName),
+  ];
   const settingsCaption = describeSettingChanges(preview.settingChanges);
 
   const notes: string[] = [];
-  if (!addsItems && history.omittedCount === 0) {
+  if (!addsItems && !hasConflicts && history.omittedCount === 0) {
     notes.push(`You already have everything ${settingsCaption ? 'else ' : ''}in this file.`);
   }
   if (history.omittedCount > 0) {
@@ -115,12 +149,13 @@ export function describeImport(preview: ImportPreview, options: ImportOptions): 
       `Leaves out ${omittedRolls} from the file, because History holds ${MAX_HISTORY_LENGTH} at most.`,
     );
   }
-  if (conflictNames.length > 0) {
-    notes.push(`Keeps your version of ${formatList(conflictNames, MAX_LISTED_NAME_COUNT)}.`);
+  if (keptNames.length > 0) {
+    notes.push(`Keeps your version of ${formatList(keptNames, MAX_LISTED_NAME_COUNT)}.`);
   }
   return {
     summary: describeContents(preview.backup),
     additions: describeAdditions(preview, history.addedCount),
+    conflictCaption: describeConflicts(preview),
     settingsCaption,
     evictionCaption:
       evictedCount > 0

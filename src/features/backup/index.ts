@@ -1,1 +1,2 @@
 export * from './BackupSection';
+export { useShareCollection } from './useBackupFlow';

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import type { PresetCollection } from '@/core';
 import { useDataLayer } from '@/data';
 import {
+  applyImport,
   BackupError,
   exportAllData,
   exportCollection,
   findUnreadableNames,
-  importBackup,
   pickBackup,
   type ImportOptions,
   type ImportPreview,
@@ -36,6 +36,14 @@ const IMPORT_FAILURE: FailureText = {
   title: "The import didn't finish",
   message: "Import the file again to add what's missing.",
 };
+
+/** Shares a collection from outside the Backup section, and reports a failure with a toast. */
+export function useShareCollection() {
+  const { services, actions } = useDataLayer();
+  return (collection: PresetCollection) => {
+    exportCollection(services, collection).catch(() => actions.showToast(EXPORT_FAILURE.message));
+  };
+}
 
 /** The open dialog of the Backup section, and the operations that lead from one to the next. */
 export function useBackupFlow() {
@@ -71,7 +79,7 @@ export function useBackupFlow() {
       }),
     confirmImport: (preview: ImportPreview, options: ImportOptions) =>
       runOperation(IMPORT_FAILURE, async () => {
-        await importBackup(dataLayer, preview, options);
+        await applyImport(dataLayer, preview, options);
         dataLayer.actions.showToast(
           preview.backup.kind === 'full' ? 'Backup imported.' : 'Bag imported.',
         );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components';
 import { formatCount, type PresetCollection } from '@/core';
 import { useActions, usePresetCollections } from '@/data';
+import { useShareCollection } from '@/features/backup';
 
 import { CollectionNameSheet } from '../collections/CollectionNameSheet';
 import { useActiveCollection } from '../collections/useActiveCollection';
@@ -17,6 +18,7 @@ function formatDeleteMessage({ presets }: PresetCollection): string {
 /** Manages the collections. `onOpened` follows a change of the active collection by a row press. */
 export function CollectionList({ onOpened }: { onOpened: () => void }) {
   const actions = useActions();
+  const shareCollection = useShareCollection();
   const activeId = useActiveCollection().id;
   const [nameSheet, setNameSheet] = useState<{ collection?: PresetCollection } | null>(null);
   const closeNameSheet = () => setNameSheet(null);
@@ -36,6 +38,12 @@ export function CollectionList({ onOpened }: { onOpened: () => void }) {
         formatDeleteMessage={formatDeleteMessage}
         listMenuItems={(collection) => [
           { label: 'Rename', icon: 'create-outline', onSelect: () => setNameSheet({ collection }) },
+          {
+            label: 'Share',
+            icon: 'share-outline',
+            disabled: collection.presets.length === 0,
+            onSelect: () => shareCollection(collection),
+          },
         ]}
         onCreate={() => setNameSheet({})}
         onOpen={({ id }) => {
