@@ -28,10 +28,10 @@ const COLLECTIONS: PresetCollection[] = [
 
 async function renderWithPresets(content: ReactElement, dieValues?: number[]) {
   const storage = new MemoryStorage({ presets: COLLECTIONS });
-  const { stores } = await renderWithProviders(content, { storage, dieValues });
+  const { stores, services } = await renderWithProviders(content, { storage, dieValues });
   const listNames = () =>
     stores.presets.getValue().map((item) => [item, ...item.presets].map(({ name }) => name));
-  return { stores, listNames };
+  return { stores, services, listNames };
 }
 
 async function pressControls(...names: (string | RegExp)[]) {
@@ -77,6 +77,29 @@ describe('PresetGrid', () => {
       { formula: '2d20kh1 + 1d4', total: 19, outcomeLabel: 'Hit' },
     ]);
     expect(stores.presets.getValue()).toEqual(COLLECTIONS);
+  });
+
+  test('doubled dice are named, skip the outcomes and show on the tile until its next roll', async () => {
+    const { stores } = await renderWithPresets(<PresetGrid />, [12, 12, 3, 3, 12, 3]);
+    await pressControls('Options for Bow', 'Roll with doubled dice', 'Bow, 2d20 + 2d4, loaded');
+    const records = stores.history.getValue();
+    expect(records.map(({ presetName, outcomeLabel }) => [presetName, outcomeLabel])).toEqual([
+      ['Bow', 'Hit'],
+      ['Bow · doubled', undefined],
+    ]);
+  });
+
+  test('unused starters are offered while the collection holds only starters', async () => {
+    await renderWithPresets(
+      <>
+        <PresetToolbar onManage={jest.fn()} />
+        <PresetGrid />
+      </>,
+    );
+    expect(screen.queryByLabelText(/^Add starter/)).toBeNull();
+    await pressControls('Bag: Ranger', 'Bard', /^Add starter Damage/);
+    expect(screen.getAllByTestId('preset-tile')).toHaveLength(1);
+    expect(screen.getAllByLabelText(/^Add starter/)).toHaveLength(3);
   });
 
   test('the menu disables a variation past the dice limit, and loads without rolling', async () => {
@@ -132,6 +155,7 @@ describe('SavePresetSheet', () => {
       { name: 'Taunt', formula: '3d6>=5', outcomes: [{ min: 1, max: null, label: 'Hit' }] },
     ]);
     expect(onSaved).toHaveBeenCalledTimes(1);
+    expect(stores.app.getState().toast).toEqual({ message: 'Saved to Bard' });
   });
 
   test('asks before discarding typed text', async () => {
@@ -161,6 +185,15 @@ describe('PresetManager', () => {
       ['Ranger', 'Volley', 'Sling (3)'],
       ['Bard', 'Sling (2)'],
     ]);
+  });
+
+  test('shares a collection from its menu', async () => {
+    const { services } = await renderWithPresets(<PresetManager />);
+    await pressControls('Bags', 'Manage Ranger', 'Share');
+    expect(services.fileTransfer.exportTextFile).toHaveBeenCalledWith(
+      'tumblewick-bag-ranger.json',
+      expect.stringContaining('Volley'),
+    );
   });
 
   test('creates, renames, reorders and deletes collections', async () => {

@@ -2,36 +2,13 @@ import { useDeferredValue, useState } from 'react';
 
 import type { Preset } from '@/core';
 
-import { AutoScrollList } from '../AutoScrollList';
 import { useActiveCollection } from '../collections/useActiveCollection';
 import { PresetEditorSheet } from '../editor/PresetEditorSheet';
 import { PresetTile } from './PresetTile';
 import { PresetTileMenu } from './PresetTileMenu';
 import { StarterGrid } from './StarterGrid';
-import { useTileStyles } from './useTileStyles';
-
-interface TileListProps {
-  presets: readonly Preset[];
-  onOpenMenu: (preset: Preset) => void;
-}
-
-function TileList({ presets, onOpenMenu }: TileListProps) {
-  const { columnCount, gridStyle } = useTileStyles();
-  return (
-    <AutoScrollList
-      // `numColumns` cannot change on a mounted list.
-      key={columnCount}
-      nestedScrollEnabled
-      data={presets}
-      numColumns={columnCount}
-      initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      windowSize={7}
-      renderItem={({ item }) => <PresetTile preset={item} onOpenMenu={onOpenMenu} />}
-      style={gridStyle}
-    />
-  );
-}
+import { listOfferedStarters } from './starterPresets';
+import { TileList } from './TileList';
 
 /** The tiles of the active collection. Fills its parent. */
 export function PresetGrid() {
@@ -40,12 +17,19 @@ export function PresetGrid() {
   const [menuPreset, setMenuPreset] = useState<Preset | null>(null);
   const [editedPreset, setEditedPreset] = useState<Preset | null>(null);
   const closeEditor = () => setEditedPreset(null);
+  const starters = listOfferedStarters(presets);
   return (
     <>
-      {presets.length > 0 ? (
+      {starters.length === 0 ? (
         <TileList key={id} presets={presets} onOpenMenu={setMenuPreset} />
       ) : (
-        <StarterGrid collectionId={id} />
+        <StarterGrid
+          collectionId={id}
+          starters={starters}
+          savedTiles={presets.map((preset) => (
+            <PresetTile key={preset.id} preset={preset} onOpenMenu={setMenuPreset} />
+          ))}
+        />
       )}
       {menuPreset && (
         <PresetTileMenu

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Touchable, useSurfaceStyle } from '@/components';
-import { getPresetPool, type Preset } from '@/core';
+import { formatFormula, getPresetPool, type Preset } from '@/core';
 import { useActions, usePoolState } from '@/data';
 
 import { TileText } from './TileText';
@@ -14,20 +14,30 @@ interface PresetTileProps {
 
 export function PresetTile({ preset, onOpenMenu }: PresetTileProps) {
   const actions = useActions();
-  const isSelected = usePoolState((state) => state.preset?.id === preset.id);
+  // A variation keeps its preset selected, with a different formula.
+  const loadedFormula = usePoolState((state) =>
+    state.preset?.id === preset.id ? formatFormula(state.pool) : null,
+  );
+  const isSelected = loadedFormula !== null;
+  const formula = loadedFormula ?? preset.formula;
+  const isVariation = formula !== preset.formula;
   const surfaceStyle = useSurfaceStyle(isSelected ? 'surfaceSelected' : 'surfaceRaised');
   const { cellStyle, tileStyle } = useTileStyles();
   return (
     <View style={cellStyle}>
       <Touchable
         testID="preset-tile"
-        aria-label={`${preset.name}, ${preset.formula}${isSelected ? ', loaded' : ''}`}
-        accessibilityHint="Rolls it"
+        aria-label={`${preset.name}, ${formula}${isSelected ? ', loaded' : ''}`}
+        accessibilityHint={`Rolls ${isVariation ? preset.formula : 'it'}`}
         onPress={() => actions.loadAndRollPool(getPresetPool(preset), preset)}
         onLongPress={() => onOpenMenu(preset)}
         style={[tileStyle, surfaceStyle]}
       >
-        <TileText preset={preset} isSelected={isSelected} />
+        {/* A variation omits the outcome icon, to fit its longer formula. */}
+        <TileText
+          preset={isVariation ? { name: preset.name, formula } : preset}
+          isSelected={isSelected}
+        />
       </Touchable>
       <Touchable
         aria-label={`Options for ${preset.name}`}

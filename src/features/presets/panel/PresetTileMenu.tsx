@@ -14,15 +14,17 @@ interface PresetTileMenuProps {
 export function PresetTileMenu({ preset, onEdit, onClose }: PresetTileMenuProps) {
   const actions = useActions();
   const basePool = getPresetPool(preset);
-  const variationItems = listVariations(basePool).map(({ pool, ...variation }): MenuItem => {
-    const fault = findPoolFault(pool);
-    return {
-      ...variation,
-      caption: fault?.message ?? formatFormula(pool),
-      disabled: fault !== null,
-      onSelect: () => actions.loadAndRollPool(pool, preset),
-    };
-  });
+  const variationItems = listVariations(basePool, preset).map(
+    ({ pool, presetReference, ...variation }): MenuItem => {
+      const fault = findPoolFault(pool);
+      return {
+        ...variation,
+        caption: fault?.message ?? formatFormula(pool),
+        disabled: fault !== null,
+        onSelect: () => actions.loadAndRollPool(pool, presetReference),
+      };
+    },
+  );
   const items: MenuItem[] = [
     ...variationItems,
     {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Icon, Touchable } from '@/components';
@@ -5,12 +6,18 @@ import type { PresetContent } from '@/core';
 import { useActions } from '@/data';
 import { useLayoutMode, useTheme } from '@/theme';
 
-import { STARTER_PRESETS } from './starterPresets';
 import { TileText } from './TileText';
 import { useTileStyles } from './useTileStyles';
 
-/** The empty state of a collection. */
-export function StarterGrid({ collectionId }: { collectionId: string }) {
+interface StarterGridProps {
+  collectionId: string;
+  starters: readonly PresetContent[];
+  /** The tiles of the starters that are already saved. */
+  savedTiles: readonly ReactElement[];
+}
+
+/** The grid of a collection that is empty or holds only starters. */
+export function StarterGrid({ collectionId, starters, savedTiles }: StarterGridProps) {
   const actions = useActions();
   const { colors } = useTheme();
   const { isCompact, isExpanded } = useLayoutMode();
@@ -20,23 +27,29 @@ export function StarterGrid({ collectionId }: { collectionId: string }) {
     <ScrollView
       nestedScrollEnabled
       style={gridStyle}
-      contentContainerStyle={[styles.content, isExpanded && styles.expandedContent]}
+      contentContainerStyle={[
+        styles.content,
+        (isExpanded || savedTiles.length > 0) && styles.topAlignedContent,
+      ]}
     >
-      <View style={styles.header}>
-        <View style={styles.explanation}>
-          {!isCompact && <AppText variant="strong">No saved rolls yet</AppText>}
-          <AppText variant="caption" color="textSecondary">
-            A saved roll takes one tap. Add yours with +, or pick a starter.
-          </AppText>
+      {savedTiles.length === 0 && (
+        <View style={styles.header}>
+          <View style={styles.explanation}>
+            {!isCompact && <AppText variant="strong">No saved rolls yet</AppText>}
+            <AppText variant="caption" color="textSecondary">
+              A saved roll takes one tap. Add yours with +, or pick a starter.
+            </AppText>
+          </View>
+          <Button
+            label="Add all"
+            aria-label="Add all starters"
+            variant="accent"
+            onPress={() => starters.forEach(addStarter)}
+          />
         </View>
-        <Button
-          label="Add all"
-          aria-label="Add all starters"
-          variant="accent"
-          onPress={() => STARTER_PRESETS.forEach(addStarter)}
-        />
-      </View>
-      {STARTER_PRESETS.map((starter) => (
+      )}
+      {savedTiles}
+      {starters.map((starter) => (
         <View key={starter.name} style={cellStyle}>
           <Touchable
             aria-label={`Add starter ${starter.name}, ${starter.formula}`}
@@ -56,7 +69,7 @@ export function StarterGrid({ collectionId }: { collectionId: string }) {
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, alignContent: 'stretch' },
-  expandedContent: { alignContent: 'flex-start' },
+  topAlignedContent: { alignContent: 'flex-start' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, width: '100%', padding: 4 },
   explanation: { flex: 1, paddingLeft: 4 },
   starter: { borderWidth: 1, borderStyle: 'dashed' },

@@ -1,6 +1,6 @@
 import type { PresetContent } from '@/core';
 
-export const STARTER_PRESETS: readonly PresetContent[] = [
+const STARTER_PRESETS: readonly PresetContent[] = [
   { name: 'Attack', formula: '1d20 + 5' },
   { name: 'Damage', formula: '1d8 + 3' },
   { name: 'Ability scores', formula: '6x 4d6kh3' },
@@ -14,3 +14,18 @@ export const STARTER_PRESETS: readonly PresetContent[] = [
     ],
   },
 ];
+
+function matchesStarter(preset: PresetContent, starter: PresetContent): boolean {
+  return preset.name === starter.name && preset.formula === starter.formula;
+}
+
+/** Returns the starters that `presets` lacks, or none once it holds any other preset. */
+export function listOfferedStarters(presets: readonly PresetContent[]): PresetContent[] {
+  const hasOnlyStarters = presets.every((preset) =>
+    STARTER_PRESETS.some((starter) => matchesStarter(preset, starter)),
+  );
+  if (!hasOnlyStarters) return [];
+  return STARTER_PRESETS.filter(
+    (starter) => !presets.some((preset) => matchesStarter(preset, starter)),
+  );
+}
