@@ -122,7 +122,6 @@ function describeSettingChanges(changes: Partial<Settings>): string | null {
   if (lastPool !== undefined) {
     parts.push(`Pool: ${lastPool?.groups.length ? formatFormula(lastPool) : 'empty'}`);
   }
-  if ('lastPresetId' in changes) parts.push('Which saved roll is loaded');
   if (panelView) parts.push(`Roll tab: ${panelView === 'dice' ? 'Dice' : 'Saved'}`);
   if (activeCollectionId !== undefined) parts.push('Which bag is open');
   return parts.join(' · ') || null;
