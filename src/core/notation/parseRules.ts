@@ -116,6 +116,7 @@ function parseExplode(context: RuleContext): GroupRules['explode'] {
     'unsupported',
     `“${lexer.getText(range)}” isn't supported. ${advice}`,
     range,
+    lexer.createRewrites(range, operator === '=' ? [`${keyword}>=${value}`] : []),
   );
 }
 
@@ -170,6 +171,21 @@ function createRuleOrderFailure(lexer: Lexer, startIndex: number, drawRange: Tex
   );
 }
 
+/** The rewrite substitutes the rule at `range` for the item of `nodes` with the same `name`. */
+function createRepeatedRuleFailure(lexer: Lexer, nodes: RuleNode[], { name, range }: RuleNode) {
+  const ruleText = lexer.getText(range);
+  const rewrites = nodes
+    .filter((node) => node.name === name)
+    .flatMap(({ range: { startIndex, endIndex } }) =>
+      // Without the spaces, a `!` could take a newly adjacent success condition as its threshold.
+      lexer.createRewrites(lexer.getRangeFrom(startIndex), [
+        `${ruleText} ${lexer.text.slice(endIndex, range.startIndex)} `,
+      ]),
+    );
+  const message = `“${ruleText}” repeats a rule that these dice already have.`;
+  return new ParseFailure('impossible-rule', message, range, rewrites);
+}
+
 function setRule<Name extends RuleName>(rules: GroupRules, name: Name, value: GroupRules[Name]) {
   rules[name] = value;
 }
@@ -192,10 +208,7 @@ export function parseRules(
     lexer.advance();
     const value = parseValue({ lexer, keyword, startIndex, sides });
     const range = lexer.getRangeFrom(startIndex);
-    if (name in rules) {
-      const message = `“${lexer.getText(range)}” repeats a rule that these dice already have.`;
-      throw new ParseFailure('impossible-rule', message, range);
-    }
+    if (name in rules) throw createRepeatedRuleFailure(lexer, nodes, { name, range });
     if (phase === 'selection') selectionStartIndex ??= startIndex;
     if (phase === 'draw' && selectionStartIndex !== undefined) {
       throw createRuleOrderFailure(lexer, selectionStartIndex, range);
