@@ -54,6 +54,15 @@ it('edits a recent formula at the cursor with the keypad and the repeat stepper'
   expect(getInput()).toHaveDisplayValue('2x 8d6! + 2');
 });
 
+it('keeps the body selected when the repeat count changes', async () => {
+  const { onRoll } = await renderSheet(parsePool('12d6'));
+  pressButtons('Increase repeat');
+  expect(getInput()).toHaveProp('selection', { start: 3, end: 7 });
+
+  pressButtons('4', 'd6', 'Roll');
+  expect(onRoll).toHaveBeenCalledWith(parsePool('2x 4d6'));
+});
+
 it('shows half-typed text as a hint, and as an error only when it is submitted', async () => {
   const { onRoll } = await renderSheet();
   fireEvent.changeText(getInput(), '2d6 +');

@@ -2,32 +2,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Sheet } from '@/components';
-import {
-  clampNumber,
-  MAX_REPEAT_COUNT,
-  splitRepeatPrefix,
-  type ParseResult,
-  type Pool,
-} from '@/core';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
+import { splitRepeatPrefix, type Pool } from '@/core';
 import { useLayoutMode } from '@/theme';
 
 import { FormulaFeedback } from './components/FormulaFeedback';
 import { FormulaField } from './components/FormulaField';
 import { FormulaStrip } from './components/FormulaStrip';
 import { Keypad } from './components/Keypad';
+import { RepeatCountStepper } from './components/RepeatCountStepper';
 import { useFormulaDraft } from './hooks/useFormulaDraft';
+import { selectStripContent } from './logic/selectStripContent';
 import { createTextState, deleteBackward, insertKey } from './logic/textEdits';
-
-const EXAMPLE_FORMULAS = ['4d6kh3', '2d20kh1 + 5', '10d10>=8', '3d6!'];
-
-function selectStripContent(result: ParseResult, recentFormulas: readonly string[]) {
-  if (!result.ok && result.error.suggestions.length > 0) {
-    return { variant: 'suggestion', formulas: result.error.suggestions } as const;
-  }
-  if (recentFormulas.length > 0) return { variant: 'recent', formulas: recentFormulas } as const;
-  return { variant: 'example', formulas: EXAMPLE_FORMULAS } as const;
-}
 
 interface FormulaSheetProps {
   pool: Pool;
@@ -62,15 +47,6 @@ export function FormulaSheet({
     applyEdit((current) => createTextState(current.text));
   };
 
-  const repeatStepper = (
-    <IntegerStepper
-      label="Repeat"
-      value={clampNumber(splitRepeatPrefix(text).repeatCount, 1, MAX_REPEAT_COUNT)}
-      min={1}
-      max={MAX_REPEAT_COUNT}
-      onChange={draft.setRepeatCount}
-    />
-  );
   const stripContent = selectStripContent(result, recentFormulas);
   const strip = (
     <FormulaStrip
@@ -78,7 +54,12 @@ export function FormulaSheet({
       isFullWidth={!isLandscapePhone}
       onSelect={(formula) => applyEdit(() => createTextState(formula))}
     >
-      {isCompact && stripContent.variant !== 'suggestion' && repeatStepper}
+      {stripContent.variant !== 'suggestion' && (
+        <RepeatCountStepper
+          repeatCount={splitRepeatPrefix(text).repeatCount}
+          onChange={draft.setRepeatCount}
+        />
+      )}
     </FormulaStrip>
   );
 
@@ -110,6 +91,7 @@ export function FormulaSheet({
             <FormulaField
               text={text}
               requestedSelection={draft.requestedSelection}
+              preservesFocus={draft.preservesFocus}
               isInvalid={isErrorRevealed}
               usesSystemKeyboard={usesSystemKeyboard}
               onChangeText={draft.setText}
@@ -130,7 +112,6 @@ export function FormulaSheet({
             onDelete={() => applyEdit(deleteBackward)}
           />
         )}
-        {!isCompact && repeatStepper}
       </View>
     </Sheet>
   );

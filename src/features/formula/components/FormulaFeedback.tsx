@@ -1,10 +1,11 @@
-import { ScrollView, StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { Text, useWindowDimensions } from 'react-native';
 
 import { AppText, ErrorText } from '@/components';
 import type { ParseResult, TextRange } from '@/core';
 import { useLayoutMode, useTheme } from '@/theme';
 
 import { describePool } from '../logic/describePool';
+import { FeedbackScrollView } from './FeedbackScrollView';
 
 /** Code points shown before the marked range, so that the range starts within one line. */
 const MAX_CONTEXT_LENGTH = 16;
@@ -42,13 +43,7 @@ export function FormulaFeedback({ text, result, isErrorRevealed }: FormulaFeedba
   const { isCompact } = useLayoutMode();
   const { fontScale } = useWindowDimensions();
   return (
-    <ScrollView
-      tabIndex={0}
-      nestedScrollEnabled
-      keyboardShouldPersistTaps="always"
-      style={{ height: (isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale }}
-      contentContainerStyle={styles.content}
-    >
+    <FeedbackScrollView height={(isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale}>
       {!result.ok && isErrorRevealed ? (
         <>
           {text.trim() !== '' && <MarkedExcerpt text={text} range={result.error} />}
@@ -63,10 +58,6 @@ export function FormulaFeedback({ text, result, isErrorRevealed }: FormulaFeedba
           {result.ok ? describePool(result.pool) : result.error.message}
         </AppText>
       )}
-    </ScrollView>
+    </FeedbackScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 2, paddingHorizontal: 4 },
-});

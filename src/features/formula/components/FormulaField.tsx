@@ -8,8 +8,9 @@ import type { TextSelection } from '../logic/textEdits';
 
 interface FormulaFieldProps {
   text: string;
-  /** Each new value focuses the field and moves its selection. */
+  /** Each new value moves the selection and, unless `preservesFocus`, focuses the field. */
   requestedSelection: TextSelection | undefined;
+  preservesFocus: boolean;
   isInvalid: boolean;
   usesSystemKeyboard: boolean;
   onChangeText: (text: string) => void;
@@ -21,6 +22,7 @@ interface FormulaFieldProps {
 export function FormulaField({
   text,
   requestedSelection,
+  preservesFocus,
   isInvalid,
   usesSystemKeyboard,
   onChangeText,
@@ -33,8 +35,8 @@ export function FormulaField({
   const borderColor = isInvalid ? colors.danger : colors.accent;
 
   useEffect(() => {
-    if (requestedSelection) inputRef.current?.focus();
-  }, [requestedSelection]);
+    if (requestedSelection && !preservesFocus) inputRef.current?.focus();
+  }, [requestedSelection, preservesFocus]);
 
   // React DOM reports no selection change after a paste or a drag of the caret by touch. A keypad
   // press blurs a browser's field first, so the selection is read from the element then.

@@ -13,6 +13,8 @@ const dismissedTexts = new WeakMap<Pool, string>();
 interface DraftState extends TextState {
   /** Set by an edit from outside the field, and cleared once the field reports its selection. */
   requestedSelection?: TextSelection;
+  /** True when `requestedSelection` must not take the focus from another control. */
+  preservesFocus?: boolean;
   isErrorRevealed?: boolean;
 }
 
@@ -42,10 +44,15 @@ export function useFormulaDraft(pool: Pool) {
     text,
     result,
     requestedSelection: state.requestedSelection,
+    preservesFocus: state.preservesFocus === true,
     isErrorRevealed: !result.ok && state.isErrorRevealed === true,
 
     setText: (nextText: string) => setState(({ selection }) => ({ text: nextText, selection })),
-    setRepeatCount: (count: number) => setState((current) => replaceRepeatCount(current, count)),
+    setRepeatCount: (count: number) =>
+      setState((current) => {
+        const next = replaceRepeatCount(current, count);
+        return { ...next, requestedSelection: next.selection, preservesFocus: true };
+      }),
     setSelection: (selection: TextSelection) =>
       setState((current) => ({ ...current, selection, requestedSelection: undefined })),
     /** Applies `edit`, then focuses the field at the resulting selection. */
