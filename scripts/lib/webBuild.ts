@@ -1,8 +1,8 @@
 import type { Browser } from '@playwright/test';
 
-import { launchChromium } from '../../scripts/lib/chromium';
-import { WEB_BUILD_DIRECTORY } from '../../scripts/lib/paths';
-import { startStaticServer } from '../../scripts/lib/staticServer';
+import { launchChromium } from './chromium';
+import { WEB_BUILD_DIRECTORY } from './paths';
+import { startStaticServer } from './staticServer';
 
 /** Serves the production web build and runs `task` with a Chromium and the build's URL. */
 export async function runWithWebBuild(task: (browser: Browser, url: string) => Promise<void>) {
