@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import { CustomDiceScreen } from '@/screens/CustomDiceScreen';
 import { FairnessScreen } from '@/screens/FairnessScreen';
@@ -19,7 +20,12 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      // Android destroys the GL context of a detached view.
+      detachInactiveScreens={Platform.OS !== 'android'}
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Roll" component={RollScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

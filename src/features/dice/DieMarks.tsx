@@ -8,8 +8,7 @@ import type { DieFace } from './types';
 interface Badge {
   appliesTo: (die: DieFace) => boolean;
   color: string;
-  /** -1 for the top left corner, 1 for the top right. */
-  side: -1 | 1;
+  corner: readonly [x: number, y: number];
   /** Relative path commands from the badge's centre, in units of its radius. */
   icon: string;
 }
@@ -18,38 +17,44 @@ const BADGES: readonly Badge[] = [
   {
     appliesTo: (die) => die.appearance === 'success',
     color: DIE_COLORS.success,
-    side: 1,
+    corner: [1, -1],
     icon: 'm-0.44 0.04l0.3 0.3l0.56 -0.64',
   },
   {
     appliesTo: (die) => die.appearance === 'failure',
     color: DIE_COLORS.failure,
-    side: 1,
+    corner: [1, -1],
     icon: 'm-0.33 -0.33l0.66 0.66m0 -0.66l-0.66 0.66',
   },
   {
     appliesTo: (die) => die.natural === 20 && !die.marker,
     color: DIE_COLORS.critical,
-    side: -1,
+    corner: [-1, -1],
     icon: 'm0 -0.5l0.29 0.9l-0.77 -0.55l0.96 0l-0.77 0.55z',
   },
   {
     appliesTo: (die) => die.natural === 1 && !die.marker,
     color: DIE_COLORS.failure,
-    side: -1,
+    corner: [-1, -1],
     icon: 'm0 -0.45l0 0.9m-0.38 -0.38l0.38 0.38l0.38 -0.38',
   },
   {
     appliesTo: (die) => die.marker === 'extra',
     color: DIE_COLORS.critical,
-    side: -1,
+    corner: [-1, -1],
     icon: 'm0 -0.5l0 0.56m0 0.42l0 0.02',
   },
   {
     appliesTo: (die) => die.marker === 'held',
     color: DIE_COLORS.held,
-    side: -1,
+    corner: [-1, 1],
     icon: 'm-0.34 0.2l0.68 0m0 -0.2l0 0.4l-0.68 0l0 -0.4l0.68 0m-0.1 0c0.06 -0.68 -0.54 -0.68 -0.48 0',
+  },
+  {
+    appliesTo: (die) => die.isSubtracted === true,
+    color: DIE_COLORS.failure,
+    corner: [1, 1],
+    icon: 'm-0.45 0l0.9 0',
   },
 ];
 
@@ -79,10 +84,12 @@ export function DieMarks({ placements, radius }: DieMarksProps) {
   const badgeOffset = radius * 0.69;
   const struck = placements.filter(({ view }) => view.appearance === 'struck');
 
-  const repeatPath = (path: string, centers: typeof placements, side = 0) =>
-    centers
-      .map(({ x, y }) => `M${x + side * badgeOffset} ${y - Math.abs(side) * badgeOffset}${path}`)
-      .join('');
+  const repeatPath = (
+    path: string,
+    centers: typeof placements,
+    [dx, dy]: Badge['corner'] = [0, 0],
+  ) =>
+    centers.map(({ x, y }) => `M${x + dx * badgeOffset} ${y + dy * badgeOffset}${path}`).join('');
 
   return (
     <>
@@ -96,19 +103,19 @@ export function DieMarks({ placements, radius }: DieMarksProps) {
             strokeLinecap="round"
           />
         ))}
-      {BADGES.map(({ appliesTo, color, side, icon }) => {
+      {BADGES.map(({ appliesTo, color, corner, icon }) => {
         const marked = placements.filter(({ view }) => appliesTo(view));
         if (marked.length === 0) return null;
         return (
           <Fragment key={icon}>
             <Path
-              d={repeatPath(formatCircle(badgeRadius), marked, side)}
+              d={repeatPath(formatCircle(badgeRadius), marked, corner)}
               fill={color}
               stroke={DIE_COLORS.ink}
               strokeWidth={badgeRadius * 0.14}
             />
             <Path
-              d={repeatPath(scalePath(icon, badgeRadius), marked, side)}
+              d={repeatPath(scalePath(icon, badgeRadius), marked, corner)}
               fill="none"
               stroke={DIE_COLORS.ink}
               strokeWidth={badgeRadius * 0.27}

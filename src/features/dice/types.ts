@@ -17,6 +17,7 @@ export interface DieView extends DieKind {
   marker?: 'extra' | 'held';
   /** Set on the only counted D20 of a roll when its face is 20 or 1. */
   natural?: 20 | 1;
+  isSubtracted?: boolean;
 }
 
 /** The part of a `DieView` that decides its look. */

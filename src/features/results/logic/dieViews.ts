@@ -66,6 +66,7 @@ function buildGroupView(
       clusterIndex: groupIndex,
       sides: group.sides,
       isFudge: group.isFudge,
+      isSubtracted: group.sign === -1,
       value: die.value,
       derivation: die.faces ? formatDieFaces(die, group) : null,
       appearance: getAppearance(die, group),

@@ -37,9 +37,9 @@ interface ResultAreaProps {
 /** The bottom of the stage. Its height is fixed, so a result never resizes the tray. */
 export function ResultArea({ isStale, onOpenValues }: ResultAreaProps) {
   const { roll, previousRolls, isRolling } = useStageState((state) => state);
-  const { isCompact, fontScale: systemFontScale } = useLayoutMode();
+  const { isCompact, controlsWidth, fontScale: systemFontScale } = useLayoutMode();
   const fontScale = Math.min(systemFontScale, MAX_STAGE_FONT_SCALE);
-  const [width, handleLayout] = useMeasuredWidth();
+  const [width, handleLayout] = useMeasuredWidth(controlsWidth);
   const landedRoll = isRolling ? null : roll;
   return (
     <View style={styles.area}>

@@ -85,7 +85,9 @@ export function DiceTray(props: DiceTrayProps) {
         <RollTarget label={props.rollLabel} onTap={onRoll} onFlick={handleFlick} />
       )}
       {showsQuickSet && <QuickDiceTargets dice={scene.dice} onQuickRoll={onQuickRoll} />}
-      {showsQuickRow && <QuickDiceRow width={size.width} onQuickRoll={onQuickRoll} />}
+      {showsQuickRow && (
+        <QuickDiceRow width={size.width} onRoll={onRoll} onQuickRoll={onQuickRoll} />
+      )}
     </View>
   );
 }

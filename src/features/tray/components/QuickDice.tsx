@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Touchable } from '@/components';
-import { formatDieName } from '@/core';
+import { Touchable, WHEEL_SCROLL_PROPS } from '@/components';
+import { clampNumber, formatDieName } from '@/core';
 import { DieGlyph } from '@/features/dice';
-import { MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+import { DURATIONS_MS, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
 
 import { QUICK_DICE, type SceneDie } from '../logic/scene';
 
@@ -64,32 +64,53 @@ export function QuickDiceTargets({
   });
 }
 
-/** The small quick-roll set along the tray's bottom edge. */
-export function QuickDiceRow({ width, onQuickRoll }: QuickRollProps & { width: number }) {
-  const fittingCount = width / MIN_TOUCH_SIZE;
-  // A row that overflows ends in half a die, which shows that it scrolls.
-  const visibleCount =
-    fittingCount >= QUICK_DICE.length ? QUICK_DICE.length : Math.round(fittingCount) - 0.5;
-  const itemWidth = Math.min(MAX_ROW_ITEM_WIDTH, width / visibleCount);
+interface QuickDiceRowProps extends QuickRollProps {
+  width: number;
+  /** Rolls the die in the centre again. */
+  onRoll: () => void;
+}
+
+/** The small quick-roll set along the tray's bottom edge. If it overflows, it starts centred. */
+export function QuickDiceRow({ width, onQuickRoll, onRoll }: QuickDiceRowProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const [hasSettled, setHasSettled] = useState(false);
+  const itemWidth = clampNumber(width / QUICK_DICE.length, MIN_TOUCH_SIZE, MAX_ROW_ITEM_WIDTH);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setHasSettled(true), DURATIONS_MS.long);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {QUICK_DICE.map((die) => (
-        <QuickDieButton
-          key={die.key}
-          sides={die.sides}
-          style={{ width: itemWidth }}
-          onQuickRoll={onQuickRoll}
-        >
-          <DieGlyph die={die} size={ROW_GLYPH_SIZE} />
-        </QuickDieButton>
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        {...WHEEL_SCROLL_PROPS}
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(contentWidth) =>
+          scrollRef.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
+        }
+        style={styles.row}
+        contentContainerStyle={styles.rowContent}
+      >
+        {QUICK_DICE.map((die) => (
+          <QuickDieButton
+            key={die.key}
+            sides={die.sides}
+            style={{ width: itemWidth }}
+            onQuickRoll={onQuickRoll}
+          >
+            <DieGlyph die={die} size={ROW_GLYPH_SIZE} />
+          </QuickDieButton>
+        ))}
+      </ScrollView>
+      {/* The row appears under the finger, and a double tap means the die that was just rolled. */}
+      {!hasSettled && (
+        <Pressable aria-hidden tabIndex={-1} onPress={onRoll} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
   );
 }
 

@@ -88,7 +88,9 @@ function selectGrid(items: readonly LayoutItem[], area: Size): Grid {
   const dense = findLargestGrid([items.length], items.length, area);
   if (clusterSizes.length === 1 || items.length < 2 * clusterSizes.length) return dense;
   const clustered = findLargestGrid(clusterSizes, items.length, area);
-  const minCellSize = Math.max(MIN_CLUSTERED_CELL_SIZE, dense.cellSize * MIN_CLUSTERED_FRACTION);
+  // Equal clusters are usually repetitions, which only their position tells apart.
+  const minFraction = new Set(clusterSizes).size === 1 ? 0.5 : MIN_CLUSTERED_FRACTION;
+  const minCellSize = Math.max(MIN_CLUSTERED_CELL_SIZE, dense.cellSize * minFraction);
   return clustered.cellSize >= minCellSize ? clustered : dense;
 }
 
