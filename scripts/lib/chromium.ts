@@ -22,7 +22,7 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath: findChromium(),
     args: [
       // Software WebGL renders the same on machines with and without a GPU.
-      '--use-angle=swiftshader',
+      '--use-angle=swiftshader-webgl',
       '--enable-unsafe-swiftshader',
       '--disable-background-networking',
       '--disable-component-update',
