@@ -1,5 +1,5 @@
 export function isIntegerInRange(value: unknown, min: number, max: number): value is number {
-  return typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max;
+  return typeof value === 'number' && value % 1 === 0 && value >= min && value <= max;
 }
 
 export function clampNumber(value: number, min: number, max: number): number {

@@ -23,16 +23,15 @@ export const STRIKETHROUGH_DELIMITER = '~~';
 
 function formatDice(dice: readonly DieResult[], group: PoolGroup): string {
   const { isFudge } = group;
-  let list = '';
+  const texts = new Array<string>(dice.length);
   for (let index = 0; index < dice.length; index++) {
     const die = dice[index];
     const faces = isFudge || die.faces ? formatDieFaces(die, group) : `${die.value}`;
     const text = die.isExtra ? '!' + faces : faces;
-    if (index > 0) list += ', ';
-    list +=
+    texts[index] =
       die.status === 'counted' ? text : STRIKETHROUGH_DELIMITER + text + STRIKETHROUGH_DELIMITER;
   }
-  return list;
+  return texts.join(', ');
 }
 
 /** True when the text of each die of `group` is its raw draw, which needs no formatting. */

@@ -13,8 +13,10 @@ export function createGroup({ sides, isFudge }: DieKind, count: number, dieId?: 
 }
 
 /** Counts the starting dice of one repetition. */
-export function countDice(pool: Pool): number {
-  return pool.groups.reduce((sum, group) => sum + group.count, 0);
+export function countDice({ groups }: Pick<Pool, 'groups'>): number {
+  let dieCount = 0;
+  for (let index = 0; index < groups.length; index++) dieCount += groups[index].count;
+  return dieCount;
 }
 
 /** True when one more die per repetition would exceed `MAX_DIE_COUNT`. */

@@ -1,6 +1,7 @@
 /** Immutable pool edits. A result may exceed a limit: callers check it with `findPoolFault`. */
-import { createGroup, mergeGroups, supportsD20Mode } from './pool';
-import type { DieKind, GroupRules, Pool, PoolGroup } from './types';
+import { createGroup, isPlainD20, mergeGroups, supportsD20Mode } from './pool';
+import { applyD20Mode } from './rules';
+import type { D20Mode, DieKind, GroupRules, Pool, PoolGroup } from './types';
 
 function normalizeGroup({ sign, rules = {}, ...group }: PoolGroup): PoolGroup {
   const ruleEntries = Object.entries<unknown>({ ...rules }).filter(
@@ -60,4 +61,17 @@ export function setGroupCount(pool: Pool, groupIndex: number, count: number): Po
   return count < 1
     ? removeGroup(pool, groupIndex)
     : replaceGroup(pool, groupIndex, resizeGroup(pool.groups[groupIndex], count));
+}
+
+/**
+ * Returns `pool` in `d20Mode`, or null unless it has one plain D20. Beside other dice the mode
+ * becomes a keep rule, because only a single D20 can carry a mode.
+ */
+export function createD20Variation(pool: Pool, d20Mode: D20Mode): Pool | null {
+  if (!pool.groups.some(isPlainD20)) return null;
+  if (supportsD20Mode(pool)) return { ...pool, d20Mode };
+  const groups = pool.groups.map((group) =>
+    isPlainD20(group) ? applyD20Mode(group, d20Mode) : group,
+  );
+  return { ...pool, groups };
 }

@@ -15,7 +15,7 @@ import { rollFormula } from '@test/rollFormula';
 
 /** Recomputes a total from the text of a breakdown alone, as a player would. */
 function sumBreakdown(breakdown: string): number {
-  const meets = (value: number, condition = '') => {
+  const meetsCondition = (value: number, condition = '') => {
     const target = Number(condition.replace(/\D/g, ''));
     if (condition.startsWith('>')) return value >= target;
     return condition.startsWith('<') ? value <= target : condition !== '' && value === target;
@@ -26,7 +26,9 @@ function sumBreakdown(breakdown: string): number {
     for (const dieText of list.split(', ').filter((text) => !text.startsWith('~~'))) {
       const faces = dieText.replace(/!|\d+→/g, '').split('+');
       const value = faces.reduce((sum, face) => sum + Number(face), 0);
-      const successScore = meets(value, success) ? 1 : -Number(meets(value, failure));
+      const successScore = meetsCondition(value, success)
+        ? 1
+        : -Number(meetsCondition(value, failure));
       total += (sign ? -1 : 1) * (success ? successScore : value);
     }
   }

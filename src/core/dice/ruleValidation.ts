@@ -14,12 +14,6 @@ export interface RuleFault {
   message: string;
 }
 
-function isSatisfiable(condition: Condition, maxValue: number): boolean {
-  return (
-    isIntegerInRange(condition.value, 0, Infinity) && countMatchingValues(condition, maxValue) > 0
-  );
-}
-
 function explodesTooOften(sides: number, threshold: number, rules: GroupRules): boolean {
   const isUniform = !rules.reroll && !rules.minimum;
   if (isUniform) return sides - threshold + 1 > sides / 2;
@@ -33,20 +27,29 @@ function explodesTooOften(sides: number, threshold: number, rules: GroupRules): 
 /** Keeps the canonical text of every valid pool short enough to parse, as its record requires. */
 export const MAX_CONDITION_VALUE = 99_999;
 
-function findConditionValueFault({ success, failure, reroll }: GroupRules): RuleFault | null {
-  const message = `A rule's number can be ${MAX_CONDITION_VALUE} at most.`;
-  if (success && success.value > MAX_CONDITION_VALUE) return { ruleName: 'success', message };
-  if (failure && failure.value > MAX_CONDITION_VALUE) return { ruleName: 'failure', message };
-  return reroll && reroll.condition.value > MAX_CONDITION_VALUE
-    ? { ruleName: 'reroll', message }
-    : null;
+const CONDITION_EFFECTS = {
+  reroll: 'be rerolled',
+  success: 'be a success',
+  failure: 'be a failure',
+};
+
+function findConditionFault(
+  ruleName: keyof typeof CONDITION_EFFECTS,
+  condition: Condition,
+  sides: number,
+  maxValue: number,
+): RuleFault | null {
+  if (!isIntegerInRange(condition.value, 0, MAX_CONDITION_VALUE)) {
+    return { ruleName, message: `A rule's number must be 0 to ${MAX_CONDITION_VALUE}.` };
+  }
+  if (countMatchingValues(condition, maxValue) > 0) return null;
+  return { ruleName, message: `No roll of a D${sides} would ${CONDITION_EFFECTS[ruleName]}.` };
 }
 
 function findDrawRuleFault(sides: number, rules: GroupRules): RuleFault | null {
   const { reroll, minimum, explode } = rules;
-  if (reroll && !isSatisfiable(reroll.condition, sides)) {
-    return { ruleName: 'reroll', message: `No face of a D${sides} would be rerolled.` };
-  }
+  const rerollFault = reroll && findConditionFault('reroll', reroll.condition, sides, sides);
+  if (rerollFault) return rerollFault;
   if (reroll?.mode === 'repeat' && countMatchingValues(reroll.condition, sides) > sides / 2) {
     return {
       ruleName: 'reroll',
@@ -77,13 +80,10 @@ function findScoreRuleFault(sides: number, rules: GroupRules): RuleFault | null 
     return { ruleName: 'failure', message: 'Counting failures needs a success rule too.' };
   }
   const maxValue = getMaxDieValue(sides, rules);
-  if (!isSatisfiable(success, maxValue)) {
-    return { ruleName: 'success', message: `No roll of a D${sides} would be a success.` };
-  }
-  if (failure && !isSatisfiable(failure, maxValue)) {
-    return { ruleName: 'failure', message: `No roll of a D${sides} would be a failure.` };
-  }
-  return null;
+  return (
+    findConditionFault('success', success, sides, maxValue) ??
+    (failure ? findConditionFault('failure', failure, sides, maxValue) : null)
+  );
 }
 
 const SELECTION_RULE_NAMES = ['keepHighest', 'keepLowest', 'dropHighest', 'dropLowest'] as const;
@@ -119,7 +119,6 @@ function findSelectionRuleFault(count: number, rules: GroupRules): RuleFault | n
 export function findRuleFault({ sides, count, rules }: PoolGroup): RuleFault | null {
   if (!rules) return null;
   return (
-    findConditionValueFault(rules) ??
     findScoreRuleFault(sides, rules) ??
     findDrawRuleFault(sides, rules) ??
     (hasSelectionRule(rules) ? findSelectionRuleFault(count, rules) : null)

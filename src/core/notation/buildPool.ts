@@ -1,8 +1,8 @@
 import { formatFormula } from '../dice/formatFormula';
 import { MAX_GROUP_COUNT } from '../dice/limits';
-import { canMergeGroups, countDice, isPlainD20, mergeGroups } from '../dice/pool';
+import { canMergeGroups, countDice, mergeGroups } from '../dice/pool';
+import { createD20Variation } from '../dice/poolEdits';
 import { findAggregateFault, type PoolFault } from '../dice/poolValidation';
-import { applyD20Mode } from '../dice/rules';
 import type { Pool } from '../dice/types';
 import { ParseFailure } from './ParseFailure';
 import type { FormulaSyntax } from './parseFormula';
@@ -52,11 +52,8 @@ function findFaultRange(
 
 /** Rewrites the D20 mode as a keep rule on the pool's plain D20, if it has one. */
 function createD20ModeRewrites(pool: Pool): string[] {
-  if (!pool.groups.some(isPlainD20)) return [];
-  const groups = pool.groups.map((group) =>
-    isPlainD20(group) ? applyD20Mode(group, pool.d20Mode) : group,
-  );
-  return [formatFormula({ ...pool, groups, d20Mode: 'normal' })];
+  const variation = createD20Variation({ ...pool, d20Mode: 'normal' }, pool.d20Mode);
+  return variation ? [formatFormula(variation)] : [];
 }
 
 function createPoolFailure(fault: PoolFault, pool: Pool, syntax: FormulaSyntax): ParseFailure {

@@ -6,7 +6,7 @@ import { ParseFailure } from './ParseFailure';
 import { parseFormula } from './parseFormula';
 import type { ParseResult } from './types';
 
-export const MAX_FORMULA_LENGTH = 500;
+const MAX_FORMULA_LENGTH = 500;
 
 /** Each ambiguity in a text doubles its readings, so the search for suggestions is bounded. */
 const MAX_REWRITE_COUNT = 64;

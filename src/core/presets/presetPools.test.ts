@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { parsePool } from '@test/parsePool';
 import { createPoolArbitrary, PROPERTY_OPTIONS } from '@test/poolArbitraries';
 
-import { findPoolFault, formatFormula, type D20Mode } from '../dice';
-import { createD20Variation, doublePoolDice } from './presetPools';
+import { createD20Variation, findPoolFault, formatFormula, type D20Mode } from '../dice';
+import { doublePoolDice } from './presetPools';
 
 test.each<[string, D20Mode, string | null]>([
   ['1d20 + 7', 'advantage', '1d20 + 7 (adv)'],

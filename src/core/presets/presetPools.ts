@@ -1,6 +1,5 @@
 /** The pool of a preset, and its variations. */
 import { formatGroup } from '../dice/formatFormula';
-import { isPlainD20, supportsD20Mode } from '../dice/pool';
 import { normalizePool } from '../dice/poolEdits';
 import { applyD20Mode } from '../dice/rules';
 import type { D20Mode, Pool, PoolGroup } from '../dice/types';
@@ -11,19 +10,6 @@ export function getPresetPool({ formula }: PresetContent): Pool {
   const result = parseNotation(formula);
   if (!result.ok) throw new Error(`preset formula must be valid notation, got "${formula}"`);
   return result.pool;
-}
-
-/**
- * Returns `pool` in `d20Mode`, or null unless it has one plain D20. Beside other dice the mode
- * becomes a keep rule, because only a single D20 can carry a mode.
- */
-export function createD20Variation(pool: Pool, d20Mode: D20Mode): Pool | null {
-  if (!pool.groups.some(isPlainD20)) return null;
-  if (supportsD20Mode(pool)) return { ...pool, d20Mode };
-  const groups = pool.groups.map((group) =>
-    isPlainD20(group) ? applyD20Mode(group, d20Mode) : group,
-  );
-  return { ...pool, groups };
 }
 
 function doubleGroup({ count, rules = {}, ...group }: PoolGroup): PoolGroup {

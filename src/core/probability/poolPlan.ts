@@ -1,5 +1,5 @@
-import { applyD20Mode, getDropCounts, NO_RULES } from '../dice/rules';
-import type { GroupRules, Pool, PoolGroup } from '../dice/types';
+import { applyD20Mode, getDropCounts, hasSelectionRule, NO_RULES } from '../dice/rules';
+import type { Pool, PoolGroup } from '../dice/types';
 import { listFaces } from './convolution';
 import {
   createDieModel,
@@ -28,10 +28,6 @@ export interface PoolPlan {
   range: TotalRange;
   /** True when the plan omits cases of negligible probability. */
   omitsCases: boolean;
-}
-
-function hasSelectionRule(rules: GroupRules): boolean {
-  return !!(rules.keepHighest ?? rules.keepLowest ?? rules.dropHighest ?? rules.dropLowest);
 }
 
 function* modelSeparateExplosions(group: PoolGroup, values: DrawFaces): Steps<GroupModel> {
