@@ -18,6 +18,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Every screen draws its own header. */
 const SCREEN_OPTIONS = { headerShown: false };
 
+// With inline requires, `getComponent` defers a screen's modules until it is opened.
 function TabNavigator() {
   return (
     <Tab.Navigator
@@ -27,8 +28,8 @@ function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Roll" component={RollScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -37,9 +38,9 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="CustomDice" component={CustomDiceScreen} />
-      <Stack.Screen name="Presets" component={PresetsScreen} />
-      <Stack.Screen name="Fairness" component={FairnessScreen} />
+      <Stack.Screen name="CustomDice" getComponent={() => CustomDiceScreen} />
+      <Stack.Screen name="Presets" getComponent={() => PresetsScreen} />
+      <Stack.Screen name="Fairness" getComponent={() => FairnessScreen} />
     </Stack.Navigator>
   );
 }

@@ -20,7 +20,7 @@ export function CustomDiceManager() {
     <>
       <FlatList
         data={newestFirstDice}
-        initialNumToRender={4}
+        initialNumToRender={1}
         maxToRenderPerBatch={3}
         updateCellsBatchingPeriod={16}
         windowSize={3}

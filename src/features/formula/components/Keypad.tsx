@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, RepeatButton, Touchable, useSurfaceStyle, type SurfaceKind } from '@/components';
-import { FONT_FAMILIES, useLayoutMode, useTheme, type ColorRole, type TextVariant } from '@/theme';
+import {
+  FONT_FAMILIES,
+  MIN_TOUCH_SIZE,
+  useLayoutMode,
+  useTheme,
+  type ColorRole,
+  type TextVariant,
+} from '@/theme';
 
 import { BACKSPACE_TOKEN, getKeypadKey, KEYPAD_LAYOUTS, type KeypadKey } from '../logic/keypadKeys';
 
@@ -74,25 +81,28 @@ interface KeypadProps {
 
 export function Keypad({ layout, onInsert, onDelete }: KeypadProps) {
   const { isCompact } = useLayoutMode();
+  // The rows reserve their height, and the keys mount after the task that opens the sheet.
+  const areKeysMounted = useDeferredValue(true, false);
   return (
     <View role="group" aria-label="Dice keypad" style={styles.keypad}>
       {KEYPAD_LAYOUTS[layout].map((tokens) => (
         <View key={tokens[0]} style={[styles.row, !isCompact && styles.regularRow]}>
-          {tokens.map((token) =>
-            token === BACKSPACE_TOKEN ? (
-              <KeyCell key={token} surface="surfaceRaised">
-                <RepeatButton
-                  icon="backspace-outline"
-                  label="Backspace"
-                  color="accent"
-                  onStep={onDelete}
-                  style={styles.key}
-                />
-              </KeyCell>
-            ) : (
-              <TokenKey key={token} token={token} onInsert={onInsert} />
-            ),
-          )}
+          {areKeysMounted &&
+            tokens.map((token) =>
+              token === BACKSPACE_TOKEN ? (
+                <KeyCell key={token} surface="surfaceRaised">
+                  <RepeatButton
+                    icon="backspace-outline"
+                    label="Backspace"
+                    color="accent"
+                    onStep={onDelete}
+                    style={styles.key}
+                  />
+                </KeyCell>
+              ) : (
+                <TokenKey key={token} token={token} onInsert={onInsert} />
+              ),
+            )}
         </View>
       ))}
     </View>
@@ -101,7 +111,7 @@ export function Keypad({ layout, onInsert, onDelete }: KeypadProps) {
 
 const styles = StyleSheet.create({
   keypad: { marginHorizontal: -KEY_INSET },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
   regularRow: { minHeight: 52 },
   cell: { flex: 1 },
   keyBackground: { position: 'absolute', inset: KEY_INSET, borderRadius: KEY_RADIUS },

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
@@ -36,6 +36,8 @@ export function HistoryList({ records, onReroll }: HistoryListProps) {
       ),
     );
 
+  // The rows render in slices, after the task that opens the screen.
+  if (!useDeferredValue(true, false)) return null;
   return (
     <FlatList
       ref={listRef}

@@ -1,13 +1,20 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
+import { AppText, Icon, Touchable, useIncrementalCount, useSurfaceStyle } from '@/components';
 import type { RollResult } from '@/core';
 import { DieGlyph } from '@/features/dice';
 import { RADII } from '@/theme';
 
-import { buildGroupViews, describeDie, type RolledDieView } from '../logic/dieViews';
+import {
+  buildGroupViews,
+  describeDie,
+  type GroupView,
+  type RolledDieView,
+} from '../logic/dieViews';
 
 const MAX_LARGE_DIE_COUNT = 4;
+const BATCH_SIZE = 40;
 
 interface DieCellProps {
   die: RolledDieView;
@@ -53,17 +60,21 @@ function DieCell({ die, size, isSelected, onToggle }: DieCellProps) {
   );
 }
 
-interface ResultDiceProps {
-  result: RollResult;
+const MemoizedDieCell = memo(DieCell);
+
+interface DieGroupsProps {
+  groups: readonly GroupView[];
   selection?: readonly RolledDieView[];
   /** Makes each die a checkbox. */
   onToggle?: DieCellProps['onToggle'];
 }
 
-/** Every die of a result, by group. */
-export function ResultDice({ result, selection = [], onToggle }: ResultDiceProps) {
-  const groups = buildGroupViews(result);
+function DieGroups({ groups, selection, onToggle }: DieGroupsProps) {
   const size = groups.every(({ dice }) => dice.length <= MAX_LARGE_DIE_COUNT) ? 60 : 44;
+  const allDice = groups.flatMap(({ dice }) => dice);
+  const mountedDice = new Set(allDice.slice(0, useIncrementalCount(allDice.length, BATCH_SIZE)));
+  const selectedKeys = new Set(selection?.map(({ key }) => key));
+  const placeholderStyle = { width: size + 2, height: size + 2 };
   return groups.map(({ title, subtotal, dice }, groupIndex) => (
     <View key={groupIndex} style={styles.group}>
       {groups.length > 1 && (
@@ -75,18 +86,30 @@ export function ResultDice({ result, selection = [], onToggle }: ResultDiceProps
         </View>
       )}
       <View style={styles.grid}>
-        {dice.map((die) => (
-          <DieCell
-            key={die.key}
-            die={die}
-            size={size}
-            isSelected={selection.some(({ key }) => key === die.key)}
-            onToggle={onToggle}
-          />
-        ))}
+        {dice.map((die) =>
+          mountedDice.has(die) ? (
+            <MemoizedDieCell
+              key={die.key}
+              die={die}
+              size={size}
+              isSelected={selectedKeys.has(die.key)}
+              onToggle={onToggle}
+            />
+          ) : (
+            <View key={die.key} style={placeholderStyle} />
+          ),
+        )}
       </View>
     </View>
   ));
+}
+
+/** Every die of a result, by group. */
+export function ResultDice({
+  result,
+  ...props
+}: Omit<DieGroupsProps, 'groups'> & { result: RollResult }) {
+  return <DieGroups groups={buildGroupViews(result)} {...props} />;
 }
 
 const styles = StyleSheet.create({

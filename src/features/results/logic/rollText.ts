@@ -74,8 +74,9 @@ export function fitBreakdown(roll: RollContent, maxLength: number): string {
   const candidates = (
     roll.results.length > 1 ? listRepeatBreakdowns(roll) : listResultBreakdowns(roll.results[0])
   ).filter((text) => text !== null);
-  const fits = (text: string) => text.replaceAll(STRIKETHROUGH_DELIMITER, '').length <= maxLength;
-  return candidates.find(fits) ?? candidates[candidates.length - 1];
+  const fitsMaxLength = (text: string) =>
+    text.replaceAll(STRIKETHROUGH_DELIMITER, '').length <= maxLength;
+  return candidates.find(fitsMaxLength) ?? candidates[candidates.length - 1];
 }
 
 export interface ResultNote {
