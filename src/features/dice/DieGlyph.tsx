@@ -31,7 +31,7 @@ export function DieGlyph({ die, size }: DieGlyphProps) {
   const hasNumeral = numeralPath !== '';
 
   return (
-    <Svg width={size} height={size} aria-hidden>
+    <Svg width={Math.ceil(size)} height={Math.ceil(size)} aria-hidden>
       <G
         transform={`translate(${radius} ${radius}) scale(${radius / (GLYPH_RADIUS + edgeWidth)})`}
         strokeLinejoin="round"

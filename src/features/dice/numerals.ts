@@ -20,7 +20,7 @@ function getLegibleHeight(radius: number): number {
   return clampNumber(radius * 0.76, 9, 12);
 }
 
-const OVERFLOW_BOX = { width: 1.72, height: 0.92 };
+const OVERFLOW_BOX = { width: 1.62, height: 0.92 };
 const FUDGE_SYMBOLS = ['-', '0', '+'];
 
 function formatNumeral({ sides, isFudge, value }: DieFace): string {

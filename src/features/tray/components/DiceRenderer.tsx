@@ -31,8 +31,8 @@ export function DiceRenderer({ prefers3d, isVisible, ...rendererProps }: DiceRen
 
   useEffect(() => {
     if (!prefers3d || isMoving || glStatus !== 'deferred') return;
-    const timer = setTimeout(() => setGlStatus('allowed'), GL_LOAD_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setGlStatus('allowed'), GL_LOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [prefers3d, isMoving, glStatus]);
 
   const handleFailure = () => {

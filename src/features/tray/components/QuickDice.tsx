@@ -11,6 +11,8 @@ import { QUICK_DICE, type SceneDie } from '../logic/scene';
 export const QUICK_ROW_HEIGHT = MIN_TOUCH_SIZE;
 const ROW_GLYPH_SIZE = 36;
 const MAX_ROW_ITEM_WIDTH = 56;
+/** D4 to D20 and an edge of each neighbour; half of the D100 would read as "10". */
+const OVERFLOWING_VISIBLE_COUNT = 6.7;
 
 interface QuickRollProps {
   onQuickRoll: (sides: number) => void;
@@ -74,7 +76,9 @@ interface QuickDiceRowProps extends QuickRollProps {
 export function QuickDiceRow({ width, onQuickRoll, onRoll }: QuickDiceRowProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [hasSettled, setHasSettled] = useState(false);
-  const itemWidth = clampNumber(width / QUICK_DICE.length, MIN_TOUCH_SIZE, MAX_ROW_ITEM_WIDTH);
+  const hasOverflow = width < QUICK_DICE.length * MIN_TOUCH_SIZE;
+  const visibleCount = hasOverflow ? OVERFLOWING_VISIBLE_COUNT : QUICK_DICE.length;
+  const itemWidth = clampNumber(width / visibleCount, MIN_TOUCH_SIZE, MAX_ROW_ITEM_WIDTH);
 
   useEffect(() => {
     const timeoutId = setTimeout(() => setHasSettled(true), DURATIONS_MS.long);

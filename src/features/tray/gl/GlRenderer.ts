@@ -13,7 +13,7 @@ import {
   WebGLRenderer,
 } from 'three';
 
-import { clampNumber, STANDARD_SIDES, type DieKind } from '@/core';
+import { STANDARD_SIDES, type DieKind } from '@/core';
 import { parseColor } from '@/features/dice/dieStyle';
 import { getDieShape } from '@/features/dice/shapes';
 import type { ColorScheme } from '@/theme/colors';
@@ -27,8 +27,6 @@ import { DIE_SHADER } from './dieShader';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
 import { SHADOW_SHADER } from './shadowShader';
 
-/** A smaller advance of the clock belongs to the display frame that is already drawn. */
-const MIN_TIME_STEP = 0.005;
 /** In points. */
 const MIN_DETAILED_RADIUS = 17;
 
@@ -82,10 +80,10 @@ export class GlRenderer {
   private readonly dieMaterial = this.createDieMaterial({});
   private readonly lowDetailMaterial = this.createDieMaterial({ LOW_DETAIL: true });
   private dice: readonly SceneDie[] = [];
-  private isLowDetail = false;
   private shadow = DIE_SHADOWS.dark;
   private startTime = 0;
   private drawnTime = 0;
+  private skipsNextTick = false;
 
   constructor(private readonly gl: ExpoWebGLRenderingContext) {
     // three rejects a WebGL 1 context on the web; native reports OpenGL ES 2 by this property.
@@ -139,8 +137,10 @@ export class GlRenderer {
 
   private loadDice(dice: readonly SceneDie[]): void {
     this.dice = dice;
-    this.isLowDetail = dice.some(({ radius }) => radius < MIN_DETAILED_RADIUS);
-    const dieMaterial = this.isLowDetail ? this.lowDetailMaterial : this.dieMaterial;
+    const isLowDetail = dice.some(({ radius }) => radius < MIN_DETAILED_RADIUS);
+    // Small, closely packed dice cover their shadows, which would double the cost of a frame.
+    this.shadowMaterial.visible = !isLowDetail;
+    const dieMaterial = isLowDetail ? this.lowDetailMaterial : this.dieMaterial;
     const dieBatches = dice.map(({ view }) => this.getBatch(view));
     for (const batch of this.batches.values()) {
       const batchDice = dice.filter((_, index) => dieBatches[index] === batch);
@@ -154,12 +154,16 @@ export class GlRenderer {
     this.shadow = DIE_SHADOWS[scheme];
     this.uniforms.traySize.value = [size.width, size.height];
     this.startTime = scene.motion.startTime;
+    this.skipsNextTick = isMoving;
     this.drawFrame(isMoving ? Math.max(this.startTime, this.drawnTime) : this.startTime + 1);
   }
 
   /** The clock never runs backwards, so a late frame of an ended motion is ignored. */
   advanceClock(time: number): void {
-    if (time > this.drawnTime + MIN_TIME_STEP) this.drawFrame(time);
+    if (time <= this.drawnTime) return;
+    // The first tick of a motion belongs to the display frame that `showScene` has drawn.
+    if (!this.skipsNextTick) this.drawFrame(time);
+    this.skipsNextTick = false;
   }
 
   private drawFrame(time: number): void {
@@ -167,11 +171,8 @@ export class GlRenderer {
     this.drawnTime = time;
     const progress = time - this.startTime;
     for (const batch of this.batches.values()) batch.updateInstances(progress);
-    // Many small dice hide their shadows in flight, so that pass runs only as they stop.
-    const shadowFade = this.isLowDetail ? clampNumber(10 * progress - 9, 0, 1) : 1;
     const { color, opacity } = this.shadow;
-    this.shadowMaterial.visible = shadowFade > 0;
-    this.uniforms.shadowColor.value = [...parseColor(color), opacity * shadowFade];
+    this.uniforms.shadowColor.value = [...parseColor(color), opacity];
     this.uniforms.pixelRatio.value = drawingBufferWidth / this.uniforms.traySize.value[0];
     this.renderer.setViewport(0, 0, drawingBufferWidth, drawingBufferHeight);
     this.renderer.render(this.root, this.camera);

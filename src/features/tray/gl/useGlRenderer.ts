@@ -8,13 +8,13 @@ function scheduleSteps(steps: readonly (() => void)[], onError: () => void): () 
   const runStep = (index: number) => {
     try {
       steps[index]();
-      if (index + 1 < steps.length) timer = setTimeout(() => runStep(index + 1));
+      if (index + 1 < steps.length) timeoutId = setTimeout(() => runStep(index + 1));
     } catch {
       onError();
     }
   };
-  let timer = setTimeout(() => runStep(0));
-  return () => clearTimeout(timer);
+  let timeoutId = setTimeout(() => runStep(0));
+  return () => clearTimeout(timeoutId);
 }
 
 /** Builds a renderer for each context given to `setContext`. It is null until it can draw. */
@@ -28,7 +28,7 @@ export function useGlRenderer(canDraw: boolean, onFailure: () => void) {
   useEffect(() => {
     if (!context.gl || renderer || !canDraw) return;
     // Android destroys a context without an event; its methods then return undefined.
-    if (!context.gl.getContextAttributes()) return;
+    if (!context.gl.getParameter(context.gl.VERSION)) return;
     const created = new GlRenderer(context.gl);
     const publishRenderer = () => setPrepared({ context, renderer: created });
     return scheduleSteps([...created.listWarmUpSteps(), publishRenderer], () => reportFailure());
