@@ -18,7 +18,7 @@ function getBounds(locator: Locator) {
   return locator.evaluate((element) => element.getBoundingClientRect().toJSON() as DOMRect);
 }
 
-function overlaps(first: DOMRect, second: DOMRect): boolean {
+function hasOverlap(first: DOMRect, second: DOMRect): boolean {
   const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);
   const height = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
   return width > 1 && height > 1;
@@ -34,6 +34,7 @@ for (const { width, height, isSplit } of VIEWPORTS) {
     await rollTypedFormula(page, FULL_POOL);
 
     const breakdown = page.getByTestId('roll-breakdown');
+    if (!isSplit) await expect(breakdown).toHaveText(/^(\d+\D+){8}999/);
     const parts = [
       getButton(page, /^Throw /),
       page.getByTestId('roll-total'),
@@ -50,7 +51,7 @@ for (const { width, height, isSplit } of VIEWPORTS) {
       for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
       const bounds = await Promise.all(parts.map(getBounds));
       const overlapCounts = bounds.map(
-        (box) => bounds.filter((other) => overlaps(box, other)).length,
+        (box) => bounds.filter((other) => hasOverlap(box, other)).length,
       );
       expect(overlapCounts).toEqual(bounds.map(() => 1));
       expect(bounds[0].height).toBeGreaterThanOrEqual(150);

@@ -4,13 +4,11 @@ import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 
 import { BACKDROP, DIE, DIE_CENTER_Y, LOGO, MONOCHROME_LOGO } from './lib/logo';
-import { PROJECT_DIRECTORY } from './lib/paths';
+import { FONT_PATH, PROJECT_DIRECTORY } from './lib/paths';
 
 /** Android keeps a circle of 66/108 of an adaptive icon, and browsers 80% of a maskable one. */
 const ADAPTIVE_SCALE = 0.66;
 const MASKABLE_SCALE = 0.88;
-
-const FONT_PATH = require.resolve('@expo-google-fonts/figtree/900Black/Figtree_900Black.ttf');
 
 function scaleFragment(fragment: string, scale: number): string {
   return `<g transform="scale(${scale})">${fragment}</g>`;

@@ -4,7 +4,7 @@ import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-export function findChromium(): string {
+function findChromium(): string {
   const environment: NodeJS.Dict<string> = process.env;
   const executablePath =
     environment.CHROMIUM_PATH ??

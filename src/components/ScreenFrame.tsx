@@ -7,6 +7,7 @@ import { MAX_CONTENT_WIDTH } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useBrowserBack } from './useBrowserBack';
+import { useFocusReturn } from './useFocusReturn';
 
 interface ScreenFrameProps {
   title: string;
@@ -28,6 +29,7 @@ export function ScreenFrame({
 }: ScreenFrameProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   useBrowserBack(onBack);
+  useFocusReturn(onBack !== undefined);
   const insetStyle = {
     paddingTop: top,
     paddingBottom: onBack ? bottom : 0,

@@ -38,9 +38,10 @@ export function StepperField({
   ...inputProps
 }: StepperFieldProps) {
   const { fontScale } = useLayoutMode();
-  const width = MIN_TOUCH_SIZE * fontScale;
+  // Without a width, Yoga measures a row that has a growing child as all of the available width.
+  const width = MIN_TOUCH_SIZE * (2 + fontScale);
   return (
-    <View style={[styles.stepper, useSurfaceStyle('surfaceRaised'), style]}>
+    <View style={[styles.stepper, useSurfaceStyle('surfaceRaised'), { width }, style]}>
       {showsPlusSign && (
         <AppText aria-hidden variant="strong" style={styles.plusSign}>
           +{FIGURE_SPACE.repeat(inputProps.value.length + 1)}
@@ -70,7 +71,7 @@ export function StepperField({
         keyboardType="number-pad"
         returnKeyType="done"
         selectTextOnFocus
-        style={[styles.input, styles.overBorder, { width }]}
+        style={[styles.input, styles.overBorder]}
         {...inputProps}
       />
       <RepeatButton
@@ -96,7 +97,8 @@ const styles = StyleSheet.create({
   signKey: { paddingHorizontal: 0, paddingVertical: 0 },
   overBorder: { margin: -1 },
   input: {
-    flexGrow: 1,
+    flex: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     borderRadius: 8,

@@ -1,19 +1,49 @@
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme } from '@/theme';
 
 export interface ThemedTextInputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 }
 
 /** Mobile Safari zooms the page when a field with a smaller font takes focus. */
 const INPUT_FONT_SIZE = 16;
 
-export function ThemedTextInput({ style, ...props }: ThemedTextInputProps) {
+/** An Android `Modal` gains the window focus after it mounts, and shows no keyboard before. */
+const ANDROID_FOCUS_DELAY_MS = 150;
+
+export function ThemedTextInput({
+  ref,
+  autoFocus,
+  onFocus,
+  style,
+  ...props
+}: ThemedTextInputProps) {
   const { colors, scheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  const [delaysFocus] = useState(autoFocus === true && Platform.OS === 'android');
+  useEffect(() => {
+    if (!delaysFocus) return;
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [delaysFocus]);
+
+  const handleFocus: TextInputProps['onFocus'] = (event) => {
+    // iOS applies `selectTextOnFocus` to the `focus` command only, not to a tap.
+    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, props.value?.length ?? 0);
+    }
+    onFocus?.(event);
+  };
+
   return (
     <TextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !delaysFocus}
+      onFocus={handleFocus}
       autoComplete="off"
       disableFullscreenUI
       keyboardAppearance={scheme}

@@ -1,7 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable, useSurfaceStyle, type IconName } from '@/components';
+import {
+  AppText,
+  Icon,
+  Touchable,
+  useBrowserBack,
+  useSurfaceStyle,
+  type IconName,
+} from '@/components';
 import type { TabRoutes } from '@/screens/routes';
 import { MAX_CONTENT_WIDTH, RADII, useLayoutMode, useTheme } from '@/theme';
 
@@ -15,6 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const { isCompact, isSplit } = useLayoutMode();
   const activePillStyle = useSurfaceStyle('surfaceSelected');
+  useBrowserBack(state.index > 0 ? () => navigation.navigate('Roll') : undefined);
   const barStyle = {
     paddingBottom: insets.bottom,
     backgroundColor: colors.surface,

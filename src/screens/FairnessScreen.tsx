@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { ScreenFrame } from '@/components';
 import { FairnessReport } from '@/features/fairness';
 
+import { useAppNavigation } from './routes';
+
 export function FairnessScreen() {
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   return (
     <ScreenFrame title="Fairness" onBack={() => navigation.goBack()}>
       <FairnessReport />

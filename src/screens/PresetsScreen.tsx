@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { ScreenFrame } from '@/components';
 import { PresetManager } from '@/features/presets';
 
+import { useAppNavigation } from './routes';
+
 export function PresetsScreen() {
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   return (
     <ScreenFrame title="Saved rolls" onBack={() => navigation.goBack()}>
       <PresetManager />

@@ -10,7 +10,11 @@ export function createFileTransfer(): FileTransfer {
   const deleteExports = () => {
     if (exportDirectory.exists) exportDirectory.delete();
   };
-  deleteExports();
+  try {
+    deleteExports();
+  } catch {
+    // A failed cleanup must not stop the app from starting; the next export repeats it.
+  }
 
   return {
     async exportTextFile(fileName, text) {

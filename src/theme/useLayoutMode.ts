@@ -9,6 +9,7 @@ const MIN_TWO_ROW_SPLIT_HEIGHT = 340;
 const MIN_EXPANDED_HEIGHT = 640;
 const MIN_TABLET_WIDTH = 700;
 const MIN_LANDSCAPE_WIDTH = 540;
+const MIN_UNZOOMED_WIDTH = 320;
 const MIN_LARGE_FONT_SCALE = 1.2;
 
 export interface LayoutMode {
@@ -18,7 +19,7 @@ export interface LayoutMode {
   isCompact: boolean;
   /** The split layout has spare height above the control panel. */
   isExpanded: boolean;
-  /** The system text size is large enough that fixed rows must wrap or scroll. */
+  /** The system text size or the page zoom is large enough that fixed rows must wrap or scroll. */
   hasLargeText: boolean;
   /** The system text scale, limited to [1, MAX_FONT_SCALE]. */
   fontScale: number;
@@ -37,7 +38,7 @@ export function useLayoutMode(): LayoutMode {
   const safeHeight = height - top - bottom;
   const isCompact = safeHeight < minHeight;
   const splitWidth = Math.min(Math.max((width - left - right) / 2, 320), 440);
-  const hasLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
+  const hasLargeText = fontScale >= MIN_LARGE_FONT_SCALE || width < MIN_UNZOOMED_WIDTH;
   return {
     isSplit,
     isCompact,

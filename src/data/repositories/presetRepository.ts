@@ -10,7 +10,7 @@ import {
 } from '@/core';
 
 import { decodeEveryItem, decodeItems, isId, isObject } from './guards';
-import type { Repository } from './repository';
+import { countUtf8Bytes, type Repository } from './repository';
 
 const DEFAULT_COLLECTIONS: readonly PresetCollection[] = [
   { id: 'default', name: 'My rolls', presets: [] },
@@ -52,7 +52,7 @@ export function decodePresetCollection(json: unknown): PresetCollection | null {
 
 /** True when the stored JSON of `collections` is larger than 1.5 MB in UTF-8. */
 export function exceedsPresetStorageLimit(collections: readonly PresetCollection[]): boolean {
-  return new TextEncoder().encode(JSON.stringify(collections)).length > MAX_PRESET_BYTE_COUNT;
+  return countUtf8Bytes(JSON.stringify(collections)) > MAX_PRESET_BYTE_COUNT;
 }
 
 /** The value always holds at least one collection. */

@@ -11,6 +11,10 @@ export interface Repository<Value> {
 /** Android writes a storage row of any size, but cannot read one above 2 MiB. */
 export const MAX_ROW_BYTE_COUNT = 2_000_000;
 
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 export function exceedsRowLimit(text: string): boolean {
-  return new TextEncoder().encode(text).length > MAX_ROW_BYTE_COUNT;
+  return countUtf8Bytes(text) > MAX_ROW_BYTE_COUNT;
 }

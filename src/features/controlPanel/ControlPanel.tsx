@@ -47,7 +47,7 @@ export function ControlPanel({
             options={PANEL_VIEW_OPTIONS}
             value={panelView}
             onChange={(view) => updateSettings({ panelView: view })}
-            style={styles.viewSwitch}
+            style={{ minWidth: 132 * Math.max(1, 0.65 * fontScale) }}
           />
           {showsPresets ? (
             presetToolbar
@@ -65,7 +65,12 @@ export function ControlPanel({
         </View>
       )}
       {showsPresets ? (
-        <View style={[{ gap: gutter }, fillsColumn ? styles.fill : { height: bodyHeight }]}>
+        <View
+          style={[
+            { gap: gutter },
+            fillsColumn ? styles.fill : { height: bodyHeight, flexShrink: 1 },
+          ]}
+        >
           {isCompact && <View style={styles.row}>{presetToolbar}</View>}
           <PresetGrid />
         </View>
@@ -82,7 +87,6 @@ export function ControlPanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panel: { overflow: 'hidden', borderRadius: RADII.large },
+  panel: { flexShrink: 1, overflow: 'hidden', borderRadius: RADII.large },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  viewSwitch: { minWidth: 132 },
 });

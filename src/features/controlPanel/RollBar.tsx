@@ -30,7 +30,7 @@ export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
             testID="presets-segment"
             role="switch"
             aria-checked={showsPresets}
-            icon={showsPresets ? 'bookmarks' : 'bookmarks-outline'}
+            icon={showsPresets ? 'dice-outline' : 'list'}
             label="Saved"
             variant={showsPresets ? 'accent' : 'neutral'}
             onPress={() => updateSettings({ panelView: showsPresets ? 'dice' : 'presets' })}
@@ -56,9 +56,9 @@ export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 8 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   regularBar: { minHeight: 56 },
-  rollButton: { flex: 1, paddingHorizontal: 4 },
+  rollButton: { flexGrow: 1, flexBasis: 80, paddingHorizontal: 4 },
   idleRollButton: { opacity: 0.7 },
   rollLabel: { fontSize: 18, lineHeight: 22, letterSpacing: 2, textTransform: 'uppercase' },
 });

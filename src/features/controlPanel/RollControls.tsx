@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useActions, useSetting } from '@/data';
+import { useActions, usePoolState, useSetting } from '@/data';
 import { RecentRolls } from '@/features/history';
 import { useLayoutMode } from '@/theme';
 
@@ -18,9 +18,10 @@ interface RollControlsProps {
 
 /** The control panel, the Roll button and the sheets that they open. */
 export function RollControls(props: RollControlsProps) {
-  const { commitModifierDraft, rollCurrentPool } = useActions();
+  const { commitModifierDraft, rollCurrentPool, rollStageDice } = useActions();
   const { hasLargeText, isExpanded } = useLayoutMode();
   const panelView = useSetting('panelView');
+  const isPoolEmpty = usePoolState(({ pool }) => pool.groups.length === 0);
   const [sheet, setSheet] = useState<PoolSheet | null>(null);
 
   const openSheet = (newSheet: PoolSheet) => {
@@ -30,7 +31,7 @@ export function RollControls(props: RollControlsProps) {
   const openFormulaSheet = () => openSheet({ kind: 'formula' });
   useRollShortcuts({
     isEnabled: useIsFocused(),
-    onRoll: rollCurrentPool,
+    onRoll: isPoolEmpty ? rollStageDice : rollCurrentPool,
     onOpenFormula: openFormulaSheet,
   });
 
@@ -38,7 +39,7 @@ export function RollControls(props: RollControlsProps) {
   return (
     <>
       {isExpanded && panelView === 'dice' && <RecentRolls />}
-      {hasLargeText ? (
+      {hasLargeText && panelView === 'dice' ? (
         <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled" style={styles.scroller}>
           {panel}
         </ScrollView>

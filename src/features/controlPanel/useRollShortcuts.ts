@@ -4,5 +4,5 @@ export interface RollShortcuts {
   onOpenFormula: () => void;
 }
 
-/** Phones deliver no global key events to React Native, so only the web twin has shortcuts. */
+/** Phones deliver no global key events to React Native, so only the web has shortcuts. */
 export const useRollShortcuts: (shortcuts: RollShortcuts) => void = () => undefined;

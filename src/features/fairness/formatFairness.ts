@@ -1,4 +1,4 @@
-import { getFaceValue, type DieKind } from '@/core';
+import { formatDieValue, getFaceValue, type DieKind } from '@/core';
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
@@ -14,6 +14,5 @@ export function formatRollCount(drawCount: number): string {
 
 /** Returns the number on the face at `faceIndex`; a Fudge face carries its sign. */
 export function formatFace(faceIndex: number, kind: DieKind): string {
-  const value = getFaceValue(faceIndex + 1, kind);
-  return kind.isFudge && value > 0 ? `+${value}` : `${value}`;
+  return formatDieValue(getFaceValue(faceIndex + 1, kind), kind);
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { Button, ConfirmDialog, ErrorText, Sheet } from '@/components';
 
@@ -16,11 +16,16 @@ interface FormSheetProps {
 
 export function FormSheet({ title, error, isDirty, onSubmit, onClose, children }: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
+  const confirmDiscard = () => {
+    // On iOS the keyboard would stay up, over the dialog.
+    if (Platform.OS === 'ios') Keyboard.dismiss();
+    setIsConfirming(true);
+  };
   return (
     <>
       <Sheet
         title={title}
-        onClose={isDirty ? () => setIsConfirming(true) : onClose}
+        onClose={isDirty ? confirmDiscard : onClose}
         footer={
           <>
             {error ? <ErrorText style={styles.error}>{error}</ErrorText> : null}

@@ -1,4 +1,4 @@
-import { Text, useWindowDimensions } from 'react-native';
+import { Text } from 'react-native';
 
 import { AppText, ErrorText } from '@/components';
 import type { ParseResult, TextRange } from '@/core';
@@ -40,8 +40,7 @@ interface FormulaFeedbackProps {
 
 /** The reading of a formula, or its error. The height is reserved, so the keypad never moves. */
 export function FormulaFeedback({ text, result, isErrorRevealed }: FormulaFeedbackProps) {
-  const { isCompact } = useLayoutMode();
-  const { fontScale } = useWindowDimensions();
+  const { isCompact, fontScale } = useLayoutMode();
   return (
     <FeedbackScrollView height={(isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale}>
       {!result.ok && isErrorRevealed ? (

@@ -42,6 +42,5 @@ export function RepeatCountStepper({ repeatCount, onChange }: RepeatCountStepper
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.pill },
   button: { margin: -1 },
-  // Overlaps the buttons' padding without reducing their touch targets.
-  label: { alignItems: 'center', marginHorizontal: -8, pointerEvents: 'none' },
+  label: { alignItems: 'center' },
 });

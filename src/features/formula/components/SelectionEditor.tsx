@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components';
 import type { GroupRules } from '@/core';
 import { IntegerStepper } from '@/features/forms/IntegerStepper';
+import { useLayoutMode } from '@/theme';
 
 import { RuleSection } from './RuleSection';
 import type { RuleEditorProps } from './types';
@@ -53,6 +54,7 @@ export function SelectionEditor({ group: { count, rules }, onChange }: RuleEdito
     Keep: { ...NO_SELECTION, keepHighest: Math.max(1, count - 1) },
     Drop: { ...NO_SELECTION, dropLowest: 1 },
   };
+  const { fontScale } = useLayoutMode();
   return (
     <RuleSection
       label="Keep or drop"
@@ -68,7 +70,7 @@ export function SelectionEditor({ group: { count, rules }, onChange }: RuleEdito
               options={ACTION_OPTIONS}
               value={mode.action}
               onChange={(action) => onChange(action === mode.action ? {} : defaultPatches[action])}
-              style={styles.control}
+              style={{ flexGrow: 1, flexBasis: 96 * fontScale }}
             />
             <SegmentedControl
               label={`${mode.action} which dice`}
@@ -82,7 +84,7 @@ export function SelectionEditor({ group: { count, rules }, onChange }: RuleEdito
                   createModePatch(nextMode, 1),
                 )
               }
-              style={styles.control}
+              style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 * fontScale }}
             />
           </View>
           {mode.ruleNames.map((name) => (
@@ -103,5 +105,4 @@ export function SelectionEditor({ group: { count, rules }, onChange }: RuleEdito
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  control: { flexGrow: 1 },
 });

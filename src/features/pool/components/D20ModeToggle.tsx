@@ -23,7 +23,8 @@ export function D20ModeToggle() {
   const { setD20Mode } = useActions();
   const d20Mode = usePoolState(({ pool }) => pool.d20Mode);
   const isEnabled = usePoolState(({ pool }) => supportsD20Mode(pool));
-  const isNarrow = useLayoutMode().controlsWidth < MIN_FULL_LABEL_WIDTH;
+  const { controlsWidth, fontScale } = useLayoutMode();
+  const isNarrow = controlsWidth < MIN_FULL_LABEL_WIDTH;
   return (
     <SegmentedControl
       label="D20 mode"
@@ -32,7 +33,8 @@ export function D20ModeToggle() {
       onChange={setD20Mode}
       disabled={!isEnabled}
       textVariant={isNarrow ? 'captionStrong' : 'small'}
-      style={styles.toggle}
+      // Yoga needs a basis to keep this control on the modifier's line.
+      style={[styles.toggle, { flexBasis: (isNarrow ? 144 : 205) * fontScale }]}
     />
   );
 }

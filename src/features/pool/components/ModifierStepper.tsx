@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 import { StepperField } from '@/components';
 import { MAX_MODIFIER, toggleSign } from '@/core';
@@ -16,6 +16,15 @@ export function ModifierStepper() {
   useEffect(() => {
     if (!isEditing) inputRef.current?.blur();
   }, [isEditing]);
+
+  // Neither Android's Back key, which hides the keyboard, nor an unmount blurs the field.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', commitModifierDraft);
+    return () => {
+      subscription.remove();
+      commitModifierDraft();
+    };
+  }, [commitModifierDraft]);
 
   return (
     <StepperField

@@ -38,7 +38,7 @@ function Tile({ caption, isSelected, children, style, ...props }: TileProps) {
 }
 
 function countMatchingDice(pool: Pool, die: PaletteDie): number {
-  return countDice({ ...pool, groups: pool.groups.filter((group) => isSameDieKind(group, die)) });
+  return countDice({ groups: pool.groups.filter((group) => isSameDieKind(group, die)) });
 }
 
 export function DieTile({ die }: { die: PaletteDie }) {

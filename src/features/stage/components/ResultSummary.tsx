@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { AppText, Touchable } from '@/components';
 import { STRIKETHROUGH_DELIMITER } from '@/core';
@@ -47,7 +47,7 @@ export function ResultSummary({
 
   const notes = layout.notes.length > 0 && (
     <AppText
-      variant={variants.notes}
+      variant={layout.hasLongNotes ? COMPACT_VARIANTS.notes : variants.notes}
       maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
       numberOfLines={layout.noteLineCount}
       style={styles.shrinking}
@@ -66,7 +66,7 @@ export function ResultSummary({
       color="textSecondary"
       maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
       numberOfLines={layout.breakdownLineCount}
-      style={!isInline && styles.centeredText}
+      style={[styles.balancedText, !isInline && styles.centeredText]}
     >
       <BreakdownText testID="roll-breakdown" text={layout.breakdown} />
       {layout.showsLink && (
@@ -76,7 +76,11 @@ export function ResultSummary({
   );
 
   const spokenBreakdown = layout.breakdown.replaceAll(STRIKETHROUGH_DELIMITER, '');
-  const regularRowStyle = { height: 64 * fontScale, marginHorizontal: PREVIOUS_TOTALS_WIDTH };
+  const regularRowStyle = {
+    height: 64 * fontScale,
+    marginLeft: layout.hasLongNotes ? 0 : PREVIOUS_TOTALS_WIDTH,
+    marginRight: PREVIOUS_TOTALS_WIDTH,
+  };
   return (
     <Touchable
       aria-label={`${describeRoll(roll)}. ${spokenBreakdown}. Show all dice`}
@@ -120,6 +124,7 @@ const styles = StyleSheet.create({
   },
   shrinking: { flexShrink: 1 },
   inlineDetails: { flex: 1 },
+  balancedText: Platform.select<object>({ web: { textWrap: 'balance' }, default: {} }),
   centeredText: { textAlign: 'center' },
   link: { fontFamily: FONT_FAMILIES.bold },
 });

@@ -1,5 +1,5 @@
 import { startTransition, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
 import { useCustomDice, usePoolState, useSetting, useStageState } from '@/data';
@@ -27,6 +27,12 @@ export function Stage() {
   );
   const { roll, isRolling } = stage;
 
+  // An overlay avoids only a keyboard that appears after it. The transition renders it in slices.
+  const openSheet = (showSheet: () => void) => {
+    Keyboard.dismiss();
+    startTransition(showSheet);
+  };
+
   return (
     <View testID="stage" style={[styles.stage, { borderColor: colors.borderAccent }]}>
       <StageBackground />
@@ -45,14 +51,14 @@ export function Stage() {
           <OddsLine
             {...oddsSubject}
             isPaused={isRolling}
-            onPress={() => setOddsSheetSubject(oddsSubject)}
+            onPress={() => openSheet(() => setOddsSheetSubject(oddsSubject))}
           />
         )}
       </View>
       <StageTray />
       <ResultArea
         isStale={isResultStale}
-        onOpenValues={() => startTransition(() => setIsValuesSheetOpen(true))}
+        onOpenValues={() => openSheet(() => setIsValuesSheetOpen(true))}
       />
       {isValuesSheetOpen && roll && (
         <ValuesSheet

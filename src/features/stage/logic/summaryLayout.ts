@@ -33,6 +33,8 @@ export interface SummaryLayout {
   totalText: string;
   totalFontSize: number;
   notes: readonly ResultNote[];
+  /** The notes need small type and the full width beside the total. */
+  hasLongNotes: boolean;
   noteLineCount: number;
   breakdown: string;
   breakdownLineCount: number;
@@ -63,9 +65,13 @@ export function computeSummaryLayout(
   const rowWidth = width - PREVIOUS_TOTALS_WIDTH * (isCompact ? 1 : 2);
   const inlineWidth = isInline ? totalText.length * DIGIT_WIDTH_EM * totalFontSize + TOTAL_GAP : 0;
   const lineLength = (isCompact ? rowWidth - inlineWidth : width) / characterWidth;
+  const hasLongNotes = notesLength > lineLength;
   // In the compact layout the notes and the breakdown share three lines.
-  const breakdownLineCount = isCompact && (isRepeat || notesLength > lineLength) ? 1 : 2;
-  const maxLength = lineLength * breakdownLineCount;
+  let lineCapacity = isCompact && (isRepeat || hasLongNotes) ? 1 : 2;
+  const omitsSubtotals = fitBreakdown(roll, lineLength * lineCapacity) === fitBreakdown(roll, 0);
+  if (isInline && notes.length === 0 && omitsSubtotals) lineCapacity = 2.5;
+  const breakdownLineCount = Math.ceil(lineCapacity);
+  const maxLength = lineLength * lineCapacity;
   const showsLink = !isInline && fitBreakdown(roll, maxLength) !== formatBreakdown(roll.results[0]);
 
   return {
@@ -75,7 +81,8 @@ export function computeSummaryLayout(
       ? fitRepeatFontSize(totalText, rowWidth - notesLength * characterWidth, isCompact ? 36 : 64)
       : totalFontSize,
     notes,
-    noteLineCount: isCompact ? 3 - breakdownLineCount : 3,
+    hasLongNotes,
+    noteLineCount: isCompact ? 3 - breakdownLineCount : 3 + Number(hasLongNotes),
     breakdown: fitBreakdown(roll, maxLength - (showsLink ? LINK_LENGTH : 0)),
     breakdownLineCount,
     showsLink,
