@@ -21,7 +21,7 @@ const FORMULAS_BY_NAME = {
 
 /** In order: each scene continues from the one before. */
 const SCENES: ((page: Page) => Promise<void>)[] = [
-  (page) => rollTypedFormula(page, 'd20 + d12 + d8 + 2d6 + 2'),
+  (page) => rollTypedFormula(page, 'd20 + d12 + 2d6 + 2'),
   async (page) => {
     await page.emulateMedia({ colorScheme: 'light' });
     await page.getByTestId('presets-segment').click();

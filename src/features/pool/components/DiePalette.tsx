@@ -65,6 +65,7 @@ function PaletteList({ onOpenCustomDice, scrollProps, width, listRef }: PaletteL
           ref={listRef}
           data={columns}
           contentOffset={{ x: initialOffset, y: 0 }}
+          initialNumToRender={16 / rowCount}
           windowSize={3}
           maxToRenderPerBatch={4}
           getItemLayout={(_, index) => ({ index, length: stride, offset: stride * index })}
