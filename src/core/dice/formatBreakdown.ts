@@ -34,11 +34,6 @@ function formatDice(dice: readonly DieResult[], group: PoolGroup): string {
   return texts.join(', ');
 }
 
-/** True when the text of each die of `group` is its raw draw, which needs no formatting. */
-function showsRawDraws(group: PoolGroup): boolean {
-  return hasRawDrawValues(group) && !(group.rules && hasSelectionRule(group.rules));
-}
-
 /** Returns `success` or `successes` for a success count, and null for a sum. */
 export function getTotalUnit({ pool, total }: Pick<RollResult, 'pool' | 'total'>): string | null {
   if (!countsSuccesses(pool)) return null;
@@ -55,8 +50,11 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
 export function formatBreakdown(result: RollResult): string {
   const sum = formatSum(result.pool, (group, groupIndex) => {
     const { draws, dice } = result.groups[groupIndex];
-    const isPlain = result.pool.d20Mode === 'normal' && showsRawDraws(group);
-    return `${formatGroup(group)} [${isPlain ? draws.join(', ') : formatDice(dice, group)}]`;
+    const showsRawDraws =
+      hasRawDrawValues(group) &&
+      result.pool.d20Mode === 'normal' &&
+      !(group.rules && hasSelectionRule(group.rules));
+    return `${formatGroup(group)} [${showsRawDraws ? draws.join(', ') : formatDice(dice, group)}]`;
   });
   return `${sum}${D20_MODE_SUFFIXES[result.pool.d20Mode]} = ${formatTotal(result)}`;
 }

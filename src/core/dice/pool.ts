@@ -5,11 +5,12 @@ export const EMPTY_POOL: Pool = { groups: [], modifier: 0, d20Mode: 'normal' };
 
 export const FUDGE_DIE: DieKind = { sides: 3, isFudge: true };
 
+const STANDARD_DIE_IDS = new Map(STANDARD_SIDES.map((sides) => [sides, `std-${sides}`]));
+
 /** Creates a group without rules. A size with no saved `DieType` gets the id `sides-<n>`. */
 export function createGroup({ sides, isFudge }: DieKind, count: number, dieId?: string): PoolGroup {
   if (isFudge) return { dieId: 'std-F', sides, count, isFudge };
-  const prefix = STANDARD_SIDES.includes(sides) ? 'std' : 'sides';
-  return { dieId: dieId ?? `${prefix}-${sides}`, sides, count };
+  return { dieId: dieId ?? STANDARD_DIE_IDS.get(sides) ?? `sides-${sides}`, sides, count };
 }
 
 /** Counts the starting dice of one repetition. */
@@ -54,5 +55,8 @@ export function supportsD20Mode({ groups }: Pool): boolean {
 
 /** True when the total is a number of successes: every group has a success rule. */
 export function countsSuccesses({ groups }: Pool): boolean {
-  return groups.length > 0 && groups.every((group) => group.rules?.success);
+  for (let index = 0; index < groups.length; index++) {
+    if (!groups[index].rules?.success) return false;
+  }
+  return groups.length > 0;
 }

@@ -19,6 +19,7 @@ import {
   pickBackup,
   selectImportChanges,
 } from '.';
+import { DEFAULT_SETTINGS } from '../repositories/settingsRepository';
 
 async function startApp(storedValues: Record<string, unknown> = {}, unreadableKey?: string) {
   const storage = new MemoryStorage(storedValues);
@@ -158,7 +159,8 @@ describe('a shared collection', () => {
       rolls: [],
       presets,
     });
-    expect(readStoredValues(app.storage)).toEqual({ presets });
+    const settings = { ...DEFAULT_SETTINGS, activeCollectionId: presets[0].id };
+    expect(readStoredValues(app.storage)).toEqual({ presets, settings });
   });
 
   test.each([

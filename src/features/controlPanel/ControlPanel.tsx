@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, SegmentedControl, type SegmentOption } from '@/components';
@@ -76,7 +77,9 @@ export function ControlPanel({
         </View>
       ) : (
         <PoolEditor
-          onEditGroup={(groupIndex) => onOpenSheet({ kind: 'group', groupIndex })}
+          onEditGroup={(groupIndex) =>
+            startTransition(() => onOpenSheet({ kind: 'group', groupIndex }))
+          }
           onEditRepeat={openFormulaSheet}
           onOpenCustomDice={onOpenCustomDice}
         />

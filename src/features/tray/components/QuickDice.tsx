@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Touchable, WHEEL_SCROLL_PROPS } from '@/components';
@@ -75,6 +75,8 @@ interface QuickDiceRowProps extends QuickRollProps {
 /** The small quick-roll set along the tray's bottom edge. If it overflows, it starts centred. */
 export function QuickDiceRow({ width, onQuickRoll, onRoll }: QuickDiceRowProps) {
   const scrollRef = useRef<ScrollView>(null);
+  // The drawings mount after the task that starts the first quick roll.
+  const areGlyphsMounted = useDeferredValue(true, false);
   const [hasSettled, setHasSettled] = useState(false);
   const hasOverflow = width < QUICK_DICE.length * MIN_TOUCH_SIZE;
   const visibleCount = hasOverflow ? OVERFLOWING_VISIBLE_COUNT : QUICK_DICE.length;
@@ -106,7 +108,7 @@ export function QuickDiceRow({ width, onQuickRoll, onRoll }: QuickDiceRowProps) 
             style={{ width: itemWidth }}
             onQuickRoll={onQuickRoll}
           >
-            <DieGlyph die={die} size={ROW_GLYPH_SIZE} />
+            {areGlyphsMounted && <DieGlyph die={die} size={ROW_GLYPH_SIZE} />}
           </QuickDieButton>
         ))}
       </ScrollView>

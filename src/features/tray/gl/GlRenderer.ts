@@ -161,8 +161,8 @@ export class GlRenderer {
   /** The clock never runs backwards, so a late frame of an ended motion is ignored. */
   advanceClock(time: number): void {
     if (time <= this.drawnTime) return;
-    // The first tick of a motion belongs to the display frame that `showScene` has drawn.
-    if (!this.skipsNextTick) this.drawFrame(time);
+    // `showScene` draws the display frames of a motion's first and last ticks.
+    if (!this.skipsNextTick && time < this.startTime + 1) this.drawFrame(time);
     this.skipsNextTick = false;
   }
 
