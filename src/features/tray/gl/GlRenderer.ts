@@ -21,7 +21,8 @@ import { DIE_SHADOWS } from '@/theme/dieColors';
 
 import { listFaceValues } from '../logic/orientation';
 import type { Size } from '../logic/restLayout';
-import type { Scene, SceneDie } from '../logic/scene';
+import { QUICK_DICE, type Scene, type SceneDie } from '../logic/scene';
+import { STATIONARY_TRAJECTORY } from '../logic/trajectory';
 import { DieBatch } from './DieBatch';
 import { DIE_SHADER } from './dieShader';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
@@ -29,6 +30,17 @@ import { SHADOW_SHADER } from './shadowShader';
 
 /** In points. */
 const MIN_DETAILED_RADIUS = 17;
+
+/** Outside the tray, and small enough for the low-detail material. */
+const WARM_UP_DIE: SceneDie = {
+  view: QUICK_DICE[0],
+  x: -100,
+  y: -100,
+  radius: 1,
+  jitter: { x: 0, y: 0 },
+  angle: 0,
+  trajectory: STATIONARY_TRAJECTORY,
+};
 
 function createAtlasTexture(): DataTexture {
   const { base64, cellSize } = DIGIT_ATLAS;
@@ -121,6 +133,11 @@ export class GlRenderer {
       // The driver compiles while the meshes are built; reading the uniforms then waits for it.
       ...STANDARD_SIDES.map((sides) => () => this.getBatch({ sides })),
       ...materials.map((_, index) => () => this.renderer.info.programs?.[index].getUniforms()),
+      // A driver builds a material's pipeline at its first draw.
+      () => {
+        this.loadDice([WARM_UP_DIE]);
+        this.drawFrame(0);
+      },
     ];
   }
 
