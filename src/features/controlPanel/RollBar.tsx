@@ -16,7 +16,7 @@ export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
     ({ pool, modifierDraft }) => pool.modifier !== 0 || modifierDraft !== null,
   );
   return (
-    <View style={[styles.bar, !isCompact && styles.regularBar]}>
+    <View style={styles.bar}>
       <ClearButton
         testID="clear-pool-button"
         label={isCompact ? 'Clear' : 'Clear pool'}
@@ -48,7 +48,11 @@ export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
         variant="primary"
         label="Roll"
         onPress={rollCurrentPool}
-        style={[styles.rollButton, !canRoll && styles.idleRollButton]}
+        style={[
+          styles.rollButton,
+          !isCompact && styles.regularRollButton,
+          !canRoll && styles.idleRollButton,
+        ]}
         labelStyle={styles.rollLabel}
       />
     </View>
@@ -57,7 +61,7 @@ export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  regularBar: { minHeight: 56 },
+  regularRollButton: { minHeight: 56 },
   rollButton: { flexGrow: 1, flexBasis: 80, paddingHorizontal: 4 },
   idleRollButton: { opacity: 0.7 },
   rollLabel: { fontSize: 18, lineHeight: 22, letterSpacing: 2, textTransform: 'uppercase' },
