@@ -31,7 +31,7 @@ export function createPoolActions(stores: Stores) {
     stores.pool.setState({ message: { text, kind } });
   }
 
-  /** The only writer of the pool. Refuses an invalid `pool` with an inline message. */
+  /** Applies and stores a pool edit. Refuses an invalid `pool` with an inline message. */
   function setPool(pool: Pool, overrides?: Partial<PoolState>): boolean {
     const fault = findPoolFault(pool);
     if (fault) {

@@ -68,8 +68,11 @@ export function computeSummaryLayout(
   const hasLongNotes = notesLength > lineLength;
   // In the compact layout the notes and the breakdown share three lines.
   let lineCapacity = isCompact && (isRepeat || hasLongNotes) ? 1 : 2;
-  const omitsSubtotals = fitBreakdown(roll, lineLength * lineCapacity) === fitBreakdown(roll, 0);
-  if (isInline && notes.length === 0 && omitsSubtotals) lineCapacity = 2.5;
+  const needsThirdLine =
+    isInline &&
+    notes.length === 0 &&
+    fitBreakdown(roll, lineLength * lineCapacity) === fitBreakdown(roll, 0);
+  if (needsThirdLine) lineCapacity = 2.5;
   const breakdownLineCount = Math.ceil(lineCapacity);
   const maxLength = lineLength * lineCapacity;
   const showsLink = !isInline && fitBreakdown(roll, maxLength) !== formatBreakdown(roll.results[0]);
