@@ -6,7 +6,7 @@ const typescriptEslint = require('typescript-eslint');
 const ALLOWED_LAYER_IMPORTS = {
   core: [],
   theme: [],
-  components: ['theme'],
+  components: ['theme', 'core/numbers.ts'],
   services: ['core'],
   data: ['services', 'core'],
   features: ['data', 'services', 'core', 'components', 'theme'],

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components';
+import { AppText, IntegerStepper } from '@/components';
 import { countTotals, formatDieName, getFaceValue } from '@/core';
 import { sumCounts, type DieTally } from '@/core/fairness';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
 import { BarChart } from '@/features/probability/BarChart';
 import { splitIntoBins } from '@/features/probability/chartLayout';
 import { useLayoutMode, useTheme } from '@/theme';

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, SegmentedControl, Sheet } from '@/components';
+import { AppText, Button, IntegerStepper, SegmentedControl, Sheet } from '@/components';
 import { formatDieName, type Pool, type PoolGroup } from '@/core';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
 import { useTheme } from '@/theme';
 
 import { ExplodeEditor, MinimumEditor, RerollEditor } from './components/DrawRuleEditors';

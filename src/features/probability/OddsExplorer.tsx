@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, useAnnouncement } from '@/components';
+import { AppText, IntegerStepper, useAnnouncement } from '@/components';
 import {
   countsSuccesses,
   countTotals,
@@ -12,7 +12,6 @@ import {
   type Pool,
   type PoolDistribution,
 } from '@/core';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
 import { useTheme } from '@/theme';
 
 import { BarChart } from './BarChart';

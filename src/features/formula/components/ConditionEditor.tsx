@@ -1,6 +1,5 @@
-import { SegmentedControl } from '@/components';
+import { IntegerStepper, SegmentedControl } from '@/components';
 import type { Condition } from '@/core';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
 
 interface ConditionEditorProps {
   label: string;

@@ -1,7 +1,6 @@
 /** Editors of the rules that apply to each draw. */
-import { SegmentedControl } from '@/components';
+import { IntegerStepper, SegmentedControl } from '@/components';
 import type { GroupRules } from '@/core';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
 
 import { ConditionEditor } from './ConditionEditor';
 import { RuleSection } from './RuleSection';

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components';
+import { IntegerStepper, SegmentedControl } from '@/components';
 import type { GroupRules } from '@/core';
-import { IntegerStepper } from '@/features/forms/IntegerStepper';
 import { useLayoutMode } from '@/theme';
 
 import { RuleSection } from './RuleSection';

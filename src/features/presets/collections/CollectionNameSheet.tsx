@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { FormSheet } from '@/components';
 import { findNameError, PRESET_STORAGE_FULL_MESSAGE, type PresetCollection } from '@/core';
 import { useActions } from '@/data';
 
 import { FormField } from '../FormField';
-import { FormSheet } from '../FormSheet';
 
 interface CollectionNameSheetProps {
   /** The collection to rename. Without it, the sheet creates one. */

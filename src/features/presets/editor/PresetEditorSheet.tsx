@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { AppText, Button } from '@/components';
+import { AppText, Button, FormSheet } from '@/components';
 import {
   findNameError,
   formatPresetForm,
@@ -15,7 +15,6 @@ import { useActions, usePresetCollections } from '@/data';
 import { CollectionSelector } from '../collections/CollectionSelector';
 import { useActiveCollection } from '../collections/useActiveCollection';
 import { FormField } from '../FormField';
-import { FormSheet } from '../FormSheet';
 import { OutcomesField } from './OutcomesField';
 import { PresetFormulaField } from './PresetFormulaField';
 

@@ -1,10 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmDialog, SCREEN_CONTENT_STYLE } from '@/components';
+import {
+  Button,
+  ConfirmDialog,
+  MenuSheet,
+  SCREEN_CONTENT_STYLE,
+  type MenuItem,
+} from '@/components';
 
 import { AutoScrollList } from '../AutoScrollList';
-import { MenuSheet, type MenuItem } from '../MenuSheet';
 import { ManagedRow, type ManagedItem } from './ManagedRow';
 
 interface ManagedListProps<Item> {

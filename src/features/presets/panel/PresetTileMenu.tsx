@@ -1,7 +1,7 @@
+import { MenuSheet, type MenuItem } from '@/components';
 import { findPoolFault, formatFormula, getPresetPool, type Preset } from '@/core';
 import { useActions } from '@/data';
 
-import { MenuSheet, type MenuItem } from '../MenuSheet';
 import { OutcomeTable } from '../OutcomeTable';
 import { listVariations } from './listVariations';
 

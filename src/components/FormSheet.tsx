@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { Button, ConfirmDialog, ErrorText, Sheet } from '@/components';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ErrorText } from './ErrorText';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, Sheet, type ListRowProps } from '@/components';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Sheet } from './Sheet';
 
 export interface MenuItem extends Pick<
   ListRowProps,

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ErrorText, StepperField } from '@/components';
-import { clampNumber, parseInteger } from '@/core';
+import { clampNumber, parseInteger } from '@/core/numbers';
+
+import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
+import { StepperField } from './StepperField';
 
 interface IntegerStepperProps {
   label: string;
