@@ -7,7 +7,7 @@ import { findNameError } from './presetValidation';
 import type { PresetContent } from './types';
 
 /** The text of each field. */
-export type PresetForm = Record<keyof PresetContent, string>;
+export type PresetForm = Record<'name' | 'formula' | 'outcomes', string>;
 
 export type PresetFormResult =
   { ok: true; content: PresetContent } | { ok: false; invalidField: keyof PresetForm };

@@ -1,7 +1,7 @@
-import type { Pool } from '@/core';
+import { isIntegerInRange, type Pool } from '@/core';
 
 import { decodePool } from './decodePool';
-import { isId, isObject, isOneOf } from './guards';
+import { isId, isIntegerArray, isObject, isOneOf } from './guards';
 import type { Repository } from './repository';
 
 const DEFAULT_SWITCHES = {
@@ -19,18 +19,39 @@ export type SwitchName = keyof typeof DEFAULT_SWITCHES;
 export interface Settings extends Record<SwitchName, boolean> {
   theme: 'light' | 'dark' | 'system';
   lastPool: Pool | null;
+  /** The preset that `lastPool` was loaded from. */
+  lastPresetId: string | null;
+  /** The step of that preset; null for its first roll. */
+  lastStepIndex: number | null;
+  /** The outcome rules chosen for `lastPool`, in place of its preset's. */
+  lastOutcomeRules: string | null;
   /** The selected side of the control panel's Dice | Saved switch. */
   panelView: 'dice' | 'presets';
   /** Null, or an id that no longer exists, selects the first collection. */
   activeCollectionId: string | null;
+  /** The bonuses that are switched on, in any collection. */
+  activeBonusIds: readonly string[];
+  /** Null, or an unknown id, selects the default dice set. */
+  diceSetId: string | null;
+  /** Newest first. */
+  recentTargets: readonly number[];
+  /** The one-time hints that have been shown. */
+  seenHintIds: readonly string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   ...DEFAULT_SWITCHES,
   lastPool: null,
+  lastPresetId: null,
+  lastStepIndex: null,
+  lastOutcomeRules: null,
   panelView: 'dice',
   activeCollectionId: null,
+  activeBonusIds: [],
+  diceSetId: null,
+  recentTargets: [],
+  seenHintIds: [],
 };
 
 function decodeSettings(json: unknown): Settings | null {
@@ -38,7 +59,20 @@ function decodeSettings(json: unknown): Settings | null {
   const settings = { ...DEFAULT_SETTINGS, lastPool: decodePool(json.lastPool) };
   if (isOneOf(json.theme, ['light', 'dark'])) settings.theme = json.theme;
   if (json.panelView === 'presets') settings.panelView = json.panelView;
-  if (isId(json.activeCollectionId)) settings.activeCollectionId = json.activeCollectionId;
+  if (isIntegerInRange(json.lastStepIndex, 0, Infinity))
+    settings.lastStepIndex = json.lastStepIndex;
+  if (typeof json.lastOutcomeRules === 'string') settings.lastOutcomeRules = json.lastOutcomeRules;
+  if (isIntegerArray(json.recentTargets, -Infinity, Infinity)) {
+    settings.recentTargets = json.recentTargets;
+  }
+  for (const name of ['lastPresetId', 'activeCollectionId', 'diceSetId'] as const) {
+    const value = json[name];
+    if (isId(value)) settings[name] = value;
+  }
+  for (const name of ['activeBonusIds', 'seenHintIds'] as const) {
+    const value = json[name];
+    if (Array.isArray(value)) settings[name] = value.filter(isId);
+  }
   for (const name of Object.keys(DEFAULT_SWITCHES) as SwitchName[]) {
     const value = json[name];
     if (typeof value === 'boolean') settings[name] = value;

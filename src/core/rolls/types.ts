@@ -1,0 +1,26 @@
+import type { RollResult } from '../dice/types';
+import type { RollOutcome } from '../outcomes/types';
+import type { CriticalEffect } from '../presets/types';
+
+/** What a roll came from. Every field is absent on a hand-built roll. A record stores them all. */
+export interface RollSource {
+  presetId?: string;
+  presetName?: string;
+  /** Present on a step: its index in `Preset.steps`. */
+  stepIndex?: number;
+  stepName?: string;
+  /** Present on a step that continues a roll: the id of that roll's first record. */
+  previousRecordId?: string;
+  /** Present when the roll was doubled. */
+  criticalEffect?: CriticalEffect;
+  bonusNames?: readonly string[];
+}
+
+/** One repetition of a roll, with everything that is displayed or stored about it. */
+export interface RollEntry {
+  result: RollResult;
+  outcome: RollOutcome;
+  source: RollSource;
+  /** Present in a repeated roll; `index` is zero-based. */
+  repetition?: { index: number; count: number };
+}
