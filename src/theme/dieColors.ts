@@ -31,3 +31,15 @@ export const DIE_SHADOWS = {
   dark: { color: '#010106', opacity: 0.8 },
   light: { color: '#3F2A0C', opacity: 0.5 },
 };
+
+/** Per label: the body of its dice, and a swatch for text that shows on both themes' surfaces. */
+export const LABEL_COLORS = [
+  { body: '#0D7280', swatch: '#12909F' },
+  { body: '#A9530C', swatch: '#C9660F' },
+  { body: '#2550B0', swatch: '#4673DD' },
+  { body: '#96217E', swatch: '#C53FA8' },
+  { body: '#3F7415', swatch: '#4E8F1B' },
+  { body: '#5632B4', swatch: '#8563E3' },
+  { body: '#A31F3A', swatch: '#D8435F' },
+  { body: '#756410', swatch: '#937E14' },
+] as const;

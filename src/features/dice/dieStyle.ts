@@ -1,4 +1,4 @@
-import { DIE_BODY_COLORS, DIE_COLORS } from '@/theme/dieColors';
+import { DIE_BODY_COLORS, DIE_COLORS, LABEL_COLORS } from '@/theme/dieColors';
 
 import { getDieShape } from './shapes';
 import type { DieFace } from './types';
@@ -32,4 +32,9 @@ export function parseColor(color: string): Vector {
 export function mixColors(from: string, to: string, fraction: number): string {
   const channels = mixVectors(parseColor(from), parseColor(to), fraction);
   return `rgb(${channels.map((channel) => Math.round(channel * 255)).join(',')})`;
+}
+
+/** Returns the colour of the swatch that ties a label's subtotal to its dice. */
+export function getLabelColor(labelIndex: number): string {
+  return LABEL_COLORS[labelIndex % LABEL_COLORS.length].swatch;
 }

@@ -1,2 +1,3 @@
 export { DieGlyph } from './DieGlyph';
-export type { DieView } from './types';
+export { getLabelColor } from './dieStyle';
+export type { DieFace, DieView } from './types';

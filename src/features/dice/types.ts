@@ -17,7 +17,13 @@ export interface DieView extends DieKind {
   marker?: 'extra' | 'held';
   /** Set on the only counted D20 of a roll when its face is 20 or 1. */
   natural?: 20 | 1;
+  /** Set on a natural 20 or 1, and on the dice that decide a critical or a fumble. */
+  accent?: 'critical' | 'fumble';
   isSubtracted?: boolean;
+  /** The index of the die's label in its formula. It selects the body colour. */
+  labelIndex?: number;
+  /** The die is rolled for the target. Such dice follow the others of their repetition. */
+  isTarget?: boolean;
 }
 
 /** The part of a `DieView` that decides its look. */

@@ -1,1 +1,2 @@
 export { DiceTray } from './components/DiceTray';
+export type { ClusterCaption } from './types';

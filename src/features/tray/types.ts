@@ -1,13 +1,26 @@
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { DieView } from '@/features/dice/types';
+import type { IconName } from '@/components';
+import type { DieView } from '@/features/dice';
+import type { ColorRole } from '@/theme';
 
 import type { Size } from './logic/restLayout';
 import type { Scene } from './logic/scene';
 
+/** Shown with one repetition's dice once they are at rest. */
+export interface ClusterCaption {
+  /** The repetition's number, from 1. */
+  number: number;
+  total: number;
+  /** The mark of the repetition's grade. Its colour also applies to `total`. */
+  mark?: { icon: IconName; color: ColorRole };
+}
+
 export interface DiceTrayProps {
   /** In display order. The tray draws the first 200 and "+N" for the rest. */
   dice: readonly DieView[];
+  /** For a repeated roll: one caption per repetition, indexed by `DieView.clusterIndex`. */
+  captions?: readonly ClusterCaption[];
   /** Changes with every roll; null while `dice` are unrolled. */
   rollId: string | null;
   /** True from the tap until `onLanded`. When it turns false earlier, the dice jump to rest. */
@@ -26,7 +39,8 @@ export interface DiceTrayProps {
   onRoll: () => void;
   onQuickRoll: (sides: number) => void;
   /** Called once when the animation of `rollId` reaches its end. */
-  onLanded: (rollId: string) => void;
+  onAnimationEnd?: (rollId: string) => void;
+  onLanded?: (rollId: string) => void;
 }
 
 export interface RendererProps {

@@ -37,7 +37,11 @@ export function DiceTray(props: DiceTrayProps) {
     motionLevel: isAnimationEnabled ? enabledMotionLevel : 'none',
     flick,
   });
-  const { clock, isMoving } = useMotionClock(scene, props.isRolling, props.onLanded);
+  const { clock, isMoving } = useMotionClock(
+    scene,
+    props.isRolling,
+    (props.onAnimationEnd ?? props.onLanded)!,
+  );
   const hasLanded = !isMoving && scene.motion.durationMs > 0;
 
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
