@@ -18,5 +18,9 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
-  webServer: { command: `npm run preview -- --port ${port}`, port },
+  webServer: {
+    command: `npm run preview -- --port ${port}`,
+    port,
+    reuseExistingServer: !process.env.CI,
+  },
 });

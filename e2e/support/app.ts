@@ -43,3 +43,27 @@ export async function readStoredRecords(page: Page): Promise<RollRecord[]> {
   );
   return JSON.parse(text) as RollRecord[];
 }
+
+/** Emulates a phone's safe areas. Call it before `openApp`. */
+export async function setSafeAreaInsets(
+  page: Page,
+  insets: Partial<Record<'top' | 'bottom' | 'left' | 'right', number>>,
+) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/**
+ * Makes the next dice show `values`, in draw order. Call it before `openApp`. Every random source
+ * reads the same sequence from the start of its buffer, and sample `n - 1` yields face `n`.
+ */
+export async function scriptDieValues(page: Page, values: readonly number[]) {
+  await page.addInitScript((faces) => {
+    const getRandomValues = crypto.getRandomValues.bind(crypto);
+    crypto.getRandomValues = (array) => {
+      getRandomValues(array);
+      if (array instanceof Uint32Array) array.set(faces.map((face) => face - 1));
+      return array;
+    };
+  }, values);
+}
