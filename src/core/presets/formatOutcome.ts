@@ -11,3 +11,8 @@ export function formatOutcomeBounds({ min, max }: Omit<OutcomeRange, 'label'>): 
 export function formatOutcome(outcome: OutcomeRange): string {
   return `${formatOutcomeBounds(outcome)}: ${outcome.label}`;
 }
+
+/** Quotes the start of `text`, to identify a line or an outcome in a message. */
+export function quoteExcerpt(text: string): string {
+  return `“${text.replace(/\s+/g, ' ').replace(/^(.{24}).+/u, '$1…')}”`;
+}

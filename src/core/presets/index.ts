@@ -1,3 +1,4 @@
+export * from '../tables/listDiceInText';
 export * from './collectionEdits';
 export * from './findOutcome';
 export * from './formatOutcome';

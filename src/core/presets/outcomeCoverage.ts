@@ -19,17 +19,22 @@ export function computeTotalRange(pool: Pool): TotalRange {
   return { min: min + pool.modifier, max: max + pool.modifier };
 }
 
+/** Returns a sorted copy. A range without a minimum comes first. */
+export function sortByMinimum<Range extends { min: number | null }>(
+  ranges: readonly Range[],
+): Range[] {
+  const getKey = ({ min }: Range) => min ?? Number.MIN_SAFE_INTEGER;
+  return [...ranges].sort((left, right) => getKey(left) - getKey(right));
+}
+
 /** `outcomes` must not overlap. */
 export function computeOutcomeCoverage(
   outcomes: readonly OutcomeRange[],
   totalRange: TotalRange,
 ): OutcomeCoverage {
   const coverage: OutcomeCoverage = { gaps: [], unreachableOutcomes: [] };
-  const sortedOutcomes = [...outcomes].sort(
-    (left, right) => (left.min ?? -Infinity) - (right.min ?? -Infinity),
-  );
   let nextTotal = totalRange.min;
-  for (const outcome of sortedOutcomes) {
+  for (const outcome of sortByMinimum(outcomes)) {
     const min = outcome.min ?? -Infinity;
     const max = outcome.max ?? Infinity;
     if (max < totalRange.min || min > totalRange.max) {

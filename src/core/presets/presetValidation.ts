@@ -1,13 +1,15 @@
 /** Each `find…Error` function returns a message for the user, or null for valid input. */
 import { isIntegerInRange } from '../numbers';
 import { countCharacters } from '../text';
-import { formatOutcome } from './formatOutcome';
+import { formatOutcome, quoteExcerpt } from './formatOutcome';
 import {
   MAX_OUTCOME_BOUND,
   MAX_OUTCOME_COUNT,
   MAX_OUTCOME_LABEL_LENGTH,
   MAX_PRESET_NAME_LENGTH,
+  OUTCOME_LIMIT_MESSAGE,
 } from './limits';
+import { sortByMinimum } from './outcomeCoverage';
 import type { OutcomeRange } from './types';
 
 function findLengthError(noun: string, text: string, maxLength: number): string | null {
@@ -33,21 +35,19 @@ export function findOutcomeError({ min, max, label }: OutcomeRange): string | nu
   return findLengthError('label', label, MAX_OUTCOME_LABEL_LENGTH);
 }
 
-function hasOverlap(left: OutcomeRange, right: OutcomeRange): boolean {
-  return (
-    (left.min ?? -Infinity) <= (right.max ?? Infinity) &&
-    (right.min ?? -Infinity) <= (left.max ?? Infinity)
-  );
+function quoteOutcome(outcome: OutcomeRange): string {
+  return quoteExcerpt(formatOutcome(outcome));
 }
 
 /** Checks the constraints between `outcomes`; `findOutcomeError` checks each one. */
 export function findOutcomeTableError(outcomes: readonly OutcomeRange[]): string | null {
-  if (outcomes.length > MAX_OUTCOME_COUNT) {
-    return `A roll can have ${MAX_OUTCOME_COUNT} outcomes at most.`;
-  }
-  for (const [index, outcome] of outcomes.entries()) {
-    const other = outcomes.slice(0, index).find((candidate) => hasOverlap(candidate, outcome));
-    if (other) return `“${formatOutcome(other)}” and “${formatOutcome(outcome)}” overlap.`;
+  if (outcomes.length > MAX_OUTCOME_COUNT) return OUTCOME_LIMIT_MESSAGE;
+  const sortedOutcomes = sortByMinimum(outcomes);
+  for (let index = 1; index < sortedOutcomes.length; index++) {
+    const [lower, upper] = [sortedOutcomes[index - 1], sortedOutcomes[index]];
+    if ((upper.min ?? -Infinity) <= (lower.max ?? Infinity)) {
+      return `${quoteOutcome(lower)} and ${quoteOutcome(upper)} overlap.`;
+    }
   }
   return null;
 }
