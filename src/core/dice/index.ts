@@ -1,5 +1,7 @@
 export * from './customDice';
+export * from './expression';
 export * from './followUps';
+export * from './groupInfo';
 export * from './formatBreakdown';
 export * from './formatFormula';
 export * from './limits';

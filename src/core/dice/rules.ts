@@ -1,5 +1,6 @@
 /** Rule semantics, shared by the roller, the validator and the probability engine. */
-import type { Condition, D20Mode, DieKind, GroupRules, PoolGroup } from './types';
+import { MAX_EXPLOSION_COUNT } from './limits';
+import type { Condition, D20Mode, DieKind, GroupRules, PoolGroup, Selection } from './types';
 
 export const NO_RULES: GroupRules = {};
 
@@ -30,17 +31,24 @@ export function triggersExplosion(value: number, { explode }: GroupRules): boole
   return explode !== undefined && value >= explode.threshold;
 }
 
+/** Returns the highest number of explosions of one starting die. */
+export function getExplosionLimit({ explode }: GroupRules): number {
+  if (!explode) return 0;
+  return explode.mode === 'once' ? 1 : MAX_EXPLOSION_COUNT;
+}
+
 /** Returns what a counted die adds to its group. A success is never also a failure. */
-export function scoreValue(value: number, { success, failure }: GroupRules): number {
+export function scoreValue(value: number, { success, doubleSuccess, failure }: GroupRules): number {
   if (!success) return value;
-  if (meetsCondition(value, success)) return 1;
+  if (meetsCondition(value, success))
+    return doubleSuccess && meetsCondition(value, doubleSuccess) ? 2 : 1;
   return failure && meetsCondition(value, failure) ? -1 : 0;
 }
 
 /** Returns how many of `dieCount` resulting dice the keep and drop rules discard at each end. */
 export function getDropCounts(
   dieCount: number,
-  rules: GroupRules,
+  rules: Selection,
 ): { lowest: number; highest: number } {
   return {
     lowest: rules.keepHighest ? dieCount - rules.keepHighest : (rules.dropLowest ?? 0),
@@ -76,7 +84,7 @@ export function hasRawDrawValues({ isFudge, rules }: PoolGroup): boolean {
   return rules ? !rules.reroll && !rules.minimum && !rules.explode : !isFudge;
 }
 
-export function hasSelectionRule(rules: GroupRules): boolean {
+export function hasSelectionRule(rules: Selection): boolean {
   return (
     (rules.keepHighest ?? rules.keepLowest ?? rules.dropHighest ?? rules.dropLowest) !== undefined
   );

@@ -23,13 +23,14 @@ function isCondition(json: unknown): boolean {
 const RULE_GUARDS = new Map<string, (rule: unknown) => boolean>(
   Object.entries({
     success: isCondition,
+    doubleSuccess: isCondition,
     failure: isCondition,
     reroll: (rule) =>
       isObject(rule) && isOneOf(rule.mode, ['once', 'repeat']) && isCondition(rule.condition),
     minimum: Number.isInteger,
     explode: (rule) =>
       isObject(rule) &&
-      isOneOf(rule.mode, ['separate', 'compound']) &&
+      isOneOf(rule.mode, ['separate', 'compound', 'once']) &&
       Number.isInteger(rule.threshold),
     keepHighest: Number.isInteger,
     keepLowest: Number.isInteger,

@@ -1,0 +1,85 @@
+/** The expression tree of a pool: construction, traversal and arithmetic. */
+import { applyD20Mode } from './rules';
+import type {
+  CompiledPool,
+  Expression,
+  Pool,
+  PoolGroup,
+  Scaling,
+  SumTerm,
+  TargetComparison,
+} from './types';
+
+export function createConstant(value: number): Expression {
+  return { kind: 'constant', value };
+}
+
+/** The term's constant is the magnitude of `value`. */
+export function createConstantTerm(value: number): SumTerm {
+  return { sign: value < 0 ? -1 : 1, operand: { kind: 'constant', value: Math.abs(value) } };
+}
+
+/** Returns the terms of a sum. Any other `expression` is one added term. */
+export function listTerms(expression: Expression): readonly SumTerm[] {
+  return expression.kind === 'sum' ? expression.terms : [{ sign: 1, operand: expression }];
+}
+
+/** Returns the top-level terms of the total of `pool`, with a nonzero modifier last. */
+export function listPoolTerms({ groups, modifier, expression }: Pool): SumTerm[] {
+  const terms: SumTerm[] = expression ? listTerms(expression).slice() : [];
+  for (let groupIndex = 0; !expression && groupIndex < groups.length; groupIndex++) {
+    terms.push({ sign: groups[groupIndex].sign ?? 1, operand: { kind: 'group', groupIndex } });
+  }
+  if (modifier !== 0) terms.push(createConstantTerm(modifier));
+  return terms;
+}
+
+/** Expresses the signs, modifier and D20 mode of `pool` as trees over unsigned groups. */
+export function compilePool(pool: Pool): CompiledPool {
+  const groups: PoolGroup[] = [];
+  for (let groupIndex = 0; groupIndex < pool.groups.length; groupIndex++) {
+    const group = pool.groups[groupIndex];
+    if (group.sign) groups.push({ ...group, sign: undefined });
+    else groups.push(groupIndex === 0 ? applyD20Mode(group, pool.d20Mode) : group);
+  }
+  return { groups, total: { kind: 'sum', terms: listPoolTerms(pool) }, target: pool.target };
+}
+
+export function listChildren(expression: Expression): readonly Expression[] {
+  switch (expression.kind) {
+    case 'group':
+    case 'constant':
+      return [];
+    case 'sum':
+      return expression.terms.map((term) => term.operand);
+    case 'scale':
+    case 'label':
+      return [expression.operand];
+    default:
+      return expression.members;
+  }
+}
+
+/** Returns the indices of the groups in `expression`, from left to right. */
+export function listGroupIndices(expression: Expression): number[] {
+  const groupIndices: number[] = [];
+  const visitNode = (node: Expression) => {
+    if (node.kind === 'group') groupIndices.push(node.groupIndex);
+    else listChildren(node).forEach(visitNode);
+  };
+  visitNode(expression);
+  return groupIndices;
+}
+
+export function applyScaling(value: number, { operator, factor }: Scaling): number {
+  return operator === '*' ? value * factor : Math.floor(value / factor);
+}
+
+/** The roll meets its target when the result is 0 or more. */
+export function computeMargin(
+  total: number,
+  targetTotal: number,
+  comparison: TargetComparison,
+): number {
+  return comparison === '>=' ? total - targetTotal : targetTotal - total;
+}
