@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createDataLayer } from '@/data/createDataLayer';
 import type { PickedTextFile, Services, TelemetryEvent } from '@/services/types';
 
+import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeEffects } from './FakeEffects';
 import { MemoryStorage } from './MemoryStorage';
 import { ScriptedRandomSource, SeededRandomSource } from './randomSources';
@@ -27,6 +28,7 @@ export function createTestServices({ storage = new MemoryStorage(), dieValues }:
         .mockResolvedValue({ status: 'cancelled' }),
     },
     wakeLock: { acquireLock: jest.fn(() => jest.fn()) },
+    appLifecycle: new FakeAppLifecycle(),
     telemetry: { reportEvent: jest.fn<undefined, [TelemetryEvent]>() },
     createId: (): string => randomUUID(),
     getCurrentDate: () => new Date('2027-01-08T20:00:00.000Z'),

@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 
+import { appLifecycle } from './appLifecycle';
 import { clipboard } from './clipboard';
 import { createEffects } from './effects/createEffects';
 import { createFileTransfer } from './fileTransfer';
@@ -18,6 +19,7 @@ export function createServices(): Services {
     clipboard,
     fileTransfer: createFileTransfer(),
     wakeLock,
+    appLifecycle,
     createId: () => drawUuid(auxiliaryRandom),
     getCurrentDate: () => new Date(),
   };

@@ -51,6 +51,11 @@ export interface WakeLock {
   acquireLock(): () => void;
 }
 
+export interface AppLifecycle {
+  /** Reports each time the app leaves the foreground. Returns the unsubscriber. */
+  subscribeToBackground(listener: () => void): () => void;
+}
+
 /** Everything platform-specific that the entry point hands to the app. */
 export interface Services {
   storage: KeyValueStorage;
@@ -62,6 +67,7 @@ export interface Services {
   clipboard: Clipboard;
   fileTransfer: FileTransfer;
   wakeLock: WakeLock;
+  appLifecycle: AppLifecycle;
   telemetry?: Telemetry;
   /** Returns a UUID. */
   createId: () => string;

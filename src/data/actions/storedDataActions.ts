@@ -1,10 +1,33 @@
-import { appendCustomDice, isSameDieKind, normalizePool, type DieType } from '@/core';
+import {
+  appendCustomDice,
+  isSameDieKind,
+  MAX_HISTORY_LENGTH,
+  normalizePool,
+  type DieType,
+  type RollRecord,
+} from '@/core';
 import type { Services } from '@/services/types';
 
 import type { Settings } from '../repositories/settingsRepository';
 import type { Stores } from '../stores/createStores';
 import { INITIAL_POOL_STATE, INITIAL_STAGE_STATE } from '../stores/sessionState';
 import type { PoolActions } from './poolActions';
+
+/** Inserts each record of `deletedIds` above the record that followed it in `previousRecords`. */
+function restoreRollRecords(
+  currentRecords: readonly RollRecord[],
+  previousRecords: readonly RollRecord[],
+  deletedIds: ReadonlySet<string>,
+): RollRecord[] {
+  const records = [...currentRecords];
+  let insertionIndex = records.length;
+  for (const record of [...previousRecords].reverse()) {
+    const index = records.findIndex(({ id }) => id === record.id);
+    if (index >= 0) insertionIndex = index;
+    else if (deletedIds.has(record.id)) records.splice(insertionIndex, 0, record);
+  }
+  return records.slice(0, MAX_HISTORY_LENGTH);
+}
 
 /** Edits and deletes settings, custom dice and history. A promise resolves to whether it succeeded. */
 export function createStoredDataActions(
@@ -27,8 +50,37 @@ export function createStoredDataActions(
     stores.stage.setState(INITIAL_STAGE_STATE);
   }
 
+  function deleteRollRecords(recordIds: readonly string[]): void {
+    const deletedIds = new Set(recordIds);
+    const previousRecords = history.getValue();
+    const deletedCount = previousRecords.filter(({ id }) => deletedIds.has(id)).length;
+    if (deletedCount === 0) return;
+    void history.updateValue(
+      (records) => records.filter(({ id }) => !deletedIds.has(id)),
+      "Couldn't delete that roll.",
+    );
+    stores.showToast(`${deletedCount === 1 ? 'Roll' : `${deletedCount} rolls`} deleted.`, {
+      label: 'Undo',
+      run: () =>
+        void history.updateValue((records) =>
+          restoreRollRecords(records, previousRecords, deletedIds),
+        ),
+    });
+  }
+
+  function deleteHistory(): Promise<boolean> {
+    // A pending Undo would restore a record after the confirmed deletion.
+    stores.app.setState({ toast: null });
+    return history.removeValue();
+  }
+
   return {
     resetSession,
+    copyText: (text: string) =>
+      services.clipboard.writeText(text).then(
+        () => true,
+        () => false,
+      ),
     updateSettings: (changes: Partial<Settings>) => {
       void settings.updateValue((current) => ({ ...current, ...changes }));
     },
@@ -44,13 +96,9 @@ export function createStoredDataActions(
         "Couldn't delete that die.",
       );
     },
-    deleteRollRecord: (recordId: string) => {
-      void history.updateValue(
-        (records) => records.filter(({ id }) => id !== recordId),
-        "Couldn't delete that roll.",
-      );
-    },
-    deleteHistory: () => history.removeValue(),
+    deleteRollRecord: (recordId: string) => deleteRollRecords([recordId]),
+    deleteRollRecords,
+    deleteHistory,
     deleteCustomDice: () => {
       removeDiceFromPool(customDice.getValue());
       return customDice.removeValue();
@@ -62,8 +110,8 @@ export function createStoredDataActions(
     resetSettings: () => settings.removeValue(),
     deleteAllData: async () => {
       resetSession();
-      const removals = [history, customDice, presets, settings].map((store) => store.removeValue());
-      return (await Promise.all(removals)).every(Boolean);
+      const removals = [customDice, presets, settings].map((store) => store.removeValue());
+      return (await Promise.all([deleteHistory(), ...removals])).every(Boolean);
     },
   };
 }

@@ -1,11 +1,10 @@
-import { EMPTY_POOL } from '@/core';
+import { EMPTY_POOL, formatList } from '@/core';
 
 import type { DataLayer } from '../createDataLayer';
 import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
 import type { Mutation, PersistedStore } from '../stores/PersistedStore';
 import { BackupError, MAX_BACKUP_BYTE_COUNT } from './backupFormat';
 import { findUnreadableNames } from './findUnreadableNames';
-import { formatList } from './formatList';
 import { mergeCollections } from './mergeCollections';
 import { mergeHistory } from './mergeHistory';
 import { parseBackup } from './parseBackup';

@@ -2,9 +2,16 @@
 import type { DieType, PresetCollection, RollRecord } from '@/core';
 
 import { decodeDieType } from '../repositories/dieTypeRepository';
-import { isObject, isOneOf, isText, isTimestamp, parseJson } from '../repositories/guards';
+import {
+  hasInvalidField,
+  isObject,
+  isOneOf,
+  isText,
+  isTimestamp,
+  parseJson,
+} from '../repositories/guards';
 import { decodePreset, decodePresetCollection } from '../repositories/presetRepository';
-import { decodeRollRecord, OPTIONAL_RECORD_FIELDS } from '../repositories/rollRepository';
+import { decodeRollRecord, OPTIONAL_RECORD_GUARDS } from '../repositories/rollRepository';
 import { settingsRepository, type Settings } from '../repositories/settingsRepository';
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError, type Backup } from './backupFormat';
 
@@ -56,7 +63,7 @@ const RECORD_LIST_SCHEMA: ListSchema<RollRecord> = {
   decodeItem: (json) => {
     const record = decodeRollRecord(json);
     if (!record || !isObject(json)) return null;
-    return OPTIONAL_RECORD_FIELDS.some((name) => json[name] && !record[name]) ? null : record;
+    return hasInvalidField(json, OPTIONAL_RECORD_GUARDS) ? null : record;
   },
 };
 
@@ -84,7 +91,8 @@ function parseSettings(json: unknown): Settings | null {
   const { lastPool, ...scalarSettings } = settings;
   if (json.lastPool && !lastPool) throw createDamageError('its dice pool');
   for (const [name, value] of Object.entries(scalarSettings)) {
-    if (name in json && json[name] !== value) throw createDamageError(`the setting “${name}”`);
+    if (name in json && JSON.stringify(json[name]) !== JSON.stringify(value))
+      throw createDamageError(`the setting “${name}”`);
   }
   return settings;
 }

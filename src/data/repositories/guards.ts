@@ -29,18 +29,59 @@ export function isIntegerArray(value: unknown, min: number, max: number): value 
   return Array.isArray(value) && value.every((item) => isIntegerInRange(item, min, max));
 }
 
-/** Decodes each item separately and omits invalid items and repeated ids. Null for a non-array. */
-export function decodeItems<Item extends { id: string }>(
+export function isTextArray(value: unknown, maxLength: number): value is string[] {
+  return Array.isArray(value) && value.every((item) => isText(item, maxLength));
+}
+
+export function isBoolean(value: unknown): value is boolean {
+  return typeof value === 'boolean';
+}
+
+/** One guard per field, so that a field added to `Fields` fails to compile until it is decoded. */
+export type FieldGuards<Fields> = {
+  [Name in keyof Fields]-?: (value: unknown) => value is Fields[Name];
+};
+
+/** Returns the fields of `json` that their guard accepts. */
+export function pickValidFields<Fields>(
+  json: Record<string, unknown>,
+  guards: FieldGuards<Fields>,
+): Partial<Fields> {
+  const fields: Partial<Fields> = {};
+  for (const name in guards) {
+    const value = json[name];
+    if (value !== undefined && guards[name](value)) Object.assign(fields, { [name]: value });
+  }
+  return fields;
+}
+
+/** True when `json` has a field, other than a null one, that its guard refuses. */
+export function hasInvalidField(
+  json: Record<string, unknown>,
+  guards: Record<string, (value: unknown) => boolean>,
+): boolean {
+  return Object.entries(guards).some(
+    ([name, isValid]) => (json[name] ?? null) !== null && !isValid(json[name]),
+  );
+}
+
+/** What no two items of a list may share: the id or, for a variable, the name in any letter case. */
+export function getUniqueKey(item: { id: string } | { name: string }): string {
+  return 'id' in item ? item.id : item.name.toLowerCase();
+}
+
+/** Decodes each item separately and omits invalid and repeated ones. Null for a non-array. */
+export function decodeItems<Item extends { id: string } | { name: string }>(
   json: unknown,
   decodeItem: (item: unknown) => Item | null,
 ): Item[] | null {
   if (!Array.isArray(json)) return null;
-  const itemsById = new Map<string, Item>();
+  const itemsByKey = new Map<string, Item>();
   for (const itemJson of json) {
     const item = decodeItem(itemJson);
-    if (item && !itemsById.has(item.id)) itemsById.set(item.id, item);
+    if (item && !itemsByKey.has(getUniqueKey(item))) itemsByKey.set(getUniqueKey(item), item);
   }
-  return [...itemsById.values()];
+  return [...itemsByKey.values()];
 }
 
 /** Decodes an array that is valid only as a whole. */

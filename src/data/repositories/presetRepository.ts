@@ -2,14 +2,31 @@ import {
   findNameError,
   findOutcomeError,
   findOutcomeTableError,
+  isIntegerInRange,
   MAX_PRESET_BYTE_COUNT,
   parseNotation,
+  type Bonus,
+  type CriticalEffect,
   type OutcomeRange,
   type Preset,
   type PresetCollection,
+  type PresetStep,
+  type RollDefinition,
+  type Variable,
 } from '@/core';
 
-import { decodeEveryItem, decodeItems, isId, isObject } from './guards';
+import {
+  decodeEveryItem,
+  decodeItems,
+  hasInvalidField,
+  isBoolean,
+  isId,
+  isObject,
+  isOneOf,
+  isText,
+  pickValidFields,
+  type FieldGuards,
+} from './guards';
 import { countUtf8Bytes, type Repository } from './repository';
 
 const DEFAULT_COLLECTIONS: readonly PresetCollection[] = [
@@ -32,22 +49,89 @@ function decodeOutcome(json: unknown): OutcomeRange | null {
   return findOutcomeError(outcome) ? null : outcome;
 }
 
-/** A preset is valid only as a whole, with all of its outcomes. */
-export function decodePreset(json: unknown): Preset | null {
-  if (!isObject(json)) return null;
-  const { id, name, formula } = json;
-  if (!isId(id) || !isName(name)) return null;
-  if (typeof formula !== 'string' || !parseNotation(formula).ok) return null;
-  const outcomes = decodeEveryItem(json.outcomes ?? [], decodeOutcome);
-  if (!outcomes || findOutcomeTableError(outcomes)) return null;
-  return { id, name, formula, ...(outcomes.length > 0 && { outcomes }) };
+export function isCriticalEffect(value: unknown): value is CriticalEffect {
+  return isOneOf(value, ['doubleDice', 'doubleTotal']);
 }
 
-/** Omits invalid presets. */
+/**
+ * Text that depends on variables is not parsed: whether it resolves changes with their values, and
+ * is reported when the roll is displayed. That applies to every bonus and all outcome rules.
+ */
+function isFormula(value: unknown): value is string {
+  return typeof value === 'string' && (/[@＠]/.test(value) || parseNotation(value).ok);
+}
+
+function decodeRollDefinition(json: Record<string, unknown>): RollDefinition | null {
+  const { formula } = json;
+  const outcomeRules = json.outcomeRules ?? '';
+  if (!isFormula(formula) || typeof outcomeRules !== 'string') return null;
+  const outcomes = decodeEveryItem(json.outcomes ?? [], decodeOutcome);
+  if (!outcomes || findOutcomeTableError(outcomes)) return null;
+  return {
+    formula,
+    ...(outcomes.length > 0 && { outcomes }),
+    ...(outcomeRules !== '' && { outcomeRules }),
+  };
+}
+
+const OPTIONAL_STEP_GUARDS: FieldGuards<Omit<PresetStep, 'name' | keyof RollDefinition>> = {
+  per: (value) => isOneOf(value, ['success', 'failure']),
+  onCritical: isCriticalEffect,
+};
+
+function decodeStep(json: unknown): PresetStep | null {
+  if (!isObject(json) || !isName(json.name)) return null;
+  const definition = decodeRollDefinition(json);
+  if (!definition || hasInvalidField(json, OPTIONAL_STEP_GUARDS)) return null;
+  return { name: json.name, ...definition, ...pickValidFields(json, OPTIONAL_STEP_GUARDS) };
+}
+
+/** A preset is valid only as a whole, with all of its outcomes and steps. */
+export function decodePreset(json: unknown): Preset | null {
+  if (!isObject(json)) return null;
+  const { id, name, color } = json;
+  const definition = decodeRollDefinition(json);
+  const steps = decodeEveryItem(json.steps ?? [], decodeStep);
+  if (!isId(id) || !isName(name) || !definition || !steps) return null;
+  return {
+    id,
+    name,
+    ...definition,
+    ...(isId(color) && { color }),
+    ...(steps.length > 0 && { steps }),
+  };
+}
+
+export function decodeVariable(json: unknown): Variable | null {
+  if (!isObject(json)) return null;
+  const { name, value, isPrompted = false } = json;
+  if (!isName(name) || !isBoolean(isPrompted)) return null;
+  if (!isIntegerInRange(value, Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER)) return null;
+  return { name, value, ...(isPrompted && { isPrompted }) };
+}
+
+export function decodeBonus(json: unknown): Bonus | null {
+  if (!isObject(json)) return null;
+  const { id, name, formula, scope, isPersistent = false } = json;
+  if (!isId(id) || !isName(name) || !isText(formula, Infinity)) return null;
+  if (!isOneOf(scope, ['d20', 'other', 'all']) || !isBoolean(isPersistent)) return null;
+  return { id, name, formula, scope, ...(isPersistent && { isPersistent }) };
+}
+
+/** Omits invalid presets, variables and bonuses. */
 export function decodePresetCollection(json: unknown): PresetCollection | null {
   if (!isObject(json) || !isId(json.id) || !isName(json.name)) return null;
   const presets = decodeItems(json.presets, decodePreset);
-  return presets && { id: json.id, name: json.name, presets };
+  const variables = decodeItems(json.variables ?? [], decodeVariable);
+  const bonuses = decodeItems(json.bonuses ?? [], decodeBonus);
+  if (!presets || !variables || !bonuses) return null;
+  return {
+    id: json.id,
+    name: json.name,
+    presets,
+    ...(variables.length > 0 && { variables }),
+    ...(bonuses.length > 0 && { bonuses }),
+  };
 }
 
 /** True when the stored JSON of `collections` is larger than 1.5 MB in UTF-8. */

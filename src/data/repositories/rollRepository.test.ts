@@ -23,7 +23,9 @@ import { SeededRandomSource } from '@test/randomSources';
 import { createPlainRecord } from '@test/recordFactories';
 
 import { MAX_ROW_BYTE_COUNT } from './repository';
-import { decodeRollRecord, OPTIONAL_RECORD_FIELDS, rollRepository } from './rollRepository';
+import { decodeRollRecord, OPTIONAL_RECORD_GUARDS, rollRepository } from './rollRepository';
+
+const OPTIONAL_RECORD_FIELDS = Object.keys(OPTIONAL_RECORD_GUARDS);
 
 function storeAndLoadResult(result: RollResult): RollRecord {
   const json: unknown = JSON.parse(

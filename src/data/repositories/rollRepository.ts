@@ -7,34 +7,66 @@ import {
   MAX_HISTORY_LENGTH,
   MAX_REPEAT_COUNT,
   replayRecord,
+  type Grade,
   type RecordGroup,
   type RollRecord,
+  type RollSource,
 } from '@/core';
 
 import { isD20Mode } from './decodePool';
 import {
   decodeEveryItem,
   decodeItems,
+  isBoolean,
   isId,
   isIntegerArray,
   isObject,
+  isOneOf,
   isText,
+  isTextArray,
   isTimestamp,
+  pickValidFields,
+  type FieldGuards,
 } from './guards';
+import { isCriticalEffect } from './presetRepository';
 import type { Repository } from './repository';
 
 const MAX_TEXT_LENGTH = 500;
 
-/** An invalid value in one of these fields is omitted, and the rest of its record is kept. */
-export const OPTIONAL_RECORD_FIELDS = [
-  'repetition',
-  'isPartial',
-  'presetId',
-  'presetName',
-  'outcomeLabel',
-] as const;
+type OptionalFields = RollSource &
+  Pick<RollRecord, 'repetition' | 'isPartial' | 'outcomeLabel'> & {
+    grade?: Grade;
+    notes?: string[];
+    adjustedTotal?: number;
+  };
 
-type OptionalFields = Pick<RollRecord, (typeof OPTIONAL_RECORD_FIELDS)[number]>;
+function isRepetition(json: unknown): json is RollRecord['repetition'] {
+  return (
+    isObject(json) &&
+    isIntegerInRange(json.count, 2, MAX_REPEAT_COUNT) &&
+    isIntegerInRange(json.index, 0, json.count - 1)
+  );
+}
+
+const isRecordText = (value: unknown) => isText(value, MAX_TEXT_LENGTH);
+const isRecordTextArray = (value: unknown) => isTextArray(value, MAX_TEXT_LENGTH);
+
+/** An invalid value in one of these fields is omitted, and the rest of its record is kept. */
+export const OPTIONAL_RECORD_GUARDS: FieldGuards<OptionalFields> = {
+  repetition: isRepetition,
+  isPartial: isBoolean,
+  presetId: isId,
+  presetName: isRecordText,
+  stepIndex: (value) => isIntegerInRange(value, 0, Infinity),
+  stepName: isRecordText,
+  previousRecordId: isId,
+  criticalEffect: isCriticalEffect,
+  bonusNames: isRecordTextArray,
+  grade: (value) => isOneOf(value, ['critical', 'success', 'partial', 'failure', 'fumble']),
+  outcomeLabel: isRecordText,
+  notes: isRecordTextArray,
+  adjustedTotal: (value) => isIntegerInRange(value, -Infinity, Infinity),
+};
 
 function decodeRecordGroup(json: unknown): RecordGroup | null {
   if (!isObject(json) || typeof json.sides !== 'number') return null;
@@ -46,22 +78,6 @@ function decodeRecordGroup(json: unknown): RecordGroup | null {
   if (isIntegerArray(heldIndices, 0, MAX_DIE_COUNT - 1)) group.heldIndices = heldIndices;
   else if (heldIndices !== undefined) return null;
   return group;
-}
-
-function decodeOptionalFields(json: Record<string, unknown>): OptionalFields {
-  const { repetition, isPartial, presetId, presetName, outcomeLabel } = json;
-  const fields: OptionalFields = {};
-  if (isObject(repetition)) {
-    const { index, count } = repetition;
-    if (isIntegerInRange(count, 2, MAX_REPEAT_COUNT) && isIntegerInRange(index, 0, count - 1)) {
-      fields.repetition = { index, count };
-    }
-  }
-  if (isPartial === true) fields.isPartial = true;
-  if (isId(presetId)) fields.presetId = presetId;
-  if (isText(presetName, MAX_TEXT_LENGTH)) fields.presetName = presetName;
-  if (isText(outcomeLabel, MAX_TEXT_LENGTH)) fields.outcomeLabel = outcomeLabel;
-  return fields;
 }
 
 /** True when the record's pool is valid and its raw draws, if it has any, reproduce its total. */
@@ -94,7 +110,7 @@ export function decodeRollRecord(json: unknown): RollRecord | null {
     if (!isIntegerArray(json.d20Pair, 1, 20) || json.d20Pair.length !== 2) return null;
     d20Pair = [json.d20Pair[0], json.d20Pair[1]];
   }
-  const optionalFields = decodeOptionalFields(json);
+  const optionalFields = pickValidFields<OptionalFields>(json, OPTIONAL_RECORD_GUARDS);
   const record = {
     id,
     createdAt,

@@ -52,6 +52,11 @@ export class PersistedStore<Value> {
     return this.state.getState();
   }
 
+  /** The value of an absent key. Call it outside a mutation, since it can draw a new id. */
+  createDefaultValue(): Value {
+    return this.repository.defaultValue;
+  }
+
   /** Reads the key. A read that throws leaves the displayed value unchanged. */
   loadValue(): Promise<boolean> {
     const read = this.context.enqueueTask(() => this.readStoredValue());

@@ -21,9 +21,22 @@ export function createStores({ storage, telemetry }: Services) {
   };
   const app = createStore(() => INITIAL_APP_STATE);
   const settings = new PersistedStore(settingsRepository, context);
+  const customDice = new PersistedStore(dieTypeRepository, context);
+  const history = new PersistedStore(rollRepository, context);
+  const presets = new PersistedStore(presetRepository, context);
+  const persistedStores = [presets, customDice, history, settings];
 
-  function showToast(message: string): void {
-    app.setState({ toast: { message } });
+  function showToast(message: string, action?: { label: string; run: () => void }): void {
+    app.setState({ toast: { message, ...(action && { action }) } });
+  }
+
+  /** Reloads each key that another browser tab changes. Returns the unsubscriber. */
+  function watchStorage(): () => void {
+    return storage.subscribeToExternalChanges((key) => {
+      for (const store of persistedStores) {
+        if (key === null || key === store.repository.key) void store.loadValue();
+      }
+    });
   }
 
   /** The telemetry gate. It stays closed until the user's stored choice has been read. */
@@ -36,9 +49,11 @@ export function createStores({ storage, telemetry }: Services) {
     pool: createStore(() => INITIAL_POOL_STATE),
     stage: createStore(() => INITIAL_STAGE_STATE),
     settings,
-    customDice: new PersistedStore(dieTypeRepository, context),
-    history: new PersistedStore(rollRepository, context),
-    presets: new PersistedStore(presetRepository, context),
+    customDice,
+    history,
+    presets,
+    persistedStores,
+    watchStorage,
     showToast,
     reportEvent,
   };

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, ConfirmDialog, ErrorText, ListRow, Section, Sheet } from '@/components';
-import { formatList } from '@/data/backup';
+import { formatList } from '@/core';
 
 import { ImportSheet } from './ImportSheet';
 import { ShareCollectionSheet } from './ShareCollectionSheet';

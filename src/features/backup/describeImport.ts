@@ -2,12 +2,12 @@ import {
   formatCount,
   formatDieName,
   formatFormula,
+  formatList,
   formatPresetForm,
   MAX_HISTORY_LENGTH,
 } from '@/core';
 import type { Settings, SwitchName } from '@/data';
 import {
-  formatList,
   selectImportChanges,
   type Backup,
   type ImportOptions,
