@@ -40,7 +40,8 @@ const TOKEN_ALIASES = new Map([
 ]);
 
 /** A label, a number, a word or variable, a two-character operator, or any other character. */
-const TOKEN_PATTERN = /\[[^\]]*\]|\d+(?:\.\d+)?|@?[\p{L}_][\p{L}\p{M}\d_]*|[<>!=]=|=[<>]|<>|&&|\S/gu;
+const TOKEN_PATTERN =
+  /\[[^\]]*\]|\d+(?:\.\d+)?|@?[\p{L}_][\p{L}\p{M}\d_]*|[<>!=]=|=[<>]|<>|&&|\S/gu;
 
 /** Unwinds the parser. `parseOutcomeRules` adds the line number. */
 export class RuleSyntaxError extends Error {
@@ -118,7 +119,7 @@ export class RuleExpressionParser {
 
   private parseOperations(operators: ArithmeticOperator[], parseOperand: () => RuleExpression) {
     let left = parseOperand();
-    for (let operator; (operator = this.acceptToken(...operators)); ) {
+    for (let operator; (operator = this.acceptToken(...operators));) {
       left = { kind: 'operation', operator, left, right: parseOperand() };
     }
     return left;

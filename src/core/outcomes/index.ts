@@ -1,1 +1,4 @@
+export { evaluateOutcome, getOutcomeMargin } from './evaluateOutcome';
+export { GRADES, hasGradedRule, isSuccessGrade } from './matchRules';
+export * from './parseOutcomeRules';
 export type * from './types';

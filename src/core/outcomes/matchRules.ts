@@ -6,6 +6,7 @@ import type {
   LabelledRule,
   Metric,
   OutcomeRule,
+  RollOutcome,
   RuleExpression,
 } from './types';
 
@@ -111,7 +112,8 @@ export function matchRules(
   };
   for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex++) {
     const rule = rules[ruleIndex];
-    if (rule.kind === 'add') addition += evaluateRuleExpression(rule.amount, readAdjustedMetric) ?? 0;
+    if (rule.kind === 'add')
+      addition += evaluateRuleExpression(rule.amount, readAdjustedMetric) ?? 0;
   }
 
   let grade: Grade | null = null;

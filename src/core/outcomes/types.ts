@@ -26,7 +26,12 @@ export type Metric =
 export type RuleExpression =
   | { kind: 'constant'; value: number }
   | { kind: 'metric'; metric: Metric }
-  | { kind: 'operation'; operator: ArithmeticOperator; left: RuleExpression; right: RuleExpression };
+  | {
+      kind: 'operation';
+      operator: ArithmeticOperator;
+      left: RuleExpression;
+      right: RuleExpression;
+    };
 
 export interface RuleComparison {
   left: RuleExpression;
@@ -66,5 +71,4 @@ export interface OutcomeRulesError {
 }
 
 export type OutcomeRulesResult =
-  | { ok: true; rules: OutcomeRule[] }
-  | { ok: false; error: OutcomeRulesError };
+  { ok: true; rules: OutcomeRule[] } | { ok: false; error: OutcomeRulesError };
