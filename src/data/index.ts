@@ -1,4 +1,11 @@
 export * from './createDataLayer';
 export * from './hooks';
+export * from './rollHooks';
 export type { Settings, SwitchName } from './repositories/settingsRepository';
-export type { PoolState, PresetReference, StageRoll, StageState } from './stores/sessionState';
+export type {
+  PoolState,
+  PresetReference,
+  StageRoll,
+  StageState,
+  ToastAction,
+} from './stores/sessionState';

@@ -40,8 +40,16 @@ export function resolveCollection(
   return collections.find(({ id }) => id === collectionId) ?? collections[0];
 }
 
+export function locatePreset(collections: Collections, presetId: string | undefined) {
+  for (const collection of collections) {
+    const preset = collection.presets.find(({ id }) => id === presetId);
+    if (preset) return { collection, preset };
+  }
+  return null;
+}
+
 export function findPreset(collections: Collections, presetId: string): Preset | undefined {
-  return collections.flatMap(({ presets }) => presets).find(({ id }) => id === presetId);
+  return locatePreset(collections, presetId)?.preset;
 }
 
 export function mapPresetLists(

@@ -1,4 +1,6 @@
 import type { D20Mode } from '../dice/types';
+import type { Grade } from '../outcomes/types';
+import type { RollSource } from '../rolls/types';
 
 export interface RecordGroup {
   sides: number;
@@ -14,7 +16,7 @@ export interface RecordGroup {
 }
 
 /** The stored form of one repetition. */
-export interface RollRecord {
+export interface RollRecord extends RollSource {
   id: string;
   createdAt: string;
   /** Canonical text, without the repeat prefix. */
@@ -28,7 +30,11 @@ export interface RollRecord {
   /** Present in a repeated roll; `index` is zero-based. */
   repetition?: { index: number; count: number };
   isPartial?: boolean;
-  presetId?: string;
-  presetName?: string;
+  grade?: Grade;
+  /** Abbreviated to `MAX_RECORD_LABEL_LENGTH`. */
   outcomeLabel?: string;
+  /** Abbreviated to `MAX_RECORD_NOTES_LENGTH` in all. */
+  notes?: readonly string[];
+  /** Present when an outcome rule added to `total`. */
+  adjustedTotal?: number;
 }

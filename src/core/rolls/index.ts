@@ -1,1 +1,5 @@
+export * from './entryRecords';
+export * from './executeRoll';
+export * from './presetRequests';
+export * from './presetRolls';
 export type * from './types';

@@ -1,6 +1,6 @@
-import type { RollResult } from '../dice/types';
+import type { Pool, RollResult } from '../dice/types';
 import type { RollOutcome } from '../outcomes/types';
-import type { CriticalEffect } from '../presets/types';
+import type { CriticalEffect, OutcomeRange } from '../presets/types';
 
 /** What a roll came from. Every field is absent on a hand-built roll. A record stores them all. */
 export interface RollSource {
@@ -14,6 +14,14 @@ export interface RollSource {
   /** Present when the roll was doubled. */
   criticalEffect?: CriticalEffect;
   bonusNames?: readonly string[];
+}
+
+/** A roll with every variable, bonus and target resolved. */
+export interface RollRequest {
+  /** Not empty. */
+  pool: Pool;
+  source: RollSource;
+  outcomes?: readonly OutcomeRange[];
 }
 
 /** One repetition of a roll, with everything that is displayed or stored about it. */

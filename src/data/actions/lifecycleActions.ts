@@ -1,27 +1,35 @@
-import { findPreset, formatFormula } from '@/core';
+import { findPresetRoll } from '@/core';
 import type { Services } from '@/services/types';
 
 import type { Stores } from '../stores/createStores';
-import { getRecordPreset } from './getRecordPreset';
 
 export function createLifecycleActions(stores: Stores, { storage }: Services) {
   const persistedStores = [stores.settings, stores.customDice, stores.history, stores.presets];
 
-  /** Restores the last pool, with the preset of that pool's latest roll. */
   function restorePool(): void {
-    const pool = stores.settings.getValue().lastPool;
-    if (!pool) return;
-    const formula = formatFormula({ ...pool, repeatCount: 1 });
-    const record = stores.history.getValue().find((candidate) => candidate.formula === formula);
-    const collections = stores.presets.getValue();
-    const hasPreset = record?.presetId && findPreset(collections, record.presetId);
-    stores.pool.setState({ pool, preset: hasPreset ? getRecordPreset(record, collections) : null });
+    const { lastPool, lastPresetId, lastStepIndex, lastOutcomeRules } = stores.settings.getValue();
+    if (!lastPool) return;
+    const tag = lastPresetId
+      ? { presetId: lastPresetId, stepIndex: lastStepIndex ?? undefined }
+      : null;
+    const presetTag = tag && findPresetRoll(stores.presets.getValue(), tag) ? tag : null;
+    stores.pool.setState({ pool: lastPool, presetTag, chosenRules: lastOutcomeRules });
+  }
+
+  /** Selects the tile of the latest roll, so that the saved view's Roll button repeats it. */
+  function restoreSelectedTile(): void {
+    const presetId = stores.history.getValue().at(0)?.presetId;
+    if (presetId && findPresetRoll(stores.presets.getValue(), { presetId })) {
+      stores.stage.setState({ selectedTile: { origin: 'preset', presetId } });
+    }
   }
 
   return {
+    restorePool,
     hydrateStores: async () => {
       await Promise.all(persistedStores.map((store) => store.loadValue()));
       restorePool();
+      restoreSelectedTile();
       stores.app.setState({ isHydrated: true });
       stores.reportEvent('app_started');
     },

@@ -3,21 +3,27 @@ import {
   countsSuccesses,
   EMPTY_POOL,
   findPoolFault,
-  findPreset,
+  findPresetRoll,
   formatFormula,
   formatGroup,
-  includesPresetDice,
   normalizePool,
   parseModifier,
   removeGroup,
   resizeGroup,
+  resolvePresetRequest,
   setGroupCount,
   type D20Mode,
   type Pool,
+  type PresetRollId,
 } from '@/core';
 
+import type { Settings } from '../repositories/settingsRepository';
 import type { Stores } from '../stores/createStores';
-import type { MessageKind, PoolState, PresetReference } from '../stores/sessionState';
+import { POOL_SUBJECT, type MessageKind, type PoolState } from '../stores/sessionState';
+
+type PoolIdentity = Pick<PoolState, 'presetTag' | 'chosenRules'>;
+
+const NO_IDENTITY: PoolIdentity = { presetTag: null, chosenRules: null };
 
 /** Equal for pools that put the same dice on the stage. */
 function getDiceSignature(pool: Pool): string {
@@ -31,44 +37,76 @@ export function createPoolActions(stores: Stores) {
     stores.pool.setState({ message: { text, kind } });
   }
 
-  /** Applies and stores a pool edit. Refuses an invalid `pool` with an inline message. */
-  function setPool(pool: Pool, overrides?: Partial<PoolState>): boolean {
-    const fault = findPoolFault(pool);
-    if (fault) {
-      showMessage(fault.message, 'error');
-      return false;
-    }
-    const { pool: previousPool, preset, isPresetPinned, message } = stores.pool.getState();
-    const pinnedPreset =
-      isPresetPinned && preset && findPreset(stores.presets.getValue(), preset.id);
-    const keptPreset = pinnedPreset && includesPresetDice(pool, pinnedPreset) ? preset : null;
+  /** Shows an inline message unless `pool` is valid. */
+  function validatePool(pool: Pool): boolean {
+    const error = findPoolFault(pool);
+    if (error) showMessage(error.message, 'error');
+    return !error;
+  }
+
+  function getStoredFields() {
+    const { pool, presetTag, chosenRules } = stores.pool.getState();
+    return {
+      lastPool: pool,
+      lastPresetId: presetTag?.presetId ?? null,
+      lastStepIndex: presetTag?.stepIndex ?? null,
+      lastOutcomeRules: chosenRules,
+    };
+  }
+
+  /** Applies `changes`, and stores them unless they change nothing. */
+  function storePoolState(changes: Partial<PoolState>): void {
+    const previousText = JSON.stringify(getStoredFields());
+    stores.pool.setState(changes);
+    const fields = getStoredFields();
+    if (JSON.stringify(fields) === previousText) return;
+    void stores.settings.updateValue(
+      (settings) => ({ ...settings, ...fields }),
+      "Couldn't save your pool.",
+    );
+  }
+
+  function showPoolOnStage(): void {
+    stores.stage.setState({ subject: POOL_SUBJECT, showsRolledDice: false, isRolling: false });
+  }
+
+  /** Applies an edit, which keeps the pool's preset tag. Returns false if `pool` is refused. */
+  function setPool(pool: Pool): boolean {
+    if (!validatePool(pool)) return false;
+    const { pool: previousPool, message } = stores.pool.getState();
     const hasNewDice = getDiceSignature(pool) !== getDiceSignature(previousPool);
     const hasNewModifier = pool.modifier !== previousPool.modifier;
-    const hasChanged = hasNewDice || hasNewModifier;
-    const keptMessage = message?.kind === 'modifierNotice' && !hasNewModifier ? message : null;
-    stores.pool.setState({
-      ...(hasChanged && { pool, preset: keptPreset, message: keptMessage }),
-      ...overrides,
+    if (!hasNewDice && !hasNewModifier) return true;
+    storePoolState({
+      pool,
+      message: message?.kind === 'modifierNotice' && !hasNewModifier ? message : null,
+      ...(pool.groups.length === 0 && NO_IDENTITY),
     });
-    if (hasNewDice) stores.stage.setState({ showsRolledDice: false, isRolling: false });
-    if (hasChanged) {
-      void stores.settings.updateValue(
-        (settings) => ({ ...settings, lastPool: pool }),
-        "Couldn't save your pool.",
-      );
-    }
+    if (hasNewDice) showPoolOnStage();
     return true;
   }
 
-  function loadPool(pool: Pool, preset: PresetReference | null = null): boolean {
-    return setPool(normalizePool(pool), { preset, isPresetPinned: true, modifierDraft: null });
+  function setPanelView(panelView: Settings['panelView']): void {
+    if (stores.settings.getValue().panelView === panelView) return;
+    void stores.settings.updateValue((settings) => ({ ...settings, panelView }));
+    if (panelView === 'dice' && stores.stage.getState().subject.origin === 'preset')
+      showPoolOnStage();
+  }
+
+  /** Replaces the pool and what it came from. Returns false if `pool` is refused. */
+  function replacePool(pool: Pool, identity: PoolIdentity): boolean {
+    if (!setPool(normalizePool(pool))) return false;
+    storePoolState({ ...identity, modifierDraft: null });
+    showPoolOnStage();
+    return true;
   }
 
   function commitModifierDraft(): void {
     const { pool, modifierDraft } = stores.pool.getState();
     if (modifierDraft === null) return;
     const { value, notice } = parseModifier(modifierDraft, pool.modifier);
-    setPool({ ...pool, modifier: value }, { modifierDraft: null });
+    stores.pool.setState({ modifierDraft: null });
+    setPool({ ...pool, modifier: value });
     if (notice) showMessage(notice, 'modifierNotice');
   }
 
@@ -85,14 +123,37 @@ export function createPoolActions(stores: Stores) {
 
   return {
     setPool,
-    loadPool,
+    replacePool,
+    storePoolState,
+    showPoolOnStage,
+    setPanelView,
     showMessage,
     commitModifierDraft,
     stepGroupCount,
-    clearPool: () => loadPool(EMPTY_POOL),
+    /** Loads a new formula, which has no preset tag. */
+    loadPool: (pool: Pool, _preset?: unknown) => replacePool(pool, NO_IDENTITY),
+    /** Puts a preset into the pool with its tag, and shows the Dice view. */
+    loadPreset: (presetId: string, { stepIndex }: Omit<PresetRollId, 'presetId'> = {}) => {
+      const presetTag = { presetId, stepIndex };
+      const roll = findPresetRoll(stores.presets.getValue(), presetTag);
+      if (!roll) return;
+      const resolution = resolvePresetRequest(roll);
+      if (!resolution.ok) {
+        stores.showToast(resolution.message);
+        return;
+      }
+      replacePool(resolution.request.pool, { presetTag, chosenRules: null });
+      setPanelView('dice');
+    },
+    removePoolPreset: () => {
+      storePoolState({ presetTag: null });
+      showPoolOnStage();
+    },
+    clearPool: () => replacePool(EMPTY_POOL, NO_IDENTITY),
     addPoolDie: (sides: number, dieId?: string) => {
-      const previousPool = getPool();
-      if (setPool(addDie(previousPool, { sides }, dieId)) && countsSuccesses(previousPool)) {
+      const didCountSuccesses = countsSuccesses(getPool());
+      setPool(addDie(getPool(), { sides }, dieId));
+      if (didCountSuccesses && !countsSuccesses(getPool())) {
         showMessage(`This D${sides} adds its value, not a success.`, 'hint');
       }
     },
@@ -103,8 +164,7 @@ export function createPoolActions(stores: Stores) {
       setPool({ ...getPool(), modifier: getPool().modifier + delta });
     },
     setD20Mode: (d20Mode: D20Mode) => {
-      const { pool, preset } = stores.pool.getState();
-      setPool({ ...pool, d20Mode }, { preset });
+      setPool({ ...getPool(), d20Mode });
     },
     dismissMessage: () => stores.pool.setState({ message: null }),
   };

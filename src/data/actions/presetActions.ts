@@ -1,8 +1,6 @@
 import {
   createCopyName,
   findPreset,
-  formatFormula,
-  getPresetPool,
   mapPresetLists,
   PRESET_STORAGE_FULL_MESSAGE,
   removeItem,
@@ -18,18 +16,13 @@ import type { Services } from '@/services/types';
 import { exceedsPresetStorageLimit, presetRepository } from '../repositories/presetRepository';
 import type { Stores } from '../stores/createStores';
 import type { Mutation } from '../stores/PersistedStore';
-import type { PoolActions } from './poolActions';
 
 type CollectionsMutation = Mutation<readonly PresetCollection[]>;
 
 /** An action that can grow the stored value reports a refusal with a toast and changes nothing. */
-export function createPresetActions(stores: Stores, services: Services, poolActions: PoolActions) {
+export function createPresetActions(stores: Stores, services: Services) {
   function applyMutation(mutation: CollectionsMutation): void {
     void stores.presets.updateValue(mutation, "Couldn't store the change to your saved rolls.");
-    const { preset } = stores.pool.getState();
-    if (preset && !findPreset(stores.presets.getValue(), preset.id)) {
-      stores.pool.setState({ preset: null });
-    }
   }
 
   function applyWithinLimit(mutation: CollectionsMutation): boolean {
@@ -42,17 +35,11 @@ export function createPresetActions(stores: Stores, services: Services, poolActi
   }
 
   return {
-    /** Creates a preset, or replaces the one with `presetId`. Returns false if it is refused. */
+    /** Creates a preset, or replaces the one with `presetId`. Returns its id unless refused. */
     savePreset: (content: PresetContent, collectionId: string, presetId = services.createId()) => {
       const preset = { ...content, id: presetId };
-      if (!applyWithinLimit((current) => upsertPreset(current, collectionId, preset))) return false;
-      const { pool, preset: selectedPreset } = stores.pool.getState();
-      const describesPool = selectedPreset
-        ? selectedPreset.id === presetId
-        : formatFormula(pool) === preset.formula;
-      if (describesPool)
-        poolActions.setPool(getPresetPool(preset), { preset, isPresetPinned: false });
-      return true;
+      const isSaved = applyWithinLimit((current) => upsertPreset(current, collectionId, preset));
+      return isSaved ? presetId : null;
     },
     duplicatePreset: (preset: Preset, { id: collectionId, presets }: PresetCollection) => {
       const copy = {
@@ -80,8 +67,8 @@ export function createPresetActions(stores: Stores, services: Services, poolActi
     /** Creates a collection, or renames the one with `collectionId`. Returns its id unless refused. */
     saveCollectionName: (name: string, collectionId = services.createId()) => {
       const isSaved = applyWithinLimit((current) => {
-        const presets = current.find(({ id }) => id === collectionId)?.presets ?? [];
-        return upsertItem(current, { id: collectionId, name, presets });
+        const collection = current.find(({ id }) => id === collectionId);
+        return upsertItem(current, { id: collectionId, presets: [], ...collection, name });
       });
       return isSaved ? collectionId : null;
     },

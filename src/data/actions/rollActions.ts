@@ -1,11 +1,9 @@
 import {
-  createGroup,
-  createRollRecord,
-  findOutcome,
+  computeRollOutcome,
+  executeRoll,
+  findPresetRoll,
   getRecordPool,
-  prependRollRecords,
   rerollSelectedDice,
-  rollPool,
   type DieAddress,
   type Pool,
   type RollRecord,
@@ -13,112 +11,82 @@ import {
 import type { Services } from '@/services/types';
 
 import type { Stores } from '../stores/createStores';
-import type { PresetReference, StageRoll } from '../stores/sessionState';
-import { getRecordPreset } from './getRecordPreset';
+import {
+  POOL_SUBJECT,
+  type PresetSubject,
+  type RollSubject,
+  type StageRoll,
+} from '../stores/sessionState';
+import { getSubjectContext, resolveSubject } from '../subjects';
 import type { PoolActions } from './poolActions';
+import { publishRoll } from './publishRoll';
 
-const PREVIOUS_ROLL_COUNT = 3;
-
-type RollRequest = Omit<StageRoll, 'id'>;
-
-function createRecords({ results, preset }: RollRequest, services: Services): RollRecord[] {
-  const createdAt = services.getCurrentDate().toISOString();
-  return results.map((result, index) =>
-    createRollRecord(result, {
-      id: services.createId(),
-      createdAt,
-      repetition: results.length > 1 ? { index, count: results.length } : undefined,
-      presetId: preset?.id,
-      presetName: preset?.name,
-      outcomeLabel: findOutcome(preset?.outcomes, result.total)?.label,
-    }),
-  );
-}
+type PresetRollOptions = Pick<PresetSubject, 'stepIndex' | 'd20Mode' | 'criticalEffect'>;
 
 export function createRollActions(stores: Stores, services: Services, poolActions: PoolActions) {
   const { effects, random } = services;
+  const showsPresets = () => stores.settings.getValue().panelView === 'presets';
 
-  /** The path of every roll: shows it on the stage, queues its records and plays the effects. */
-  function publishRoll(request: RollRequest): void {
-    const { animation, sound, haptics } = stores.settings.getValue();
-    const records = createRecords(request, services).reverse();
-    stores.stage.setState(({ roll, previousRolls }) => ({
-      roll: { ...request, id: records[0].id },
-      previousRolls: roll ? [roll, ...previousRolls].slice(0, PREVIOUS_ROLL_COUNT) : [],
-      isRolling: animation,
-      showsRolledDice: true,
-    }));
-    if (stores.pool.getState().message?.kind === 'hint') poolActions.dismissMessage();
-
-    void stores.history.updateValue(
-      (history) => prependRollRecords(history, records),
-      "Couldn't save to history.",
-    );
-
-    if (sound) {
-      const groups = request.results.flatMap((result) => result.groups);
-      effects.playRollSound({
-        dieCount: groups.reduce((sum, { dice }) => sum + dice.length, 0),
-        isAnimated: animation && !stores.app.getState().isMotionReduced,
-      });
-    }
-    if (haptics) effects.playHaptic(animation ? 'throw' : 'landing');
-    stores.reportEvent('roll_completed');
-  }
-
-  /** Rolls one die with the pool's modifier, and leaves the pool unchanged. */
-  function rollQuickDie(sides: number): void {
+  function rollSubject(subject: RollSubject): void {
     poolActions.commitModifierDraft();
-    const { modifier, d20Mode } = stores.pool.getState().pool;
-    const pool: Pool = {
-      groups: [createGroup({ sides }, 1)],
-      modifier,
-      d20Mode: sides === 20 ? d20Mode : 'normal',
-    };
-    publishRoll({ results: [rollPool(pool, random)], isQuickRoll: true, preset: null });
-  }
-
-  function rollCurrentPool(): void {
-    poolActions.commitModifierDraft();
-    const { pool, preset } = stores.pool.getState();
-    if (pool.groups.length > 0) {
-      const results = Array.from({ length: pool.repeatCount ?? 1 }, () => rollPool(pool, random));
-      stores.pool.setState({ isPresetPinned: false });
-      publishRoll({ results, isQuickRoll: false, preset });
-    } else if (pool.d20Mode === 'normal') {
-      poolActions.showMessage('Tap a die above to roll it, or add dice below.', 'hint');
+    const resolution = resolveSubject(subject, getSubjectContext(stores));
+    if (resolution?.ok) {
+      const { request } = resolution;
+      publishRoll(stores, services, subject, { request, entries: executeRoll(request, random) });
+    } else if (resolution || showsPresets()) {
+      stores.showToast(resolution?.message ?? 'Tap a saved roll to roll it.');
     } else {
-      rollQuickDie(20);
+      poolActions.showMessage('Tap a die above to roll it, or add dice below.', 'hint');
     }
   }
 
-  function loadAndRollPool(pool: Pool, preset: PresetReference | null = null): void {
-    if (poolActions.loadPool(pool, preset)) rollCurrentPool();
+  function getRollButtonSubject(): RollSubject {
+    const { subject, selectedTile } = stores.stage.getState();
+    if (showsPresets() && selectedTile) return selectedTile;
+    return stores.pool.getState().pool.groups.length > 0 ? POOL_SUBJECT : subject;
   }
 
   return {
-    rollQuickDie,
-    rollCurrentPool,
-    loadAndRollPool,
-    /** Rolls the dice that the stage shows: the last quick die, or else the pool. */
-    rollStageDice: () => {
-      const { roll, showsRolledDice } = stores.stage.getState();
-      if (roll?.isQuickRoll && showsRolledDice) rollQuickDie(roll.results[0].pool.groups[0].sides);
-      else rollCurrentPool();
+    /** Rolls one die with the pool's modifier, and leaves the pool unchanged. */
+    rollQuickDie: (sides: number) => rollSubject({ origin: 'quick', sides }),
+    /** Rolls `pool` and leaves the hand-built pool unchanged. */
+    rollDetachedPool: (pool: Pool) => rollSubject({ origin: 'detached', pool }),
+    rollPreset: (presetId: string, options?: PresetRollOptions) => {
+      const selectedTile: PresetSubject = { origin: 'preset', presetId, ...options };
+      stores.stage.setState({ selectedTile });
+      rollSubject(selectedTile);
     },
-    rerollRecord: (record: RollRecord) =>
-      loadAndRollPool(getRecordPool(record), getRecordPreset(record, stores.presets.getValue())),
-    rerollDice: (roll: StageRoll, selection: readonly DieAddress[]) => {
-      const [previous] = roll.results;
-      publishRoll({ ...roll, results: [rerollSelectedDice(previous, selection, random)] });
+    /** Rolls the dice that the stage shows. */
+    rollStageDice: () => rollSubject(stores.stage.getState().subject),
+    /** The Roll button: the selected tile in the saved view, else the pool, else the stage's dice. */
+    rollPanelSelection: () => rollSubject(getRollButtonSubject()),
+    rollCurrentPool: () => rollSubject(getRollButtonSubject()),
+    loadAndRollPool: (pool: Pool, _preset?: unknown) => {
+      if (poolActions.loadPool(pool)) rollSubject(POOL_SUBJECT);
+    },
+    /** Loads the record's formula, tagged with its preset if that still exists, and rolls it. */
+    rerollRecord: (record: RollRecord) => {
+      const roll = findPresetRoll(stores.presets.getValue(), record);
+      const presetTag = roll && { presetId: roll.preset.id, stepIndex: roll.stepIndex };
+      const identity = { presetTag, chosenRules: null };
+      poolActions.setPanelView('dice');
+      if (poolActions.replacePool(getRecordPool(record), identity)) rollSubject(POOL_SUBJECT);
+    },
+    rerollDice: ({ request, entries: [entry] }: StageRoll, selection: readonly DieAddress[]) => {
+      const result = rerollSelectedDice(entry.result, selection, random);
+      const entries = [{ ...entry, result, outcome: computeRollOutcome(result, request) }];
+      publishRoll(stores, services, stores.stage.getState().subject, { request, entries });
     },
     /** Ends the animation of `rollId` at its natural end. */
-    landRoll: (rollId: string) => {
-      const { roll, isRolling } = stores.stage.getState();
-      if (!isRolling || roll?.id !== rollId) return;
-      stores.stage.setState({ isRolling: false });
-      if (stores.settings.getValue().haptics) effects.playHaptic('landing');
-    },
+    completeAnimation,
+    landRoll: completeAnimation,
     skipAnimation: () => stores.stage.setState({ isRolling: false }),
   };
+
+  function completeAnimation(rollId: string): void {
+    const { roll, isRolling } = stores.stage.getState();
+    if (!isRolling || roll?.id !== rollId) return;
+    stores.stage.setState({ isRolling: false });
+    if (stores.settings.getValue().haptics) effects.playHaptic('landing');
+  }
 }

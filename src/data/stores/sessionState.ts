@@ -1,7 +1,15 @@
 /** State that lives in memory only. */
-import { EMPTY_POOL, type Pool, type Preset, type RollResult } from '@/core';
+import {
+  EMPTY_POOL,
+  type Pool,
+  type Preset,
+  type PresetRollId,
+  type PresetVariation,
+  type RollEntry,
+  type RollRequest,
+  type RollResult,
+} from '@/core';
 
-/** The saved roll that a pool came from. */
 export type PresetReference = Omit<Preset, 'formula'>;
 
 /** A roll clears a hint; an edit clears an error; only a new modifier clears a modifier notice. */
@@ -9,10 +17,11 @@ export type MessageKind = 'hint' | 'error' | 'modifierNotice';
 
 export interface PoolState {
   pool: Pool;
-  /** Null once the groups or the modifier are edited, unless `isPresetPinned`. */
+  /** The preset that `pool` was loaded from. Its name and outcomes apply through every edit. */
+  presetTag: PresetRollId | null;
+  /** The rule text chosen with the pool's target, in place of the preset's own. */
+  chosenRules: string | null;
   preset: PresetReference | null;
-  /** True from loading a preset until its roll: a situational bonus keeps its name and outcomes. */
-  isPresetPinned: boolean;
   /** The uncommitted text of the modifier field; null while it is not being edited. */
   modifierDraft: string | null;
   /** The inline message under the pool strip. */
@@ -21,43 +30,77 @@ export interface PoolState {
 
 export const INITIAL_POOL_STATE: PoolState = {
   pool: EMPTY_POOL,
+  presetTag: null,
+  chosenRules: null,
   preset: null,
-  isPresetPinned: false,
   modifierDraft: null,
   message: null,
 };
 
+export interface PresetSubject extends PresetRollId, PresetVariation {
+  origin: 'preset';
+  /** The roll that this step continues. */
+  previous?: StageRoll;
+}
+
+/** Something that can be rolled. It is resolved to a `RollRequest` anew for each roll. */
+export type RollSubject =
+  | { origin: 'pool' }
+  | { origin: 'quick'; sides: number }
+  | { origin: 'detached'; pool: Pool }
+  | PresetSubject;
+
+export const POOL_SUBJECT: RollSubject = { origin: 'pool' };
+
 export interface StageRoll {
+  /** The id of the first record. */
   id: string;
-  /** One result per repetition. */
+  /** One per entry. */
+  recordIds: readonly string[];
+  origin: RollSubject['origin'];
+  request: RollRequest;
+  /** One per repetition. */
+  entries: readonly RollEntry[];
+  /** The roll that this step continues. */
+  previous: StageRoll | null;
   results: readonly RollResult[];
-  /** True when one die was rolled independently of the pool. */
   isQuickRoll: boolean;
   preset: PresetReference | null;
 }
 
 export interface StageState {
+  /** What the stage shows, and a tap on it rolls. */
+  subject: RollSubject;
+  /** The tile that the Roll button repeats in the saved view. */
+  selectedTile: PresetSubject | null;
   roll: StageRoll | null;
   /** The rolls before `roll`, newest first. */
   previousRolls: readonly StageRoll[];
   isRolling: boolean;
-  /** False once the pool's dice change: the stage then shows the new dice, unrolled. */
+  /** False once the subject or its dice change: the stage then shows the new dice, unrolled. */
   showsRolledDice: boolean;
 }
 
 export const INITIAL_STAGE_STATE: StageState = {
+  subject: POOL_SUBJECT,
+  selectedTile: null,
   roll: null,
   previousRolls: [],
   isRolling: false,
   showsRolledDice: false,
 };
 
+export interface ToastAction {
+  label: string;
+  run: () => void;
+}
+
 export interface AppState {
   isHydrated: boolean;
   /** The system's reduce-motion setting. */
   isMotionReduced: boolean;
   /** A new object for every toast, so that a repeated message restarts its timer. */
-  toast: { message: string } | null;
+  toast: { message: string; action?: ToastAction } | null;
 }
 
 export const INITIAL_APP_STATE: AppState = {

@@ -1,0 +1,56 @@
+import { createEntryRecord, prependRollRecords } from '@/core';
+import type { Services } from '@/services/types';
+
+import type { Stores } from '../stores/createStores';
+import type { RollSubject, StageRoll } from '../stores/sessionState';
+
+const PREVIOUS_ROLL_COUNT = 3;
+
+/** The path of every roll: shows it on the stage, queues its records and plays the effects. */
+export function publishRoll(
+  stores: Stores,
+  { createId, getCurrentDate, effects }: Services,
+  subject: RollSubject,
+  { request, entries }: Pick<StageRoll, 'request' | 'entries'>,
+): void {
+  const { animation, sound, haptics } = stores.settings.getValue();
+  const createdAt = getCurrentDate().toISOString();
+  const records = entries.map((entry) => createEntryRecord(entry, { id: createId(), createdAt }));
+  const roll: StageRoll = {
+    id: records[0].id,
+    recordIds: records.map(({ id }) => id),
+    origin: subject.origin,
+    request,
+    entries,
+    previous: (subject.origin === 'preset' ? subject.previous : null) ?? null,
+    results: entries.map(({ result }) => result),
+    isQuickRoll: subject.origin === 'quick',
+    preset: null,
+  };
+  stores.stage.setState((stage) => ({
+    subject,
+    roll,
+    previousRolls: stage.roll
+      ? [stage.roll, ...stage.previousRolls].slice(0, PREVIOUS_ROLL_COUNT)
+      : [],
+    isRolling: animation,
+    showsRolledDice: true,
+  }));
+  if (stores.pool.getState().message?.kind === 'hint') stores.pool.setState({ message: null });
+
+  const newestFirst = [...records].reverse();
+  void stores.history.updateValue(
+    (history) => prependRollRecords(history, newestFirst),
+    "Couldn't save to history.",
+  );
+
+  if (sound) {
+    const groups = entries.flatMap(({ result }) => result.groups);
+    effects.playRollSound({
+      dieCount: groups.reduce((sum, { dice }) => sum + dice.length, 0),
+      isAnimated: animation && !stores.app.getState().isMotionReduced,
+    });
+  }
+  if (haptics) effects.playHaptic(animation ? 'throw' : 'landing');
+  stores.reportEvent('roll_completed');
+}
