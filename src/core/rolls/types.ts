@@ -1,5 +1,5 @@
 import type { Pool, RollResult } from '../dice/types';
-import type { RollOutcome } from '../outcomes/types';
+import type { OutcomeRule, RollOutcome } from '../outcomes/types';
 import type { CriticalEffect, OutcomeRange } from '../presets/types';
 
 /** What a roll came from. Every field is absent on a hand-built roll. A record stores them all. */
@@ -22,6 +22,7 @@ export interface RollRequest {
   pool: Pool;
   source: RollSource;
   outcomes?: readonly OutcomeRange[];
+  outcomeRules?: readonly OutcomeRule[];
 }
 
 /** One repetition of a roll, with everything that is displayed or stored about it. */

@@ -4,8 +4,6 @@ import type { Services } from '@/services/types';
 import type { Stores } from '../stores/createStores';
 
 export function createLifecycleActions(stores: Stores, { storage }: Services) {
-  const persistedStores = [stores.settings, stores.customDice, stores.history, stores.presets];
-
   function restorePool(): void {
     const { lastPool, lastPresetId, lastStepIndex, lastOutcomeRules } = stores.settings.getValue();
     if (!lastPool) return;
@@ -27,19 +25,13 @@ export function createLifecycleActions(stores: Stores, { storage }: Services) {
   return {
     restorePool,
     hydrateStores: async () => {
-      await Promise.all(persistedStores.map((store) => store.loadValue()));
+      await Promise.all(stores.persistedStores.map((store) => store.loadValue()));
       restorePool();
       restoreSelectedTile();
       stores.app.setState({ isHydrated: true });
       stores.reportEvent('app_started');
     },
-    /** Reloads each key that another browser tab changes. Returns the unsubscriber. */
-    watchExternalChanges: () =>
-      storage.subscribeToExternalChanges((key) => {
-        for (const store of persistedStores) {
-          if (key === null || key === store.repository.key) void store.loadValue();
-        }
-      }),
+    watchExternalChanges: stores.watchStorage,
     setMotionReduced: (isMotionReduced: boolean) => stores.app.setState({ isMotionReduced }),
     showToast: stores.showToast,
     dismissToast: () => stores.app.setState({ toast: null }),

@@ -13,7 +13,7 @@ import {
 } from '@/core';
 import type { Services } from '@/services/types';
 
-import { exceedsPresetStorageLimit, presetRepository } from '../repositories/presetRepository';
+import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
 import type { Stores } from '../stores/createStores';
 import type { Mutation } from '../stores/PersistedStore';
 
@@ -85,10 +85,12 @@ export function createPresetActions(stores: Stores, services: Services) {
     reorderCollection: (collectionId: string, targetIndex: number) =>
       applyMutation((current) => reorderItem(current, collectionId, targetIndex)),
     /** Deleting the last collection leaves the empty default one. */
-    deleteCollection: (collectionId: string) =>
+    deleteCollection: (collectionId: string) => {
+      const defaultCollections = stores.presets.createDefaultValue();
       applyMutation((current) => {
         const remaining = removeItem(current, collectionId);
-        return remaining.length > 0 ? remaining : presetRepository.defaultValue;
-      }),
+        return remaining.length > 0 ? remaining : defaultCollections;
+      });
+    },
   };
 }
