@@ -10,6 +10,16 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // Project files get the React Compiler, as in production, and `import()` as a `require`.
+    transform: {
+      '^(?!.*node_modules).*\\.tsx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupComponentTests.ts'],

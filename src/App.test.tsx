@@ -45,13 +45,19 @@ describe('App', () => {
   });
 
   it('announces each result once, also when the total repeats', async () => {
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const announce = jest
+      .spyOn(
+        AccessibilityInfo,
+        Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility',
+      )
+      .mockClear();
+    const expectedCall = Platform.OS === 'ios' ? ['Rolled 4', { queue: true }] : ['Rolled 4'];
     await renderApp([4, 4]);
     await pressButton('Add D6');
     await pressButton('Roll');
     await pressButton('Roll');
     await pressButton('Add D8');
-    expect(announce.mock.calls).toEqual([['Rolled 4'], ['Rolled 4']]);
+    expect(announce.mock.calls).toEqual([expectedCall, expectedCall]);
   });
 
   it('shows the result and the toast when the history write fails', async () => {

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { createDataLayer } from '@/data';
-import { ErrorBoundary } from '@/features/shell/ErrorBoundary';
+import { ErrorBoundary } from '@/features/shell';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/types';
 import { FONT_ASSETS } from '@/theme';

@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { DataLayerContext, type DataLayer } from '@/data';
-import { ToastHost } from '@/features/shell/ToastHost';
+import { ToastHost } from '@/features/shell';
 import { ThemeProvider } from '@/theme';
 
 interface AppProvidersProps {

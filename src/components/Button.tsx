@@ -15,10 +15,14 @@ const LABEL_COLORS = {
   danger: 'danger',
 } as const satisfies Record<string, ColorRole>;
 
+const STACKED_LABEL_PROPS = { variant: 'small', maxFontSizeMultiplier: 1.5 } as const;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   variant?: keyof typeof LABEL_COLORS;
+  /** Puts the icon above a small label, for narrow bars. */
+  isStacked?: boolean;
   labelStyle?: StyleProp<TextStyle>;
 }
 
@@ -26,6 +30,7 @@ export function Button({
   label,
   icon,
   variant = 'neutral',
+  isStacked,
   style,
   labelStyle,
   ...props
@@ -36,7 +41,11 @@ export function Button({
   const variantStyle = isPrimary ? { boxShadow: `0 2px 16px ${colors.glow}` } : surfaceStyle;
   const color = LABEL_COLORS[variant];
   return (
-    <Touchable aria-label={label} style={[styles.button, variantStyle, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, isStacked && styles.stacked, variantStyle, style]}
+      {...props}
+    >
       {isPrimary && (
         <LinearGradient
           colors={PRIMARY_GRADIENT}
@@ -48,6 +57,7 @@ export function Button({
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText
         variant={isPrimary ? 'strong' : 'button'}
+        {...(isStacked && STACKED_LABEL_PROPS)}
         color={color}
         style={[styles.label, labelStyle]}
       >
@@ -67,6 +77,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 4,
     borderRadius: RADII.pill,
+  },
+  stacked: {
+    flexDirection: 'column',
+    gap: 0,
+    minWidth: 48,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADII.small,
   },
   gradient: { borderRadius: RADII.pill },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -28,6 +28,8 @@ export function RepeatButton({ onStep, disabled, ...props }: RepeatButtonProps) 
     <IconButton
       variant="plain"
       disabled={disabled}
+      // On the web, any scroll event of an ancestor would end the held press.
+      cancelable={!isHeld}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => onStep(false)}
       onLongPress={() => setIsHeld(true)}

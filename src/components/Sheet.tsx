@@ -23,10 +23,19 @@ interface SheetProps {
   footer?: ReactNode;
   /** Keeps the top edge still while the content changes. By default the sheet fits its content. */
   height?: number;
+  /** False for content that has its own list. Requires `height`. */
+  isScrollable?: boolean;
 }
 
 /** A bottom sheet, open while mounted. */
-export function Sheet({ title, onClose, children, footer, height }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  height,
+  isScrollable = true,
+}: SheetProps) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const surfaceStyle = useSurfaceStyle('surface');
@@ -53,13 +62,17 @@ export function Sheet({ title, onClose, children, footer, height }: SheetProps) 
               </View>
             </View>
           </GestureDetector>
-          <RevealingScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </RevealingScrollView>
+          {isScrollable ? (
+            <RevealingScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </RevealingScrollView>
+          ) : (
+            <View style={[styles.content, styles.fixedContent]}>{children}</View>
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </EnterTransition>
@@ -85,5 +98,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, textAlign: 'left' },
   content: { gap: 12, paddingHorizontal: 16, paddingVertical: 4 },
+  fixedContent: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingTop: 8 },
 });

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { preloadLazyComponents } from '@/components';
 import { CustomDiceScreen } from '@/screens/CustomDiceScreen';
 import { FairnessScreen } from '@/screens/FairnessScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
@@ -20,6 +22,10 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 // With inline requires, `getComponent` defers a screen's modules until it is opened.
 function TabNavigator() {
+  useEffect(() => {
+    const timeoutId = setTimeout(preloadLazyComponents);
+    return () => clearTimeout(timeoutId);
+  }, []);
   return (
     <Tab.Navigator
       // Android destroys the GL context of a detached view.

@@ -49,11 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 });
                 navigation.navigate(name);
               }}
-              style={[
-                styles.tab,
-                !isCompact && styles.regularTab,
-                isCompact && isSplit && styles.inlineTab,
-              ]}
+              style={[styles.tab, isCompact && isSplit && styles.inlineTab]}
             >
               <View style={[styles.pill, isActive && activePillStyle]}>
                 <Icon name={isActive ? activeIcon : icon} size={18} color={color} />
@@ -79,7 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.small,
   },
-  regularTab: { gap: 2, paddingVertical: 8 },
   inlineTab: { flexDirection: 'row', gap: 8 },
   pill: {
     width: 48,

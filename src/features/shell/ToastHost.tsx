@@ -3,6 +3,7 @@ import { useActions, useAppState } from '@/data';
 
 export function ToastHost() {
   const toast = useAppState((state) => state.toast);
-  useDismissTimer(toast, useActions().dismissToast);
-  return toast && <Toast key={toast.message} message={toast.message} />;
+  const { dismissToast } = useActions();
+  useDismissTimer(toast, dismissToast);
+  return toast && <Toast key={toast.message} {...toast} onDismiss={dismissToast} />;
 }

@@ -1,0 +1,3 @@
+export { ErrorBoundary } from './ErrorBoundary';
+export { ToastHost } from './ToastHost';
+export { useKeepScreenOn } from './useKeepScreenOn';
