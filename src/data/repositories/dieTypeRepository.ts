@@ -15,7 +15,7 @@ export function decodeDieType(json: unknown): DieType | null {
 export const dieTypeRepository: Repository<readonly DieType[]> = {
   key: 'dieTypes',
   displayName: 'custom dice',
-  defaultValue: [],
+  createDefaultValue: () => [],
   decode: (json) => {
     const dice = decodeItems(json, decodeDieType);
     return dice && appendCustomDice([], dice);

@@ -94,6 +94,22 @@ export function decodeEveryItem<Item>(
   return items.length === json.length ? items : null;
 }
 
+/** Deep equality of JSON values. It ignores the order of fields, and fields that are undefined. */
+export function isSameJson(left: unknown, right: unknown): boolean {
+  if (left === right) return true;
+  if (Array.isArray(left) && Array.isArray(right)) {
+    return (
+      left.length === right.length && left.every((item, index) => isSameJson(item, right[index]))
+    );
+  }
+  return isObject(left) && isObject(right) && listChangedFields(left, right).length === 0;
+}
+
+export function listChangedFields<Value extends object>(left: Value, right: Value) {
+  const names = Object.keys({ ...left, ...right }) as (keyof Value)[];
+  return names.filter((name) => !isSameJson(left[name], right[name]));
+}
+
 /** Returns undefined for text that is not JSON. */
 export function parseJson(text: string): unknown {
   try {

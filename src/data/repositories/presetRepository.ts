@@ -4,6 +4,7 @@ import {
   findOutcomeTableError,
   isIntegerInRange,
   MAX_PRESET_BYTE_COUNT,
+  MAX_STEP_COUNT,
   parseNotation,
   type Bonus,
   type CriticalEffect,
@@ -29,9 +30,7 @@ import {
 } from './guards';
 import { countUtf8Bytes, type Repository } from './repository';
 
-const DEFAULT_COLLECTIONS: readonly PresetCollection[] = [
-  { id: 'default', name: 'My rolls', presets: [] },
-];
+export const INITIAL_COLLECTION_NAME = 'My rolls';
 
 function isName(value: unknown): value is string {
   return typeof value === 'string' && findNameError(value) === null;
@@ -92,7 +91,8 @@ export function decodePreset(json: unknown): Preset | null {
   const { id, name, color } = json;
   const definition = decodeRollDefinition(json);
   const steps = decodeEveryItem(json.steps ?? [], decodeStep);
-  if (!isId(id) || !isName(name) || !definition || !steps) return null;
+  if (!isId(id) || !isName(name) || !definition) return null;
+  if (!steps || steps.length > MAX_STEP_COUNT) return null;
   return {
     id,
     name,
@@ -143,9 +143,10 @@ export function exceedsPresetStorageLimit(collections: readonly PresetCollection
 export const presetRepository: Repository<readonly PresetCollection[]> = {
   key: 'presets',
   displayName: 'saved rolls',
-  defaultValue: DEFAULT_COLLECTIONS,
-  decode: (json) => {
-    const collections = decodeItems(json, decodePresetCollection);
-    return collections?.length === 0 ? DEFAULT_COLLECTIONS : collections;
-  },
+  createDefaultValue: (createId) => [
+    { id: createId(), name: INITIAL_COLLECTION_NAME, presets: [] },
+  ],
+  decode: (json) => decodeItems(json, decodePresetCollection),
+  normalizeValue: (collections, defaultValue) =>
+    collections.length > 0 ? collections : defaultValue,
 };

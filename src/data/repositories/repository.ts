@@ -3,9 +3,12 @@ export interface Repository<Value> {
   key: string;
   /** What the key holds, in the user's words. */
   displayName: string;
-  defaultValue: Value;
+  /** The value of an absent or damaged key. */
+  createDefaultValue: (createId: () => string) => Value;
   /** Validates parsed JSON and omits invalid items. Returns null if the top-level shape is wrong. */
   decode: (json: unknown) => Value | null;
+  /** Enforces an invariant of the whole value. What it removes is not kept as unreadable data. */
+  normalizeValue?: (value: Value, defaultValue: Value) => Value;
 }
 
 /** Android writes a storage row of any size, but cannot read one above 2 MiB. */

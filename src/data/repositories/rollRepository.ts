@@ -128,6 +128,7 @@ export function decodeRollRecord(json: unknown): RollRecord | null {
 export const rollRepository: Repository<readonly RollRecord[]> = {
   key: 'rolls',
   displayName: 'history',
-  defaultValue: [],
-  decode: (json) => decodeItems(json, decodeRollRecord)?.slice(0, MAX_HISTORY_LENGTH) ?? null,
+  createDefaultValue: () => [],
+  decode: (json) => decodeItems(json, decodeRollRecord),
+  normalizeValue: (records) => records.slice(0, MAX_HISTORY_LENGTH),
 };

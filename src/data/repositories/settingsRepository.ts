@@ -1,7 +1,7 @@
 import { isIntegerInRange, type Pool } from '@/core';
 
 import { decodePool } from './decodePool';
-import { isId, isIntegerArray, isObject, isOneOf } from './guards';
+import { isId, isObject, isOneOf } from './guards';
 import type { Repository } from './repository';
 
 const DEFAULT_SWITCHES = {
@@ -39,9 +39,15 @@ export interface Settings extends Record<SwitchName, boolean> {
   seenHintIds: readonly string[];
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+/** What the Settings screen edits. The other settings record the state of the Roll screen. */
+export const DEFAULT_PREFERENCES = {
   theme: 'system',
   ...DEFAULT_SWITCHES,
+  diceSetId: null,
+} satisfies Partial<Settings>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_PREFERENCES,
   lastPool: null,
   lastPresetId: null,
   lastStepIndex: null,
@@ -49,7 +55,6 @@ export const DEFAULT_SETTINGS: Settings = {
   panelView: 'dice',
   activeCollectionId: null,
   activeBonusIds: [],
-  diceSetId: null,
   recentTargets: [],
   seenHintIds: [],
 };
@@ -62,8 +67,10 @@ function decodeSettings(json: unknown): Settings | null {
   if (isIntegerInRange(json.lastStepIndex, 0, Infinity))
     settings.lastStepIndex = json.lastStepIndex;
   if (typeof json.lastOutcomeRules === 'string') settings.lastOutcomeRules = json.lastOutcomeRules;
-  if (isIntegerArray(json.recentTargets, -Infinity, Infinity)) {
-    settings.recentTargets = json.recentTargets;
+  if (Array.isArray(json.recentTargets)) {
+    settings.recentTargets = json.recentTargets.filter((target) =>
+      isIntegerInRange(target, -Infinity, Infinity),
+    );
   }
   for (const name of ['lastPresetId', 'activeCollectionId', 'diceSetId'] as const) {
     const value = json[name];
@@ -83,6 +90,6 @@ function decodeSettings(json: unknown): Settings | null {
 export const settingsRepository: Repository<Settings> = {
   key: 'settings',
   displayName: 'settings',
-  defaultValue: DEFAULT_SETTINGS,
+  createDefaultValue: () => DEFAULT_SETTINGS,
   decode: decodeSettings,
 };

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/types';
 
-import { parseJson } from '../repositories/guards';
-import { exceedsRowLimit, MAX_ROW_BYTE_COUNT, type Repository } from '../repositories/repository';
+import type { Repository } from '../repositories/repository';
 import type { StorageQueue } from './storageQueue';
+import { StorageRow } from './StorageRow';
 
 /**
  * A change to a stored value. It must be pure and idempotent: it is applied to the displayed value
@@ -21,6 +21,9 @@ interface PendingChange<Value> {
 export interface PersistenceContext {
   storage: KeyValueStorage;
   enqueueTask: StorageQueue;
+  createId: () => string;
+  /** Runs after each write or removal that the user caused, whether or not it succeeded. */
+  onWriteSettled: (key: string) => void;
   /** Receives a message for the user. */
   onFailure: (message: string) => void;
 }
@@ -31,21 +34,29 @@ export interface PersistenceContext {
  */
 export class PersistedStore<Value> {
   readonly state: StoreApi<Value>;
-  /** False while the stored value is unknown: the displayed value is then based on the default. */
-  hasBeenRead = false;
-  private storedText: string | null = null;
+  readonly row: StorageRow<Value>;
   private storedValue: Value;
+  /** Kept between reads, because pending changes can refer to an id in it. */
+  private defaultValue: Value;
   /** Oldest first. */
   private readonly pendingChanges: PendingChange<Value>[] = [];
   /** The queued write that has not started; later mutations join it. */
   private queuedWrite: Promise<void> | null = null;
+  private hasFailedWrite = false;
 
   constructor(
     readonly repository: Repository<Value>,
     private readonly context: PersistenceContext,
   ) {
-    this.storedValue = repository.defaultValue;
-    this.state = createStore(() => repository.defaultValue);
+    this.row = new StorageRow(repository, context.storage);
+    this.defaultValue = this.createDefaultValue();
+    this.storedValue = this.defaultValue;
+    this.state = createStore(() => this.defaultValue);
+  }
+
+  /** False while the stored value is unknown: the displayed value is then based on the default. */
+  get hasBeenRead(): boolean {
+    return this.row.hasBeenRead;
   }
 
   getValue(): Value {
@@ -54,7 +65,7 @@ export class PersistedStore<Value> {
 
   /** The value of an absent key. Call it outside a mutation, since it can draw a new id. */
   createDefaultValue(): Value {
-    return this.repository.defaultValue;
+    return this.repository.createDefaultValue(this.context.createId);
   }
 
   /** Reads the key. A read that throws leaves the displayed value unchanged. */
@@ -63,12 +74,22 @@ export class PersistedStore<Value> {
     return this.settleTask(read, `Couldn't load your ${this.repository.displayName}.`);
   }
 
-  /** Displays `mutation` at once. If its write fails, it is retried with the next write. */
+  /** Reads the recovery key, which start-up does not need, into `row.unreadableData`. */
+  loadRecoveredText(): Promise<boolean> {
+    return this.settleTask(this.context.enqueueTask(() => this.row.readRecoveredText()));
+  }
+
+  /** Displays `mutation` at once. If its write fails, it stays pending for the next write. */
   updateValue(mutation: Mutation<Value>, failureMessage?: string): Promise<boolean> {
     this.pendingChanges.push({ mutation, isRemoval: false });
     const write = (this.queuedWrite ??= this.enqueueWrite());
     this.state.setState(mutation(this.getValue()), true);
-    return this.settleTask(write, failureMessage);
+    return this.settleWrite(write, failureMessage);
+  }
+
+  /** Writes the changes that a failed write left pending. A repeated failure is not reported. */
+  retryWrite(): void {
+    if (this.hasFailedWrite) void this.settleTask((this.queuedWrite ??= this.enqueueWrite()));
   }
 
   /**
@@ -80,17 +101,18 @@ export class PersistedStore<Value> {
       await this.writePendingChanges(mutation);
       this.publishValue();
     });
-    return this.settleTask(write);
+    return this.settleWrite(write);
   }
 
   /** Removes the key without reading it. If that fails, the previous value is displayed again. */
   removeValue(): Promise<boolean> {
-    const { key, defaultValue, displayName } = this.repository;
+    const defaultValue = this.createDefaultValue();
     const change = { mutation: () => defaultValue, isRemoval: true };
     const removal = this.context
       .enqueueTask(async () => {
-        await this.context.storage.removeItem(key);
-        this.setStoredValue(null, defaultValue);
+        await this.row.removeKeys();
+        this.defaultValue = defaultValue;
+        this.storedValue = defaultValue;
         this.pendingChanges.splice(0, this.pendingChanges.indexOf(change));
       })
       .finally(() => {
@@ -100,7 +122,7 @@ export class PersistedStore<Value> {
     this.pendingChanges.push(change);
     this.queuedWrite = null;
     this.state.setState(defaultValue, true);
-    return this.settleTask(removal, `Couldn't delete your ${displayName}.`);
+    return this.settleWrite(removal, `Couldn't delete your ${this.repository.displayName}.`);
   }
 
   private enqueueWrite(): Promise<void> {
@@ -110,7 +132,12 @@ export class PersistedStore<Value> {
     const write: Promise<void> = this.context
       .enqueueTask(() => {
         releaseQueuedWrite();
+        this.hasFailedWrite = false;
         return this.writePendingChanges();
+      })
+      .catch((error: unknown) => {
+        this.hasFailedWrite = true;
+        throw error;
       })
       // The task never starts if the lock is refused.
       .finally(releaseQueuedWrite);
@@ -119,7 +146,6 @@ export class PersistedStore<Value> {
 
   /** One read-modify-write of the changes that precede the first pending removal. */
   private async writePendingChanges(finalMutation?: Mutation<Value>): Promise<void> {
-    const { key } = this.repository;
     await this.readStoredValue();
     const removalIndex = this.pendingChanges.findIndex((change) => change.isRemoval);
     const changes = this.pendingChanges.slice(0, removalIndex < 0 ? undefined : removalIndex);
@@ -127,48 +153,41 @@ export class PersistedStore<Value> {
 
     const changedValue = applyChanges(this.storedValue, changes);
     const value = finalMutation ? finalMutation(changedValue) : changedValue;
-    const text = JSON.stringify(value);
-    if (exceedsRowLimit(text)) {
-      throw new RangeError(`the value of key "${key}" exceeds ${MAX_ROW_BYTE_COUNT} bytes`);
-    }
-    await this.context.storage.setItem(key, text);
-    this.setStoredValue(text, value);
+    await this.row.writeValue(value);
+    this.storedValue = value;
     this.pendingChanges.splice(0, changes.length);
   }
 
   private async readStoredValue(): Promise<void> {
-    const text = await this.context.storage.getItem(this.repository.key);
-    if (this.hasBeenRead && text === this.storedText) return;
-    this.setStoredValue(text, text === null ? this.repository.defaultValue : this.decodeText(text));
+    const { displayName, normalizeValue = (value: Value) => value } = this.repository;
+    const change = await this.row.readChange();
+    if (!change) return;
+    if (change.isDamaged) {
+      this.context.onFailure(`Couldn't read your ${displayName}: damaged data. See Settings.`);
+    }
+    this.storedValue = normalizeValue(change.value ?? this.defaultValue, this.defaultValue);
     this.publishValue();
-  }
-
-  private decodeText(text: string): Value {
-    const { decode, defaultValue, displayName } = this.repository;
-    const value = decode(parseJson(text));
-    if (value === null) this.context.onFailure(`Couldn't read your ${displayName}: damaged data.`);
-    return value ?? defaultValue;
-  }
-
-  private setStoredValue(text: string | null, value: Value): void {
-    this.hasBeenRead = true;
-    this.storedText = text;
-    this.storedValue = value;
   }
 
   private publishValue(): void {
     this.state.setState(applyChanges(this.storedValue, this.pendingChanges), true);
   }
 
-  private async settleTask(
-    task: Promise<void>,
+  private async settleWrite(
+    write: Promise<void>,
     failureMessage = `Couldn't save your ${this.repository.displayName}.`,
   ): Promise<boolean> {
+    const isWritten = await this.settleTask(write, failureMessage);
+    this.context.onWriteSettled(this.repository.key);
+    return isWritten;
+  }
+
+  private async settleTask(task: Promise<unknown>, failureMessage?: string): Promise<boolean> {
     try {
       await task;
       return true;
     } catch {
-      this.context.onFailure(failureMessage);
+      if (failureMessage) this.context.onFailure(failureMessage);
       return false;
     }
   }

@@ -10,10 +10,12 @@ import { PersistedStore, type PersistenceContext } from './PersistedStore';
 import { INITIAL_APP_STATE, INITIAL_POOL_STATE, INITIAL_STAGE_STATE } from './sessionState';
 import { createStorageQueue } from './storageQueue';
 
-export function createStores({ storage, telemetry }: Services) {
+export function createStores({ storage, appLifecycle, telemetry, createId }: Services) {
   const context: PersistenceContext = {
     storage,
     enqueueTask: createStorageQueue(storage),
+    createId,
+    onWriteSettled: retryFailedWrites,
     onFailure: (message) => {
       showToast(message);
       reportEvent('storage_failed');
@@ -30,13 +32,30 @@ export function createStores({ storage, telemetry }: Services) {
     app.setState({ toast: { message, ...(action && { action }) } });
   }
 
-  /** Reloads each key that another browser tab changes. Returns the unsubscriber. */
+  function retryFailedWrites(excludedKey?: string): void {
+    for (const store of persistedStores) {
+      if (store.repository.key !== excludedKey) store.retryWrite();
+    }
+  }
+
+  /** A null `key` means every key. */
+  function reloadKey(key: string | null): void {
+    for (const store of persistedStores) {
+      if (key === null || key === store.repository.key) void store.loadValue();
+      if (key === null || key === store.row.recoveryKey) void store.loadRecoveredText();
+    }
+  }
+
+  /**
+   * Reloads each key that another browser tab changes, and retries failed writes when the app goes
+   * to the background. Returns the unsubscriber.
+   */
   function watchStorage(): () => void {
-    return storage.subscribeToExternalChanges((key) => {
-      for (const store of persistedStores) {
-        if (key === null || key === store.repository.key) void store.loadValue();
-      }
-    });
+    const unsubscribers = [
+      storage.subscribeToExternalChanges(reloadKey),
+      appLifecycle.subscribeToBackground(retryFailedWrites),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
   /** The telemetry gate. It stays closed until the user's stored choice has been read. */
