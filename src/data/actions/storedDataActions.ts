@@ -8,7 +8,12 @@ import {
 } from '@/core';
 import type { Services } from '@/services/types';
 
-import type { Settings } from '../repositories/settingsRepository';
+import { isSameJson } from '../repositories/guards';
+import {
+  DEFAULT_PREFERENCES,
+  DEFAULT_SETTINGS,
+  type Settings,
+} from '../repositories/settingsRepository';
 import type { Stores } from '../stores/createStores';
 import { INITIAL_POOL_STATE, INITIAL_STAGE_STATE } from '../stores/sessionState';
 import type { PoolActions } from './poolActions';
@@ -74,6 +79,21 @@ export function createStoredDataActions(
     return history.removeValue();
   }
 
+  /** Removes the key, with its unreadable data, and stores the state of the Roll screen again. */
+  async function resetSettings(): Promise<boolean> {
+    const keptFields = Object.entries(settings.getValue()).filter(
+      ([name, value]) =>
+        !(name in DEFAULT_PREFERENCES) &&
+        !isSameJson(value, DEFAULT_SETTINGS[name as keyof Settings]),
+    );
+    const results = await Promise.all([
+      settings.removeValue(),
+      keptFields.length === 0 ||
+        settings.updateValue((current) => ({ ...current, ...Object.fromEntries(keptFields) })),
+    ]);
+    return results.every(Boolean);
+  }
+
   return {
     resetSession,
     copyText: (text: string) =>
@@ -107,7 +127,7 @@ export function createStoredDataActions(
       stores.pool.setState({ preset: null });
       return presets.removeValue();
     },
-    resetSettings: () => settings.removeValue(),
+    resetSettings,
     deleteAllData: async () => {
       resetSession();
       const removals = [customDice, presets, settings].map((store) => store.removeValue());

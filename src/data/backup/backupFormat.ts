@@ -4,7 +4,7 @@ import type { Settings } from '../repositories/settingsRepository';
 
 export const BACKUP_FORMAT = 'tumblewick';
 /** Increment when a file gains a field, because an import ignores fields that it does not know. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTE_COUNT = 10_000_000;
 
 /** The sections are named after their storage keys. */
@@ -16,6 +16,8 @@ export interface Backup {
   dieTypes: readonly DieType[];
   presets: readonly PresetCollection[];
   rolls: readonly RollRecord[];
+  /** By storage key, what the exporting app could not read. An import does not apply it. */
+  unreadable?: Record<string, unknown>;
 }
 
 /** A refused or failed import or export. Its message is shown to the user. */

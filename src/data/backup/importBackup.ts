@@ -1,10 +1,9 @@
-import { EMPTY_POOL, formatList } from '@/core';
+import { formatList } from '@/core';
 
 import type { DataLayer } from '../createDataLayer';
-import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
 import type { Mutation, PersistedStore } from '../stores/PersistedStore';
 import { BackupError, MAX_BACKUP_BYTE_COUNT } from './backupFormat';
-import { findUnreadableNames } from './findUnreadableNames';
+import { findUnloadedNames } from './findUnloadedNames';
 import { mergeCollections } from './mergeCollections';
 import { mergeHistory } from './mergeHistory';
 import { parseBackup } from './parseBackup';
@@ -12,6 +11,7 @@ import {
   mergeCustomDice,
   previewImport,
   selectImportChanges,
+  validateCollectionLimits,
   type ImportOptions,
   type ImportPreview,
 } from './previewImport';
@@ -24,10 +24,10 @@ export async function pickBackup(dataLayer: DataLayer): Promise<ImportPreview | 
     throw new BackupError('This file is over 10 MB, which is too large to be a Tumblewick file.');
   }
   const backup = parseBackup(file.text);
-  const unreadableNames = await findUnreadableNames(dataLayer.stores, backup.kind);
-  if (unreadableNames.length > 0) {
+  const unloadedNames = await findUnloadedNames(dataLayer.stores, backup.kind);
+  if (unloadedNames.length > 0) {
     throw new BackupError(
-      `Your ${formatList(unreadableNames)} couldn't be loaded. Restart the app and try again.`,
+      `Your ${formatList(unloadedNames)} couldn't be loaded. Restart the app and try again.`,
     );
   }
   return previewImport(dataLayer, backup);
@@ -38,12 +38,12 @@ export async function pickBackup(dataLayer: DataLayer): Promise<ImportPreview | 
  * preview. Each key is one write. Throws a `BackupError` that names the keys left unchanged.
  */
 export async function importBackup(
-  { stores, services, actions }: DataLayer,
+  { stores, actions }: DataLayer,
   preview: ImportPreview,
   options: ImportOptions,
 ): Promise<void> {
   const { backup, settingChanges } = preview;
-  const { history, changesSettings } = selectImportChanges(preview, options);
+  const { history, changesSettings, replacements } = selectImportChanges(preview, options);
   const failedNames: string[] = [];
 
   async function commitMutation<Value>(store: PersistedStore<Value>, mutation: Mutation<Value>) {
@@ -53,12 +53,10 @@ export async function importBackup(
   }
 
   // Presets go first: under a nearly full quota they are the hardest data to recreate.
-  if (preview.collectionAdditions.length > 0) {
+  if (preview.collectionAdditions.length > 0 || replacements.size > 0) {
     await commitMutation(stores.presets, (localCollections) => {
-      const { collections } = mergeCollections(localCollections, backup, services.createId);
-      if (exceedsPresetStorageLimit(collections)) {
-        throw new RangeError('the merged collections exceed the preset storage limit');
-      }
+      const { collections } = mergeCollections(localCollections, backup.presets, replacements);
+      validateCollectionLimits(collections);
       return collections;
     });
   }
@@ -70,8 +68,9 @@ export async function importBackup(
       ...settings,
       ...settingChanges,
     }));
-    if (isStored && 'lastPool' in settingChanges)
-      actions.loadPool(settingChanges.lastPool ?? EMPTY_POOL);
+    if (isStored) actions.restorePool();
+  } else if (backup.kind === 'collection' && failedNames.length === 0) {
+    actions.updateSettings({ activeCollectionId: backup.presets.at(0)?.id ?? null });
   }
   if (history.addedCount > 0) {
     await commitMutation(

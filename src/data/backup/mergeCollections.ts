@@ -1,86 +1,134 @@
-import { createCopyName, type PresetCollection } from '@/core';
+import {
+  createCopyName,
+  type Bonus,
+  type Preset,
+  type PresetCollection,
+  type Variable,
+} from '@/core';
 
-import { presetRepository } from '../repositories/presetRepository';
-import type { Backup } from './backupFormat';
+import { getUniqueKey, listChangedFields } from '../repositories/guards';
+import { INITIAL_COLLECTION_NAME } from '../repositories/presetRepository';
 
-/** Every install starts with this collection, so its id does not identify it across devices. */
-const [INITIAL_COLLECTION] = presetRepository.defaultValue;
+export type CollectionItem = Preset | Variable | Bonus;
+export type ItemFieldName = keyof (Preset & Variable & Bonus);
 
 export interface CollectionAddition {
   name: string;
   isNewCollection: boolean;
-  presetNames: readonly string[];
+  presets: readonly Preset[];
+  variables: readonly Variable[];
+  bonuses: readonly Bonus[];
+}
+
+/** Two versions of one item. */
+export interface ItemConflict {
+  local: CollectionItem;
+  imported: CollectionItem;
+  changedFields: readonly ItemFieldName[];
 }
 
 interface CollectionMerge {
   collections: readonly PresetCollection[];
   additions: CollectionAddition[];
+  conflicts: ItemConflict[];
+}
+
+function listItems({ presets, variables = [], bonuses = [] }: Omit<PresetCollection, 'id'>) {
+  return [...presets, ...variables, ...bonuses];
 }
 
 function isInitialValue(collections: readonly PresetCollection[]): boolean {
+  const [first] = collections;
   return (
     collections.length === 1 &&
-    collections[0].name === INITIAL_COLLECTION.name &&
-    collections[0].presets.length === 0
+    first.name === INITIAL_COLLECTION_NAME &&
+    listItems(first).length === 0
   );
 }
 
-/** Returns the local collection that `imported` is a copy of. */
-export function findLocalCollection(
-  localCollections: readonly PresetCollection[],
-  imported: PresetCollection,
-  backup: Backup,
-): PresetCollection | undefined {
-  const presetIds = new Set(imported.presets.map(({ id }) => id));
-  const sharesPreset = ({ presets }: PresetCollection) =>
-    presets.some(({ id }) => presetIds.has(id));
-  const matchesById = (local: PresetCollection) => {
-    if (local.id !== imported.id) return false;
-    if (local.id !== INITIAL_COLLECTION.id || presetIds.size === 0 || sharesPreset(local))
-      return true;
-    return local.name === imported.name && (backup.kind === 'full' || local.presets.length === 0);
-  };
-  // An earlier import gave the copy a new id if its own was in use.
-  const matchesByContent = (local: PresetCollection) =>
-    sharesPreset(local) && !backup.presets.some(({ id }) => id === local.id);
-  return localCollections.find(matchesById) ?? localCollections.find(matchesByContent);
+function selectMissingItems<Item extends CollectionItem>(
+  localItems: readonly Item[] = [],
+  importedItems: readonly Item[] = [],
+): Item[] {
+  const localKeys = new Set(localItems.map(getUniqueKey));
+  return importedItems.filter((item) => !localKeys.has(getUniqueKey(item)));
 }
 
-/** Only adds: a preset whose id exists in any local collection keeps its content and position. */
+function appendItems(
+  collection: PresetCollection,
+  { presets, variables, bonuses }: CollectionAddition,
+): PresetCollection {
+  return {
+    ...collection,
+    presets: [...collection.presets, ...presets],
+    ...(variables.length > 0 && { variables: [...(collection.variables ?? []), ...variables] }),
+    ...(bonuses.length > 0 && { bonuses: [...(collection.bonuses ?? []), ...bonuses] }),
+  };
+}
+
+/**
+ * Adds the missing collections and items. A preset that exists in any local collection keeps its
+ * collection and index, and an item changes only if its imported version is in `replacements`.
+ */
 export function mergeCollections(
   localCollections: readonly PresetCollection[],
-  backup: Backup,
-  createId: () => string,
+  importedCollections: readonly PresetCollection[],
+  replacements: ReadonlySet<CollectionItem> = new Set(),
 ): CollectionMerge {
-  if (backup.presets.length === 0 || isInitialValue(backup.presets)) {
-    return { collections: localCollections, additions: [] };
-  }
-  // An unused first collection gives way, so that the names and order of the file are restored.
-  const keptCollections = isInitialValue(localCollections) ? [] : localCollections;
-  const localPresetIds = new Set(
-    keptCollections.flatMap(({ presets }) => presets.map(({ id }) => id)),
-  );
-  const collections = [...keptCollections];
   const additions: CollectionAddition[] = [];
-
-  for (const imported of backup.presets) {
-    const presets = imported.presets.filter(({ id }) => !localPresetIds.has(id));
-    const local = findLocalCollection(keptCollections, imported, backup);
-    const isIdInUse = keptCollections.some(({ id }) => id === imported.id);
-    if (presets.length === 0 && (local || isIdInUse)) continue;
-    const presetNames = presets.map(({ name }) => name);
-    if (local) {
-      const index = keptCollections.indexOf(local);
-      collections[index] = { ...local, presets: [...collections[index].presets, ...presets] };
-      additions.push({ name: local.name, isNewCollection: false, presetNames });
-    } else {
-      const isNameInUse = keptCollections.some(({ name }) => name === imported.name);
-      const name = isNameInUse
-        ? createCopyName(imported.name, [...collections, ...backup.presets])
-        : imported.name;
-      collections.push({ id: isIdInUse ? createId() : imported.id, name, presets });
-      additions.push({ name, isNewCollection: true, presetNames });
-    }
+  const conflicts: ItemConflict[] = [];
+  if (importedCollections.length === 0 || isInitialValue(importedCollections)) {
+    return { collections: localCollections, additions, conflicts };
   }
-  return { collections, additions };
+
+  function resolveConflicts<Item extends CollectionItem>(
+    localItems: readonly Item[],
+    importedItems: readonly Item[] = [],
+  ): Item[] {
+    const importedByKey = new Map(importedItems.map((item) => [getUniqueKey(item), item]));
+    return localItems.map((local) => {
+      const imported = importedByKey.get(getUniqueKey(local)) ?? local;
+      const changedFields = listChangedFields(local, imported) as ItemFieldName[];
+      if (changedFields.length > 0) conflicts.push({ local, imported, changedFields });
+      return replacements.has(imported) ? imported : local;
+    });
+  }
+
+  const importedPresets = importedCollections.flatMap(({ presets }) => presets);
+  // An unused first collection is dropped, so that the names and order of the file are restored.
+  const keptCollections = isInitialValue(localCollections) ? [] : localCollections;
+  const collections = keptCollections.map((local): PresetCollection => {
+    const imported = importedCollections.find(({ id }) => id === local.id);
+    return {
+      ...local,
+      presets: resolveConflicts(local.presets, importedPresets),
+      ...(local.variables && { variables: resolveConflicts(local.variables, imported?.variables) }),
+      ...(local.bonuses && { bonuses: resolveConflicts(local.bonuses, imported?.bonuses) }),
+    };
+  });
+
+  const localPresetIds = new Set(
+    keptCollections.flatMap(({ presets }) => presets.map(getUniqueKey)),
+  );
+  for (const imported of importedCollections) {
+    let index = keptCollections.findIndex(({ id }) => id === imported.id);
+    const isNewCollection = index < 0;
+    if (isNewCollection) {
+      const name = keptCollections.some((local) => local.name === imported.name)
+        ? createCopyName(imported.name, [...collections, ...importedCollections])
+        : imported.name;
+      index = collections.push({ id: imported.id, name, presets: [] }) - 1;
+    }
+    const target = collections[index];
+    const addition = {
+      name: target.name,
+      isNewCollection,
+      presets: imported.presets.filter(({ id }) => !localPresetIds.has(id)),
+      variables: selectMissingItems(target.variables, imported.variables),
+      bonuses: selectMissingItems(target.bonuses, imported.bonuses),
+    };
+    collections[index] = appendItems(target, addition);
+    if (isNewCollection || listItems(addition).length > 0) additions.push(addition);
+  }
+  return { collections, additions, conflicts };
 }

@@ -1,19 +1,27 @@
 /** Unlike the repositories, which omit an invalid item, an import refuses the file and names it. */
-import type { DieType, PresetCollection, RollRecord } from '@/core';
+import { isIntegerInRange, type DieType, type PresetCollection, type RollRecord } from '@/core';
 
 import { decodeDieType } from '../repositories/dieTypeRepository';
 import {
+  getUniqueKey,
   hasInvalidField,
+  isSameJson,
   isObject,
   isOneOf,
   isText,
   isTimestamp,
   parseJson,
 } from '../repositories/guards';
-import { decodePreset, decodePresetCollection } from '../repositories/presetRepository';
+import {
+  decodeBonus,
+  decodePreset,
+  decodePresetCollection,
+  decodeVariable,
+} from '../repositories/presetRepository';
 import { decodeRollRecord, OPTIONAL_RECORD_GUARDS } from '../repositories/rollRepository';
 import { settingsRepository, type Settings } from '../repositories/settingsRepository';
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError, type Backup } from './backupFormat';
+import type { CollectionItem } from './mergeCollections';
 
 const MAX_QUOTED_NAME_LENGTH = 64;
 
@@ -32,17 +40,21 @@ interface ListSchema<Item> {
   formatItemName: (reference: string) => string;
   decodeItem: (json: unknown) => Item | null;
   /** A value besides the id that no two items may share. */
-  getUniqueKey?: (item: Item) => number;
+  getSecondaryKey?: (item: Item) => number;
 }
 
-function parseList<Item extends { id: string }>(json: unknown, schema: ListSchema<Item>): Item[] {
+function parseList<Item extends { id: string } | { name: string }>(
+  json: unknown,
+  schema: ListSchema<Item>,
+): Item[] {
   if (!Array.isArray(json)) throw createDamageError(schema.listName);
   const seenKeys = new Set<string | number>();
   return json.map((itemJson, index) => {
     const itemName = schema.formatItemName(formatItemReference(itemJson, index));
     const item = schema.decodeItem(itemJson);
     if (!item) throw createDamageError(itemName);
-    for (const key of schema.getUniqueKey ? [item.id, schema.getUniqueKey(item)] : [item.id]) {
+    for (const key of [getUniqueKey(item), schema.getSecondaryKey?.(item)]) {
+      if (key === undefined) continue;
       if (seenKeys.has(key)) throw createDamageError(itemName, 'repeats an earlier one');
       seenKeys.add(key);
     }
@@ -54,7 +66,7 @@ const DIE_LIST_SCHEMA: ListSchema<DieType> = {
   listName: 'its custom dice',
   formatItemName: (reference) => `custom die ${reference}`,
   decodeItem: decodeDieType,
-  getUniqueKey: (die) => die.sides,
+  getSecondaryKey: (die) => die.sides,
 };
 
 const RECORD_LIST_SCHEMA: ListSchema<RollRecord> = {
@@ -67,19 +79,28 @@ const RECORD_LIST_SCHEMA: ListSchema<RollRecord> = {
   },
 };
 
+const COLLECTION_ITEM_LISTS = [
+  { field: 'presets', singular: 'saved roll', plural: 'saved rolls', decodeItem: decodePreset },
+  { field: 'variables', singular: 'stat', plural: 'stats', decodeItem: decodeVariable },
+  { field: 'bonuses', singular: 'bonus', plural: 'bonuses', decodeItem: decodeBonus },
+];
+
 const COLLECTION_LIST_SCHEMA: ListSchema<PresetCollection> = {
   listName: 'its saved rolls',
   formatItemName: (reference) => `bag ${reference}`,
   decodeItem: (json) => {
     if (!isObject(json)) return null;
-    const collection = decodePresetCollection({ ...json, presets: [] });
+    const collection = decodePresetCollection({ id: json.id, name: json.name, presets: [] });
     if (!collection) return null;
-    const presets = parseList(json.presets, {
-      listName: `the saved rolls in “${collection.name}”`,
-      formatItemName: (reference) => `saved roll ${reference} in “${collection.name}”`,
-      decodeItem: decodePreset,
-    });
-    return { ...collection, presets };
+    for (const { field, singular, plural, decodeItem } of COLLECTION_ITEM_LISTS) {
+      if (field !== 'presets' && (json[field] ?? null) === null) continue;
+      parseList<CollectionItem>(json[field], {
+        listName: `the ${plural} in “${collection.name}”`,
+        formatItemName: (reference) => `${singular} ${reference} in “${collection.name}”`,
+        decodeItem,
+      });
+    }
+    return decodePresetCollection(json);
   },
 };
 
@@ -91,7 +112,7 @@ function parseSettings(json: unknown): Settings | null {
   const { lastPool, ...scalarSettings } = settings;
   if (json.lastPool && !lastPool) throw createDamageError('its dice pool');
   for (const [name, value] of Object.entries(scalarSettings)) {
-    if (name in json && JSON.stringify(json[name]) !== JSON.stringify(value))
+    if (name in json && !isSameJson(json[name], value))
       throw createDamageError(`the setting “${name}”`);
   }
   return settings;
@@ -114,7 +135,7 @@ export function parseBackup(fileText: string): Backup {
   if (typeof version === 'number' && version > BACKUP_VERSION) {
     throw new BackupError('This file is from a newer version of Tumblewick. Update the app first.');
   }
-  if (version !== BACKUP_VERSION) throw createDamageError('its version number');
+  if (!isIntegerInRange(version, 1, BACKUP_VERSION)) throw createDamageError('its version number');
   if (!isOneOf(kind, ['full', 'collection'])) throw createDamageError('its kind');
   if (!isTimestamp(exportedAt)) throw createDamageError('its export date');
   return {
@@ -124,5 +145,6 @@ export function parseBackup(fileText: string): Backup {
     dieTypes: parseList(json.dieTypes, DIE_LIST_SCHEMA),
     presets: parseList(json.presets, COLLECTION_LIST_SCHEMA),
     rolls: parseList(json.rolls, RECORD_LIST_SCHEMA),
+    ...(isObject(json.unreadable) && { unreadable: json.unreadable }),
   };
 }

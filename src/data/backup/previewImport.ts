@@ -1,22 +1,31 @@
-import { appendCustomDice, EMPTY_POOL, formatFormula, type DieType } from '@/core';
+import {
+  appendCustomDice,
+  EMPTY_POOL,
+  formatFormula,
+  MAX_VARIABLE_COUNT,
+  type DieType,
+  type PresetCollection,
+} from '@/core';
 
 import type { DataLayer } from '../createDataLayer';
+import { listChangedFields } from '../repositories/guards';
 import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
 import { exceedsRowLimit } from '../repositories/repository';
-import { DEFAULT_SETTINGS, type Settings } from '../repositories/settingsRepository';
+import { DEFAULT_PREFERENCES, type Settings } from '../repositories/settingsRepository';
 import { BackupError, type Backup } from './backupFormat';
-import { mergeCollections, type CollectionAddition } from './mergeCollections';
+import { assignLocalIds } from './collectionIds';
+import { mergeCollections, type CollectionAddition, type ItemConflict } from './mergeCollections';
 import { mergeHistory, type HistoryMerge } from './mergeHistory';
-import { findPresetConflicts, type PresetConflict } from './presetConflicts';
 
 /** The parts of an import that replace or remove local data. */
 export interface ImportOptions {
-  replacesPresets?: boolean;
+  replacesItems: boolean;
   replacesSettings: boolean;
   evictsOldRecords: boolean;
 }
 
 export interface ImportPreview {
+  /** The file, with the ids that its collections have on this device. */
   backup: Backup;
   collectionAdditions: readonly CollectionAddition[];
   addedDice: readonly DieType[];
@@ -24,10 +33,10 @@ export interface ImportPreview {
   historyWithEviction: HistoryMerge;
   /** The imported settings that differ from the local ones. */
   settingChanges: Partial<Settings>;
-  presetConflicts: readonly PresetConflict[];
+  itemConflicts: readonly ItemConflict[];
   /** The local dice that differ from their copy in the file. They are always kept. */
   conflictingDice: readonly DieType[];
-  /** Replaces no theme or switch that the user chose, and removes nothing. */
+  /** Replaces no preference that the user chose, and removes nothing. */
   defaultOptions: ImportOptions;
 }
 
@@ -37,19 +46,30 @@ export function mergeCustomDice(localDice: readonly DieType[], backup: Backup): 
   return appendCustomDice(localDice, importedDice);
 }
 
-function diffSettings(base: Settings, target: Settings): Partial<Settings> {
-  const getComparableValue = (settings: Settings, name: keyof Settings) =>
-    name === 'lastPool' ? formatFormula(settings.lastPool ?? EMPTY_POOL) : settings[name];
-  const changedNames = (Object.keys(target) as (keyof Settings)[]).filter(
-    (name) => getComparableValue(base, name) !== getComparableValue(target, name),
+/** Throws a `BackupError` if merged `collections` exceed a limit. */
+export function validateCollectionLimits(collections: readonly PresetCollection[]): void {
+  if (exceedsPresetStorageLimit(collections)) {
+    throw new BackupError(
+      'This file would take your saved rolls past their limit of 1.5 MB. Delete some first.',
+    );
+  }
+  const fullCollection = collections.find(
+    ({ variables = [] }) => variables.length > MAX_VARIABLE_COUNT,
   );
-  return Object.fromEntries(changedNames.map((name) => [name, target[name]]));
+  if (fullCollection) {
+    throw new BackupError(
+      `This file would take “${fullCollection.name}” past its limit of ${MAX_VARIABLE_COUNT} stats.`,
+    );
+  }
 }
 
-/** Ignores the settings that only record the state of the Roll screen. */
-function hasDefaultPreferences(settings: Settings): boolean {
-  const { theme, ...changes } = diffSettings(DEFAULT_SETTINGS, settings);
-  return !theme && !Object.values(changes).some((value) => typeof value === 'boolean');
+function diffSettings(base: Settings, target: Settings): Partial<Settings> {
+  const [comparableBase, comparableTarget] = [base, target].map((settings) => ({
+    ...settings,
+    lastPool: formatFormula(settings.lastPool ?? EMPTY_POOL),
+  }));
+  const changedNames = listChangedFields(comparableBase, comparableTarget);
+  return Object.fromEntries(changedNames.map((name) => [name, target[name]]));
 }
 
 function findConflictingDice(localDice: readonly DieType[], backup: Backup): DieType[] {
@@ -60,25 +80,35 @@ function findConflictingDice(localDice: readonly DieType[], backup: Backup): Die
   );
 }
 
-/** Changes nothing. Throws a `BackupError` if the merged data would exceed a storage limit. */
-export function previewImport({ stores, services }: DataLayer, backup: Backup): ImportPreview {
-  const localCollections = stores.presets.getValue();
+function convertToLocalIds({ stores, services }: DataLayer, file: Backup): Backup {
+  const presets = assignLocalIds(stores.presets.getValue(), file, services.createId);
+  const activeIndex = file.presets.findIndex(({ id }) => id === file.settings?.activeCollectionId);
+  const activeFields = activeIndex >= 0 && { activeCollectionId: presets[activeIndex].id };
+  return { ...file, presets, settings: file.settings && { ...file.settings, ...activeFields } };
+}
+
+/** Changes nothing. Throws a `BackupError` if the merged data would exceed a limit. */
+export function previewImport(dataLayer: DataLayer, file: Backup): ImportPreview {
+  const { stores } = dataLayer;
+  const backup = convertToLocalIds(dataLayer, file);
   const localDice = stores.customDice.getValue();
-  const localRecords = stores.history.getValue();
   const localSettings = stores.settings.getValue();
 
-  const { collections, additions } = mergeCollections(localCollections, backup, services.createId);
-  if (additions.length > 0 && exceedsPresetStorageLimit(collections)) {
-    throw new BackupError(
-      'This file would take your saved rolls past their limit of 1.5 MB. Delete some first.',
-    );
-  }
+  const { collections, additions, conflicts } = mergeCollections(
+    stores.presets.getValue(),
+    backup.presets,
+  );
+  if (additions.length > 0) validateCollectionLimits(collections);
   const historyMerges = [0, Infinity].map((maxEvictedCount) =>
-    mergeHistory(localRecords, backup.rolls, maxEvictedCount),
+    mergeHistory(stores.history.getValue(), backup.rolls, maxEvictedCount),
   );
   if (historyMerges.some(({ records }) => exceedsRowLimit(JSON.stringify(records)))) {
     throw new BackupError('This file would take your history past its limit of 2 MB.');
   }
+  const chosenPreferences = listChangedFields(localSettings, {
+    ...localSettings,
+    ...DEFAULT_PREFERENCES,
+  });
   return {
     backup,
     collectionAdditions: additions,
@@ -86,11 +116,11 @@ export function previewImport({ stores, services }: DataLayer, backup: Backup): 
     historyWithoutEviction: historyMerges[0],
     historyWithEviction: historyMerges[1],
     settingChanges: diffSettings(localSettings, backup.settings ?? localSettings),
-    presetConflicts: findPresetConflicts(localCollections, backup),
+    itemConflicts: conflicts,
     conflictingDice: findConflictingDice(localDice, backup),
     defaultOptions: {
-      replacesPresets: false,
-      replacesSettings: hasDefaultPreferences(localSettings),
+      replacesItems: false,
+      replacesSettings: chosenPreferences.length === 0,
       evictsOldRecords: false,
     },
   };
@@ -98,14 +128,16 @@ export function previewImport({ stores, services }: DataLayer, backup: Backup): 
 
 /** Resolves the parts of `preview` that depend on `options`. */
 export function selectImportChanges(preview: ImportPreview, options: ImportOptions) {
-  const { collectionAdditions, addedDice } = preview;
+  const { collectionAdditions, addedDice, itemConflicts } = preview;
   const history = options.evictsOldRecords
     ? preview.historyWithEviction
     : preview.historyWithoutEviction;
   const changesSettings =
     options.replacesSettings && Object.keys(preview.settingChanges).length > 0;
   const addsItems = collectionAdditions.length + addedDice.length + history.addedCount > 0;
-  const changesPresets = Boolean(options.replacesPresets) && preview.presetConflicts.length > 0;
-  const hasChanges = addsItems || changesSettings || changesPresets;
-  return { history, changesSettings, changesPresets, addsItems, hasChanges };
+  const replacements = new Set(
+    options.replacesItems ? itemConflicts.map(({ imported }) => imported) : [],
+  );
+  const hasChanges = addsItems || changesSettings || replacements.size > 0;
+  return { history, changesSettings, replacements, addsItems, hasChanges };
 }

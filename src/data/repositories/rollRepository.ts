@@ -1,12 +1,14 @@
 import {
   findPoolFault,
+  formatFormula,
   getRecordDraws,
-  getRecordPool,
   isIntegerInRange,
   MAX_DIE_COUNT,
   MAX_HISTORY_LENGTH,
   MAX_REPEAT_COUNT,
+  parseNotation,
   replayRecord,
+  type Pool,
   type Grade,
   type RecordGroup,
   type RollRecord,
@@ -80,9 +82,16 @@ function decodeRecordGroup(json: unknown): RecordGroup | null {
   return group;
 }
 
-/** True when the record's pool is valid and its raw draws, if it has any, reproduce its total. */
+/** A record without draws is replayed from its groups, which must be those of its formula. */
+function matchesFormula(pool: Pool, formula: string): boolean {
+  const expectedFormula = formatFormula({ ...pool, repeatCount: 1 });
+  if (formula === expectedFormula) return true;
+  const parsed = parseNotation(formula);
+  return parsed.ok && formatFormula(parsed.pool) === expectedFormula;
+}
+
+/** True when the record's formula is valid, and gives the record's total on its draws. */
 function isReplayable(record: RollRecord): boolean {
-  if (record.groups.every((group) => !group.draws)) return !findPoolFault(getRecordPool(record));
   try {
     const { pool, groups, total } = replayRecord(record);
     const matchesGroups = groups.every(
@@ -91,7 +100,8 @@ function isReplayable(record: RollRecord): boolean {
         draws.length === getRecordDraws(record, index).length,
     );
     const hasEveryGroup = groups.length === record.groups.length;
-    return matchesGroups && hasEveryGroup && total === record.total && !findPoolFault(pool);
+    if (!matchesGroups || !hasEveryGroup || total !== record.total) return false;
+    return !findPoolFault(pool) && matchesFormula(pool, record.formula);
   } catch {
     return false;
   }

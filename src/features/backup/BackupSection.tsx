@@ -36,7 +36,7 @@ export function BackupSection() {
       {dialog?.type === 'partial-export' && (
         <ConfirmDialog
           title="Export an incomplete backup?"
-          message={`Your ${formatList(dialog.unreadableNames)} couldn't be loaded and would be missing from the file.`}
+          message={`Your ${formatList(dialog.unloadedNames)} couldn't be loaded and would be missing from the file.`}
           confirmLabel="Export the rest"
           onConfirm={flow.confirmPartialExport}
           onClose={closeDialog}

@@ -69,8 +69,8 @@ export function ImportSheet({ preview, onConfirm, onClose }: ImportSheetProps) {
             <SwitchRow
               label="Use the file's version"
               caption={conflictCaption}
-              value={Boolean(options.replacesPresets)}
-              onChange={(replacesPresets) => setOptions({ ...options, replacesPresets })}
+              value={options.replacesItems}
+              onChange={(replacesItems) => setOptions({ ...options, replacesItems })}
             />
           )}
           {settingsCaption !== null && (

@@ -15,7 +15,7 @@ export function ShareCollectionSheet({ onSelect, onClose }: ShareCollectionSheet
     <Sheet title="Share a bag" onClose={onClose}>
       <AppText color="textSecondary">
         {collections.length > 0
-          ? "The file holds that bag's saved rolls and nothing else. Your friend imports it in Settings."
+          ? "The file holds that bag's saved rolls, stats and bonuses, and nothing else. Your friend imports it in Settings."
           : 'Your bags are empty. Build a pool on the Roll tab and save it, then share its bag here.'}
       </AppText>
       <View>

@@ -1,21 +1,17 @@
-import {
-  formatCount,
-  formatDieName,
-  formatFormula,
-  formatList,
-  formatPresetForm,
-  MAX_HISTORY_LENGTH,
-} from '@/core';
+import { formatCount, formatDieName, formatFormula, formatList, MAX_HISTORY_LENGTH } from '@/core';
 import type { Settings, SwitchName } from '@/data';
 import {
   selectImportChanges,
   type Backup,
+  type CollectionAddition,
   type ImportOptions,
   type ImportPreview,
+  type ItemConflict,
+  type ItemFieldName,
 } from '@/data/backup';
 
 const MAX_LISTED_NAME_COUNT = 6;
-const MAX_PREVIEWED_PRESET_COUNT = 4;
+const MAX_PREVIEWED_ITEM_COUNT = 4;
 
 const SWITCH_LABELS: Record<SwitchName, string> = {
   animation: 'Animation',
@@ -25,6 +21,35 @@ const SWITCH_LABELS: Record<SwitchName, string> = {
   showOdds: 'Show odds',
   keepScreenOn: 'Keep screen on',
   telemetry: 'Reporting',
+};
+
+/** The settings that the preview names without their value. */
+const STATE_LABELS: Record<
+  Exclude<keyof Settings, SwitchName | 'theme' | 'lastPool' | 'panelView'>,
+  string
+> = {
+  diceSetId: 'Dice set',
+  lastPresetId: "The pool's name and outcomes",
+  lastStepIndex: "The pool's name and outcomes",
+  lastOutcomeRules: "The pool's name and outcomes",
+  activeCollectionId: 'Which bag is open',
+  activeBonusIds: 'Which bonuses are on',
+  recentTargets: 'Recent targets',
+  seenHintIds: "Which tips you've seen",
+};
+
+const FIELD_LABELS: Record<ItemFieldName, string> = {
+  id: 'identity',
+  name: 'name',
+  formula: 'formula',
+  value: 'value',
+  outcomes: 'outcomes',
+  outcomeRules: 'result rules',
+  steps: 'next rolls',
+  color: 'colour',
+  scope: 'rolls to apply to',
+  isPersistent: 'duration',
+  isPrompted: '“Ask when rolled”',
 };
 
 export interface AdditionDescription {
@@ -64,20 +89,28 @@ function describeContents({ exportedAt, presets, dieTypes, rolls, settings }: Ba
   return `Exported ${date}, with ${formatList(contents)}.`;
 }
 
+function describeCollectionAddition(addition: CollectionAddition): AdditionDescription {
+  const { name, isNewCollection, presets, variables, bonuses } = addition;
+  const lists = [
+    { items: presets, singular: 'saved roll', plural: 'saved rolls' },
+    { items: variables, singular: 'stat', plural: 'stats' },
+    { items: bonuses, singular: 'bonus', plural: 'bonuses' },
+  ];
+  const contents = lists
+    .filter(({ items }) => items.length > 0)
+    .map(({ items, singular, plural }) => {
+      const names = items.map((item) => quoteName(item.name));
+      return `${formatCount(items.length, singular, plural)}: ${formatList(names, MAX_PREVIEWED_ITEM_COUNT)}`;
+    });
+  const caption = `${isNewCollection ? 'New bag' : 'Into your bag'}, ${contents.join('\n') || 'empty'}`;
+  return { category: 'presets', label: name, caption };
+}
+
 function describeAdditions(
   { collectionAdditions, addedDice }: ImportPreview,
   addedRecordCount: number,
 ): AdditionDescription[] {
-  const additions = collectionAdditions.map(
-    ({ name, isNewCollection, presetNames }): AdditionDescription => {
-      const countText = isNewCollection
-        ? `New bag, ${formatCount(presetNames.length, 'saved roll')}`
-        : `${formatCount(presetNames.length, 'more saved roll')} in your bag`;
-      const nameList = formatList(presetNames.map(quoteName), MAX_PREVIEWED_PRESET_COUNT);
-      const caption = presetNames.length > 0 ? `${countText}: ${nameList}` : 'New bag, empty';
-      return { category: 'presets', label: name, caption };
-    },
-  );
+  const additions = collectionAdditions.map(describeCollectionAddition);
   if (addedDice.length > 0) {
     additions.push({
       category: 'dice',
@@ -95,25 +128,29 @@ function describeAdditions(
   return additions;
 }
 
-function describeConflicts({ presetConflicts }: ImportPreview): string | null {
-  const descriptions = presetConflicts.map(({ local, imported }) => {
-    const changes: string[] = [];
-    if (local.name !== imported.name) changes.push(`renamed ${quoteName(imported.name)}`);
-    if (local.formula !== imported.formula)
-      changes.push(`${local.formula} becomes ${imported.formula}`);
-    const [localTable, importedTable] = [local, imported].map(
-      (preset) => formatPresetForm(preset).outcomes,
-    );
-    if (localTable !== importedTable) changes.push('different outcomes');
-    return `${quoteName(local.name)} (${changes.join('; ')})`;
-  });
+function describeConflict({ local, imported, changedFields }: ItemConflict): string {
+  const [localValue, importedValue] = [local, imported].map((item) =>
+    'value' in item ? item.value : item.formula,
+  );
+  const otherLabels = changedFields
+    .filter((field) => !['name', 'formula', 'value'].includes(field))
+    .map((field) => FIELD_LABELS[field]);
+  const changes: string[] = [];
+  if (local.name !== imported.name) changes.push(`renamed ${quoteName(imported.name)}`);
+  if (localValue !== importedValue) changes.push(`${localValue} becomes ${importedValue}`);
+  if (otherLabels.length > 0) changes.push(`different ${formatList(otherLabels)}`);
+  return `${quoteName(local.name)} (${changes.join('; ')})`;
+}
+
+function describeConflicts({ itemConflicts }: ImportPreview): string | null {
+  const descriptions = itemConflicts.map(describeConflict);
   return descriptions.length > 0
-    ? `Replaces ${formatList(descriptions, MAX_PREVIEWED_PRESET_COUNT)}.`
+    ? `Replaces ${formatList(descriptions, MAX_PREVIEWED_ITEM_COUNT)}.`
     : null;
 }
 
 function describeSettingChanges(changes: Partial<Settings>): string | null {
-  const { theme, lastPool, panelView, activeCollectionId } = changes;
+  const { theme, lastPool, panelView } = changes;
   const parts: string[] = [];
   if (theme) parts.push(`Theme: ${theme}`);
   for (const name of Object.keys(SWITCH_LABELS) as SwitchName[]) {
@@ -123,17 +160,19 @@ function describeSettingChanges(changes: Partial<Settings>): string | null {
     parts.push(`Pool: ${lastPool?.groups.length ? formatFormula(lastPool) : 'empty'}`);
   }
   if (panelView) parts.push(`Roll tab: ${panelView === 'dice' ? 'Dice' : 'Saved'}`);
-  if (activeCollectionId !== undefined) parts.push('Which bag is open');
-  return parts.join(' · ') || null;
+  for (const [name, label] of Object.entries(STATE_LABELS)) {
+    if (name in changes) parts.push(label);
+  }
+  return [...new Set(parts)].join(' · ') || null;
 }
 
 export function describeImport(preview: ImportPreview, options: ImportOptions): ImportDescription {
   const { history, addsItems, hasChanges } = selectImportChanges(preview, options);
-  const { presetConflicts, conflictingDice } = preview;
+  const { itemConflicts, conflictingDice } = preview;
   const { evictedCount } = preview.historyWithEviction;
-  const hasConflicts = presetConflicts.length + conflictingDice.length > 0;
+  const hasConflicts = itemConflicts.length + conflictingDice.length > 0;
   const keptNames = [
-    ...(options.replacesPresets ? [] : presetConflicts.map(({ local }) => quoteName(local.name))),
+    ...(options.replacesItems ? [] : itemConflicts.map(({ local }) => quoteName(local.name))),
     ...conflictingDice.map(formatDieName),
   ];
   const settingsCaption = describeSettingChanges(preview.settingChanges);
@@ -150,6 +189,11 @@ export function describeImport(preview: ImportPreview, options: ImportOptions): 
   }
   if (keptNames.length > 0) {
     notes.push(`Keeps your version of ${formatList(keptNames, MAX_LISTED_NAME_COUNT)}.`);
+  }
+  if (preview.backup.unreadable) {
+    notes.push(
+      "The file also holds data that couldn't be read when it was exported. That part stays in the file.",
+    );
   }
   return {
     summary: describeContents(preview.backup),

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import type { PresetCollection } from '@/core';
 import { useDataLayer } from '@/data';
 import {
-  applyImport,
   BackupError,
   exportAllData,
   exportCollection,
-  findUnreadableNames,
+  findUnloadedNames,
+  importBackup,
   pickBackup,
   type ImportOptions,
   type ImportPreview,
@@ -15,7 +15,7 @@ import {
 
 type BackupDialog =
   | { type: 'share-collection' }
-  | { type: 'partial-export'; unreadableNames: readonly string[] }
+  | { type: 'partial-export'; unloadedNames: readonly string[] }
   | { type: 'import-preview'; preview: ImportPreview }
   | ({ type: 'failure' } & FailureText);
 
@@ -39,9 +39,11 @@ const IMPORT_FAILURE: FailureText = {
 
 /** Shares a collection from outside the Backup section, and reports a failure with a toast. */
 export function useShareCollection() {
-  const { services, actions } = useDataLayer();
+  const dataLayer = useDataLayer();
   return (collection: PresetCollection) => {
-    exportCollection(services, collection).catch(() => actions.showToast(EXPORT_FAILURE.message));
+    exportCollection(dataLayer, collection).catch(() =>
+      dataLayer.actions.showToast(EXPORT_FAILURE.message),
+    );
   };
 }
 
@@ -64,11 +66,11 @@ export function useBackupFlow() {
     closeDialog: () => setDialog(null),
     openShareDialog: () => setDialog({ type: 'share-collection' }),
     shareCollection: (collection: PresetCollection) =>
-      runOperation(EXPORT_FAILURE, () => exportCollection(dataLayer.services, collection)),
+      runOperation(EXPORT_FAILURE, () => exportCollection(dataLayer, collection)),
     startExport: () =>
       runOperation(EXPORT_FAILURE, async () => {
-        const unreadableNames = await findUnreadableNames(dataLayer.stores, 'full');
-        if (unreadableNames.length > 0) setDialog({ type: 'partial-export', unreadableNames });
+        const unloadedNames = await findUnloadedNames(dataLayer.stores, 'full');
+        if (unloadedNames.length > 0) setDialog({ type: 'partial-export', unloadedNames });
         else await exportAllData(dataLayer);
       }),
     confirmPartialExport: () => runOperation(EXPORT_FAILURE, () => exportAllData(dataLayer)),
@@ -79,7 +81,7 @@ export function useBackupFlow() {
       }),
     confirmImport: (preview: ImportPreview, options: ImportOptions) =>
       runOperation(IMPORT_FAILURE, async () => {
-        await applyImport(dataLayer, preview, options);
+        await importBackup(dataLayer, preview, options);
         dataLayer.actions.showToast(
           preview.backup.kind === 'full' ? 'Backup imported.' : 'Bag imported.',
         );

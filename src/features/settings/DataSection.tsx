@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { ConfirmDialog, ListRow, Section } from '@/components';
 import { useActions } from '@/data';
 
+import { UnreadableDataNotice } from './UnreadableDataNotice';
+
 const DATA_ACTIONS = {
   deleteHistory: {
     label: 'Delete history',
@@ -16,12 +18,12 @@ const DATA_ACTIONS = {
   },
   deleteAllPresets: {
     label: 'Delete saved rolls',
-    consequence: 'Every saved roll and bag will be deleted.',
+    consequence: 'Every bag, with its saved rolls, stats and bonuses, will be deleted.',
     successMessage: 'Saved rolls deleted.',
   },
   resetSettings: {
     label: 'Reset settings',
-    consequence: 'The theme and every switch will go back to their defaults.',
+    consequence: 'The theme, the dice set and every switch will go back to their defaults.',
     successMessage: 'Settings reset.',
   },
   deleteAllData: {
@@ -60,6 +62,7 @@ export function DataSection() {
   const [actionName, setActionName] = useState<DataActionName | null>(null);
   return (
     <Section title="Data">
+      <UnreadableDataNotice />
       {(Object.keys(DATA_ACTIONS) as DataActionName[]).map((name) => (
         <ListRow
           key={name}
