@@ -1,4 +1,4 @@
-import { applyImport, exportAllData, pickBackup, type ImportOptions } from '@/data/backup';
+import { exportAllData, importBackup, pickBackup, type ImportOptions } from '@/data/backup';
 
 import type { TestDataLayer } from './createTestDataLayer';
 import backupFixture from './fixtures/backupVersion1.json';
@@ -35,7 +35,7 @@ export async function importText(
   options?: Partial<ImportOptions>,
 ) {
   const preview = await previewText(dataLayer, text);
-  await applyImport(dataLayer, preview, { ...preview.defaultOptions, ...options });
+  await importBackup(dataLayer, preview, { ...preview.defaultOptions, ...options });
   await dataLayer.services.storage.waitUntilIdle();
   return preview;
 }

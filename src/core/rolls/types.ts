@@ -14,6 +14,8 @@ export interface RollSource {
   /** Present when the roll was doubled. */
   criticalEffect?: CriticalEffect;
   bonusNames?: readonly string[];
+  /** The rule text chosen with a target, in place of the preset's own. */
+  chosenRules?: string;
 }
 
 /** A roll with every variable, bonus and target resolved. */

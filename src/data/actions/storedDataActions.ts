@@ -2,7 +2,7 @@ import {
   appendCustomDice,
   isSameDieKind,
   MAX_HISTORY_LENGTH,
-  normalizePool,
+  removeGroup,
   type DieType,
   type RollRecord,
 } from '@/core';
@@ -44,8 +44,15 @@ export function createStoredDataActions(
 
   function removeDiceFromPool(dice: readonly DieType[]): void {
     const { pool } = stores.pool.getState();
-    const groups = pool.groups.filter((group) => !dice.some((die) => isSameDieKind(die, group)));
-    poolActions.setPool(normalizePool({ ...pool, groups }));
+    poolActions.setPool(
+      pool.groups.reduceRight(
+        (current, group, groupIndex) =>
+          dice.some((die) => isSameDieKind(die, group))
+            ? removeGroup(current, groupIndex)
+            : current,
+        pool,
+      ),
+    );
   }
 
   /** Empties the pool and the stage in memory, without a write. */
@@ -123,10 +130,7 @@ export function createStoredDataActions(
       removeDiceFromPool(customDice.getValue());
       return customDice.removeValue();
     },
-    deleteAllPresets: () => {
-      stores.pool.setState({ preset: null });
-      return presets.removeValue();
-    },
+    deleteAllPresets: () => presets.removeValue(),
     resetSettings,
     deleteAllData: async () => {
       resetSession();

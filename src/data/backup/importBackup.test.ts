@@ -14,7 +14,7 @@ import { createPlainHistory, getIds } from '@test/recordFactories';
 
 import {
   exportCollection,
-  findUnreadableNames,
+  findUnloadedNames,
   importBackup,
   pickBackup,
   selectImportChanges,
@@ -134,7 +134,11 @@ describe('a full backup', () => {
     const preview = await previewText(app, createBackupText());
     expect(preview.historyWithEviction.evictedCount).toBe(2);
     app.storage.items.set('rolls', JSON.stringify(createPlainHistory('local', 498)));
-    await importBackup(app, preview, { replacesSettings: false, evictsOldRecords: true });
+    await importBackup(app, preview, {
+      replacesItems: false,
+      replacesSettings: false,
+      evictsOldRecords: true,
+    });
     expect(app.stores.history.getValue().at(-1)?.id).toBe('local-2');
   });
 });
@@ -142,7 +146,7 @@ describe('a full backup', () => {
 describe('a shared collection', () => {
   async function shareCollection(collection: PresetCollection, recipient: TestDataLayer) {
     const sender = await startApp(STORED_VALUES);
-    await exportCollection(sender.services, collection);
+    await exportCollection(sender, collection);
     await importText(recipient, getExportedText(sender));
     return sender.services.fileTransfer.exportTextFile.mock.calls[0];
   }
@@ -269,9 +273,9 @@ describe('storage faults', () => {
 
   test('a key that failed at start-up is read again before an export', async () => {
     const app = await startApp(STORED_VALUES, 'rolls');
-    expect(await findUnreadableNames(app.stores, 'full')).toEqual(['history']);
+    expect(await findUnloadedNames(app.stores, 'full')).toEqual(['history']);
     app.storage.failingOperations.clear();
-    expect(await findUnreadableNames(app.stores, 'full')).toEqual([]);
+    expect(await findUnloadedNames(app.stores, 'full')).toEqual([]);
     expect(JSON.parse(await exportText(app))).toEqual(backupFixture);
   });
 

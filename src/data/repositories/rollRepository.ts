@@ -9,10 +9,8 @@ import {
   parseNotation,
   replayRecord,
   type Pool,
-  type Grade,
   type RecordGroup,
   type RollRecord,
-  type RollSource,
 } from '@/core';
 
 import { isD20Mode } from './decodePool';
@@ -34,13 +32,11 @@ import { isCriticalEffect } from './presetRepository';
 import type { Repository } from './repository';
 
 const MAX_TEXT_LENGTH = 500;
+const MAX_RULES_LENGTH = 1000;
 
-type OptionalFields = RollSource &
-  Pick<RollRecord, 'repetition' | 'isPartial' | 'outcomeLabel'> & {
-    grade?: Grade;
-    notes?: string[];
-    adjustedTotal?: number;
-  };
+type OptionalFields = {
+  [Name in keyof RollRecord as undefined extends RollRecord[Name] ? Name : never]: RollRecord[Name];
+};
 
 function isRepetition(json: unknown): json is RollRecord['repetition'] {
   return (
@@ -64,6 +60,7 @@ export const OPTIONAL_RECORD_GUARDS: FieldGuards<OptionalFields> = {
   previousRecordId: isId,
   criticalEffect: isCriticalEffect,
   bonusNames: isRecordTextArray,
+  chosenRules: (value) => isText(value, MAX_RULES_LENGTH),
   grade: (value) => isOneOf(value, ['critical', 'success', 'partial', 'failure', 'fumble']),
   outcomeLabel: isRecordText,
   notes: isRecordTextArray,

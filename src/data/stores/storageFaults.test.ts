@@ -62,7 +62,7 @@ function deleteItem(
   const id = getDisplayedIds(instance, key).at(index);
   if (id === undefined) return;
   simulation.models[key].recordDeleteRequest(id, connection);
-  if (key === 'rolls') actions.deleteRollRecord(id);
+  if (key === 'rolls') actions.deleteRollRecords([id]);
   else if (key === 'dieTypes') actions.deleteCustomDie(stores.customDice.getValue()[index]);
   else actions.deletePreset(id);
 }
@@ -96,7 +96,7 @@ function importFile({ simulation, instance }: CommandContext, collectionId: stri
   };
   simulation.models.rolls.recordCreation(record.id, null);
   simulation.models.presets.recordCreation(preset.id, null);
-  const options = { replacesSettings: false, evictsOldRecords: true };
+  const options = { replacesItems: false, replacesSettings: false, evictsOldRecords: true };
   importBackup(instance, previewImport(instance, backup), options).catch((error: unknown) => {
     if (!(error instanceof BackupError)) simulation.violations.push(error);
   });

@@ -16,6 +16,13 @@ type Actions = TestDataLayer['actions'];
 
 const { settings, dieTypes, presets, rolls } = STORED_VALUES;
 
+const DEFAULT_VALUES = {
+  settings: DEFAULT_SETTINGS,
+  dieTypes: [],
+  rolls: [],
+  presets: [{ id: expect.any(String) as unknown, name: 'My rolls', presets: [] }],
+};
+
 const KEY_CASES = [
   {
     key: 'settings',
@@ -53,7 +60,7 @@ async function startApp(storage = new MemoryStorage(STORED_VALUES)) {
     /** Returns the id of the new record. */
     rollDie: () => {
       dataLayer.actions.rollQuickDie(6);
-      return dataLayer.stores.stage.getState().roll?.id;
+      return dataLayer.stores.stage.getState().roll?.recordIds[0];
     },
   };
 }
@@ -150,7 +157,7 @@ describe('a failed history write', () => {
     storage.failingOperations.add('write');
     const firstId = rollDie();
     await storage.waitUntilIdle();
-    expect(stores.stage.getState().roll?.results).toHaveLength(1);
+    expect(stores.stage.getState().roll?.entries).toHaveLength(1);
     expect(getToastMessage()).toBe("Couldn't save to history.");
 
     storage.failingOperations.clear();
@@ -197,7 +204,7 @@ test('a failed Clear all keeps the roll and the row delete that were queued befo
   const { storage, stores, actions, rollDie, readRecordIds } = await startApp();
   storage.failingOperations.add('remove');
   const recordId = rollDie();
-  actions.deleteRollRecord(rolls[0].id);
+  actions.deleteRollRecords([rolls[0].id]);
   await actions.deleteHistory();
   expect(readRecordIds()).toEqual([recordId, ...getIds(rolls).slice(1)]);
   expect(getIds(stores.history.getValue())).toEqual(readRecordIds());
@@ -209,8 +216,8 @@ describe.each(KEY_CASES)('the key $key', ({ key, storeName, changeValue, deleteV
     storage.failingOperations.add('read');
     storage.failingKey = key;
     const { stores, actions, getToastMessage } = await startApp(storage);
-    const { defaultValue, displayName } = stores[storeName].repository;
-    expect(stores[storeName].getValue()).toEqual(defaultValue);
+    const { displayName } = stores[storeName].repository;
+    expect(stores[storeName].getValue()).toEqual(DEFAULT_VALUES[key]);
     expect(getToastMessage()).toBe(`Couldn't load your ${displayName}.`);
 
     changeValue(actions);
@@ -254,7 +261,7 @@ describe.each(KEY_CASES)('the key $key', ({ key, storeName, changeValue, deleteV
     for (const keyCase of KEY_CASES) {
       const store = stores[keyCase.storeName];
       expect(store.getValue()).toEqual(
-        keyCase.key === key ? store.repository.defaultValue : STORED_VALUES[keyCase.key],
+        keyCase.key === key ? DEFAULT_VALUES[key] : STORED_VALUES[keyCase.key],
       );
     }
 
@@ -264,7 +271,7 @@ describe.each(KEY_CASES)('the key $key', ({ key, storeName, changeValue, deleteV
   });
 });
 
-test('an invalid item or setting costs only itself', async () => {
+test('an invalid item or setting affects no other', async () => {
   const { stores } = await startApp(
     new MemoryStorage({
       settings: { ...settings, sound: 'no', lastPool: { groups: 7 } },

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ConfirmDialog, ListRow, Section } from '@/components';
 import { useActions } from '@/data';
 
-import { UnreadableDataNotice } from './UnreadableDataNotice';
+import { DataNotice } from './DataNotice';
 
 const DATA_ACTIONS = {
   deleteHistory: {
@@ -62,7 +62,7 @@ export function DataSection() {
   const [actionName, setActionName] = useState<DataActionName | null>(null);
   return (
     <Section title="Data">
-      <UnreadableDataNotice />
+      <DataNotice />
       {(Object.keys(DATA_ACTIONS) as DataActionName[]).map((name) => (
         <ListRow
           key={name}

@@ -18,7 +18,8 @@ function useUnreadableName(store: Stores['persistedStores'][number]): string | n
   return hasUnreadableData ? store.repository.displayName : null;
 }
 
-export function UnreadableDataNotice() {
+/** Says which stored data is partly unreadable. It renders nothing if all of it is readable. */
+export function DataNotice() {
   const { presets, customDice, history, settings } = useDataLayer().stores;
   const names = [
     useUnreadableName(presets),
