@@ -92,7 +92,7 @@ describe('a full backup', () => {
     app.actions.deletePreset('markup');
     app.actions.addCustomDie(30, 'Days');
     const preview = await importText(app, createBackupText());
-    expect(preview.presetConflicts).toMatchObject([{ local: { name: 'Longsword +1' } }]);
+    expect(preview.itemConflicts).toMatchObject([{ local: { name: 'Longsword +1' } }]);
     expect(preview.conflictingDice).toMatchObject([{ sides: 30 }]);
     expect(summarizeCollections(app)).toEqual([
       'Saturday game: encounter,markup',
