@@ -11,7 +11,7 @@ interface OutcomeCoverage {
 }
 
 /** Returns the lowest and highest total of a valid pool, without computing its distribution. */
-export function computeTotalRange(pool: Pool): TotalRange {
+export function computePlannedRange(pool: Pool): TotalRange {
   const steps = planPool(pool);
   let step = steps.next();
   while (!step.done) step = steps.next();

@@ -1,7 +1,7 @@
 import { formatFormula } from '../dice/formatFormula';
 import { parseNotation } from '../notation';
 import { formatOutcome } from './formatOutcome';
-import { computeTotalRange } from './outcomeCoverage';
+import { computePlannedRange } from './outcomeCoverage';
 import { parseOutcomeTable } from './parseOutcomeTable';
 import { findNameError } from './presetValidation';
 import type { PresetContent } from './types';
@@ -22,7 +22,7 @@ export function parsePresetForm(form: PresetForm): PresetFormResult {
   if (findNameError(name)) return { ok: false, invalidField: 'name' };
   const notation = parseNotation(form.formula);
   if (!notation.ok) return { ok: false, invalidField: 'formula' };
-  const minTotal = form.outcomes ? computeTotalRange(notation.pool).min : undefined;
+  const minTotal = form.outcomes ? computePlannedRange(notation.pool).min : undefined;
   const table = parseOutcomeTable(form.outcomes, minTotal);
   if (!table.ok) return { ok: false, invalidField: 'outcomes' };
   const content: PresetContent = { name, formula: formatFormula(notation.pool) };

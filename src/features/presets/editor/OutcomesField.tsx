@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components';
-import { computeTotalRange, parseNotation, parseOutcomeTable } from '@/core';
+import { computePlannedRange, parseNotation, parseOutcomeTable } from '@/core';
 
 import { OutcomeTable } from '../OutcomeTable';
 import { describeOutcomeTable } from './describeOutcomeTable';
@@ -16,7 +16,7 @@ interface OutcomesFieldProps extends EditorFieldProps {
 /** The text of an outcome table, with its live reading. */
 export function OutcomesField({ formula, hasSubmitted, ...props }: OutcomesFieldProps) {
   const notation = parseNotation(formula);
-  const totalRange = notation.ok ? computeTotalRange(notation.pool) : null;
+  const totalRange = notation.ok ? computePlannedRange(notation.pool) : null;
   const table = parseOutcomeTable(props.value, totalRange?.min);
   const errorProps = useDeferredError(table.ok ? undefined : table.message, hasSubmitted);
   return (

@@ -1,4 +1,4 @@
-import { computeTotalRange, parseOutcomeTable } from '@/core';
+import { computePlannedRange, parseOutcomeTable } from '@/core';
 import { parsePool } from '@test/parsePool';
 
 import { describeOutcomeTable } from './describeOutcomeTable';
@@ -13,7 +13,7 @@ test.each([
   ['1dF', 'A\nB\nC\nD', "4 outcomes, numbered from -1. 2 can't be rolled."],
   ['4d6kh3', 'A\nB', '2 outcomes, numbered from 3. 5–18 has no outcome.'],
 ])('describes %s with the table %j', (formula, text, expectedHint) => {
-  const totalRange = computeTotalRange(parsePool(formula));
+  const totalRange = computePlannedRange(parsePool(formula));
   const table = parseOutcomeTable(text, totalRange.min);
   expect(describeOutcomeTable(table, totalRange)).toBe(expectedHint);
 });

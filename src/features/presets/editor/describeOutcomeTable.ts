@@ -1,13 +1,13 @@
 import {
   computeOutcomeCoverage,
   formatCount,
+  formatList,
   formatOutcomeBounds,
   type OutcomeRange,
   type OutcomeTableResult,
   type TotalBounds,
   type TotalRange,
 } from '@/core';
-import { formatList } from '@/data/backup';
 
 const MAX_LISTED_RANGE_COUNT = 4;
 
