@@ -4,6 +4,8 @@ const LIGHT_BACKGROUND = '#F4EEE1';
 const DARK_BACKGROUND = '#080A14';
 
 const BLOCKED_PERMISSIONS = [
+  // From media3, whose network observer catches the SecurityException.
+  'ACCESS_NETWORK_STATE',
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
@@ -34,6 +36,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-monochrome.png',
     },
     allowBackup: false,
+    // media3 adds it at the manifest merge. It is declared so that the introspected list is complete.
+    permissions: ['android.permission.WAKE_LOCK'],
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', description: 'An offline dice roller for tabletop role-playing games.' },

@@ -1,6 +1,7 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
+import { getDevServerCommand } from './lib/devServerCommand';
 import { runExpoCli } from './lib/expoCli';
 import { PROJECT_DIRECTORY } from './lib/paths';
 
@@ -9,5 +10,5 @@ cpSync(path.join(PROJECT_DIRECTORY, 'public'), path.join(PROJECT_DIRECTORY, 'dev
   recursive: true,
 });
 
-// Metro cannot serve a lazy chunk from outside the project root, so development uses one bundle.
-void runExpoCli(['start', 'dev', ...process.argv.slice(2)], { EXPO_NO_METRO_LAZY: '1' });
+const { cliArguments, environment } = getDevServerCommand(process.argv.slice(2));
+void runExpoCli(cliArguments, environment);

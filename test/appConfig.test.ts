@@ -37,12 +37,17 @@ describe('release config', () => {
   const release = introspectConfig(undefined);
   const application = release.android.manifest.manifest.application?.[0];
 
-  it('requests only vibration and audio settings on Android', () => {
-    expect(getAndroidPermissions(release)).toEqual(['MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+  it('requests only vibration, audio settings and the player wake lock on Android', () => {
+    expect(getAndroidPermissions(release)).toEqual([
+      'MODIFY_AUDIO_SETTINGS',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
   });
 
   it('removes the permissions that library manifests would merge in', () => {
     expect(getAndroidPermissions(release, 'remove')).toEqual([
+      'ACCESS_NETWORK_STATE',
       'INTERNET',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
@@ -78,6 +83,7 @@ describe('debug config', () => {
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
   });
 });

@@ -10,7 +10,7 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
 };
 
-/** Runs the Expo CLI in offline mode. If it fails, this process exits with its code. */
+/** Runs the Expo CLI, by default in offline mode. If it fails, this process exits with its code. */
 export async function runExpoCli(
   cliArguments: readonly string[],
   environment: Record<string, string> = {},

@@ -29,17 +29,23 @@ describe('createFileTransfer', () => {
     [4, { status: 'picked', text: 'null' }],
     [3, { status: 'too-large' }],
   ])(
-    "deletes the picker's copy of a 4-byte file, given maxByteCount %i",
+    "deletes the picker's copy but never the user's file, given 4 bytes and maxByteCount %i",
     async (maxByteCount, expected) => {
+      const userFile = new File(Paths.document, 'original.json');
       const cachedCopy = new File(Paths.cache, 'picked.json');
-      cachedCopy.write('null');
-      jest.mocked(getDocumentAsync).mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: cachedCopy.uri, name: cachedCopy.name, lastModified: 0 }],
+      userFile.write('null');
+      jest.mocked(getDocumentAsync).mockImplementation(({ copyToCacheDirectory = true } = {}) => {
+        if (copyToCacheDirectory) cachedCopy.write('null');
+        const { uri, name } = copyToCacheDirectory ? cachedCopy : userFile;
+        return Promise.resolve({ canceled: false, assets: [{ uri, name, lastModified: 0 }] });
       });
 
       expect(await createFileTransfer().pickTextFile(maxByteCount)).toEqual(expected);
+      expect(getDocumentAsync).toHaveBeenLastCalledWith({
+        copyToCacheDirectory: Platform.OS === 'ios',
+      });
       expect(cachedCopy.exists).toBe(false);
+      expect(userFile.exists).toBe(true);
     },
   );
 });

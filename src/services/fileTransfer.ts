@@ -32,15 +32,18 @@ export function createFileTransfer(): FileTransfer {
     },
 
     async pickTextFile(maxByteCount) {
+      // Android's picker copies to a directory that Expo Go may not read, so the app reads the
+      // user's own file there, through its content:// URI.
+      const copyToCacheDirectory = Platform.OS !== 'android';
       // No type filter: Android providers report a JSON file under several MIME types.
-      const { canceled, assets } = await getDocumentAsync();
+      const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory });
       if (canceled) return { status: 'cancelled' };
-      const cachedCopy = new File(assets[0].uri);
+      const file = new File(assets[0].uri);
       try {
-        if (cachedCopy.size > maxByteCount) return { status: 'too-large' };
-        return { status: 'picked', text: await cachedCopy.text() };
+        if (file.size > maxByteCount) return { status: 'too-large' };
+        return { status: 'picked', text: await file.text() };
       } finally {
-        cachedCopy.delete();
+        if (copyToCacheDirectory) file.delete();
       }
     },
   };

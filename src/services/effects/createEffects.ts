@@ -13,7 +13,7 @@ import one2 from '../../../assets/sounds/one-2.wav';
 import one3 from '../../../assets/sounds/one-3.wav';
 import { ignoreRejection } from '../ignoreRejection';
 import type { Effects } from '../types';
-import { loadSound, schedulePreload } from './audio';
+import { createAudioOutput } from './audio';
 import { createRollSoundPlayer } from './rollSounds';
 
 const VARIANT_ASSETS = {
@@ -26,10 +26,9 @@ const VARIANT_ASSETS = {
 const HAPTIC_STYLES = { throw: ImpactFeedbackStyle.Light, landing: ImpactFeedbackStyle.Medium };
 
 export function createEffects(random: RandomSource): Effects {
-  const soundPlayer = createRollSoundPlayer(VARIANT_ASSETS, loadSound, random);
-  schedulePreload(soundPlayer.preloadSounds);
+  const output = createAudioOutput(Object.values(VARIANT_ASSETS).flat());
   return {
-    playRollSound: soundPlayer.playRollSound,
+    playRollSound: createRollSoundPlayer(VARIANT_ASSETS, output, random),
     playHaptic: (phase) => ignoreRejection(impactAsync(HAPTIC_STYLES[phase])),
   };
 }

@@ -5,8 +5,9 @@ import type { Effects } from '../types';
 
 export type RollSoundName = 'one' | 'few' | 'many' | 'landing';
 
-export interface Sound {
-  playFromStart(): Promise<void>;
+export interface AudioOutput {
+  /** Plays `asset` from its start. */
+  playAsset(asset: number): Promise<void>;
 }
 
 const MAX_FEW_DIE_COUNT = 6;
@@ -17,43 +18,18 @@ function selectSoundName(dieCount: number, isAnimated: boolean): RollSoundName {
   return dieCount <= MAX_FEW_DIE_COUNT ? 'few' : 'many';
 }
 
-interface RollSoundPlayer extends Pick<Effects, 'playRollSound'> {
-  preloadSounds: () => void;
-}
-
 /** `variantAssets` lists at least two variants per name, so that none plays twice in a row. */
 export function createRollSoundPlayer(
   variantAssets: Record<RollSoundName, readonly number[]>,
-  loadSound: (asset: number) => Promise<Sound>,
+  output: AudioOutput,
   random: RandomSource,
-): RollSoundPlayer {
-  const soundsByAsset = new Map<number, Promise<Sound>>();
+): Effects['playRollSound'] {
   let previousAsset: number | undefined;
-
-  function getSound(asset: number): Promise<Sound> {
-    let sound = soundsByAsset.get(asset);
-    if (!sound) {
-      sound = loadSound(asset);
-      soundsByAsset.set(asset, sound);
-      sound.catch(() => soundsByAsset.delete(asset));
-    }
-    return sound;
-  }
-
-  /** Sequential, so that input and rendering run between the loads. */
-  async function loadAllSounds(): Promise<void> {
-    for (const asset of Object.values(variantAssets).flat()) await getSound(asset);
-  }
-
-  return {
-    preloadSounds: () => ignoreRejection(loadAllSounds()),
-    playRollSound({ dieCount, isAnimated }) {
-      const candidates = variantAssets[selectSoundName(dieCount, isAnimated)].filter(
-        (asset) => asset !== previousAsset,
-      );
-      const asset = candidates[random.drawUint32() % candidates.length];
-      previousAsset = asset;
-      ignoreRejection(getSound(asset).then((sound) => sound.playFromStart()));
-    },
+  return ({ dieCount, isAnimated }) => {
+    const candidates = variantAssets[selectSoundName(dieCount, isAnimated)].filter(
+      (asset) => asset !== previousAsset,
+    );
+    previousAsset = candidates[random.drawUint32() % candidates.length];
+    ignoreRejection(output.playAsset(previousAsset));
   };
 }
