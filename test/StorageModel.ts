@@ -49,6 +49,12 @@ export class StorageModel {
     }
   }
 
+  /** The key's text no longer parses, so its items are expected in the recovery key instead. */
+  recordDamage(): void {
+    for (const id of this.storedIds) this.getItem(id).status = 'optional';
+    this.storedIds = [];
+  }
+
   /** `itemCountAtRequest` separates the items created before the user's request from later ones. */
   checkKeyRemoval(requester: Owner, itemCountAtRequest: number): void {
     for (const [id, item] of this.items) {

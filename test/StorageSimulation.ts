@@ -5,9 +5,15 @@ import { createDataLayer, type DataLayer } from '@/data/createDataLayer';
 import type { KeyValueStorage } from '@/services/types';
 
 import { createTestServices } from './createTestDataLayer';
+import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { MemoryStorage } from './MemoryStorage';
 import { getIds } from './recordFactories';
 import { StorageModel } from './StorageModel';
+import {
+  UNREADABLE_EDITS,
+  UnreadableDataModel,
+  type UnreadableEditName,
+} from './UnreadableDataModel';
 
 export const STORE_NAMES = {
   rolls: 'history',
@@ -17,11 +23,18 @@ export const STORE_NAMES = {
 export type ListKey = keyof typeof STORE_NAMES;
 export const LIST_KEYS = Object.keys(STORE_NAMES) as ListKey[];
 
+const UNREADABLE_ID_PREFIX = 'unreadable-';
+
 type ListValue = readonly (RollRecord | DieType | PresetCollection)[];
 
 /** The items of the `presets` key are the presets, not their collections. */
 export function getItemIds(value: ListValue): string[] {
   return value.flatMap((item) => ('presets' in item ? getIds(item.presets) : item.id));
+}
+
+function checkCollectionIds(text: string | null): void {
+  const ids = getIds(JSON.parse(text ?? '[]') as PresetCollection[]);
+  assert.equal(new Set(ids).size, ids.length, 'two collections have the same id');
 }
 
 function isListKey(key: string): key is ListKey {
@@ -34,6 +47,7 @@ class ObservedStorage implements KeyValueStorage {
   externalChangeListener: ((key: string) => void) | null = null;
   /** Per key, the model's item count at each requested removal that has not run. */
   readonly removalRequests: Record<ListKey, number[]> = { rolls: [], dieTypes: [], presets: [] };
+  private runningRemovalItemCount: number | undefined;
 
   constructor(private readonly simulation: StorageSimulation) {}
 
@@ -44,12 +58,20 @@ class ObservedStorage implements KeyValueStorage {
   async setItem(key: string, text: string): Promise<void> {
     await this.simulation.storage.startOperation('write', key);
     this.applyChange(key, text, (model) =>
-      model.checkWrite(getItemIds(JSON.parse(text) as ListValue)),
+      model.checkWrite(
+        getItemIds(JSON.parse(text) as ListValue).filter(
+          (id) => !id.startsWith(UNREADABLE_ID_PREFIX),
+        ),
+      ),
     );
   }
 
   async removeItem(key: string): Promise<void> {
-    const itemCount = isListKey(key) ? this.removalRequests[key].shift() : undefined;
+    // A removal starts with the recovery key.
+    const [mainKey, suffix] = key.split('.');
+    if (suffix && isListKey(mainKey))
+      this.runningRemovalItemCount = this.removalRequests[mainKey].shift();
+    const itemCount = this.runningRemovalItemCount;
     await this.simulation.storage.startOperation('remove', key);
     this.applyChange(key, null, (model) => {
       assert(itemCount !== undefined, `${key} was removed without a request`);
@@ -72,11 +94,14 @@ class ObservedStorage implements KeyValueStorage {
     checkModel: (model: StorageModel) => void,
   ): void {
     if (this.isTerminated) return;
-    const { storage, models, instances, violations } = this.simulation;
+    const { storage, models, unreadableModel, instances, violations } = this.simulation;
+    if (text === null) unreadableModel.recordRemoval(key);
     if (text === null) storage.items.delete(key);
     else storage.items.set(key, text);
     try {
       if (isListKey(key)) checkModel(models[key]);
+      if (key === 'presets') checkCollectionIds(text);
+      unreadableModel.checkItems();
     } catch (error) {
       // A store would treat a thrown assertion as a storage fault.
       violations.push(error);
@@ -95,12 +120,15 @@ export class StorageSimulation {
     dieTypes: new StorageModel('dieTypes'),
     presets: new StorageModel('presets'),
   };
+  readonly unreadableModel: UnreadableDataModel;
+  readonly appLifecycle = new FakeAppLifecycle();
   readonly violations: unknown[] = [];
   readonly instances: SimulatedInstance[];
   private idCount = 0;
 
   constructor(initialRecords: readonly RollRecord[]) {
     this.storage = new MemoryStorage({ rolls: initialRecords });
+    this.unreadableModel = new UnreadableDataModel(this.storage.items);
     for (const { id } of initialRecords) this.models.rolls.recordCreation(id, null);
     this.models.rolls.checkWrite(getIds(initialRecords));
     this.instances = [this.startInstance(), this.startInstance()];
@@ -115,10 +143,29 @@ export class StorageSimulation {
     this.instances[this.instances.indexOf(instance)] = this.startInstance();
   }
 
-  /** Ends every fault and retries every write, then compares the models, storage and instances. */
-  async checkConvergence(): Promise<void> {
-    this.storage.failingOperations.clear();
+  /** Writes as a newer version of the app would. */
+  addUnreadableData(editName: UnreadableEditName): void {
+    this.changeExternally(UNREADABLE_EDITS[editName].key, () =>
+      this.unreadableModel.applyEdit(editName, UNREADABLE_ID_PREFIX + this.createId()),
+    );
+  }
+
+  truncateKey(key: ListKey): void {
+    this.changeExternally(key, () => {
+      if (this.unreadableModel.truncateText(key)) this.models[key].recordDamage();
+    });
+  }
+
+  /** Ends every fault and causes a retry, then compares the models, storage and instances. */
+  async checkConvergence(retryCause: 'background' | 'other-key'): Promise<void> {
     await this.storage.waitUntilIdle();
+    this.storage.failingOperations.clear();
+    if (retryCause === 'background') this.appLifecycle.enterBackground();
+    else for (const { actions } of this.instances) actions.updateSettings({ sound: false });
+    await this.storage.waitUntilIdle();
+    for (const key of LIST_KEYS) this.models[key].checkConvergence();
+
+    // A write reads its key, which an instance has not done if its reads failed.
     const allStores = this.instances.flatMap(({ stores }) => [
       stores.settings,
       ...LIST_KEYS.map((key) => stores[STORE_NAMES[key]]),
@@ -127,16 +174,23 @@ export class StorageSimulation {
     await this.storage.waitUntilIdle();
 
     assert.ifError(this.violations[0]);
-    for (const key of LIST_KEYS) this.models[key].checkConvergence();
     for (const store of allStores) {
-      const { key } = store.repository;
+      const { key, decode } = store.repository;
       const displayedJson: unknown = JSON.parse(JSON.stringify(store.getValue()));
       assert.deepEqual(
         displayedJson,
-        this.storage.readJson(key),
+        JSON.parse(JSON.stringify(decode(this.storage.readJson(key)))),
         `an instance displays stale ${key}`,
       );
     }
+  }
+
+  private changeExternally(key: string, applyChange: () => void): void {
+    void this.storage.runExclusive(() => {
+      applyChange();
+      for (const { connection } of this.instances) connection.externalChangeListener?.(key);
+      return Promise.resolve();
+    });
   }
 
   private startInstance(): SimulatedInstance {
@@ -145,6 +199,7 @@ export class StorageSimulation {
       ...createTestServices(),
       storage: connection,
       createId: this.createId,
+      appLifecycle: this.appLifecycle,
     });
     dataLayer.actions.watchExternalChanges();
     void dataLayer.actions.hydrateStores();

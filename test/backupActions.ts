@@ -1,11 +1,13 @@
 import { exportAllData, importBackup, pickBackup, type ImportOptions } from '@/data/backup';
+import { DEFAULT_SETTINGS } from '@/data/repositories/settingsRepository';
 
 import type { TestDataLayer } from './createTestDataLayer';
 import backupFixture from './fixtures/backupVersion1.json';
 
-const { settings, dieTypes, presets, rolls } = backupFixture;
+const { dieTypes, presets, rolls } = backupFixture;
+const settings = { ...DEFAULT_SETTINGS, ...backupFixture.settings };
 
-/** The storage contents of the device that exported the version-1 fixture. */
+/** The storage contents of a new install after it imports the version-1 fixture. */
 export const STORED_VALUES = { settings, dieTypes, presets, rolls };
 
 /** Returns the text of the version-1 fixture with `fields` replaced. */

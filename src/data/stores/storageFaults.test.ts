@@ -11,6 +11,7 @@ import {
   type ListKey,
   type SimulatedInstance,
 } from '@test/StorageSimulation';
+import { UNREADABLE_EDITS, type UnreadableEditName } from '@test/UnreadableDataModel';
 
 import { BackupError, importBackup, type Backup } from '../backup';
 import { previewImport } from '../backup/previewImport';
@@ -80,7 +81,11 @@ function removeKeys({ simulation, instance }: CommandContext, actionName: Remova
   for (const key of REMOVED_KEYS[actionName]) {
     instance.connection.removalRequests[key].push(simulation.models[key].getItemCount());
   }
+  const { lastPool, activeCollectionId } = instance.stores.settings.getValue();
   void instance.actions[actionName]();
+  if (actionName === 'resetSettings') {
+    expect(instance.stores.settings.getValue()).toMatchObject({ lastPool, activeCollectionId });
+  }
 }
 
 function importFile({ simulation, instance }: CommandContext, collectionId: string): void {
@@ -118,6 +123,17 @@ const COMMANDS = [
   createCommand('addPoolDie', fc.constantFrom(6, 20), ({ instance }, sides) =>
     instance.actions.addPoolDie(sides),
   ),
+  createCommand(
+    'addUnreadableData',
+    fc.constantFrom(...(Object.keys(UNREADABLE_EDITS) as UnreadableEditName[])),
+    ({ simulation }, editName) => simulation.addUnreadableData(editName),
+  ),
+  createCommand('truncateKey', fc.option(listKey, { freq: 2 }), ({ simulation }, key) => {
+    if (key) simulation.truncateKey(key);
+  }),
+  createCommand('enterBackground', fc.constant(null), ({ simulation }) =>
+    simulation.appLifecycle.enterBackground(),
+  ),
   createCommand('restartInstance', fc.constant(null), ({ simulation, instance }) =>
     simulation.restartInstance(instance),
   ),
@@ -138,16 +154,17 @@ test.each([
   { recordCount: 3, numRuns: 300 },
   { recordCount: MAX_HISTORY_LENGTH - 1, numRuns: 20 },
 ])(
-  'from $recordCount records, no sequence of actions, restarts and faults loses, duplicates or restores an item',
+  'from $recordCount records, no sequence of actions, restarts and faults loses, duplicates or restores an item, or destroys unreadable data',
   async ({ recordCount, numRuns }) => {
     const initialRecords = createPlainHistory('initial', recordCount);
     await fc.assert(
       fc.asyncProperty(
         fc.commands(COMMANDS, { maxCommands: 80, size: 'max' }),
-        async (commands) => {
+        fc.constantFrom('background', 'other-key'),
+        async (commands, retryCause) => {
           const simulation = new StorageSimulation(initialRecords);
           await fc.asyncModelRun(() => ({ model: simulation.models, real: simulation }), commands);
-          await simulation.checkConvergence();
+          await simulation.checkConvergence(retryCause);
         },
       ),
       { ...PROPERTY_OPTIONS, numRuns },

@@ -187,6 +187,62 @@ describe('a failed history write', () => {
   });
 });
 
+test.each([
+  ['a write to another key', (actions: Actions) => actions.rollQuickDie(6)],
+  ['the removal of another key', (actions: Actions) => void actions.deleteHistory()],
+])('a failed write is retried after %s', async (_, changeOtherKey) => {
+  const { storage, stores, actions } = await startApp();
+  storage.failingOperations.add('write');
+  actions.savePreset({ name: 'Bow', formula: '1d8' }, presets[0].id);
+  await storage.waitUntilIdle();
+  storage.failingOperations.clear();
+  changeOtherKey(actions);
+  await storage.waitUntilIdle();
+  expect(storage.items.get('presets')).toContain('Bow');
+  expect(storage.readJson('presets')).toEqual(stores.presets.getValue());
+});
+
+test('Reset settings changes only the theme, the switches and the dice set', async () => {
+  const state = {
+    lastPool: settings.lastPool,
+    lastPresetId: 'attack',
+    panelView: 'presets',
+    activeCollectionId: 'default',
+    activeBonusIds: ['bless'],
+    recentTargets: [15],
+  };
+  const { storage, actions } = await startApp(
+    new MemoryStorage({ presets, settings: { ...settings, ...state, diceSetId: 'bone' } }),
+  );
+  expect(await actions.resetSettings()).toBe(true);
+  expect(storage.readJson('settings')).toEqual({ ...DEFAULT_SETTINGS, ...state });
+});
+
+describe('Undo of deleted records', () => {
+  test.each([[[0]], [[2, 3, 5]], [[8]]])(
+    'restores the indices %j below a later roll, once',
+    async (indices) => {
+      const { storage, stores, actions, rollDie, readRecordIds } = await startApp();
+      actions.deleteRollRecords(indices.map((index) => rolls[index].id));
+      const laterId = rollDie();
+      await storage.waitUntilIdle();
+      expect(readRecordIds()).toHaveLength(1 + rolls.length - indices.length);
+      const undo = stores.app.getState().toast?.action;
+      undo?.run();
+      undo?.run();
+      await storage.waitUntilIdle();
+      expect(readRecordIds()).toEqual([laterId, ...getIds(rolls)]);
+    },
+  );
+
+  test('is withdrawn by Delete history', async () => {
+    const { stores, actions } = await startApp();
+    actions.deleteRollRecords([rolls[0].id]);
+    await actions.deleteHistory();
+    expect(stores.app.getState().toast).toBeNull();
+  });
+});
+
 test('a read that throws once erases nothing', async () => {
   const storage = new MemoryStorage(STORED_VALUES);
   storage.failingOperations.add('read');
