@@ -1,7 +1,7 @@
 import { isIntegerInRange, parseInteger } from '../numbers';
 import { countCharacters } from '../text';
 import { MAX_DIE_LABEL_LENGTH, MAX_SIDES, MIN_SIDES, STANDARD_SIDES } from './limits';
-import { POOL_FAULT_MESSAGES } from './poolValidation';
+import { POOL_ERROR_MESSAGES } from './poolErrors';
 import type { DieType } from './types';
 
 /** Each message is shown to the user beside its field. */
@@ -18,7 +18,7 @@ export function findSidesError(
   customDice: readonly DieType[],
 ): string | null {
   if (sides === null) return `Enter a whole number from ${MIN_SIDES} to ${MAX_SIDES}.`;
-  if (!isIntegerInRange(sides, MIN_SIDES, MAX_SIDES)) return POOL_FAULT_MESSAGES['sides-range'];
+  if (!isIntegerInRange(sides, MIN_SIDES, MAX_SIDES)) return POOL_ERROR_MESSAGES['sides-range'];
   const exists = STANDARD_SIDES.includes(sides) || customDice.some((die) => die.sides === sides);
   return exists ? `D${sides} already exists.` : null;
 }

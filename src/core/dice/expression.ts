@@ -34,6 +34,17 @@ export function listPoolTerms({ groups, modifier, expression }: Pool): SumTerm[]
   return terms;
 }
 
+/** Returns the total of `pool` without its modifier, also when `pool.expression` is absent. */
+export function getPoolExpression(pool: Pool): Expression {
+  return pool.expression ?? { kind: 'sum', terms: listPoolTerms({ ...pool, modifier: 0 }) };
+}
+
+/** Returns the index of the group that `node` is or labels directly, or -1. */
+export function getLeafGroupIndex(node: Expression): number {
+  const leaf = node.kind === 'label' ? node.operand : node;
+  return leaf.kind === 'group' ? leaf.groupIndex : -1;
+}
+
 /** Expresses the signs, modifier and D20 mode of `pool` as trees over unsigned groups. */
 export function compilePool(pool: Pool): CompiledPool {
   const groups: PoolGroup[] = [];
@@ -58,6 +69,42 @@ export function listChildren(expression: Expression): readonly Expression[] {
     default:
       return expression.members;
   }
+}
+
+/** Rebuilds `expression` from the leaves up, passing each rebuilt node through `mapNode`. */
+export function mapExpression(
+  expression: Expression,
+  mapNode: (node: Expression) => Expression,
+): Expression {
+  const mapChild = (child: Expression) => mapExpression(child, mapNode);
+  switch (expression.kind) {
+    case 'group':
+    case 'constant':
+      return mapNode(expression);
+    case 'sum': {
+      const terms = expression.terms.map(({ sign, operand }) => ({
+        sign,
+        operand: mapChild(operand),
+      }));
+      return mapNode({ ...expression, terms });
+    }
+    case 'scale':
+    case 'label':
+      return mapNode({ ...expression, operand: mapChild(expression.operand) });
+    default:
+      return mapNode({ ...expression, members: expression.members.map(mapChild) });
+  }
+}
+
+/** True when `expression` or one of its descendants satisfies `predicate`. */
+export function containsNode(
+  expression: Expression,
+  predicate: (node: Expression) => boolean,
+): boolean {
+  return (
+    predicate(expression) ||
+    listChildren(expression).some((child) => containsNode(child, predicate))
+  );
 }
 
 /** Returns the indices of the groups in `expression`, from left to right. */

@@ -1,7 +1,38 @@
-import { D20_MODE_SUFFIXES, formatGroup, formatSum } from './formatFormula';
+import { listPoolTerms } from './expression';
+import {
+  D20_MODE_SUFFIXES,
+  formatGroup,
+  TARGET_PREFIXES,
+  writeExpression,
+  writeTerms,
+  type ExpressionWriter,
+} from './formatFormula';
+import { isSameLabel } from './groupInfo';
 import { countsSuccesses } from './pool';
-import { applyMinimum, hasRawDrawValues, hasSelectionRule, NO_RULES } from './rules';
-import type { DieKind, DieResult, PoolGroup, RollResult } from './types';
+import { applyMinimum, NO_RULES } from './rules';
+import type { DieKind, DieResult, Expression, GroupResult, PoolGroup, RollResult } from './types';
+
+export interface BreakdownSegment {
+  /** A `group` is `2d6 [`. A `die` is one struck value, or a run of counted values and commas. */
+  kind: 'text' | 'group' | 'die' | 'label' | 'total';
+  text: string;
+  /** True for a dropped or rerolled value, and for every part of a dropped member of a set. */
+  isStruck: boolean;
+  /** True from `vs` onwards. */
+  isTarget: boolean;
+  /** Set on every part of a labelled term. Indexes `RollResult.subtotals`. */
+  labelIndex: number | null;
+}
+
+export interface BreakdownOptions {
+  /** Returns the text of a group, in place of its formula and every value. */
+  formatTerm?: (groupResult: GroupResult) => string;
+  /** The total after outcome rules. A difference from the rolled total appears as an addition. */
+  adjustedTotal?: number;
+}
+
+/** Encloses each struck part of a breakdown's text, as in Markdown. */
+export const STRIKETHROUGH_DELIMITER = '~~';
 
 /** A Fudge die shows its sign, so that `+1` is distinct from a numbered face. */
 export function formatDieValue(value: number, kind: DieKind): string {
@@ -18,22 +49,6 @@ export function formatDieFaces({ value, faces }: DieResult, group: PoolGroup): s
   return faces.map(formatFace).join('+');
 }
 
-/** Encloses each dropped or rerolled value in a breakdown, as in Markdown. */
-export const STRIKETHROUGH_DELIMITER = '~~';
-
-function formatDice(dice: readonly DieResult[], group: PoolGroup): string {
-  const { isFudge } = group;
-  const texts = new Array<string>(dice.length);
-  for (let index = 0; index < dice.length; index++) {
-    const die = dice[index];
-    const faces = isFudge || die.faces ? formatDieFaces(die, group) : `${die.value}`;
-    const text = die.isExtra ? '!' + faces : faces;
-    texts[index] =
-      die.status === 'counted' ? text : STRIKETHROUGH_DELIMITER + text + STRIKETHROUGH_DELIMITER;
-  }
-  return texts.join(', ');
-}
-
 /** Returns `success` or `successes` for a success count, and null for a sum. */
 export function getTotalUnit({ pool, total }: Pick<RollResult, 'pool' | 'total'>): string | null {
   if (!countsSuccesses(pool)) return null;
@@ -46,15 +61,118 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
   return unit ? `${result.total} ${unit}` : `${result.total}`;
 }
 
+class BreakdownWriter implements ExpressionWriter {
+  readonly segments: BreakdownSegment[] = [];
+  isTarget = false;
+  private isStruck = false;
+  private labelIndex: number | null = null;
+
+  constructor(
+    private readonly result: RollResult,
+    private readonly formatTerm: BreakdownOptions['formatTerm'],
+  ) {}
+
+  writeSegment(kind: BreakdownSegment['kind'], text: string, isStruck = this.isStruck): void {
+    this.segments.push({
+      kind,
+      text,
+      isStruck,
+      isTarget: this.isTarget,
+      labelIndex: this.labelIndex,
+    });
+  }
+
+  writeText(text: string): void {
+    this.writeSegment('text', text);
+  }
+
+  writeGroup(groupIndex: number): void {
+    const groupResult = this.result.groups[groupIndex];
+    if (this.formatTerm) return this.writeSegment('group', this.formatTerm(groupResult));
+    this.writeSegment('group', formatGroup(groupResult.group) + ' [');
+    this.writeDice(groupResult);
+    this.writeSegment('text', ']');
+  }
+
+  writeLabel(label: string, writeOperand: () => void): void {
+    this.labelIndex = this.result.subtotals.findIndex((subtotal) =>
+      isSameLabel(subtotal.label, label),
+    );
+    writeOperand();
+    this.writeSegment('text', ' ');
+    this.writeSegment('label', label);
+    this.labelIndex = null;
+  }
+
+  writeMember(member: Expression): void {
+    const wasStruck = this.isStruck;
+    this.isStruck ||= this.result.droppedMembers.includes(member);
+    writeExpression(member, this);
+    this.isStruck = wasStruck;
+  }
+
+  private writeDice({ dice, group }: GroupResult): void {
+    let run = '';
+    for (let index = 0; index < dice.length; index++) {
+      const die = dice[index];
+      const faces = formatDieFaces(die, group);
+      const text = die.isExtra ? '!' + faces : faces;
+      if (index > 0) run += ', ';
+      if (die.status === 'counted') {
+        run += text;
+      } else {
+        if (run) this.writeSegment('die', run);
+        this.writeSegment('die', text, true);
+        run = '';
+      }
+    }
+    if (run) this.writeSegment('die', run);
+  }
+}
+
+/** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
+export function buildBreakdownSegments(
+  result: RollResult,
+  options?: BreakdownOptions,
+): BreakdownSegment[] {
+  const { pool, total } = result;
+  const adjustedTotal = options?.adjustedTotal ?? total;
+  const writer = new BreakdownWriter(result, options?.formatTerm);
+  writeTerms(listPoolTerms(pool), writer);
+  writer.writeText(D20_MODE_SUFFIXES[pool.d20Mode] + ' = ');
+  if (adjustedTotal !== total) {
+    writer.writeText(
+      `${total} ${adjustedTotal < total ? '-' : '+'} ${Math.abs(adjustedTotal - total)} = `,
+    );
+  }
+  writer.writeSegment('total', formatTotal({ pool, total: adjustedTotal }));
+  if (pool.target) {
+    const { comparison, expression } = pool.target;
+    writer.isTarget = true;
+    writer.writeText(TARGET_PREFIXES[comparison]);
+    if (expression.kind !== 'constant') {
+      writeExpression(expression, writer);
+      writer.writeText(' = ');
+    }
+    writer.writeSegment('total', `${result.targetTotal}`);
+  }
+  return writer.segments;
+}
+
+/** Joins `segments`, with STRIKETHROUGH_DELIMITER around each run of struck ones. */
+export function formatBreakdownSegments(segments: readonly BreakdownSegment[]): string {
+  let text = '';
+  let isStruck = false;
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index];
+    if (segment.isStruck !== isStruck) text += STRIKETHROUGH_DELIMITER;
+    text += segment.text;
+    isStruck = segment.isStruck;
+  }
+  return isStruck ? text + STRIKETHROUGH_DELIMITER : text;
+}
+
 /** Returns every value: `2d6 [3, 5] + 1d8 [7] + 2 = 17`. An extra die has the prefix `!`. */
-export function formatBreakdown(result: RollResult): string {
-  const sum = formatSum(result.pool, (group, groupIndex) => {
-    const { draws, dice } = result.groups[groupIndex];
-    const showsRawDraws =
-      hasRawDrawValues(group) &&
-      result.pool.d20Mode === 'normal' &&
-      !(group.rules && hasSelectionRule(group.rules));
-    return `${formatGroup(group)} [${showsRawDraws ? draws.join(', ') : formatDice(dice, group)}]`;
-  });
-  return `${sum}${D20_MODE_SUFFIXES[result.pool.d20Mode]} = ${formatTotal(result)}`;
+export function formatBreakdown(result: RollResult, options?: BreakdownOptions): string {
+  return formatBreakdownSegments(buildBreakdownSegments(result, options));
 }

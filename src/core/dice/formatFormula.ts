@@ -1,10 +1,26 @@
-import type { Condition, D20Mode, DieKind, GroupRules, Pool, PoolGroup } from './types';
+import { listPoolTerms } from './expression';
+import type {
+  Condition,
+  D20Mode,
+  DieKind,
+  Expression,
+  GroupRules,
+  Pool,
+  PoolGroup,
+  Selection,
+  SumTerm,
+  TargetComparison,
+} from './types';
 
 export const D20_MODE_SUFFIXES: Record<D20Mode, string> = {
   normal: '',
   advantage: ' (adv)',
   disadvantage: ' (dis)',
 };
+
+export const TARGET_PREFIXES: Record<TargetComparison, string> = { '>=': ' vs ', '<=': ' vs <=' };
+
+const EXPLODE_MARKS = { separate: '!', compound: '!!', once: '!o' };
 
 /** Returns the display name: `D6`, `DF`. */
 export function formatDieName({ sides, isFudge }: DieKind): string {
@@ -15,21 +31,27 @@ function formatCondition({ operator, value }: Condition): string {
   return `${operator}${value}`;
 }
 
+function formatSelection(selection: Selection): string {
+  let text = '';
+  if (selection.keepHighest) text += `kh${selection.keepHighest}`;
+  if (selection.keepLowest) text += `kl${selection.keepLowest}`;
+  if (selection.dropHighest) text += `dh${selection.dropHighest}`;
+  if (selection.dropLowest) text += `dl${selection.dropLowest}`;
+  return text;
+}
+
 /** Returns the rules in canonical order: `>=5!kh3`. */
 export function formatRules(rules: GroupRules, sides: number): string {
-  const { success, failure, reroll, minimum, explode } = rules;
+  const { success, doubleSuccess, failure, reroll, minimum, explode } = rules;
   let text = '';
   if (success) text += formatCondition(success);
+  if (doubleSuccess) text += `ds${formatCondition(doubleSuccess)}`;
   if (failure) text += `f${formatCondition(failure)}`;
   if (reroll) text += (reroll.mode === 'once' ? 'ro' : 'rr') + formatCondition(reroll.condition);
   if (minimum) text += `min${minimum}`;
-  if (explode) text += explode.mode === 'compound' ? '!!' : '!';
+  if (explode) text += EXPLODE_MARKS[explode.mode];
   if (explode && explode.threshold !== sides) text += `>=${explode.threshold}`;
-  if (rules.keepHighest) text += `kh${rules.keepHighest}`;
-  if (rules.keepLowest) text += `kl${rules.keepLowest}`;
-  if (rules.dropHighest) text += `dh${rules.dropHighest}`;
-  if (rules.dropLowest) text += `dl${rules.dropLowest}`;
-  return text;
+  return text + formatSelection(rules);
 }
 
 /** Returns the group without its sign: `4d6kh3`. */
@@ -37,24 +59,116 @@ export function formatGroup({ count, sides, isFudge, rules }: PoolGroup): string
   return `${count}d${isFudge ? 'F' : sides}${rules ? formatRules(rules, sides) : ''}`;
 }
 
-/** Joins one term per group with the groups' signs, then appends a nonzero modifier. */
-export function formatSum(
-  { groups, modifier }: Pool,
-  formatTerm: (group: PoolGroup, groupIndex: number) => string,
-): string {
-  let text = '';
-  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
-    const group = groups[groupIndex];
-    if (groupIndex > 0) text += group.sign ? ' - ' : ' + ';
-    else if (group.sign) text += '-';
-    text += formatTerm(group, groupIndex);
+/** Receives the parts of an expression from left to right. */
+export interface ExpressionWriter {
+  /** Receives operators, brackets and constants. */
+  writeText(text: string): void;
+  writeGroup(groupIndex: number): void;
+  /** Must call `writeOperand` once. */
+  writeLabel(label: string, writeOperand: () => void): void;
+  /** Must pass `member` to `writeExpression`. */
+  writeMember(member: Expression): void;
+}
+
+function writeOperand(operand: Expression, needsParentheses: boolean, writer: ExpressionWriter) {
+  if (needsParentheses) writer.writeText('(');
+  writeExpression(operand, writer);
+  if (needsParentheses) writer.writeText(')');
+}
+
+export function writeTerms(terms: readonly SumTerm[], writer: ExpressionWriter): void {
+  for (let index = 0; index < terms.length; index++) {
+    const { sign, operand } = terms[index];
+    if (index > 0) writer.writeText(sign < 0 ? ' - ' : ' + ');
+    else if (sign < 0) writer.writeText('-');
+    writeExpression(operand, writer, index > 0 && terms[index - 1].operand.kind === 'group');
   }
-  return modifier === 0 ? text : `${text} ${modifier < 0 ? '-' : '+'} ${Math.abs(modifier)}`;
+}
+
+/** `followsGroup` is true for the term after an unlabelled group. */
+export function writeExpression(
+  node: Expression,
+  writer: ExpressionWriter,
+  followsGroup = false,
+): void {
+  switch (node.kind) {
+    case 'group':
+      return writer.writeGroup(node.groupIndex);
+    case 'constant':
+      return writer.writeText(`${node.value}`);
+    case 'sum':
+      return writeTerms(node.terms, writer);
+    case 'scale':
+      writeOperand(node.operand, node.operand.kind === 'sum', writer);
+      return writer.writeText(` ${node.operator} ${node.factor}`);
+    case 'label': {
+      const { kind } = node.operand;
+      // Without parentheses, the label of a constant would extend to the group before it.
+      const needsParentheses =
+        kind === 'sum' || kind === 'scale' || (kind === 'constant' && followsGroup);
+      return writer.writeLabel(node.label, () =>
+        writeOperand(node.operand, needsParentheses, writer),
+      );
+    }
+    default: {
+      const separator = node.kind === 'diceSet' ? ' + ' : ', ';
+      for (let index = 0; index < node.members.length; index++) {
+        writer.writeText(index === 0 ? '{' : separator);
+        writer.writeMember(node.members[index]);
+      }
+      return writer.writeText(`}${formatSelection(node.selection)}`);
+    }
+  }
+}
+
+type GroupFormatter = (group: PoolGroup, groupIndex: number) => string;
+
+class FormulaWriter implements ExpressionWriter {
+  text = '';
+
+  constructor(
+    private readonly groups: readonly PoolGroup[],
+    private readonly formatTerm: GroupFormatter,
+  ) {}
+
+  writeText(text: string): void {
+    this.text += text;
+  }
+
+  writeGroup(groupIndex: number): void {
+    this.text += this.formatTerm(this.groups[groupIndex], groupIndex);
+  }
+
+  writeLabel(label: string, writeLabelled: () => void): void {
+    writeLabelled();
+    this.text += `[${label}]`;
+  }
+
+  writeMember(member: Expression): void {
+    writeExpression(member, this);
+  }
+}
+
+/** Returns the canonical text of a tree whose leaves index `groups`. */
+export function formatExpression(expression: Expression, groups: readonly PoolGroup[]): string {
+  const writer = new FormulaWriter(groups, formatGroup);
+  writeExpression(expression, writer);
+  return writer.text;
+}
+
+/** Returns the total of `pool`, without its repeat count, D20 mode and target. */
+export function formatSum(pool: Pool, formatTerm: GroupFormatter = formatGroup): string {
+  const writer = new FormulaWriter(pool.groups, formatTerm);
+  writeTerms(listPoolTerms(pool), writer);
+  return writer.text;
 }
 
 /** Returns the canonical text of a non-empty pool. */
 export function formatFormula(pool: Pool): string {
-  const { repeatCount = 1, d20Mode } = pool;
+  const { groups, repeatCount = 1, d20Mode, target } = pool;
   const prefix = repeatCount > 1 ? `${repeatCount}x ` : '';
-  return prefix + formatSum(pool, formatGroup) + D20_MODE_SUFFIXES[d20Mode];
+  const suffix = target
+    ? TARGET_PREFIXES[target.comparison] + formatExpression(target.expression, groups)
+    : '';
+  return prefix + formatSum(pool) + D20_MODE_SUFFIXES[d20Mode] + suffix;
 }

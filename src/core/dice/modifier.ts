@@ -1,6 +1,6 @@
 import { clampNumber, parseInteger } from '../numbers';
 import { MAX_MODIFIER } from './limits';
-import { POOL_FAULT_MESSAGES } from './poolValidation';
+import { POOL_ERROR_MESSAGES } from './poolErrors';
 
 /**
  * Reads the modifier field. Empty text is 0, an out-of-range integer is clamped, and other text
@@ -15,5 +15,5 @@ export function parseModifier(
     return { value: previousValue, notice: 'The modifier must be a whole number.' };
   }
   const value = clampNumber(parsedValue, -MAX_MODIFIER, MAX_MODIFIER);
-  return { value, notice: value === parsedValue ? null : POOL_FAULT_MESSAGES['modifier-range'] };
+  return { value, notice: value === parsedValue ? null : POOL_ERROR_MESSAGES['modifier-range'] };
 }

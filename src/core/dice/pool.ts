@@ -1,3 +1,4 @@
+import { listGroupIndices } from './expression';
 import { MAX_DIE_COUNT, STANDARD_SIDES } from './limits';
 import type { DieKind, Pool, PoolGroup } from './types';
 
@@ -29,19 +30,9 @@ export function isSameDieKind(left: DieKind, right: DieKind): boolean {
   return left.sides === right.sides && !left.isFudge === !right.isFudge;
 }
 
-export function canMergeGroups(left: PoolGroup, right: PoolGroup): boolean {
-  return !left.rules && !right.rules && left.sign === right.sign && isSameDieKind(left, right);
-}
-
-/** Merges groups without rules that have the same die and sign, at the first one's index. */
-export function mergeGroups(groups: readonly PoolGroup[]): PoolGroup[] {
-  const merged: PoolGroup[] = [];
-  for (const group of groups) {
-    const index = merged.findIndex((candidate) => canMergeGroups(candidate, group));
-    if (index < 0) merged.push(group);
-    else merged[index] = { ...merged[index], count: merged[index].count + group.count };
-  }
-  return merged;
+/** Returns the groups that make the total, which precede those of the target. */
+export function listTotalGroups({ groups, target }: Pool): readonly PoolGroup[] {
+  return target ? groups.slice(0, listGroupIndices(target.expression).at(0)) : groups;
 }
 
 /** True for exactly one added D20 without rules. */
@@ -49,14 +40,13 @@ export function isPlainD20(group: PoolGroup): boolean {
   return group.sides === 20 && group.count === 1 && !group.sign && !group.rules;
 }
 
-export function supportsD20Mode({ groups }: Pool): boolean {
+export function supportsD20Mode(pool: Pool): boolean {
+  const groups = listTotalGroups(pool);
   return groups.length <= 1 && groups.every(isPlainD20);
 }
 
-/** True when the total is a number of successes: every group has a success rule. */
-export function countsSuccesses({ groups }: Pool): boolean {
-  for (let index = 0; index < groups.length; index++) {
-    if (!groups[index].rules?.success) return false;
-  }
-  return groups.length > 0;
+/** True when the total is a number of successes: each of its groups has a success rule. */
+export function countsSuccesses(pool: Pool): boolean {
+  if (!pool.groups[0]?.rules?.success) return false;
+  return listTotalGroups(pool).every((group) => group.rules?.success);
 }

@@ -1,58 +1,78 @@
-/** Immutable pool edits. A result may exceed a limit: callers check it with `findPoolFault`. */
-import { createGroup, isPlainD20, mergeGroups, supportsD20Mode } from './pool';
-import { applyD20Mode } from './rules';
-import type { D20Mode, DieKind, GroupRules, Pool, PoolGroup } from './types';
+/** Immutable edits of a pool's groups. A result may exceed a limit: see `findPoolError`. */
+import { getPoolExpression } from './expression';
+import { mapUnscaledExpression } from './expressionEdits';
+import { listGroupInfo } from './groupInfo';
+import { normalizeGroup, normalizePool } from './normalizePool';
+import { createGroup, isSameDieKind, listTotalGroups } from './pool';
+import { findPoolError } from './poolValidation';
+import { fitSelection } from './selection';
+import type { DieKind, Expression, Pool, PoolGroup } from './types';
 
-function normalizeGroup({ sign, rules = {}, ...group }: PoolGroup): PoolGroup {
-  const ruleEntries = Object.entries<unknown>({ ...rules }).filter(
-    ([, rule]) => rule !== undefined,
+/** Returns the index of the added group of `kind`, preferring one without a label or rules, or -1. */
+export function findMatchingGroupIndex(pool: Pool, kind: DieKind): number {
+  const infos = listGroupInfo(pool);
+  const ranks = listTotalGroups(pool).map((group, index) =>
+    group.sign || !isSameDieKind(group, kind)
+      ? Infinity
+      : (infos[index].label ? 2 : 0) + (group.rules ? 1 : 0),
   );
-  return {
-    ...group,
-    ...(sign && { sign }),
-    ...(ruleEntries.length > 0 && { rules: Object.fromEntries(ruleEntries) }),
-  };
+  const bestRank = Math.min(...ranks);
+  return bestRank === Infinity ? -1 : ranks.indexOf(bestRank);
 }
 
-/** Removes unset fields, merges groups and resets a D20 mode that no longer applies. */
-export function normalizePool({ groups, modifier, d20Mode, repeatCount = 1 }: Pool): Pool {
-  const pool: Pool = { groups: mergeGroups(groups.map(normalizeGroup)), modifier, d20Mode };
-  if (!supportsD20Mode(pool)) pool.d20Mode = 'normal';
-  if (repeatCount !== 1 && groups.length > 0) pool.repeatCount = repeatCount;
-  return pool;
-}
-
-/** Adds one die to the matching group without rules, or starts a group. */
+/**
+ * Adds one die to the matching group, with its rules. Otherwise starts a group, inside the
+ * multiplier and the keep rule of the whole pool.
+ */
 export function addDie(pool: Pool, kind: DieKind, dieId?: string): Pool {
-  return normalizePool({ ...pool, groups: [...pool.groups, createGroup(kind, 1, dieId)] });
+  const groupIndex = findMatchingGroupIndex(pool, kind);
+  if (groupIndex >= 0) return setGroupCount(pool, groupIndex, pool.groups[groupIndex].count + 1);
+
+  const leaf: Expression = { kind: 'group', groupIndex: pool.groups.length };
+  const expression = mapUnscaledExpression(getPoolExpression(pool), (node) =>
+    node.kind === 'diceSet'
+      ? { ...node, members: [...node.members, leaf] }
+      : { kind: 'sum', terms: [node, leaf].map((operand) => ({ sign: 1, operand })) },
+  );
+  return normalizePool({
+    ...pool,
+    groups: [...pool.groups, createGroup(kind, 1, dieId)],
+    expression,
+  });
 }
 
+/** In a pool with an `expression`, the group keeps its sign. */
 export function replaceGroup(pool: Pool, groupIndex: number, replacement: PoolGroup): Pool {
   const groups = pool.groups.map((group, index) => (index === groupIndex ? replacement : group));
   return normalizePool({ ...pool, groups });
 }
 
-export function removeGroup(pool: Pool, groupIndex: number): Pool {
-  return normalizePool({ ...pool, groups: pool.groups.filter((_, index) => index !== groupIndex) });
+/** Also removes each part of the expression that has no dice left. A valid pool stays valid. */
+export function removeGroups(
+  pool: Pool,
+  predicate: (group: PoolGroup, groupIndex: number) => boolean,
+): Pool {
+  const groups = pool.groups.map((group, index) =>
+    predicate(group, index) ? { ...group, count: 0 } : group,
+  );
+  const remainder = normalizePool({ ...pool, groups });
+  if (!findPoolError(remainder)) return remainder;
+  // The removed dice offset other terms, or kept constants apart, that now exceed a limit.
+  return normalizePool({
+    ...pool,
+    groups: listTotalGroups(remainder),
+    expression: undefined,
+    target: undefined,
+  });
 }
 
-/** Lowers or removes the keep and drop rules that `count` dice cannot satisfy. */
-function fitRulesToCount(rules: GroupRules, count: number): GroupRules {
-  const limitRule = (value: number | undefined, max: number) =>
-    Math.min(value ?? 0, max) || undefined;
-  const dropLowest = limitRule(rules.dropLowest, count - 1);
-  return {
-    ...rules,
-    keepHighest: limitRule(rules.keepHighest, count),
-    keepLowest: limitRule(rules.keepLowest, count),
-    dropHighest: limitRule(rules.dropHighest, count - 1 - (dropLowest ?? 0)),
-    dropLowest,
-  };
+export function removeGroup(pool: Pool, groupIndex: number): Pool {
+  return removeGroups(pool, (_, index) => index === groupIndex);
 }
 
 /** Sets a positive `count` and adjusts the rules that depend on it. */
 export function resizeGroup(group: PoolGroup, count: number): PoolGroup {
-  const rules = group.rules && fitRulesToCount(group.rules, count);
+  const rules = group.rules && { ...group.rules, ...fitSelection(group.rules, count) };
   return normalizeGroup({ ...group, count, rules });
 }
 
@@ -61,17 +81,4 @@ export function setGroupCount(pool: Pool, groupIndex: number, count: number): Po
   return count < 1
     ? removeGroup(pool, groupIndex)
     : replaceGroup(pool, groupIndex, resizeGroup(pool.groups[groupIndex], count));
-}
-
-/**
- * Returns `pool` in `d20Mode`, or null unless it has one plain D20. Beside other dice the mode
- * becomes a keep rule, because only a single D20 can carry a mode.
- */
-export function createD20Variation(pool: Pool, d20Mode: D20Mode): Pool | null {
-  if (!pool.groups.some(isPlainD20)) return null;
-  if (supportsD20Mode(pool)) return { ...pool, d20Mode };
-  const groups = pool.groups.map((group) =>
-    isPlainD20(group) ? applyD20Mode(group, d20Mode) : group,
-  );
-  return { ...pool, groups };
 }

@@ -1,4 +1,5 @@
 import { isIntegerInRange } from '../numbers';
+import { findExpressionLimitError, findTreeError } from './expressionValidation';
 import {
   MAX_DIE_COUNT,
   MAX_GROUP_COUNT,
@@ -8,65 +9,45 @@ import {
   MIN_SIDES,
 } from './limits';
 import { countDice, FUDGE_DIE, supportsD20Mode } from './pool';
-import { findRuleFault } from './ruleValidation';
-import type { GroupRules, Pool, PoolGroup } from './types';
+import { createPoolError, type PoolError } from './poolErrors';
+import { findRuleError } from './ruleValidation';
+import type { Pool, PoolGroup } from './types';
 
-export const POOL_FAULT_MESSAGES = {
-  'group-limit': `Pool full: ${MAX_GROUP_COUNT} groups max.`,
-  'dice-limit': `Pool full: ${MAX_DIE_COUNT} dice max.`,
-  'sides-range': `A die needs ${MIN_SIDES} to ${MAX_SIDES} sides.`,
-  'count-range': 'A group needs at least 1 die.',
-  'modifier-range': `The modifier runs from -${MAX_MODIFIER} to +${MAX_MODIFIER}.`,
-  'repeat-range': `A roll can repeat 1 to ${MAX_REPEAT_COUNT} times.`,
-  'fudge-rules': "dF dice don't take rules.",
-  'd20-mode': 'Advantage and disadvantage need a single D20 and no other dice.',
-} as const;
-
-type LimitCode = keyof typeof POOL_FAULT_MESSAGES;
-
-export interface PoolFault {
-  code: LimitCode | 'impossible-rule';
-  /** Shown to the user. */
-  message: string;
-  groupIndex?: number;
-  ruleName?: keyof GroupRules;
-}
-
-function createFault(code: LimitCode): PoolFault {
-  return { code, message: POOL_FAULT_MESSAGES[code] };
-}
-
-export function findGroupFault(group: PoolGroup): PoolFault | null {
+export function findGroupError(group: PoolGroup): PoolError | null {
   const hasValidSides = group.isFudge
     ? group.sides === FUDGE_DIE.sides
     : isIntegerInRange(group.sides, MIN_SIDES, MAX_SIDES);
-  if (!hasValidSides) return createFault('sides-range');
-  if (group.count > MAX_DIE_COUNT) return createFault('dice-limit');
-  if (!isIntegerInRange(group.count, 1, MAX_DIE_COUNT)) return createFault('count-range');
-  if (group.isFudge && group.rules) return createFault('fudge-rules');
-  const ruleFault = findRuleFault(group);
-  return ruleFault && { code: 'impossible-rule', ...ruleFault };
+  if (!hasValidSides) return createPoolError('sides-range');
+  if (group.count > MAX_DIE_COUNT) return createPoolError('dice-limit');
+  if (!isIntegerInRange(group.count, 1, MAX_DIE_COUNT)) return createPoolError('count-range');
+  if (group.isFudge && group.rules) return createPoolError('fudge-rules');
+  const ruleError = findRuleError(group);
+  return ruleError && { code: 'impossible-rule', ...ruleError };
 }
 
-/** Checks the limits that span the groups of `pool`. Each group must be valid by itself. */
-export function findAggregateFault(pool: Pool): PoolFault | null {
+/** Checks the limits that span the groups of `pool`. Each group and node must be valid. */
+export function findAggregateError(pool: Pool): PoolError | null {
   const { groups, modifier, d20Mode, repeatCount = 1 } = pool;
-  if (groups.length > MAX_GROUP_COUNT) return createFault('group-limit');
-  if (!isIntegerInRange(repeatCount, 1, MAX_REPEAT_COUNT)) return createFault('repeat-range');
-  if (countDice(pool) * repeatCount > MAX_DIE_COUNT) return createFault('dice-limit');
+  if (groups.length > MAX_GROUP_COUNT) return createPoolError('group-limit');
+  if (!isIntegerInRange(repeatCount, 1, MAX_REPEAT_COUNT)) return createPoolError('repeat-range');
+  if (countDice(pool) * repeatCount > MAX_DIE_COUNT) return createPoolError('dice-limit');
   if (!isIntegerInRange(modifier, -MAX_MODIFIER, MAX_MODIFIER)) {
-    return createFault('modifier-range');
+    return createPoolError('modifier-range');
   }
-  if (d20Mode !== 'normal' && !supportsD20Mode(pool)) return createFault('d20-mode');
-  return null;
+  if (d20Mode !== 'normal' && !supportsD20Mode(pool)) return createPoolError('d20-mode');
+  return (pool.expression ?? pool.target) ? findExpressionLimitError(pool) : null;
 }
 
 /** The validator for every source of pools. Returns null for a valid pool, empty or not. */
-export function findPoolFault(pool: Pool): PoolFault | null {
-  const { groups } = pool;
+export function findPoolError(pool: Pool): PoolError | null {
+  const { groups, expression, target } = pool;
   for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
-    const fault = findGroupFault(groups[groupIndex]);
-    if (fault) return { ...fault, groupIndex };
+    const error = findGroupError(groups[groupIndex]);
+    if (error) return { ...error, groupIndex };
   }
-  return findAggregateFault(pool);
+  return (
+    (expression && findTreeError(expression, groups)) ??
+    (target && findTreeError(target.expression, groups)) ??
+    findAggregateError(pool)
+  );
 }

@@ -20,14 +20,15 @@ function sumBreakdown(breakdown: string): number {
     if (condition.startsWith('>')) return value >= target;
     return condition.startsWith('<') ? value <= target : condition !== '' && value === target;
   };
-  const groupPattern = /(-?) ?\d+d(?:\d+|F)([<>]?=\d+)?(?:f([<>]?=\d+))?\S* \[(.*?)\]/g;
+  const groupPattern =
+    /(-?) ?\d+d(?:\d+|F)([<>]?=\d+)?(?:ds([<>]?=\d+))?(?:f([<>]?=\d+))?\S* \[(.*?)\]/g;
   let total = Number(/\] ([+-] \d+)(?: \(\w+\))? =/.exec(breakdown)?.[1].replace(' ', '') ?? 0);
-  for (const [, sign, success, failure, list] of breakdown.matchAll(groupPattern)) {
+  for (const [, sign, success, doubleSuccess, failure, list] of breakdown.matchAll(groupPattern)) {
     for (const dieText of list.split(', ').filter((text) => !text.startsWith('~~'))) {
       const faces = dieText.replace(/!|\d+→/g, '').split('+');
       const value = faces.reduce((sum, face) => sum + Number(face), 0);
       const successScore = meetsCondition(value, success)
-        ? 1
+        ? 1 + Number(meetsCondition(value, doubleSuccess))
         : -Number(meetsCondition(value, failure));
       total += (sign ? -1 : 1) * (success ? successScore : value);
     }

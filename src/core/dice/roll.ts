@@ -1,8 +1,9 @@
 import { drawGroup, type DrawProvider } from './drawGroup';
 import { applyScaling, compilePool, computeMargin, listGroupIndices } from './expression';
 import { isSameLabel, listLabels } from './groupInfo';
-import { getDropCounts, hasSelectionRule } from './rules';
+import { hasSelectionRule } from './rules';
 import { drawDieValue, type RandomSource } from './sampling';
+import { listDroppedItems } from './selection';
 import type {
   DieResult,
   Expression,
@@ -17,17 +18,6 @@ import type {
 interface Evaluation {
   groups: GroupResult[];
   droppedMembers: Expression[];
-}
-
-/** Returns the `items` that `selection` discards. On a tie, the earlier item is the lower. */
-function listDroppedItems<Item extends { value: number }>(
-  items: readonly Item[],
-  selection: Selection,
-): Item[] {
-  const { lowest, highest } = getDropCounts(items.length, selection);
-  const sortedItems = items.slice().sort((left, right) => left.value - right.value);
-  sortedItems.splice(lowest, items.length - lowest - highest);
-  return sortedItems;
 }
 
 function listCountedDice(groups: readonly GroupResult[]): DieResult[] {

@@ -75,13 +75,8 @@ export function computeDrawWeights(sides: number, rules: GroupRules): number[] {
 /** Expresses advantage and disadvantage as two dice with a keep rule. */
 export function applyD20Mode(group: PoolGroup, d20Mode: D20Mode): PoolGroup {
   if (d20Mode === 'normal') return group;
-  const rules = d20Mode === 'advantage' ? { keepHighest: 1 } : { keepLowest: 1 };
-  return { ...group, count: 2, rules };
-}
-
-/** True when each die of `group` takes one draw, and that draw is its value. */
-export function hasRawDrawValues({ isFudge, rules }: PoolGroup): boolean {
-  return rules ? !rules.reroll && !rules.minimum && !rules.explode : !isFudge;
+  const selection = d20Mode === 'advantage' ? { keepHighest: 1 } : { keepLowest: 1 };
+  return { ...group, count: 2, rules: { ...group.rules, ...selection } };
 }
 
 export function hasSelectionRule(rules: Selection): boolean {

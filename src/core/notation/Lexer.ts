@@ -3,16 +3,25 @@ import type { TextRange } from './types';
 export const INTEGER_TOKEN = '<integer>';
 export const END_TOKEN = '<end>';
 
+/** Letters of any script, digits and the underscore, in normalized text. */
+export const NAME_CHARACTER = '[a-z0-9_\\u00c0-\\u1fff\\u3040-\\ud7ff]';
+/** The lookahead keeps a larger pattern from backtracking into the name. */
+export const VARIABLE_SOURCE = `@${NAME_CHARACTER}+(?!${NAME_CHARACTER})`;
+export const COMPARISON_TOKENS: readonly string[] = ['>=', '<=', '=', '>', '<', '=>', '=<'];
+
 const SPACE_CODE = ' '.charCodeAt(0);
 const ZERO_CODE = '0'.charCodeAt(0);
 const NINE_CODE = '9'.charCodeAt(0);
 
 /**
  * In order: a keyword that a letter may follow, a comparison, an explode mark, a chat command, a
- * word in any script, any other character.
+ * variable, a label, a word in any script, any other character.
  */
-const NON_INTEGER_TOKEN =
-  /[kd][hl]|df|x(?=d)|[<>]=?|=[<>]?|!!?|\/r(?:oll)?(?![a-ce-z])|[a-z\u0080-\uffff]+|[^]/y;
+const NON_INTEGER_TOKEN = new RegExp(
+  '[kd][hl]|d[fs]|(?:x|vs)(?=d)|[<>]=?|=[<>]?|![!o]?|/r(?:oll)?(?![a-ce-z])|' +
+    `${VARIABLE_SOURCE}|\\[[^\\]]*\\]?|[a-z\\u0080-\\uffff]+|[^]`,
+  'y',
+);
 
 /** Reads normalized text one token at a time. Spaces separate tokens and are skipped. */
 export class Lexer {
@@ -49,8 +58,8 @@ export class Lexer {
     } else if (index < text.length) {
       token = text[index];
       code = text.charCodeAt(++index);
-      // Except in `!!`, a second character sorts after the digits, so most tokens skip the pattern.
-      if (code > NINE_CODE || token === '!') {
+      // A second character mostly sorts after the digits, so most tokens skip the pattern.
+      if (code > NINE_CODE || token === '!' || token === '[' || token === '@') {
         NON_INTEGER_TOKEN.lastIndex = startIndex;
         NON_INTEGER_TOKEN.test(text);
         index = NON_INTEGER_TOKEN.lastIndex;
@@ -61,6 +70,12 @@ export class Lexer {
     this.endIndex = index;
     this.token = token;
     return token;
+  }
+
+  /** Moves past `text`, which starts at the current token. */
+  skipText(text: string): void {
+    this.endIndex = this.startIndex + text.length;
+    this.advance();
   }
 
   /** Returns the match of the sticky `pattern` at the start of the current token, or ''. */

@@ -1,90 +1,76 @@
-import { formatFormula } from '../dice/formatFormula';
+import { listGroupIndices } from '../dice/expression';
+import { formatGroup } from '../dice/formatFormula';
 import { MAX_GROUP_COUNT } from '../dice/limits';
-import { canMergeGroups, countDice, mergeGroups } from '../dice/pool';
-import { createD20Variation } from '../dice/poolEdits';
-import { findAggregateFault, type PoolFault } from '../dice/poolValidation';
+import { assemblePool } from '../dice/normalizePool';
+import { countDice } from '../dice/pool';
+import type { PoolError } from '../dice/poolErrors';
+import { findAggregateError } from '../dice/poolValidation';
+import { applyD20Mode } from '../dice/rules';
 import type { Pool } from '../dice/types';
-import { ParseFailure } from './ParseFailure';
+import { ParseError } from './ParseError';
 import type { FormulaSyntax } from './parseFormula';
 import type { TextRange } from './types';
 
-/** Returns NaN, which the validator refuses, when the sum cannot be computed exactly. */
-function sumConstants(constants: FormulaSyntax['constants']): number {
-  let sum = 0;
-  for (let index = 0; index < constants.length; index++) {
-    const { value } = constants[index];
-    sum += value;
-    if (!Number.isSafeInteger(value) || !Number.isSafeInteger(sum)) return NaN;
-  }
-  return sum;
+export function getFullRange({ lexer }: FormulaSyntax): TextRange {
+  return { startIndex: 0, endIndex: lexer.text.length };
 }
 
-function getFullRange({ text }: FormulaSyntax): TextRange {
-  return { startIndex: 0, endIndex: text.length };
-}
-
-/** Returns undefined for a fault of the formula as a whole. */
-function findFaultRange(
-  fault: PoolFault,
-  pool: Pool,
-  syntax: FormulaSyntax,
-): TextRange | undefined {
-  switch (fault.code) {
+/** Returns nothing for an error of the formula as a whole. */
+function findErrorRange({ code }: PoolError, syntax: FormulaSyntax): TextRange | null | undefined {
+  switch (code) {
     case 'group-limit': {
-      const excessGroup = pool.groups[MAX_GROUP_COUNT];
-      return syntax.groups.find(
-        ({ value }) => value === excessGroup || canMergeGroups(value, excessGroup),
-      )?.range;
+      const groupIndices = [syntax.total, syntax.target?.expression].flatMap((tree) =>
+        tree ? listGroupIndices(tree) : [],
+      );
+      return syntax.groupNodes[groupIndices[MAX_GROUP_COUNT]];
     }
     case 'modifier-range':
-      return {
-        startIndex: syntax.constants[0].range.startIndex,
-        endIndex: syntax.constants[syntax.constants.length - 1].range.endIndex,
-      };
+      return syntax.constantsRange;
     case 'repeat-range':
       return syntax.repeatCount?.range;
     case 'd20-mode':
       return syntax.d20Mode?.range;
     default:
-      return undefined;
+      return null;
   }
 }
 
-/** Rewrites the D20 mode as a keep rule on the pool's plain D20, if it has one. */
-function createD20ModeRewrites(pool: Pool): string[] {
-  const variation = createD20Variation({ ...pool, d20Mode: 'normal' }, pool.d20Mode);
-  return variation ? [formatFormula(variation)] : [];
+/** Rewrites the D20 mode as a keep rule on the first D20. `2d20 adv` names both dice of the pair. */
+function createD20ModeRewrites(
+  pool: Pool,
+  { lexer, groupNodes, d20Mode }: FormulaSyntax,
+): string[] {
+  const node = groupNodes.find(({ group }) => group.sides === 20 && group.count <= 2);
+  const isAdded = pool.groups.some(({ sides, sign }) => sides === 20 && !sign);
+  if (!node || !d20Mode || !isAdded || node.endIndex > d20Mode.range.startIndex) return [];
+  if (groupNodes.length === 1 && !node.group.rules) return lexer.createRewrites(node, ['1d20']);
+  const { text } = lexer;
+  const { startIndex, endIndex } = d20Mode.range;
+  const pairText = formatGroup(applyD20Mode(node.group, d20Mode.value));
+  return [
+    text.slice(0, node.startIndex) +
+      pairText +
+      text.slice(node.endIndex, startIndex) +
+      text.slice(endIndex),
+  ];
 }
 
-function createPoolFailure(fault: PoolFault, pool: Pool, syntax: FormulaSyntax): ParseFailure {
-  const { code, message } = fault;
-  const dieCount = countDice(pool) * (pool.repeatCount ?? 1);
-  return new ParseFailure(
-    code,
-    code === 'dice-limit' ? `${message} This makes ${dieCount} in all.` : message,
-    findFaultRange(fault, pool, syntax) ?? getFullRange(syntax),
-    code === 'd20-mode' ? createD20ModeRewrites(pool) : [],
-  );
-}
-
-/** Returns the valid, normalized pool of `syntax`, or throws a `ParseFailure`. */
+/** Returns the valid, normalized pool of `syntax`, with or without dice, or throws a `ParseError`. */
 export function buildPool(syntax: FormulaSyntax): Pool {
-  const { groups, constants, repeatCount, d20Mode } = syntax;
-  if (groups.length === 0) {
-    throw new ParseFailure(
-      'no-dice',
-      'Add at least one die, such as d20 or 2d6.',
-      getFullRange(syntax),
-    );
-  }
-  const pool: Pool = {
-    groups: groups.length === 1 ? [groups[0].value] : mergeGroups(groups.map(({ value }) => value)),
-    modifier: sumConstants(constants),
-    d20Mode: d20Mode?.value ?? 'normal',
-  };
+  const { groups, total, target, repeatCount, d20Mode } = syntax;
+  const pool = assemblePool(groups, total, target);
+  if (d20Mode) pool.d20Mode = d20Mode.value;
   if (repeatCount && repeatCount.value !== 1) pool.repeatCount = repeatCount.value;
 
-  const fault = findAggregateFault(pool);
-  if (fault) throw createPoolFailure(fault, pool, syntax);
-  return pool;
+  const error = findAggregateError(pool);
+  if (!error) return pool;
+  const { code, message } = error;
+  throw new ParseError(
+    code,
+    code === 'dice-limit'
+      ? `${message} This makes ${countDice(pool) * (pool.repeatCount ?? 1)} in all.`
+      : message,
+    findErrorRange(error, syntax) ?? getFullRange(syntax),
+    code === 'd20-mode' ? createD20ModeRewrites(pool, syntax) : [],
+  );
 }

@@ -2,7 +2,8 @@
 import { normalizeNumericText } from '../numbers';
 import type { TextRange } from './types';
 
-const NON_CANONICAL_CHARACTERS = /[^ -@[-~]/g;
+/** A label, which may be unclosed, or one character outside lower-case ASCII. */
+const NON_CANONICAL_PARTS = /[[［][^\]］]*[\]］]?|[^ -@[-~]/g;
 
 /** Soft hyphen, zero-width characters, bidirectional controls and variation selectors. */
 const INVISIBLE_CHARACTER =
@@ -21,33 +22,38 @@ const SYMBOL_REPLACEMENTS: Partial<Record<string, string>> = {
   '≤': '<=',
   '≦': '<=',
   '⩽': '<=',
-  '×': 'x',
-  '✕': 'x',
-  '✖': 'x',
+  // The space ends a variable's name.
+  '×': ' x',
+  '✕': ' x',
+  '✖': ' x',
+  '÷': '/',
+  '➗': '/',
+  '∗': '*',
   '➕': '+',
   '➖': '-',
   '❗': '!',
 };
 
-function normalizeCharacter(character: string): string {
-  if (INVISIBLE_CHARACTER.test(character)) return '';
-  if (/\s/.test(character)) return ' ';
-  if (FOLDABLE_CHARACTER.test(character)) return normalizeNumericText(character).toLowerCase();
-  return SYMBOL_REPLACEMENTS[character] ?? character;
+function normalizePart(part: string): string {
+  if (part[0] === '[' || part[0] === '［') return `[${part.slice(1).replace('］', ']')}`;
+  if (INVISIBLE_CHARACTER.test(part)) return '';
+  if (/\s/.test(part)) return ' ';
+  if (FOLDABLE_CHARACTER.test(part)) return normalizeNumericText(part).toLowerCase();
+  return SYMBOL_REPLACEMENTS[part] ?? part;
 }
 
-/** In the result, ASCII letters are lower case and the only whitespace is U+0020. */
+/** Outside labels, ASCII letters become lower case and the only whitespace is U+0020. */
 export function normalizeText(source: string): string {
-  return source.replace(NON_CANONICAL_CHARACTERS, normalizeCharacter);
+  return source.replace(NON_CANONICAL_PARTS, normalizePart);
 }
 
 /** Converts a `range` of `normalizeText(source)` to the corresponding range of `source`. */
 export function mapRangeToSource(source: string, { startIndex, endIndex }: TextRange): TextRange {
   if (startIndex === endIndex) return { startIndex: 0, endIndex: source.length };
-  const sourceIndices: number[] = [];
-  for (let index = 0; index < source.length; index++) {
-    const { length } = normalizeText(source[index]);
-    for (let offset = 0; offset < length; offset++) sourceIndices.push(index);
+  const lengths = new Array<number>(source.length).fill(1);
+  for (const { 0: part, index } of source.matchAll(NON_CANONICAL_PARTS)) {
+    if (part.length === 1) lengths[index] = normalizePart(part).length;
   }
+  const sourceIndices = lengths.flatMap((length, index) => new Array<number>(length).fill(index));
   return { startIndex: sourceIndices[startIndex], endIndex: sourceIndices[endIndex - 1] + 1 };
 }

@@ -1,19 +1,22 @@
 import { MIN_SIDES } from '../dice/limits';
 import { MAX_CONDITION_VALUE } from '../dice/ruleValidation';
 import type { Condition, GroupRules } from '../dice/types';
-import { INTEGER_TOKEN, type Lexer } from './Lexer';
-import { ParseFailure } from './ParseFailure';
-import { createMissingPartFailure } from './syntaxFailures';
-import type { TextRange } from './types';
+import { COMPARISON_TOKENS, INTEGER_TOKEN, type Lexer } from './Lexer';
+import { ParseError } from './ParseError';
+import { readVariable, type ParserState, type RuleNode } from './parserState';
+import { createRepeatedRuleError, createRuleOrderError } from './ruleErrors';
+import { createMissingPartError } from './syntaxErrors';
 
 type RuleName = keyof GroupRules;
 
 /** The rule being parsed. Its `keyword` is the token before the lexer's current one. */
 interface RuleContext {
+  state: ParserState;
   lexer: Lexer;
   keyword: string;
   startIndex: number;
   sides: number;
+  count: number;
 }
 
 type RuleSyntax = {
@@ -25,113 +28,131 @@ type RuleSyntax = {
   };
 }[RuleName];
 
-interface RuleNode {
-  name: RuleName;
-  range: TextRange;
-}
-
-const COMPARISON_TOKENS = ['>=', '<=', '=', '>', '<', '=>', '=<'];
 const NON_NUMERIC_DIE = /d *[%f]/y;
 const GROUP_START = /\d+ *d *[\d%f]/y;
 
 /** `readings` replace the rule's text. */
-function createAmbiguityFailure(
+function createAmbiguityError(
   { lexer, startIndex }: RuleContext,
   message: string,
   readings: readonly string[],
-): ParseFailure {
+): ParseError {
   const range = lexer.getRangeFrom(startIndex);
-  return new ParseFailure('ambiguous', message, range, lexer.createRewrites(range, readings));
+  return new ParseError('ambiguous', message, range, lexer.createRewrites(range, readings));
 }
 
-function parseNumber({ lexer, startIndex }: RuleContext): number {
+function isNumberToken({ token }: Lexer): boolean {
+  return token === INTEGER_TOKEN || token[0] === '@';
+}
+
+function parseNumber({ state, lexer, startIndex }: RuleContext): number {
   const { token, integer } = lexer;
-  if (token !== INTEGER_TOKEN) throw createMissingPartFailure(lexer, startIndex, 'a number');
+  if (token[0] === '@') return readVariable(state);
+  if (token !== INTEGER_TOKEN) throw createMissingPartError(lexer, startIndex, 'a number');
   lexer.advance();
   if (integer <= MAX_CONDITION_VALUE) return integer;
   const range = lexer.getRangeFrom(startIndex);
-  throw new ParseFailure('impossible-rule', 'The number in this rule is too large.', range);
+  throw new ParseError('impossible-rule', 'The number in this rule is too large.', range);
 }
 
 /** The keyword is one of COMPARISON_TOKENS. */
 function parseComparison(context: RuleContext): Condition {
-  const { keyword } = context;
+  const { keyword, lexer } = context;
+  const { token } = lexer;
   const value = parseNumber(context);
   if (keyword === '>=' || keyword === '<=' || keyword === '=') return { operator: keyword, value };
 
+  const isVariable = token[0] === '@';
+  const valueText = isVariable ? token : `${value}`;
   if (keyword.startsWith('=')) {
     const operator = `${keyword[1]}=`;
     const message = `Write “${keyword}” as “${operator}”.`;
-    throw createAmbiguityFailure(context, message, [`${operator}${value}`]);
+    throw createAmbiguityError(context, message, [operator + valueText]);
   }
   const [direction, strictValue] = keyword === '>' ? ['more', value + 1] : ['less', value - 1];
-  throw createAmbiguityFailure(
+  throw createAmbiguityError(
     context,
-    `“${keyword}${value}” can mean ${value} or ${direction}, or ${direction} than ${value}.`,
-    [`${keyword}=${value}`, `${keyword}=${strictValue}`],
+    `“${keyword}${valueText}” can mean ${value} or ${direction}, or ${direction} than ${value}.`,
+    [`${keyword}=${valueText}`, ...(isVariable ? [] : [`${keyword}=${strictValue}`])],
   );
 }
 
 /** A number without an operator is an equality. */
 function parseCondition(context: RuleContext): Condition {
-  const { lexer, sides } = context;
+  const { lexer } = context;
   const { token: keyword, startIndex } = lexer;
   if (!COMPARISON_TOKENS.includes(keyword)) return { operator: '=', value: parseNumber(context) };
   lexer.advance();
-  return parseComparison({ lexer, keyword, startIndex, sides });
+  return parseComparison({ ...context, keyword, startIndex });
 }
 
 function parseReroll(context: RuleContext): GroupRules['reroll'] {
-  const { keyword } = context;
+  const { keyword, lexer } = context;
+  const { token, startIndex } = lexer;
   const condition = parseCondition(context);
   if (keyword !== 'r') return { mode: keyword === 'ro' ? 'once' : 'repeat', condition };
-  const conditionText = `${condition.operator}${condition.value}`;
-  throw createAmbiguityFailure(context, '“r” can mean reroll once (ro) or keep rerolling (rr).', [
-    `ro${conditionText}`,
-    `rr${conditionText}`,
-  ]);
+  const conditionText = lexer.getText(lexer.getRangeFrom(startIndex));
+  const mayBeUpperBound = token === INTEGER_TOKEN && condition.value > 1;
+  const conditionTexts = mayBeUpperBound ? [`<=${conditionText}`, conditionText] : [conditionText];
+  throw createAmbiguityError(
+    context,
+    '“r” can mean reroll once (ro) or keep rerolling (rr).',
+    conditionTexts.flatMap((text) => [`ro${text}`, `rr${text}`]),
+  );
+}
+
+function getExplodeMode(keyword: string) {
+  if (keyword === '!') return 'separate';
+  return keyword === '!!' ? 'compound' : 'once';
 }
 
 function parseExplode(context: RuleContext): GroupRules['explode'] {
   const { lexer, keyword, startIndex, sides } = context;
-  const mode = keyword === '!' ? 'separate' : 'compound';
+  const mode = getExplodeMode(keyword);
   const hasSpace = lexer.hasLeadingSpace();
-  const hasCondition =
-    lexer.token === INTEGER_TOKEN ? !hasSpace : COMPARISON_TOKENS.includes(lexer.token);
+  const hasCondition = isNumberToken(lexer) ? !hasSpace : COMPARISON_TOKENS.includes(lexer.token);
   if (!hasCondition) return { mode, threshold: sides };
 
+  const conditionStartIndex = lexer.startIndex;
   const { operator, value } = parseCondition(context);
+  if (!hasSpace && operator === '>=') return { mode, threshold: value };
+  const conditionText = lexer.getText(lexer.getRangeFrom(conditionStartIndex));
   if (hasSpace) {
-    const conditionText = `${operator}${value}`;
-    throw createAmbiguityFailure(
+    throw createAmbiguityError(
       context,
       `“${conditionText}” can say which dice explode, or which count as successes.`,
       [keyword + conditionText, conditionText + keyword],
     );
   }
-  if (operator === '>=') return { mode, threshold: value };
   const range = lexer.getRangeFrom(startIndex);
   const advice = `Use ${keyword} for the highest face, or ${keyword}>= and a number.`;
-  throw new ParseFailure(
+  throw new ParseError(
     'unsupported',
     `“${lexer.getText(range)}” isn't supported. ${advice}`,
     range,
-    lexer.createRewrites(range, operator === '=' ? [`${keyword}>=${value}`] : []),
+    lexer.createRewrites(
+      range,
+      operator === '=' ? [`${keyword}>=${conditionText.replace('=', '')}`] : [],
+    ),
   );
 }
 
 /** Parses the amount of `kh`, `kl`, `dh` or `dl`, which defaults to 1. */
 function parseOptionalAmount(context: RuleContext): number {
   const { lexer } = context;
-  if (lexer.token !== INTEGER_TOKEN) return 1;
+  if (!isNumberToken(lexer)) return 1;
   return lexer.hasLeadingSpace() && lexer.peekPattern(GROUP_START) ? 1 : parseNumber(context);
 }
 
-/** Parses the amount of `d`. After a space, `dN` is also a die unless N is below MIN_SIDES. */
+/** Parses the amount of `d`. `dN` is a die if it would drop every die, and may be one after a space. */
 function parseShortDropAmount(context: RuleContext): number {
   const amount = parseNumber(context);
-  if (context.lexer.text[context.startIndex - 1] !== ' ' || amount < MIN_SIDES) return amount;
-  throw createAmbiguityFailure(
+  const { lexer, startIndex, count } = context;
+  if (amount >= MIN_SIDES && amount >= count && count > 0) {
+    throw createAmbiguityError(context, `Put + or - before “d${amount}”.`, [`+d${amount}`]);
+  }
+  if (lexer.text[startIndex - 1] !== ' ' || amount < MIN_SIDES) return amount;
+  throw createAmbiguityError(
     context,
     `“d${amount}” can mean drop the lowest ${amount}, or add a D${amount}.`,
     [`dl${amount}`, `+d${amount}`],
@@ -140,10 +161,11 @@ function parseShortDropAmount(context: RuleContext): number {
 
 const RULE_SYNTAXES: readonly (readonly [keywords: readonly string[], syntax: RuleSyntax])[] = [
   [COMPARISON_TOKENS, { name: 'success', phase: 'score', parseValue: parseComparison }],
+  [['ds'], { name: 'doubleSuccess', phase: 'score', parseValue: parseCondition }],
   [['f'], { name: 'failure', phase: 'score', parseValue: parseCondition }],
   [['ro', 'rr', 'r'], { name: 'reroll', phase: 'draw', parseValue: parseReroll }],
   [['min'], { name: 'minimum', phase: 'draw', parseValue: parseNumber }],
-  [['!', '!!'], { name: 'explode', phase: 'draw', parseValue: parseExplode }],
+  [['!', '!!', '!o'], { name: 'explode', phase: 'draw', parseValue: parseExplode }],
   [['k'], { name: 'keepHighest', phase: 'selection', parseValue: parseNumber }],
   [['kh'], { name: 'keepHighest', phase: 'selection', parseValue: parseOptionalAmount }],
   [['kl'], { name: 'keepLowest', phase: 'selection', parseValue: parseOptionalAmount }],
@@ -158,43 +180,17 @@ const SYNTAX_BY_KEYWORD = new Map(
   ),
 );
 
-/** The rewrite moves the draw rule at `drawRange` before the selection rule at `startIndex`. */
-function createRuleOrderFailure(lexer: Lexer, startIndex: number, drawRange: TextRange) {
-  const range = lexer.getRangeFrom(startIndex);
-  const drawText = lexer.getText(drawRange);
-  const precedingText = lexer.text.slice(startIndex, drawRange.startIndex);
-  return new ParseFailure(
-    'ambiguous',
-    `Dice are kept or dropped last, so “${drawText}” goes before that rule.`,
-    range,
-    lexer.createRewrites(range, [drawText + precedingText]),
-  );
-}
-
-/** The rewrite substitutes the rule at `range` for the item of `nodes` with the same `name`. */
-function createRepeatedRuleFailure(lexer: Lexer, nodes: RuleNode[], { name, range }: RuleNode) {
-  const ruleText = lexer.getText(range);
-  const rewrites = nodes
-    .filter((node) => node.name === name)
-    .flatMap(({ range: { startIndex, endIndex } }) =>
-      // Without the spaces, a `!` could take a newly adjacent success condition as its threshold.
-      lexer.createRewrites(lexer.getRangeFrom(startIndex), [
-        `${ruleText} ${lexer.text.slice(endIndex, range.startIndex)} `,
-      ]),
-    );
-  const message = `“${ruleText}” repeats a rule that these dice already have.`;
-  return new ParseFailure('impossible-rule', message, range, rewrites);
-}
-
 function setRule<Name extends RuleName>(rules: GroupRules, name: Name, value: GroupRules[Name]) {
   rules[name] = value;
 }
 
-/** Parses the rules after `NdS` without validating their values. Returns null for no rules. */
+/** Parses the rules of `count` dice without validating their values. Returns null for no rules. */
 export function parseRules(
-  lexer: Lexer,
+  state: ParserState,
   sides: number,
+  count: number,
 ): { rules: GroupRules; nodes: RuleNode[] } | null {
+  const { lexer } = state;
   let syntax = SYNTAX_BY_KEYWORD.get(lexer.token);
   if (!syntax) return null;
 
@@ -206,12 +202,12 @@ export function parseRules(
     const { token: keyword, startIndex } = lexer;
     if (keyword === 'd' && lexer.peekPattern(NON_NUMERIC_DIE)) break;
     lexer.advance();
-    const value = parseValue({ lexer, keyword, startIndex, sides });
+    const value = parseValue({ state, lexer, keyword, startIndex, sides, count });
     const range = lexer.getRangeFrom(startIndex);
-    if (name in rules) throw createRepeatedRuleFailure(lexer, nodes, { name, range });
+    if (name in rules) throw createRepeatedRuleError(lexer, nodes, { name, range });
     if (phase === 'selection') selectionStartIndex ??= startIndex;
     if (phase === 'draw' && selectionStartIndex !== undefined) {
-      throw createRuleOrderFailure(lexer, selectionStartIndex, range);
+      throw createRuleOrderError(lexer, selectionStartIndex, range);
     }
     setRule(rules, name, value);
     nodes.push({ name, range });

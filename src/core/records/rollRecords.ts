@@ -1,6 +1,6 @@
 import { formatFormula } from '../dice/formatFormula';
-import { MAX_HISTORY_LENGTH } from '../dice/limits';
-import { createGroup } from '../dice/pool';
+import { MAX_DIE_COUNT, MAX_HISTORY_LENGTH } from '../dice/limits';
+import { countDice } from '../dice/pool';
 import { evaluatePool } from '../dice/roll';
 import type { GroupResult, Pool, RollResult } from '../dice/types';
 import { parseNotation } from '../notation';
@@ -11,12 +11,19 @@ type RecordMetadata = Pick<
   'id' | 'createdAt' | 'repetition' | 'presetId' | 'presetName' | 'outcomeLabel'
 >;
 
-function createRecordGroup({ group, dice, draws, heldIndices }: GroupResult): RecordGroup {
-  const needsDraws = group.rules !== undefined || group.sign !== undefined || group.isFudge;
+function listCountedValues({ dice }: GroupResult): number[] {
+  return dice.filter((die) => die.status === 'counted').map((die) => die.value);
+}
+
+/** `isD20Pair` is true when the record's `d20Pair` holds the draws. */
+function createRecordGroup(groupResult: GroupResult, isD20Pair: boolean): RecordGroup {
+  const { group, draws, heldIndices } = groupResult;
+  const values = listCountedValues(groupResult);
+  const isPlain = !group.rules && !group.sign && !group.isFudge && values.length === draws.length;
   return {
     sides: group.sides,
-    values: dice.filter((die) => die.status === 'counted').map((die) => die.value),
-    ...(needsDraws && { draws }),
+    values,
+    ...(!isPlain && !isD20Pair && { draws }),
     ...(heldIndices && { heldIndices }),
   };
 }
@@ -27,7 +34,9 @@ export function createRollRecord(result: RollResult, metadata: RecordMetadata): 
   return {
     ...metadata,
     formula: formatFormula({ ...pool, repeatCount: 1 }),
-    groups: groups.map(createRecordGroup),
+    groups: groups.map((group, index) =>
+      createRecordGroup(group, index === 0 && pool.d20Mode !== 'normal'),
+    ),
     modifier: pool.modifier,
     d20Mode: pool.d20Mode,
     d20Pair: pool.d20Mode === 'normal' ? null : [draws[0], draws[1]],
@@ -39,31 +48,20 @@ export function createRollRecord(result: RollResult, metadata: RecordMetadata): 
 /** Returns every raw draw of a group, dropped and rerolled ones included. */
 export function getRecordDraws(record: RollRecord, groupIndex: number): readonly number[] {
   const { draws, values } = record.groups[groupIndex];
-  return record.d20Pair ?? draws ?? values;
+  return (groupIndex === 0 ? record.d20Pair : null) ?? draws ?? values;
 }
 
-/** Returns the pool that produced `record`. Throws if a required `formula` does not parse. */
-export function getRecordPool({
-  formula,
-  groups,
-  modifier,
-  d20Mode,
-  repetition,
-}: RollRecord): Pool {
-  const repeat = repetition && { repeatCount: repetition.count };
-  if (groups.every((group) => !group.draws)) {
-    const plainGroups = groups.map(({ sides, values }) => createGroup({ sides }, values.length));
-    return { groups: plainGroups, modifier, d20Mode, ...repeat };
-  }
+/** Returns the pool that produced `record`. Throws if its `formula` does not parse. */
+export function getRecordPool({ formula, repetition }: RollRecord): Pool {
   const parsed = parseNotation(formula);
   if (!parsed.ok) throw new RangeError(`record.formula does not parse: ${parsed.error.code}`);
-  return { ...parsed.pool, ...repeat };
+  return repetition ? { ...parsed.pool, repeatCount: repetition.count } : parsed.pool;
 }
 
 /** Evaluates the stored draws again. Throws if the pool needs more draws than `record` holds. */
 export function replayRecord(record: RollRecord): RollResult {
   const result = evaluatePool(getRecordPool(record), (_sides, groupIndex, drawIndex) => {
-    const draws = getRecordDraws(record, groupIndex);
+    const draws = groupIndex < record.groups.length ? getRecordDraws(record, groupIndex) : [];
     if (drawIndex >= draws.length) {
       throw new RangeError(`record.groups[${groupIndex}] has no draw at index ${drawIndex}`);
     }
@@ -74,6 +72,26 @@ export function replayRecord(record: RollRecord): RollResult {
     heldIndices: record.groups[groupIndex].heldIndices,
   }));
   return { ...result, groups };
+}
+
+/** True when the record's formula, on exactly its draws, gives its total. */
+export function isRecordReplayable(record: RollRecord): boolean {
+  try {
+    const { pool, groups, total } = replayRecord(record);
+    const matchesGroups =
+      groups.length === record.groups.length &&
+      groups.every(
+        ({ group, draws }, index) =>
+          group.sides === record.groups[index].sides &&
+          draws.length === getRecordDraws(record, index).length,
+      );
+    const matchesPool = pool.modifier === record.modifier && pool.d20Mode === record.d20Mode;
+    const isWithinDiceLimit = countDice(pool) * (pool.repeatCount ?? 1) <= MAX_DIE_COUNT;
+    return total === record.total && matchesGroups && matchesPool && isWithinDiceLimit;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
 }
 
 /** Both lists are newest first. Idempotent, so that a retried write duplicates nothing. */

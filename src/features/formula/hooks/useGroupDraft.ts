@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import {
   countDice,
-  findPoolFault,
+  findPoolError,
   formatCount,
   MAX_DIE_COUNT,
   removeGroup,
@@ -52,7 +52,7 @@ export function useGroupDraft(
   /** Applies the first valid item of `patches`. If none is valid, the notice names the fault. */
   const updateRules = (...patches: GroupRules[]) => {
     const candidates = patches.map((patch) => ({ ...group.rules, ...patch }));
-    const faults = candidates.map((rules) => findPoolFault(createPool({ ...group, rules })));
+    const faults = candidates.map((rules) => findPoolError(createPool({ ...group, rules })));
     if (faults.includes(null)) updateGroup({ rules: candidates[faults.indexOf(null)] });
     else setFaultMessage(faults[0]?.message);
   };

@@ -1,7 +1,7 @@
 import type { NotationErrorCode, TextRange } from './types';
 
 /** Unwinds the parser. `parseNotation` converts it to a `NotationError`. */
-export class ParseFailure extends Error {
+export class ParseError extends Error {
   /**
    * @param range Indexes the normalized text.
    * @param rewrites Complete texts, one per candidate reading. They are not yet validated.

@@ -1,6 +1,6 @@
 /** Rolls derived from a previous result. */
 import { MAX_DIE_COUNT } from './limits';
-import { createGroup, EMPTY_POOL } from './pool';
+import { createGroup, EMPTY_POOL, listTotalGroups } from './pool';
 import { evaluatePool } from './roll';
 import { drawDieValue, type RandomSource } from './sampling';
 import type { Pool, RollResult } from './types';
@@ -42,7 +42,9 @@ export function rerollSelectedDice(
  */
 export function createSuccessPool({ pool, total }: RollResult): Pool | null {
   const { sides, rules } = pool.groups[0];
-  const isUniform = pool.groups.every((group) => group.sides === sides && group.rules?.success);
+  const isUniform = listTotalGroups(pool).every(
+    (group) => group.sides === sides && group.rules?.success,
+  );
   if (!rules?.success || !isUniform || total < 1 || total > MAX_DIE_COUNT) return null;
   const group = createGroup({ sides }, total);
   if (rules.success.value <= sides) group.rules = { success: rules.success };

@@ -1,0 +1,122 @@
+/** Immutable edits of a pool's trees. A result may exceed a limit: see `findPoolError`. */
+import {
+  createConstant,
+  getPoolExpression,
+  listGroupIndices,
+  listTerms,
+  mapExpression,
+} from './expression';
+import { isDiceSetMember } from './expressionValidation';
+import { listGroupInfo } from './groupInfo';
+import { normalizePool } from './normalizePool';
+import { scalePoolTotal } from './poolArithmetic';
+import type { Expression, Pool, Scaling, Selection, TargetComparison } from './types';
+
+export interface ConstantTarget {
+  value: number;
+  comparison: TargetComparison;
+}
+
+/** Returns null for a pool without a target, and for a rolled target. */
+export function getPoolTarget({ target }: Pool): ConstantTarget | null {
+  if (target?.expression.kind !== 'constant') return null;
+  return { value: target.expression.value, comparison: target.comparison };
+}
+
+/** Replaces any target, with its dice. A null `target` removes it. */
+export function setPoolTarget(pool: Pool, target: ConstantTarget | null): Pool {
+  return normalizePool({
+    ...pool,
+    expression: getPoolExpression(pool),
+    target: target
+      ? { comparison: target.comparison, expression: createConstant(target.value) }
+      : undefined,
+  });
+}
+
+/** Sets or removes the label of a group. A label around a larger term changes as a whole. */
+export function setGroupLabel(pool: Pool, groupIndex: number, label: string | null): Pool {
+  const editedKind = listGroupInfo(pool)[groupIndex].label === null ? 'group' : 'label';
+  const mapNode = (node: Expression): Expression => {
+    if (node.kind !== editedKind || !listGroupIndices(node).includes(groupIndex)) return node;
+    const operand = node.kind === 'label' ? node.operand : node;
+    return label === null ? operand : { kind: 'label', label, operand };
+  };
+  return normalizePool({
+    ...pool,
+    expression: mapExpression(getPoolExpression(pool), mapNode),
+    target: pool.target && {
+      ...pool.target,
+      expression: mapExpression(pool.target.expression, mapNode),
+    },
+  });
+}
+
+/** Returns the last multiplication or division that applies to all dice of the total. */
+export function getPoolScaling({ expression }: Pool): Scaling | null {
+  return expression?.kind === 'scale'
+    ? { operator: expression.operator, factor: expression.factor }
+    : null;
+}
+
+/** Replaces or removes the result of `getPoolScaling`. A first scaling includes the modifier. */
+export function setPoolScaling(pool: Pool, scaling: Scaling | null): Pool {
+  const { expression } = pool;
+  if (expression?.kind !== 'scale') return scaling ? scalePoolTotal(pool, scaling) : pool;
+  return normalizePool({
+    ...pool,
+    expression: scaling ? { ...expression, ...scaling } : expression.operand,
+  });
+}
+
+function getUnscaledExpression(node: Expression): Expression {
+  return node.kind === 'scale' ? getUnscaledExpression(node.operand) : node;
+}
+
+/** Replaces the part of `node` inside its outer scalings and without the constant there. */
+export function mapUnscaledExpression(
+  node: Expression,
+  mapNode: (node: Expression) => Expression,
+): Expression {
+  if (node.kind === 'scale')
+    return { ...node, operand: mapUnscaledExpression(node.operand, mapNode) };
+  const constantTerms = listTerms(node).filter((term) => term.operand.kind === 'constant');
+  return {
+    kind: 'sum',
+    terms: [{ sign: 1, operand: mapNode(omitConstant(node)) }, ...constantTerms],
+  };
+}
+
+function omitConstant(node: Expression): Expression {
+  const terms = listTerms(node).filter((term) => term.operand.kind !== 'constant');
+  return terms.length === 1 && terms[0].sign > 0 ? terms[0].operand : { kind: 'sum', terms };
+}
+
+function getDiceExpression(pool: Pool): Expression {
+  return omitConstant(getUnscaledExpression(getPoolExpression(pool)));
+}
+
+/** Returns the keep or drop rule that applies across all dice of the total. */
+export function getPoolSelection(pool: Pool): Selection | null {
+  const node = getDiceExpression(pool);
+  return node.kind === 'diceSet' ? node.selection : null;
+}
+
+/** True when the dice of the total form a `diceSet`, or are a sum that can become one. */
+export function supportsPoolSelection(pool: Pool): boolean {
+  const node = getDiceExpression(pool);
+  return (
+    node.kind === 'diceSet' ||
+    listTerms(node).every(({ sign, operand }) => sign > 0 && isDiceSetMember(operand, pool.groups))
+  );
+}
+
+/** Requires `supportsPoolSelection(pool)`. A null `selection` adds all dice up. */
+export function setPoolSelection(pool: Pool, selection: Selection | null): Pool {
+  const expression = mapUnscaledExpression(getPoolExpression(pool), (node) => ({
+    kind: 'diceSet',
+    members: node.kind === 'diceSet' ? node.members : listTerms(node).map((term) => term.operand),
+    selection: selection ?? {},
+  }));
+  return normalizePool({ ...pool, expression });
+}

@@ -1,0 +1,115 @@
+import { isIntegerInRange } from '../numbers';
+import { countCharacters } from '../text';
+import { compilePool, containsNode, getLeafGroupIndex, listChildren } from './expression';
+import { formatFormula } from './formatFormula';
+import {
+  MAX_FACTOR,
+  MAX_FORMULA_LENGTH,
+  MAX_MODIFIER,
+  MAX_NESTING_DEPTH,
+  MAX_TERM_LABEL_LENGTH,
+  MAX_TOTAL,
+} from './limits';
+import { createPoolError, type PoolError } from './poolErrors';
+import { hasSelectionRule } from './rules';
+import { findSelectionError } from './ruleValidation';
+import { computeExpressionRange, type ValueRange } from './totalRange';
+import type { Expression, Pool, PoolGroup, SetExpression } from './types';
+
+/** A letter of any script, or an emoji. */
+const LABEL_LETTER = /[a-zA-Z\u00c0-\u1fff\u2600-\u27bf\u2b00-\u2dff\u3040-\ufdff\uff21-\uffdc]/;
+/** Whitespace, control characters and bidirectional controls. */
+const LABEL_SEPARATORS =
+  /(?:[\s\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]|[^ -~\u00a0-\uffff])+/g;
+
+/** Trims `text` and reduces each run of whitespace to one space. */
+export function normalizeLabel(text: string): string {
+  return text.replace(LABEL_SEPARATORS, ' ').trim();
+}
+
+/** `label` is a result of `normalizeLabel`. */
+export function findLabelError(label: string): PoolError | null {
+  const isTooLong =
+    label.length > MAX_TERM_LABEL_LENGTH && countCharacters(label) > MAX_TERM_LABEL_LENGTH;
+  if (label === '' || isTooLong) return createPoolError('label-length');
+  if (/[[\]［］]/.test(label)) return createPoolError('label-brackets');
+  return LABEL_LETTER.test(label) ? null : createPoolError('label-text');
+}
+
+export function isDiceSetMember(member: Expression, groups: readonly PoolGroup[]): boolean {
+  const groupIndex = getLeafGroupIndex(member);
+  if (groupIndex < 0) return false;
+  const { rules } = groups[groupIndex];
+  return !rules || (!rules.success && !hasSelectionRule(rules));
+}
+
+function findSetError(
+  { kind, members, selection }: SetExpression,
+  groups: readonly PoolGroup[],
+): PoolError | null {
+  if (kind === 'diceSet' && !members.every((member) => isDiceSetMember(member, groups)))
+    return createPoolError('set-members');
+  const countDice = () =>
+    members.reduce((count, member) => count + groups[getLeafGroupIndex(member)].count, 0);
+  const error =
+    kind === 'diceSet'
+      ? findSelectionError(countDice(), selection)
+      : findSelectionError(members.length, selection, 'roll', 'rolls');
+  return error && { code: 'impossible-rule', message: error.message };
+}
+
+/** Checks `node` itself, given valid children. */
+export function findNodeError(node: Expression, groups: readonly PoolGroup[]): PoolError | null {
+  switch (node.kind) {
+    case 'scale':
+      return isIntegerInRange(node.factor, 1, MAX_FACTOR) ? null : createPoolError('factor-range');
+    case 'label': {
+      const isNested = containsNode(node.operand, ({ kind }) => kind === 'label');
+      return findLabelError(node.label) ?? (isNested ? createPoolError('nested-label') : null);
+    }
+    case 'diceSet':
+    case 'totalSet':
+      return findSetError(node, groups);
+    default:
+      return null;
+  }
+}
+
+export function findTreeError(node: Expression, groups: readonly PoolGroup[]): PoolError | null {
+  for (const child of listChildren(node)) {
+    const error = findTreeError(child, groups);
+    if (error) return error;
+  }
+  return findNodeError(node, groups);
+}
+
+/** A record stores the canonical text, so that text must be within the limits of the parser. */
+function findTextLimitError(formula: string): PoolError | null {
+  if (formula.length > MAX_FORMULA_LENGTH) return createPoolError('length-limit');
+  let depth = 0;
+  for (const bracket of formula.match(/\[.*?\]|\((?:adv|dis)\)|[(){}]/g) ?? []) {
+    if (bracket === ')' || bracket === '}') depth--;
+    else if (bracket.length === 1 && ++depth > MAX_NESTING_DEPTH)
+      return createPoolError('depth-limit');
+  }
+  return null;
+}
+
+function exceedsModifierRange({ operand }: { operand: Expression }): boolean {
+  const leaf = operand.kind === 'label' ? operand.operand : operand;
+  return leaf.kind === 'constant' && !isIntegerInRange(leaf.value, 0, MAX_MODIFIER);
+}
+
+/** Checks the limits that span the trees of `pool`. Each group and node must be valid. */
+export function findExpressionLimitError(pool: Pool): PoolError | null {
+  const { groups, total, target } = compilePool(pool);
+  const errors: PoolError[] = [];
+  const checkRange = ({ min, max }: ValueRange, node: Expression) => {
+    if (node.kind === 'sum' && node.terms.some(exceedsModifierRange))
+      errors.push(createPoolError('modifier-range'));
+    if (!(min >= -MAX_TOTAL && max <= MAX_TOTAL)) errors.push(createPoolError('total-range'));
+  };
+  computeExpressionRange(total, groups, checkRange);
+  if (target) computeExpressionRange(target.expression, groups, checkRange);
+  return errors.length > 0 ? errors[0] : findTextLimitError(formatFormula(pool));
+}

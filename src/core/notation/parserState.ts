@@ -1,0 +1,47 @@
+import { toExactInteger } from '../dice/expressionBuilders';
+import type { GroupRules, PoolGroup } from '../dice/types';
+import type { Lexer } from './Lexer';
+import { ParseError } from './ParseError';
+import { createMissingPartError } from './syntaxErrors';
+import type { ParseOptions, TextRange } from './types';
+
+export interface RuleNode {
+  name: keyof GroupRules;
+  range: TextRange;
+}
+
+/** A group as it is written, before any merge. */
+export interface GroupNode extends TextRange {
+  group: PoolGroup;
+  /** The index of the `d` after the count. */
+  markerIndex: number;
+  ruleNodes: readonly RuleNode[];
+}
+
+export interface ParserState {
+  lexer: Lexer;
+  variables: ParseOptions['variables'];
+  /** The leaves of the parsed trees index this list. */
+  groups: PoolGroup[];
+  /** Parallel to `groups`. */
+  groupNodes: GroupNode[];
+  /** From the first constant to the last. */
+  constantsRange: TextRange | null;
+  depth: number;
+}
+
+/** Returns the value of the variable at the current token, and moves past it. */
+export function readVariable({ lexer, variables = {} }: ParserState): number {
+  const { token, startIndex } = lexer;
+  lexer.advance();
+  if (token === '@') throw createMissingPartError(lexer, startIndex, 'the name of a stat');
+  const name = token.slice(1).toLowerCase();
+  for (const key of Object.keys(variables)) {
+    if (key.toLowerCase() === name) return toExactInteger(variables[key]);
+  }
+  throw new ParseError(
+    'unknown-variable',
+    `There is no stat named “${name}”.`,
+    lexer.getRangeFrom(startIndex),
+  );
+}
