@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useFocusRecovery } from '@/components';
 import { createDataLayer } from '@/data';
 import { ErrorBoundary } from '@/features/shell';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -17,6 +18,7 @@ export function App({ services }: { services: Services }) {
   const isHydrated = useStore(stores.app, (state) => state.isHydrated);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = isHydrated && (areFontsLoaded || fontError !== null);
+  useFocusRecovery();
 
   useEffect(() => {
     void actions.hydrateStores();

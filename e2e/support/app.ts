@@ -1,10 +1,29 @@
 /** User actions and storage access shared by the browser tests. */
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { RollRecord } from '@/core';
 
-/** Opens the app. `storedValues` are written as JSON once, so a reload sees the app's own data. */
-export async function openApp(page: Page, storedValues: Record<string, unknown> = {}, url = '/') {
+import { installTapClock } from './taps';
+
+interface StoredValues extends Record<string, unknown> {
+  /** Null stores no settings, as on a fresh install. */
+  settings?: object | null;
+}
+
+/**
+ * Opens the app. The values are stored as JSON once, so a reload sees the app's own data. 3D dice
+ * are off unless `settings` has `dice3d: true` or is null, since software WebGL is slow.
+ */
+export async function openApp(
+  page: Page,
+  { settings, ...otherValues }: StoredValues = {},
+  url = '/',
+) {
+  const storedValues = {
+    ...otherValues,
+    ...(settings !== null && { settings: { dice3d: false, ...settings } }),
+  };
+  await installTapClock(page);
   await page.addInitScript(
     (values) => {
       if (sessionStorage.getItem('isSeeded')) return;
@@ -29,11 +48,16 @@ export async function addDice(page: Page, sideCounts: readonly number[]) {
   for (const sides of sideCounts) await getButton(page, new RegExp(`^Add D${sides}\\b`)).click();
 }
 
+/** Resolves once this roll, not an earlier one, is recorded and shows its total. */
 export async function rollTypedFormula(page: Page, formula: string) {
+  const readNewestId = async () => (await readStoredRecords(page)).at(0)?.id;
+  const previousId = await readNewestId();
   await page.getByTestId('formula-button').click();
   await page.getByTestId('formula-input').fill(formula);
   await page.getByTestId('formula-input').press('Enter');
-  await page.getByTestId('roll-total').waitFor();
+  await expect.poll(readNewestId, { intervals: [20] }).not.toBe(previousId);
+  await page.getByTestId('formula-input').waitFor({ state: 'detached' });
+  await page.getByTestId('roll-total').first().waitFor();
 }
 
 /** Reads under the app's storage lock, so a write that is in progress finishes first. */

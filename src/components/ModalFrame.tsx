@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme';
 
 import { EnterTransition } from './EnterTransition';
+import { useFocusReturn } from './focus/useFocusReturn';
 import { Overlay, type OverlayProps } from './Overlay';
+import { useTapGuard } from './tapGuard/useTapGuard';
 
 interface ModalFrameProps extends OverlayProps {
   alignment: 'center' | 'flex-end';
@@ -14,16 +16,20 @@ interface ModalFrameProps extends OverlayProps {
 export function ModalFrame({ label, onClose, alignment, children }: ModalFrameProps) {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const { viewProps, acceptPress } = useTapGuard();
+  useFocusReturn(true);
   const insetStyle = { paddingTop: top + 12, paddingLeft: left, paddingRight: right };
   return (
     <Overlay label={label} onClose={onClose}>
       <EnterTransition
         aria-hidden
+        testID="scrim"
+        {...viewProps}
         onStartShouldSetResponder={() => true}
         onResponderRelease={(event) => {
           // Suppresses the click that a browser would send to the control under the scrim.
           event.preventDefault();
-          onClose();
+          if (acceptPress(event)) onClose();
         }}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />

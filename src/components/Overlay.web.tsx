@@ -2,11 +2,9 @@ import { Modal } from 'react-native';
 
 import type * as native from './Overlay';
 import { useBrowserBack } from './useBrowserBack';
-import { useFocusReturn } from './useFocusReturn';
 
 /** The web `Modal` traps focus and handles Escape. */
 function WebOverlay({ label, onClose, children }: native.OverlayProps) {
-  useFocusReturn(true);
   useBrowserBack(onClose);
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '@/theme';
 
 import { AppText } from './AppText';
+import { useFocusReturn } from './focus/useFocusReturn';
 import { IconButton } from './IconButton';
 import { useBrowserBack } from './useBrowserBack';
-import { useFocusReturn } from './useFocusReturn';
 
 interface ScreenFrameProps {
   title: string;

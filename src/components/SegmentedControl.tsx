@@ -5,6 +5,7 @@ import { RADII, useLayoutMode, type TextVariant } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useSurfaceStyle } from './useSurfaceStyle';
+import { SKIP_TAB_STOP_PROPS } from './webEventProps';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -37,6 +38,7 @@ export function SegmentedControl<Value>({
   const { hasLargeText } = useLayoutMode();
   const trackStyle = useSurfaceStyle('surfaceRaised');
   const selectedStyle = useSurfaceStyle('surfaceSelected');
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <View
       role="radiogroup"
@@ -52,6 +54,7 @@ export function SegmentedControl<Value>({
             aria-label={option.accessibleName ?? option.label}
             aria-checked={isSelected}
             disabled={disabled}
+            {...(hasSelection && !isSelected && SKIP_TAB_STOP_PROPS)}
             testID={option.testID}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && selectedStyle]}

@@ -3,6 +3,8 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme } from '@/theme';
 
+import { useTapGuard } from './tapGuard/useTapGuard';
+
 export interface ThemedTextInputProps extends TextInputProps {
   ref?: Ref<TextInput | null>;
 }
@@ -31,6 +33,12 @@ export function ThemedTextInput({
     return () => clearTimeout(timeoutId);
   }, [delaysFocus]);
 
+  // A phone focuses a field natively on release, unless it is read-only by then.
+  const { viewProps, isIgnored } = useTapGuard();
+  const [isTouchIgnored, setIsTouchIgnored] = useState(false);
+  const handleTouchStart: TextInputProps['onTouchStart'] = (event) =>
+    setIsTouchIgnored(isIgnored(event) && !autoFocus && !inputRef.current?.isFocused());
+
   const handleFocus: TextInputProps['onFocus'] = (event) => {
     // iOS applies `selectTextOnFocus` to the `focus` command only, not to a tap.
     if (Platform.OS === 'ios' && props.selectTextOnFocus) {
@@ -44,6 +52,11 @@ export function ThemedTextInput({
       ref={inputRef}
       autoFocus={autoFocus && !delaysFocus}
       onFocus={handleFocus}
+      {...viewProps}
+      {...(isTouchIgnored && { readOnly: true })}
+      onTouchStart={handleTouchStart}
+      onTouchEnd={() => setIsTouchIgnored(false)}
+      onTouchCancel={() => setIsTouchIgnored(false)}
       autoComplete="off"
       disableFullscreenUI
       keyboardAppearance={scheme}

@@ -1,22 +1,17 @@
 import { useRef } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_SCALE } from '@/theme';
 
-import { createShiftEnterProps, SPACE_KEY_PROPS } from './webEventProps';
+import { GuardedPressable, type GuardedPressableProps } from './GuardedPressable';
+import { createShiftEnterProps, SELECTION_KEY_PROPS } from './webEventProps';
 
 interface LongPressAction {
   label: string;
   run: () => void;
 }
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<GuardedPressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** A long press, also offered as a screen reader's custom action and as Shift+Enter. */
   longPressAction?: LongPressAction;
@@ -45,7 +40,7 @@ function useLongPressProps(action: LongPressAction | undefined): PressableProps 
 export function Touchable({ style, longPressAction, role = 'button', ...props }: TouchableProps) {
   const longPressProps = useLongPressProps(longPressAction);
   return (
-    <Pressable
+    <GuardedPressable
       role={role}
       style={({ pressed }) => [
         styles.base,
@@ -54,7 +49,7 @@ export function Touchable({ style, longPressAction, role = 'button', ...props }:
         props.disabled && styles.disabled,
       ]}
       {...props}
-      {...(role !== 'button' && SPACE_KEY_PROPS)}
+      {...(role !== 'button' && SELECTION_KEY_PROPS)}
       {...longPressProps}
     />
   );

@@ -15,3 +15,6 @@ function useWebFocusReturn(isEnabled: boolean): void {
 }
 
 export const useFocusReturn = useWebFocusReturn satisfies typeof native.useFocusReturn;
+
+/** The browser tracks the opener as `document.activeElement`. */
+export const useOpenerTracking: typeof native.useOpenerTracking = () => ({});

@@ -1,0 +1,54 @@
+import {
+  addDice,
+  getButton,
+  openApp,
+  openTab,
+  readStoredRecords,
+  setSafeAreaInsets,
+} from './support/app';
+import { doubleTap } from './support/taps';
+import { expect, test } from './support/test';
+
+const settings = { animation: false };
+
+test.use({ hasTouch: true });
+
+for (const isTouch of [true, false]) {
+  test.describe(isTouch ? 'by touch' : 'by mouse', () => {
+    test('a second tap reaches a new control only after the guard', async ({ page }) => {
+      await page.setViewportSize({ width: 360, height: 740 });
+      await setSafeAreaInsets(page, { top: 24, bottom: 48 });
+      await openApp(page, { settings });
+      await page.getByTestId('quick-roll-die-6').click();
+      await openTab(page, 'Settings');
+      await doubleTap(getButton(page, /^Delete all local data/), { gapMs: 250, isTouch });
+      await getButton(page, 'Cancel').click();
+      expect(await readStoredRecords(page)).toHaveLength(1);
+
+      await openTab(page, 'History');
+      await doubleTap(getButton(page, 'Clear all'), { gapMs: 390, isTouch });
+      await getButton(page, 'Cancel').click();
+      await doubleTap(getButton(page, 'Clear all'), { gapMs: 410, isTouch });
+      await expect(page.getByRole('dialog')).toBeHidden();
+    });
+
+    test('rapid taps on one control all count', async ({ page }) => {
+      await openApp(page, { settings });
+      await addDice(page, [6]);
+      await doubleTap(page.getByTestId('palette-die-6'), { gapMs: 60, isTouch });
+      await doubleTap(getButton(page, 'Increase modifier'), { gapMs: 60, isTouch });
+      await doubleTap(page.getByTestId('roll-button'), { gapMs: 60, isTouch });
+      await expect
+        .poll(async () => (await readStoredRecords(page)).map(({ formula }) => formula))
+        .toEqual(['3d6 + 2', '3d6 + 2']);
+    });
+
+    test('a second tap leaves the focus in the field that the first opened', async ({ page }) => {
+      await openApp(page, { settings });
+      await addDice(page, [6]);
+      await doubleTap(page.getByTestId('save-preset-button'), { isTouch });
+      await expect(page.getByTestId('preset-name-input')).toBeFocused();
+      await expect(page.getByRole('alert')).toBeHidden();
+    });
+  });
+}

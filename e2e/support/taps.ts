@@ -1,0 +1,39 @@
+/** Control over the time between taps, which the app reads from `Event.timeStamp`. */
+import type { Locator, Page } from '@playwright/test';
+
+const TAP_CLOCK_SCRIPT = `{
+  const { get: readTimeStamp } = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  let offsetMs = 0;
+  let releaseTime = 0;
+  Object.defineProperty(PointerEvent.prototype, 'timeStamp', {
+    configurable: true,
+    get() { return readTimeStamp.call(this) + offsetMs; },
+  });
+  addEventListener('pointerup', (event) => { releaseTime = event.timeStamp; }, true);
+  addEventListener('pointerdown', (event) => {
+    offsetMs += window.nextTapGapMs ? releaseTime + window.nextTapGapMs - event.timeStamp : 1000;
+    window.nextTapGapMs = undefined;
+  }, true);
+}`;
+
+/** Adds a second between any two taps, so that a test never waits for the second-tap guard. */
+export async function installTapClock(page: Page) {
+  await page.addInitScript(TAP_CLOCK_SCRIPT);
+}
+
+/**
+ * Taps the centre of `control`, lets the app render, and taps that point again. The app sees
+ * `gapMs` between the taps, however slow the machine is.
+ */
+export async function doubleTap(control: Locator, { gapMs = 150, isTouch = false } = {}) {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y } = await control.evaluate((element) => {
+    const { left, top, width, height } = element.getBoundingClientRect();
+    return { x: left + width / 2, y: top + height / 2 };
+  });
+  const tapPoint = () => (isTouch ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+  await tapPoint();
+  await page.evaluate(`window.nextTapGapMs = ${gapMs}; new Promise(requestAnimationFrame)`);
+  await tapPoint();
+}

@@ -1,2 +1,0 @@
-/** On phones, the navigator and the overlay hosts restore the accessibility focus themselves. */
-export const useFocusReturn: (isEnabled: boolean) => void = () => undefined;
