@@ -35,7 +35,7 @@ test('the main jobs work by keyboard alone', async ({ page }) => {
   await openApp(page, { settings: { animation: false } });
   await activateByKeyboard(page, getButton(page, 'Add D12'), 'Shift+Enter');
   await activateByKeyboard(page, getButton(page, 'Add D20'), 'Space');
-  await activateByKeyboard(page, page.getByRole('radio', { name: 'Disadvantage' }), 'Space');
+  await activateByKeyboard(page, page.getByRole('radio', { name: 'Normal' }), 'ArrowLeft');
   await activateByKeyboard(page, getButton(page, 'Roll'));
 
   await activateByKeyboard(page, page.getByRole('tab', { name: 'History' }));
@@ -50,7 +50,7 @@ test('the main jobs work by keyboard alone', async ({ page }) => {
 
   await activateByKeyboard(page, getButton(page, 'Save this roll'));
   await page.keyboard.type('Great axe\n');
-  await activateByKeyboard(page, page.getByRole('radio', { name: 'Saved' }));
+  await activateByKeyboard(page, page.getByRole('radio', { name: 'Dice' }), 'ArrowRight');
   await activateByKeyboard(page, getButton(page, /^Great axe/));
 
   await activateByKeyboard(page, page.getByRole('tab', { name: 'Settings' }), 'Space');

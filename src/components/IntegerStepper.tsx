@@ -7,6 +7,16 @@ import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
 import { StepperField } from './StepperField';
 
+const INCOMPLETE_INTEGER = /^\s*[+-]?\s*$/;
+
+/** What was typed. It is discarded when the field receives a value other than `value`. */
+interface Draft {
+  /** Absent after the blur. */
+  text?: string;
+  value: number;
+  hasNotice: boolean;
+}
+
 interface IntegerStepperProps {
   label: string;
   value: number;
@@ -18,26 +28,32 @@ interface IntegerStepperProps {
 
 /** A labelled row with a stepper. Typed text outside the range is clamped, with a notice. */
 export function IntegerStepper({ label, value, min, max, onChange }: IntegerStepperProps) {
-  const [draft, setDraft] = useState<string | null>(null);
-  const [hasNotice, setHasNotice] = useState(false);
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value !== draft?.value) setDraft(null);
+  }
 
   const handleTextChange = (text: string) => {
     const parsedValue = parseInteger(text);
-    const isIncomplete = /^\s*[+-]?\s*$/.test(text);
-    setDraft(text);
-    setHasNotice(parsedValue === null ? !isIncomplete : parsedValue > max);
-    if (parsedValue !== null) onChange(clampNumber(parsedValue, min, max));
+    if (parsedValue === null) {
+      setDraft({ text, value, hasNotice: !INCOMPLETE_INTEGER.test(text) });
+      return;
+    }
+    const clampedValue = clampNumber(parsedValue, min, max);
+    setDraft({ text, value: clampedValue, hasNotice: parsedValue > max });
+    onChange(clampedValue);
   };
 
   // A value below `min` can be the start of a valid one, so its notice waits for the blur.
   const handleBlur = () => {
-    if ((parseInteger(draft ?? '') ?? min) < min) setHasNotice(true);
-    setDraft(null);
+    const isBelowMin = (parseInteger(draft?.text ?? '') ?? min) < min;
+    setDraft(draft && { value, hasNotice: draft.hasNotice || isBelowMin });
   };
 
   const handleStep = (delta: number) => {
     setDraft(null);
-    setHasNotice(false);
     onChange(clampNumber(value + delta, min, max));
   };
 
@@ -49,7 +65,7 @@ export function IntegerStepper({ label, value, min, max, onChange }: IntegerStep
         </AppText>
         <StepperField
           label={label}
-          value={draft ?? `${value}`}
+          value={draft?.text ?? `${value}`}
           canDecrease={value > min}
           canIncrease={value < max}
           onChangeText={handleTextChange}
@@ -58,7 +74,7 @@ export function IntegerStepper({ label, value, min, max, onChange }: IntegerStep
           style={styles.stepper}
         />
       </View>
-      {hasNotice && <ErrorText>{`Use a whole number from ${min} to ${max}.`}</ErrorText>}
+      {draft?.hasNotice && <ErrorText>{`Use a whole number from ${min} to ${max}.`}</ErrorText>}
     </View>
   );
 }

@@ -20,8 +20,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({ label, caption, icon, color, accessory, style, ...props }: ListRowProps) {
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={caption}
+      aria-label={caption ? `${label}, ${caption}` : label}
       style={[styles.row, style]}
       {...props}
     >

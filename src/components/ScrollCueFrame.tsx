@@ -1,80 +1,120 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
+import { clampNumber } from '@/core/numbers';
 import { useTheme } from '@/theme';
 
+import { GuardedPressable } from './GuardedPressable';
 import { Icon } from './Icon';
-import { useMeasuredWidth } from './useMeasuredWidth';
-import { WHEEL_SCROLL_PROPS } from './webEventProps';
+import { KEEP_FOCUS_PROPS, WHEEL_SCROLL_PROPS } from './webEventProps';
 
 const EDGE_TOLERANCE = 2;
+const CUE_THICKNESS = 18;
+/** The fraction of the viewport that a tap on a cue scrolls by. */
+const PAGE_FRACTION = 0.7;
+
+const EDGES = {
+  left: { icon: 'chevron-back', direction: -1, start: [0, 0], end: [1, 0] },
+  right: { icon: 'chevron-forward', direction: 1, start: [1, 0], end: [0, 0] },
+  top: { icon: 'chevron-up', direction: -1, start: [0, 0], end: [0, 1] },
+  bottom: { icon: 'chevron-down', direction: 1, start: [0, 1], end: [0, 0] },
+} as const;
+
+interface EdgeCueProps {
+  edge: keyof typeof EDGES;
+  /** A store, so that scrolling renders no more than a cue that appears or disappears. */
+  scrollStore: StoreApi<{ offset: number; contentSize: number }>;
+  viewportSize: number;
+  onScrollRequest: (offset: number) => void;
+}
 
 /** Hidden from the keyboard and screen readers, which scroll by moving the focus. */
-function EdgeCue({ edge, onPress }: { edge: 'left' | 'right'; onPress: () => void }) {
+function EdgeCue({ edge, scrollStore, viewportSize, onScrollRequest }: EdgeCueProps) {
   const { surface } = useTheme().colors;
-  const isLeft = edge === 'left';
+  const { icon, direction, start, end } = EDGES[edge];
+  const hasOverflow = useStore(
+    scrollStore,
+    ({ offset, contentSize }) =>
+      (direction < 0 ? offset : contentSize - viewportSize - offset) > EDGE_TOLERANCE,
+  );
+  const scrollByPage = () => {
+    const { offset, contentSize } = scrollStore.getState();
+    const nextOffset = offset + direction * PAGE_FRACTION * viewportSize;
+    onScrollRequest(clampNumber(nextOffset, 0, contentSize - viewportSize));
+  };
+  if (!hasOverflow || viewportSize === 0) return null;
   return (
-    <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={[styles.cue, styles[edge]]}>
+    <GuardedPressable
+      {...KEEP_FOCUS_PROPS}
+      aria-hidden
+      tabIndex={-1}
+      testID={`scroll-cue-${edge}`}
+      onPress={scrollByPage}
+      style={[styles.cue, styles[edge]]}
+    >
       <LinearGradient
         colors={[surface, surface, `${surface}00`]}
         locations={[0, 0.4, 1]}
-        start={[isLeft ? 0 : 1, 0]}
-        end={[isLeft ? 1 : 0, 0]}
-        style={[styles.gradient, { alignItems: isLeft ? 'flex-start' : 'flex-end' }]}
-      >
-        <Icon name={isLeft ? 'chevron-back' : 'chevron-forward'} size={14} color="accent" />
-      </LinearGradient>
-    </Pressable>
+        start={[...start]}
+        end={[...end]}
+        style={StyleSheet.absoluteFill}
+      />
+      <Icon name={icon} size={14} color="accent" />
+    </GuardedPressable>
   );
 }
 
 interface ScrollCueFrameProps {
+  isVertical?: boolean;
+  style?: ViewProps['style'];
   /** Called when a cue is pressed. */
   onScrollRequest: (offset: number) => void;
-  /** Renders a scroll view or a list with `scrollProps`. `width` is 0 until it is measured. */
-  children: (scrollProps: ScrollViewProps, width: number) => ReactNode;
+  /** Renders a scroll view or a list with `scrollProps`. `viewportSize` is 0 until measured. */
+  children: (scrollProps: ScrollViewProps, viewportSize: number) => ReactNode;
 }
 
-/** Marks each edge of a horizontal scroller that has more content beyond it. */
-export function ScrollCueFrame({ onScrollRequest, children }: ScrollCueFrameProps) {
-  const [width, handleLayout] = useMeasuredWidth();
-  const [contentWidth, setContentWidth] = useState(0);
-  const [offset, setOffset] = useState(0);
-  const pageWidth = width * 0.7;
+/** Marks each edge of a scroller on a `surface` background that has more content beyond it. */
+export function ScrollCueFrame({
+  isVertical,
+  style,
+  onScrollRequest,
+  children,
+}: ScrollCueFrameProps) {
+  const [viewportSize, setViewportSize] = useState(0);
+  const [scrollStore] = useState(() => createStore(() => ({ offset: 0, contentSize: 0 })));
+  const handleLayout: ViewProps['onLayout'] = ({ nativeEvent: { layout } }) => {
+    // On the web, a covered screen measures 0.
+    if (layout.width > 0) setViewportSize(isVertical ? layout.height : layout.width);
+  };
   const scrollProps: ScrollViewProps = {
-    ...WHEEL_SCROLL_PROPS,
-    horizontal: true,
+    ...(!isVertical && WHEEL_SCROLL_PROPS),
+    horizontal: !isVertical,
+    nestedScrollEnabled: true,
     showsHorizontalScrollIndicator: false,
+    showsVerticalScrollIndicator: false,
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
-    onScroll: (event) => setOffset(event.nativeEvent.contentOffset.x),
-    onContentSizeChange: (newWidth) => setContentWidth(newWidth),
+    onScroll: ({ nativeEvent: { contentOffset } }) =>
+      scrollStore.setState({ offset: isVertical ? contentOffset.y : contentOffset.x }),
+    onContentSizeChange: (width, height) =>
+      scrollStore.setState({ contentSize: isVertical ? height : width }),
   };
+  const cueProps = { scrollStore, viewportSize, onScrollRequest };
   return (
-    <View onLayout={handleLayout}>
-      {children(scrollProps, width)}
-      {offset > EDGE_TOLERANCE && (
-        <EdgeCue edge="left" onPress={() => onScrollRequest(Math.max(0, offset - pageWidth))} />
-      )}
-      {offset + width < contentWidth - EDGE_TOLERANCE && (
-        <EdgeCue
-          edge="right"
-          onPress={() => onScrollRequest(Math.min(contentWidth - width, offset + pageWidth))}
-        />
-      )}
+    <View onLayout={handleLayout} style={style}>
+      {children(scrollProps, viewportSize)}
+      <EdgeCue edge={isVertical ? 'top' : 'left'} {...cueProps} />
+      <EdgeCue edge={isVertical ? 'bottom' : 'right'} {...cueProps} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cue: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: 18,
-  },
-  gradient: { flex: 1, justifyContent: 'center' },
-  left: { left: -3 },
-  right: { right: -3 },
+  cue: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  left: { top: 0, bottom: 0, left: -3, width: CUE_THICKNESS, alignItems: 'flex-start' },
+  right: { top: 0, bottom: 0, right: -3, width: CUE_THICKNESS, alignItems: 'flex-end' },
+  top: { left: 0, right: 0, top: -1, height: CUE_THICKNESS, justifyContent: 'flex-start' },
+  bottom: { left: 0, right: 0, bottom: -1, height: CUE_THICKNESS, justifyContent: 'flex-end' },
 });
