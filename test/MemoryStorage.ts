@@ -58,6 +58,10 @@ export class MemoryStorage implements KeyValueStorage {
     return JSON.parse(this.items.get(key) ?? 'null');
   }
 
+  readAllJson(): Record<string, unknown> {
+    return Object.fromEntries([...this.items.keys()].map((key) => [key, this.readJson(key)]));
+  }
+
   /** Resolves once no task holds the lock and none follows within a microtask drain. */
   async waitUntilIdle(): Promise<void> {
     let awaitedTail;

@@ -24,10 +24,6 @@ async function startApp(storedValues: Record<string, unknown> = {}, unreadableKe
   return { ...(await createTestDataLayer({ storage })), storage };
 }
 
-function readStoredValues(storage: MemoryStorage) {
-  return Object.fromEntries([...storage.items.keys()].map((key) => [key, storage.readJson(key)]));
-}
-
 function createCollection(id: string, name: string, presetIds: string[] = []): PresetCollection {
   return {
     id,
@@ -50,7 +46,7 @@ describe('a full backup', () => {
     );
     await app.actions.deleteAllData();
     await importText(app, text);
-    expect(readStoredValues(app.storage)).toEqual(STORED_VALUES);
+    expect(app.storage.readAllJson()).toEqual(STORED_VALUES);
     expect(app.stores.pool.getState().pool).toEqual(STORED_VALUES.settings.lastPool);
     expect(await exportText(app)).toBe(text);
   });
@@ -108,14 +104,14 @@ describe('a full backup', () => {
     };
     const app = await startApp(localValues);
     await importText(app, createBackupText());
-    expect(readStoredValues(app.storage)).toMatchObject(localValues);
+    expect(app.storage.readAllJson()).toMatchObject(localValues);
 
     await importText(app, createBackupText(), { replacesSettings: true, evictsOldRecords: true });
     const expectedRolls = [...STORED_VALUES.rolls, ...localValues.rolls].slice(
       0,
       MAX_HISTORY_LENGTH,
     );
-    expect(readStoredValues(app.storage)).toEqual({ ...STORED_VALUES, rolls: expectedRolls });
+    expect(app.storage.readAllJson()).toEqual({ ...STORED_VALUES, rolls: expectedRolls });
   });
 
   test('evicts no more than the preview said after another tab has rolled', async () => {
@@ -192,7 +188,7 @@ describe('storage faults', () => {
 
     app.storage.failingOperations.clear();
     await importText(app, createBackupText());
-    expect(readStoredValues(app.storage)).toEqual(STORED_VALUES);
+    expect(app.storage.readAllJson()).toEqual(STORED_VALUES);
   });
 
   test('an import is refused while a key cannot be read', async () => {

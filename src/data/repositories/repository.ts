@@ -9,6 +9,8 @@ export interface Repository<Value> {
   decode: (json: unknown) => Value | null;
   /** Enforces an invariant of the whole value. What it removes is not kept as unreadable data. */
   normalizeValue?: (value: Value, defaultValue: Value) => Value;
+  /** Returns a smaller value to write when `value` exceeds the row limit, or null to fail. */
+  shrinkValue?: (value: Value) => Value | null;
 }
 
 /** Android writes a storage row of any size, but cannot read one above 2 MiB. */
@@ -19,5 +21,6 @@ export function countUtf8Bytes(text: string): number {
 }
 
 export function exceedsRowLimit(text: string): boolean {
-  return countUtf8Bytes(text) > MAX_ROW_BYTE_COUNT;
+  // A UTF-16 code unit takes at most 3 bytes, so most texts need no encoding.
+  return text.length * 3 > MAX_ROW_BYTE_COUNT && countUtf8Bytes(text) > MAX_ROW_BYTE_COUNT;
 }

@@ -33,6 +33,8 @@ import type { Repository } from './repository';
 
 const MAX_TEXT_LENGTH = 500;
 const MAX_RULES_LENGTH = 1000;
+/** The oldest records that one attempt to fit the row limit removes. */
+const EVICTED_RECORD_COUNT = 10;
 
 type OptionalFields = {
   [Name in keyof RollRecord as undefined extends RollRecord[Name] ? Name : never]: RollRecord[Name];
@@ -138,4 +140,6 @@ export const rollRepository: Repository<readonly RollRecord[]> = {
   createDefaultValue: () => [],
   decode: (json) => decodeItems(json, decodeRollRecord),
   normalizeValue: (records) => records.slice(0, MAX_HISTORY_LENGTH),
+  shrinkValue: (records) =>
+    records.length > EVICTED_RECORD_COUNT ? records.slice(0, -EVICTED_RECORD_COUNT) : null,
 };

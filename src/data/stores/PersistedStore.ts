@@ -153,9 +153,9 @@ export class PersistedStore<Value> {
 
     const changedValue = applyChanges(this.storedValue, changes);
     const value = finalMutation ? finalMutation(changedValue) : changedValue;
-    await this.row.writeValue(value);
-    this.storedValue = value;
+    this.storedValue = await this.row.writeValue(value);
     this.pendingChanges.splice(0, changes.length);
+    if (this.storedValue !== value) this.publishValue();
   }
 
   private async readStoredValue(): Promise<void> {

@@ -70,16 +70,20 @@ export class StorageRow<Value> {
     return recoveredText;
   }
 
-  /** Must follow `readChange` within one task of the queue. */
-  async writeValue(value: Value): Promise<void> {
+  /** Must follow `readChange` within one task of the queue. Resolves to the written value. */
+  async writeValue(value: Value): Promise<Value> {
     const { fragments, damagedText } = this.unreadableData.getState();
     const { json, keptFragments, orphanedItems } = restoreUnreadFragments(value, fragments);
+    const text = JSON.stringify(json);
+    const smallerValue = exceedsRowLimit(text) && this.repository.shrinkValue?.(value);
+    if (smallerValue) return this.writeValue(smallerValue);
+
     const displacedText = orphanedItems.length > 0 ? JSON.stringify(orphanedItems) : damagedText;
     if (displacedText !== '') await this.appendRecoveredText(displacedText);
-    const text = JSON.stringify(json);
     await this.writeText(this.repository.key, text);
     this.text = text;
     this.unreadableData.setState({ fragments: keptFragments, damagedText: '' });
+    return value;
   }
 
   async removeKeys(): Promise<void> {
