@@ -20,13 +20,13 @@ async function readStoredValues(page: Page) {
 
 async function downloadFile(page: Page, buttonName: string): Promise<string> {
   const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
+  await getButton(page, new RegExp(`^${buttonName},`)).click();
   return readFile(await (await download).path(), 'utf8');
 }
 
 async function pickFile(page: Page, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Import a file').click();
+  await getButton(page, /^Import a file/).click();
   await (
     await fileChooser
   ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
@@ -103,7 +103,7 @@ test('a refused file gets a message that names the cause, and changes nothing', 
   for (const [fileText, expectedMessage] of [
     [text.slice(0, 900), 'incomplete'],
     ['{"characters":[]}', "isn't a Tumblewick file"],
-    [createBackupText({ version: 2 }), 'newer version'],
+    [createBackupText({ version: 3 }), 'newer version'],
     [text.padEnd(10_000_001), 'over 10 MB'],
   ]) {
     await pickFile(page, fileText);

@@ -85,3 +85,25 @@ test('a reload during the animation keeps the roll, once', async ({ page }) => {
   await reload;
   await expectHistoryCount(page, 1);
 });
+
+test('damaged saved rolls survive a save, and Settings names them until they are deleted', async ({
+  page,
+}) => {
+  const damagedText = '[{"id":"bag","name":"Ilse","presets":[]}';
+  await openApp(page, { settings: SETTINGS });
+  await page.evaluate((text) => localStorage.setItem('presets', text), damagedText);
+  await page.getByTestId('save-preset-button').click();
+  await page.getByTestId('preset-name-input').fill('Damage');
+  await page.getByTestId('preset-name-input').press('Enter');
+  const readRecoveryKey = () => page.evaluate(() => localStorage.getItem('presets.recovery'));
+  await expect.poll(readRecoveryKey).toBe(damagedText);
+
+  await page.reload();
+  await openTab(page, 'Settings');
+  const notice = page.getByText("Some of your saved rolls couldn't be read");
+  await expect(notice).toBeVisible();
+  await getButton(page, 'Delete saved rolls').click();
+  await getButton(page, 'Delete').click();
+  await expect(notice).toBeHidden();
+  expect(await readRecoveryKey()).toBeNull();
+});

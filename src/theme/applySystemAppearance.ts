@@ -1,5 +1,6 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { THEME_COLORS, type ColorScheme } from './colors';
 
@@ -7,4 +8,6 @@ import { THEME_COLORS, type ColorScheme } from './colors';
 export function applySystemAppearance(scheme: ColorScheme, followsSystem: boolean): void {
   Appearance.setColorScheme(followsSystem ? 'unspecified' : scheme);
   void setBackgroundColorAsync(THEME_COLORS[scheme].background);
+  // The style is that of the bar's buttons.
+  if (Platform.OS === 'android') NavigationBar.setStyle(scheme === 'dark' ? 'light' : 'dark');
 }

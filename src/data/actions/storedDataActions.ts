@@ -2,7 +2,7 @@ import {
   appendCustomDice,
   isSameDieKind,
   MAX_HISTORY_LENGTH,
-  removeGroup,
+  removeGroups,
   type DieType,
   type RollRecord,
 } from '@/core';
@@ -45,13 +45,7 @@ export function createStoredDataActions(
   function removeDiceFromPool(dice: readonly DieType[]): void {
     const { pool } = stores.pool.getState();
     poolActions.setPool(
-      pool.groups.reduceRight(
-        (current, group, groupIndex) =>
-          dice.some((die) => isSameDieKind(die, group))
-            ? removeGroup(current, groupIndex)
-            : current,
-        pool,
-      ),
+      removeGroups(pool, (group) => dice.some((die) => isSameDieKind(die, group))),
     );
   }
 

@@ -3,6 +3,7 @@ import {
   findOutcomeError,
   findOutcomeTableError,
   isIntegerInRange,
+  listVariableNames,
   MAX_PRESET_BYTE_COUNT,
   MAX_STEP_COUNT,
   parseNotation,
@@ -57,7 +58,9 @@ export function isCriticalEffect(value: unknown): value is CriticalEffect {
  * is reported when the roll is displayed. That applies to every bonus and all outcome rules.
  */
 function isFormula(value: unknown): value is string {
-  return typeof value === 'string' && (/[@＠]/.test(value) || parseNotation(value).ok);
+  return (
+    typeof value === 'string' && (listVariableNames(value).length > 0 || parseNotation(value).ok)
+  );
 }
 
 function decodeRollDefinition(json: Record<string, unknown>): RollDefinition | null {

@@ -1,14 +1,9 @@
 import {
-  findPoolFault,
-  formatFormula,
-  getRecordDraws,
   isIntegerInRange,
+  isRecordReplayable,
   MAX_DIE_COUNT,
   MAX_HISTORY_LENGTH,
   MAX_REPEAT_COUNT,
-  parseNotation,
-  replayRecord,
-  type Pool,
   type RecordGroup,
   type RollRecord,
 } from '@/core';
@@ -81,31 +76,6 @@ function decodeRecordGroup(json: unknown): RecordGroup | null {
   return group;
 }
 
-/** A record without draws is replayed from its groups, which must be those of its formula. */
-function matchesFormula(pool: Pool, formula: string): boolean {
-  const expectedFormula = formatFormula({ ...pool, repeatCount: 1 });
-  if (formula === expectedFormula) return true;
-  const parsed = parseNotation(formula);
-  return parsed.ok && formatFormula(parsed.pool) === expectedFormula;
-}
-
-/** True when the record's formula is valid, and gives the record's total on its draws. */
-function isReplayable(record: RollRecord): boolean {
-  try {
-    const { pool, groups, total } = replayRecord(record);
-    const matchesGroups = groups.every(
-      ({ group, draws }, index) =>
-        group.sides === record.groups[index].sides &&
-        draws.length === getRecordDraws(record, index).length,
-    );
-    const hasEveryGroup = groups.length === record.groups.length;
-    if (!matchesGroups || !hasEveryGroup || total !== record.total) return false;
-    return !findPoolFault(pool) && matchesFormula(pool, record.formula);
-  } catch {
-    return false;
-  }
-}
-
 export function decodeRollRecord(json: unknown): RollRecord | null {
   if (!isObject(json)) return null;
   const { id, createdAt, formula, modifier, d20Mode, total } = json;
@@ -131,7 +101,7 @@ export function decodeRollRecord(json: unknown): RollRecord | null {
     total,
     ...optionalFields,
   };
-  return isReplayable(record) ? record : null;
+  return isRecordReplayable(record) ? record : null;
 }
 
 export const rollRepository: Repository<readonly RollRecord[]> = {

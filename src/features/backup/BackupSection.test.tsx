@@ -9,7 +9,7 @@ import { renderWithProviders } from '@test/renderWithProviders';
 import { BackupSection } from '.';
 
 async function pressControl(name: string, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name: new RegExp(`^${name}(,|$)`) }));
 }
 
 async function pickFile(text: string, storage = new MemoryStorage()) {
@@ -103,6 +103,25 @@ test('one collection is shared from a list of those that hold presets', async ()
   expect(screen.queryByText('Next campaign')).not.toBeOnTheScreen();
   await pressControl('Maren');
   expect(JSON.parse(getExportedText(dataLayer))).toMatchObject({ presets: [{ name: 'Maren' }] });
+});
+
+test('the preview names new and changed stats, bonuses and steps', async () => {
+  const bow = { id: 'bow', name: 'Bow', formula: '1d20' };
+  const local = { id: 'bag', name: 'Ilse', presets: [bow], variables: [{ name: 'str', value: 1 }] };
+  const imported = {
+    ...local,
+    presets: [{ ...bow, color: 'red', steps: [{ name: 'Damage', formula: '1d8' }] }],
+    variables: [{ name: 'str', value: 2 }],
+    bonuses: [{ id: 'bless', name: 'Bless', formula: '+1d4', scope: 'd20' }],
+  };
+  await pickFile(
+    createBackupText({ presets: [imported] }),
+    new MemoryStorage({ presets: [local] }),
+  );
+  expect(
+    screen.getByText('Replaces “Bow” (different colour and next rolls) and “str” (1 becomes 2).'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Into your bag, 1 bonus: “Bless”')).toBeOnTheScreen();
 });
 
 test('an export asks before it omits a key that cannot be read', async () => {
