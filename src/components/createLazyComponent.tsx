@@ -42,10 +42,11 @@ interface LoadState<Props> {
 /**
  * Keeps a component out of the start-up bundle. Unlike `React.lazy`, a preloaded component renders
  * without suspending, and a failed load can be retried. With an `onClose` prop, the failure is
- * shown in a sheet.
+ * shown in a sheet; with `showsFailure` false, nothing is shown.
  */
 export function createLazyComponent<Props extends object>(
   importComponent: () => Promise<ComponentType<Props>>,
+  { showsFailure = true } = {},
 ): ComponentType<Props> {
   const store = createStore<LoadState<Props>>(() => ({ Component: null, hasFailed: false }));
   const loadComponent = () => {
@@ -65,6 +66,8 @@ export function createLazyComponent<Props extends object>(
     const { Component, hasFailed } = useStore(store);
     useEffect(loadComponent, []);
     if (Component) return <Component {...props} />;
-    return hasFailed && <LoadFailure onRetry={loadComponent} onClose={props.onClose} />;
+    return (
+      hasFailed && showsFailure && <LoadFailure onRetry={loadComponent} onClose={props.onClose} />
+    );
   };
 }

@@ -1,3 +1,11 @@
-export * from './components/HistoryList';
-export * from './components/RecentRolls';
-export * from './useVisibleRollRecords';
+import { createLazyComponent } from '@/components';
+
+export { useVisibleRollRecords } from './hooks/useVisibleRollRecords';
+
+export const HistoryList = createLazyComponent(() =>
+  import('./components/HistoryList').then((module) => module.HistoryList),
+);
+export const RecentRolls = createLazyComponent(
+  () => import('./components/RecentRolls').then((module) => module.RecentRolls),
+  { showsFailure: false },
+);

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { startTransition, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
@@ -9,10 +9,10 @@ import {
   SectionHeading,
 } from '@/components';
 import type { RollRecord } from '@/core';
-import { useServices } from '@/data';
 import { DieGlyph } from '@/features/dice';
 
-import { getDayHeading } from '../logic/recordDates';
+import { useDateFormatter } from '../hooks/useDateFormatter';
+import { groupRecords, type RecordedRoll } from '../logic/groupRecords';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps {
@@ -21,30 +21,29 @@ interface HistoryListProps {
 }
 
 export function HistoryList({ records, onReroll }: HistoryListProps) {
-  const { getCurrentDate } = useServices();
+  const { formatDay, formatTime } = useDateFormatter();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
-  const listRef = useRef<FlatList<RollRecord>>(null);
+  const listRef = useRef<FlatList<RecordedRoll>>(null);
+  const rolls = groupRecords(records);
   const newestId = records.at(0)?.id;
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [newestId]);
 
-  // A transition lets React render a row of several hundred dice in slices.
-  const toggleRecord = (recordId: string) =>
-    startTransition(() =>
-      setExpandedIds((ids) =>
-        ids.includes(recordId) ? ids.filter((id) => id !== recordId) : [...ids, recordId],
-      ),
+  const toggleRoll = (recordId: string) =>
+    setExpandedIds((ids) =>
+      ids.includes(recordId) ? ids.filter((id) => id !== recordId) : [...ids, recordId],
     );
+  /** Whether `rolls[index]` is the next step of the roll below it. */
+  const continuesChain = (index: number) =>
+    index >= 0 &&
+    rolls.at(index + 1)?.some(({ id }) => id === rolls[index][0].previousRecordId) === true;
 
-  // The rows render in slices, after the task that opens the screen.
-  if (!useDeferredValue(true, false)) return null;
   return (
     <FlatList
       ref={listRef}
       renderScrollComponent={(props) => <RevealingScrollView {...props} />}
-      data={records}
-      initialNumToRender={10}
-      maxToRenderPerBatch={5}
+      data={rolls}
+      keyExtractor={([{ id }]) => id}
       windowSize={5}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListEmptyComponent={
@@ -53,22 +52,30 @@ export function HistoryList({ records, onReroll }: HistoryListProps) {
           title="No rolls yet — your rolls appear here."
         />
       }
-      renderItem={({ item, index }) => {
-        const heading = getDayHeading(records, index, getCurrentDate());
+      renderItem={({ item: roll, index }) => {
+        const [{ id, createdAt }] = roll;
+        const day = formatDay(createdAt);
         return (
-          <View style={styles.item}>
-            {heading !== null && <SectionHeading title={heading} />}
+          <>
+            {(index === 0 || day !== formatDay(rolls[index - 1][0].createdAt)) && (
+              <View style={styles.heading}>
+                <SectionHeading title={day} />
+              </View>
+            )}
             <HistoryRow
-              record={item}
-              isExpanded={expandedIds.includes(item.id)}
-              onToggle={toggleRecord}
+              roll={roll}
+              timeText={formatTime(createdAt)}
+              isExpanded={expandedIds.includes(id)}
+              hasNextStep={continuesChain(index - 1)}
+              hasPreviousStep={continuesChain(index)}
+              onToggle={toggleRoll}
               onReroll={onReroll}
             />
-          </View>
+          </>
         );
       }}
     />
   );
 }
 
-const styles = StyleSheet.create({ item: { gap: 8, paddingBottom: 8 } });
+const styles = StyleSheet.create({ heading: { paddingBottom: 8 } });

@@ -1,103 +1,93 @@
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
-import { AppText, Badge, Button, Card, Touchable, useRevealOnLayout } from '@/components';
-import {
-  getEffectiveD20Mode,
-  getTotalUnit,
-  replayRecord,
-  type D20Mode,
-  type RollRecord,
-} from '@/core';
-import { useActions } from '@/data';
-import { BreakdownText, ResultDice } from '@/features/results';
-import { fitBreakdown, getNaturalNote, TEXT_SEPARATOR } from '@/features/results/logic/rollText';
-import { RADII } from '@/theme';
+import { AppText, Button, Card, Touchable, useRevealOnLayout } from '@/components';
+import { getRecordEntry, type RollEntry, type RollRecord } from '@/core';
+import { useActions, usePresetCollections } from '@/data';
+import { EntryValues, OutcomeText } from '@/features/results';
+import { RADII, useTheme } from '@/theme';
 
-import { formatRecordTime } from '../logic/recordDates';
+import type { RecordedRoll } from '../logic/groupRecords';
+import { RollSummary } from './RollSummary';
 
-const MAX_BREAKDOWN_LENGTH = 140;
-
-const MODE_LABELS: Record<D20Mode, string> = {
-  normal: 'Normal',
-  advantage: 'Advantage',
-  disadvantage: 'Disadvantage',
-};
+function Repetition({ entry }: { entry: RollEntry }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.repetition, { borderTopColor: colors.border }]}>
+      <View style={styles.repetitionHeader}>
+        <AppText variant="captionStrong" color="textSecondary">
+          {`#${(entry.repetition?.index ?? 0) + 1}`}
+        </AppText>
+        <View style={styles.repetitionOutcome}>
+          <OutcomeText entry={entry} />
+        </View>
+        <AppText variant="heading">{entry.outcome.total}</AppText>
+      </View>
+      <EntryValues entry={entry} />
+    </View>
+  );
+}
 
 interface HistoryRowProps {
-  record: RollRecord;
+  roll: RecordedRoll;
+  timeText: string;
   isExpanded: boolean;
+  /** The rows of a chain of steps join into one card, the latest step on top. */
+  hasNextStep: boolean;
+  hasPreviousStep: boolean;
   onToggle: (recordId: string) => void;
   onReroll: (record: RollRecord) => void;
 }
 
-export function HistoryRow({ record, isExpanded, onToggle, onReroll }: HistoryRowProps) {
-  const { deleteRollRecord } = useActions();
-  const { formula, total, repetition, presetName, outcomeLabel } = record;
-  const result = replayRecord(record);
-  const d20Mode = getEffectiveD20Mode(result.pool);
-  const natural = getNaturalNote(result);
-  const unit = getTotalUnit(result);
-  const details = [
-    formatRecordTime(record),
-    repetition && `${repetition.index + 1} of ${repetition.count}`,
-  ];
-  const { requestReveal, revealProps } = useRevealOnLayout();
-  const handlePress = () => {
-    requestReveal();
-    onToggle(record.id);
-  };
+function RollRow({
+  roll,
+  timeText,
+  isExpanded,
+  hasNextStep,
+  hasPreviousStep,
+  onToggle,
+  onReroll,
+}: HistoryRowProps) {
+  const { deleteRollRecords } = useActions();
+  const collections = usePresetCollections();
+  const [record] = roll;
+  const entries = roll.map((repetitionRecord) => getRecordEntry(repetitionRecord, collections));
+  const actionsRef = useRef<View>(null);
+  const { requestReveal, revealProps } = useRevealOnLayout(actionsRef);
 
   return (
-    <Card {...revealProps}>
-      <Touchable aria-expanded={isExpanded} onPress={handlePress} style={styles.row}>
-        <View style={styles.description}>
-          {presetName !== undefined && (
-            <AppText variant="captionStrong" color="textSecondary" style={styles.userText}>
-              {presetName}
-            </AppText>
-          )}
-          <AppText variant="strong" numberOfLines={isExpanded ? undefined : 2}>
-            {formula}
-          </AppText>
-          {outcomeLabel !== undefined && (
-            <AppText variant="button" color="accent" style={styles.userText}>
-              {outcomeLabel}
-            </AppText>
-          )}
-          <View style={styles.details}>
-            <AppText variant="caption" color="textSecondary">
-              {details.filter(Boolean).join(TEXT_SEPARATOR)}
-            </AppText>
-            <Badge
-              label={MODE_LABELS[d20Mode]}
-              color={d20Mode === 'normal' ? 'textSecondary' : 'accent'}
-            />
-            {natural && <Badge label={natural.text} color={natural.color} />}
-            {record.isPartial && <Badge label="Partial reroll" color="accent" />}
-          </View>
-        </View>
-        <View style={styles.total}>
-          <AppText variant="title">{total}</AppText>
-          {unit !== null && (
-            <AppText variant="small" color="textSecondary">
-              {unit}
-            </AppText>
-          )}
-        </View>
+    <Card
+      {...revealProps}
+      style={[styles.card, hasNextStep && styles.joinedTop, hasPreviousStep && styles.joinedBottom]}
+    >
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={(event) => {
+          requestReveal(event);
+          onToggle(record.id);
+        }}
+        style={styles.summary}
+      >
+        <RollSummary
+          record={record}
+          entries={entries}
+          timeText={timeText}
+          isExpanded={isExpanded}
+        />
       </Touchable>
       {isExpanded && (
         <View style={styles.expansion}>
-          <ResultDice result={result} />
-          <AppText variant="caption" color="textSecondary">
-            <BreakdownText
-              text={fitBreakdown({ results: [result], preset: null }, MAX_BREAKDOWN_LENGTH)}
-            />
-          </AppText>
-          <View style={styles.actions}>
+          {entries.length === 1 ? (
+            <EntryValues entry={entries[0]} />
+          ) : (
+            entries.map((entry, index) => <Repetition key={roll[index].id} entry={entry} />)
+          )}
+          <View ref={actionsRef} collapsable={false} style={styles.actions}>
             <Button
               variant="accent"
               icon="refresh"
-              label={repetition ? `Re-roll all ${repetition.count}` : 'Re-roll'}
+              label={record.repetition ? `Re-roll all ${record.repetition.count}` : 'Re-roll'}
               onPress={() => onReroll(record)}
               style={styles.action}
             />
@@ -105,7 +95,7 @@ export function HistoryRow({ record, isExpanded, onToggle, onReroll }: HistoryRo
               variant="danger"
               icon="trash-outline"
               label="Delete"
-              onPress={() => deleteRollRecord(record.id)}
+              onPress={() => deleteRollRecords(roll.map(({ id }) => id))}
               style={styles.action}
             />
           </View>
@@ -115,8 +105,18 @@ export function HistoryRow({ record, isExpanded, onToggle, onReroll }: HistoryRo
   );
 }
 
+/** Grouping creates a new `roll` array for every row whenever any record changes. */
+export const HistoryRow = memo(
+  RollRow,
+  ({ roll: previousRoll, ...previousProps }, { roll, ...props }) =>
+    shallow(previousRoll, roll) && shallow(previousProps, props),
+);
+
 const styles = StyleSheet.create({
-  row: {
+  card: { marginBottom: 8 },
+  joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { marginBottom: -1, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -124,17 +124,10 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADII.medium,
   },
-  description: { flex: 1, gap: 2 },
-  userText: { alignSelf: 'flex-start' },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    rowGap: 4,
-  },
-  total: { alignItems: 'flex-end' },
   expansion: { gap: 12, paddingHorizontal: 16, paddingBottom: 12 },
+  repetition: { gap: 4, paddingTop: 8, borderTopWidth: 1 },
+  repetitionHeader: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  repetitionOutcome: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1 },
 });

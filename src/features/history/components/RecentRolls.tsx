@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SectionHeading } from '@/components';
 import type { RollRecord } from '@/core';
 import { useRollRecords, useStageState } from '@/data';
-import { TEXT_SEPARATOR } from '@/features/results/logic/rollText';
+import { formatRollName, TEXT_SEPARATOR } from '@/features/results';
 import { RADII } from '@/theme';
 
 const ROW_HEIGHT = 40;
 
 function RecentRoll({ record }: { record: RollRecord }) {
-  const { presetName, formula, outcomeLabel, total } = record;
+  const { formula, outcomeLabel, total, adjustedTotal = total } = record;
   return (
     <View accessible style={styles.row}>
       <AppText color="textSecondary" numberOfLines={1} style={styles.description}>
-        {[presetName ?? formula, outcomeLabel].filter(Boolean).join(TEXT_SEPARATOR)}
+        {[formatRollName(record) ?? formula, outcomeLabel].filter(Boolean).join(TEXT_SEPARATOR)}
       </AppText>
-      <AppText variant="heading">{total}</AppText>
+      <AppText variant="heading">{adjustedTotal}</AppText>
     </View>
   );
 }
@@ -26,7 +26,7 @@ export function RecentRolls() {
   const [rowCount, setRowCount] = useState(0);
   // A roll is recorded at the tap, but its total must not show before the dice land.
   const hiddenCount = useStageState(({ roll, isRolling }) =>
-    roll && isRolling ? roll.results.length : 0,
+    roll && isRolling ? roll.entries.length : 0,
   );
   const records = useRollRecords().slice(hiddenCount, hiddenCount + rowCount);
   return (
