@@ -18,11 +18,11 @@ export function SectionHeading({ title }: { title: string }) {
   );
 }
 
-/** A heading over a card of rows. */
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+/** A card of rows, under an optional heading. */
+export function Section({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
-      <SectionHeading title={title} />
+      {title !== undefined && <SectionHeading title={title} />}
       <Card style={styles.card}>{children}</Card>
     </View>
   );

@@ -1,16 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
-import { preloadLazyComponents } from '@/components';
-import { CustomDiceScreen } from '@/screens/CustomDiceScreen';
-import { FairnessScreen } from '@/screens/FairnessScreen';
-import { HistoryScreen } from '@/screens/HistoryScreen';
-import { PresetsScreen } from '@/screens/PresetsScreen';
+import { createLazyComponent, preloadLazyComponents } from '@/components';
 import { RollScreen } from '@/screens/RollScreen';
-import type { StackRoutes, TabRoutes } from '@/screens/routes';
-import { SettingsScreen } from '@/screens/SettingsScreen';
+import {
+  useAppNavigation,
+  type StackedScreenProps,
+  type StackRoutes,
+  type TabRoutes,
+} from '@/screens/routes';
 
 import { TabBar } from './TabBar';
 
@@ -20,7 +20,37 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Every screen draws its own header. */
 const SCREEN_OPTIONS = { headerShown: false };
 
-// With inline requires, `getComponent` defers a screen's modules until it is opened.
+function createStackedScreen(importScreen: () => Promise<ComponentType<StackedScreenProps>>) {
+  const LazyScreen = createLazyComponent(importScreen);
+  return function StackedScreen() {
+    const navigation = useAppNavigation();
+    // A screen that is sliding out still takes taps.
+    const closeScreen = () => {
+      if (navigation.isFocused()) navigation.goBack();
+    };
+    return <LazyScreen onClose={closeScreen} />;
+  };
+}
+
+const HistoryScreen = createLazyComponent(() =>
+  import('@/screens/HistoryScreen').then((module) => module.HistoryScreen),
+);
+const SettingsScreen = createLazyComponent(() =>
+  import('@/screens/SettingsScreen').then((module) => module.SettingsScreen),
+);
+const CustomDiceScreen = createStackedScreen(() =>
+  import('@/screens/CustomDiceScreen').then((module) => module.CustomDiceScreen),
+);
+const PresetsScreen = createStackedScreen(() =>
+  import('@/screens/PresetsScreen').then((module) => module.PresetsScreen),
+);
+const FairnessScreen = createStackedScreen(() =>
+  import('@/screens/FairnessScreen').then((module) => module.FairnessScreen),
+);
+const HowToScreen = createStackedScreen(() =>
+  import('@/screens/HowToScreen').then((module) => module.HowToScreen),
+);
+
 function TabNavigator() {
   useEffect(() => {
     const timeoutId = setTimeout(preloadLazyComponents);
@@ -34,8 +64,8 @@ function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Roll" component={RollScreen} />
-      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -44,9 +74,10 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="CustomDice" getComponent={() => CustomDiceScreen} />
-      <Stack.Screen name="Presets" getComponent={() => PresetsScreen} />
-      <Stack.Screen name="Fairness" getComponent={() => FairnessScreen} />
+      <Stack.Screen name="CustomDice" component={CustomDiceScreen} />
+      <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen name="Fairness" component={FairnessScreen} />
+      <Stack.Screen name="HowTo" component={HowToScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,12 +1,11 @@
 import { ScreenFrame } from '@/components';
 import { CustomDiceManager } from '@/features/customDice';
 
-import { useAppNavigation } from './routes';
+import type { StackedScreenProps } from './routes';
 
-export function CustomDiceScreen() {
-  const navigation = useAppNavigation();
+export function CustomDiceScreen({ onClose }: StackedScreenProps) {
   return (
-    <ScreenFrame title="Custom dice" onBack={() => navigation.goBack()}>
+    <ScreenFrame title="Custom dice" onBack={onClose}>
       <CustomDiceManager />
     </ScreenFrame>
   );

@@ -1,12 +1,11 @@
 import { ScreenFrame } from '@/components';
 import { FairnessReport } from '@/features/fairness';
 
-import { useAppNavigation } from './routes';
+import type { StackedScreenProps } from './routes';
 
-export function FairnessScreen() {
-  const navigation = useAppNavigation();
+export function FairnessScreen({ onClose }: StackedScreenProps) {
   return (
-    <ScreenFrame title="Fairness" onBack={() => navigation.goBack()}>
+    <ScreenFrame title="Fairness" onBack={onClose}>
       <FairnessReport />
     </ScreenFrame>
   );

@@ -1,12 +1,11 @@
 import { ScreenFrame } from '@/components';
 import { PresetManager } from '@/features/presets';
 
-import { useAppNavigation } from './routes';
+import type { StackedScreenProps } from './routes';
 
-export function PresetsScreen() {
-  const navigation = useAppNavigation();
+export function PresetsScreen({ onClose }: StackedScreenProps) {
   return (
-    <ScreenFrame title="Saved rolls" onBack={() => navigation.goBack()}>
+    <ScreenFrame title="Saved rolls" onBack={onClose}>
       <PresetManager />
     </ScreenFrame>
   );

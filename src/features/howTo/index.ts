@@ -1,0 +1,1 @@
+export { HowToGuide } from './HowToGuide';
