@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { addDice, getButton, openApp, readStoredRecords } from './support/app';
+import { createPlainHistory } from '@test/recordFactories';
+
+import { addDice, getButton, openApp, openTab, readStoredRecords } from './support/app';
 import { expect, test } from './support/test';
 
 const MAX_TAB_COUNT = 80;
@@ -63,4 +65,44 @@ test('the main jobs work by keyboard alone', async ({ page }) => {
     '1d20 (dis)',
     '1d12',
   ]);
+});
+
+test('arrow keys move the selection and the focus round a radio group', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'System' }).focus();
+  for (const [key, name] of [
+    ['ArrowRight', 'Light'],
+    ['ArrowDown', 'Dark'],
+    ['ArrowUp', 'Light'],
+    ['ArrowLeft', 'System'],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(page.getByRole('radio', { name, checked: true })).toBeFocused();
+  }
+});
+
+test('the focus moves to a control when its own is removed, disabled or hidden', async ({
+  page,
+}) => {
+  await openApp(page, { settings: { animation: false }, rolls: createPlainHistory('roll', 2) });
+  const focusedButton = page.getByRole('button', { disabled: false }).and(page.locator(':focus'));
+  await addDice(page, [6]);
+  await page.getByTestId('clear-pool-button').press('Enter');
+  await expect(focusedButton).toBeVisible();
+  await page.getByTestId('quick-roll-die-20').press('Enter');
+  await expect(focusedButton).toBeVisible();
+  await getButton(page, 'Custom dice').press('Enter');
+  await expect(getButton(page, 'Back')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, 'Custom dice')).toBeFocused();
+
+  await openTab(page, 'History');
+  await getButton(page, /^1d20/).press('Enter');
+  await getButton(page, 'Delete').press('Enter');
+  await expect(getButton(page, /^1d6/).first()).toBeFocused();
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Re-roll').press('Enter');
+  await expect(page.getByTestId('roll-button')).toBeVisible();
+  await expect(focusedButton).toBeVisible();
 });

@@ -33,7 +33,7 @@ export function ModalFrame({ label, onClose, alignment, children }: ModalFramePr
         }}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+      <KeyboardAvoidingView testID="keyboard-frame" behavior="padding" style={styles.passThrough}>
         <View style={[styles.passThrough, insetStyle, { justifyContent: alignment }]}>
           {children}
         </View>

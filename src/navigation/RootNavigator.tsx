@@ -12,6 +12,7 @@ import {
   type TabRoutes,
 } from '@/screens/routes';
 
+import { ScreenTheme } from './ScreenTheme';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -61,6 +62,7 @@ function TabNavigator() {
       // Android destroys the GL context of a detached view.
       detachInactiveScreens={Platform.OS !== 'android'}
       screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <ScreenTheme>{children}</ScreenTheme>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Roll" component={RollScreen} />
