@@ -23,6 +23,7 @@ export { findPoolError as findPoolFault } from './poolValidation';
 export * from './roll';
 export * from './rollTiming';
 export * from './rules';
+export { getMaxDieValue } from './ruleValidation';
 export * from './sampling';
 export * from './selection';
 export * from './totalRange';

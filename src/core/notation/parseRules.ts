@@ -180,6 +180,11 @@ const SYNTAX_BY_KEYWORD = new Map(
   ),
 );
 
+/** Returns the rule that the token `keyword` starts, if any. */
+export function getRuleName(keyword: string): RuleName | undefined {
+  return SYNTAX_BY_KEYWORD.get(keyword)?.name;
+}
+
 function setRule<Name extends RuleName>(rules: GroupRules, name: Name, value: GroupRules[Name]) {
   rules[name] = value;
 }

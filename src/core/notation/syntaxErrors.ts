@@ -36,7 +36,6 @@ export function createUnclosedBracketError(
     'incomplete',
     `Close the “${text[startIndex]}” with a “${closingBracket}”.`,
     range,
-    [text + closingBracket],
   );
 }
 

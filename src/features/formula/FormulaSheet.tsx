@@ -1,32 +1,35 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Sheet } from '@/components';
-import { splitRepeatPrefix, type Pool } from '@/core';
+import { formatFormula, type Pool, type Variable } from '@/core';
 import { useLayoutMode } from '@/theme';
 
-import { FormulaFeedback } from './components/FormulaFeedback';
-import { FormulaField } from './components/FormulaField';
-import { FormulaStrip } from './components/FormulaStrip';
-import { Keypad } from './components/Keypad';
-import { RepeatCountStepper } from './components/RepeatCountStepper';
-import { useFormulaDraft } from './hooks/useFormulaDraft';
-import { selectStripContent } from './logic/selectStripContent';
-import { createTextState, deleteBackward, insertKey } from './logic/textEdits';
+import { DraftStrip } from './components/DraftStrip';
+import { FormulaEditor } from './FormulaEditor';
+import { useFormulaDraft, type DraftText, type SubmittedFormula } from './hooks/useFormulaDraft';
+
+/** The text of a dismissed sheet, by the pool that it was opened on. */
+const dismissedTexts = new WeakMap<Pool, DraftText>();
+
+/** `formula` keeps the variables that `pool` has resolved. */
+type FormulaAction = (pool: Pool, formula: string) => void;
 
 interface FormulaSheetProps {
   pool: Pool;
   /** Distinct, newest first. */
   recentFormulas: readonly string[];
+  variables?: readonly Variable[];
   onLoad: (pool: Pool) => void;
   onRoll: (pool: Pool) => void;
-  onSave: (pool: Pool) => void;
+  onSave: FormulaAction;
   onClose: () => void;
 }
 
 export function FormulaSheet({
   pool,
   recentFormulas,
+  variables,
   onLoad,
   onRoll,
   onSave,
@@ -34,50 +37,53 @@ export function FormulaSheet({
 }: FormulaSheetProps) {
   const { isCompact, isSplit } = useLayoutMode();
   const isLandscapePhone = isCompact && isSplit;
-  const [usesSystemKeyboard, setUsesSystemKeyboard] = useState(false);
-  const draft = useFormulaDraft(pool);
-  const { text, result, isErrorRevealed, applyEdit, submitPool } = draft;
+  const draft = useFormulaDraft(pool.groups.length > 0 ? formatFormula(pool) : '', {
+    variables,
+    isInitiallySelected: true,
+    restoredText: dismissedTexts.get(pool),
+  });
+  // A choice of reading completes the action that asked for it.
+  const requestedAction = useRef<FormulaAction>(onRoll);
 
+  const completeAction = (submitted: SubmittedFormula) => {
+    dismissedTexts.delete(pool);
+    requestedAction.current(submitted.pool, submitted.formula);
+  };
+  const requestAction = (action: FormulaAction) => {
+    requestedAction.current = action;
+    const submitted = draft.submit();
+    if (submitted) completeAction(submitted);
+  };
+  const handleRoll = () => requestAction((typedPool) => onRoll(typedPool));
   const handleClose = () => {
-    draft.retainText();
+    if (draft.text.trim()) dismissedTexts.set(pool, { text: draft.text, isTyped: draft.isTyped });
+    else dismissedTexts.delete(pool);
     onClose();
   };
-  const handleKeyboardToggle = () => {
-    setUsesSystemKeyboard(!usesSystemKeyboard);
-    applyEdit((current) => createTextState(current.text));
-  };
-
-  const stripContent = selectStripContent(result, recentFormulas);
-  const strip = (
-    <FormulaStrip
-      {...stripContent}
-      isFullWidth={!isLandscapePhone}
-      onSelect={(formula) => applyEdit(() => createTextState(formula))}
-    >
-      {stripContent.variant !== 'suggestion' && (
-        <RepeatCountStepper
-          repeatCount={splitRepeatPrefix(text).repeatCount}
-          onChange={draft.setRepeatCount}
-        />
-      )}
-    </FormulaStrip>
-  );
 
   const footer = (
     <>
-      {isLandscapePhone && <View style={styles.column}>{strip}</View>}
+      {isLandscapePhone && (
+        <View style={styles.strip}>
+          <DraftStrip draft={draft} recentFormulas={recentFormulas} showsKeys />
+        </View>
+      )}
       <IconButton
         icon="bookmark-outline"
         label="Save this roll"
         // The regular control panel has its own button with this test ID.
         testID={isCompact ? 'save-preset-button' : undefined}
-        onPress={() => submitPool(onSave)}
+        onPress={() => requestAction(onSave)}
       />
-      <Button label="Load" aria-label="Load without rolling" onPress={() => submitPool(onLoad)} />
+      <Button
+        label="Load"
+        aria-label="Load without rolling"
+        onPress={() => requestAction((typedPool) => onLoad(typedPool))}
+      />
       <Button
         label="Roll"
         variant="primary"
-        onPress={() => submitPool(onRoll)}
+        onPress={handleRoll}
         style={isLandscapePhone ? styles.landscapeRollButton : styles.rollButton}
       />
     </>
@@ -85,43 +91,24 @@ export function FormulaSheet({
 
   return (
     <Sheet title="Type a formula" onClose={handleClose} footer={footer}>
-      <View style={isCompact ? styles.compactBody : styles.body}>
-        <View style={isLandscapePhone ? styles.columns : styles.compactBody}>
-          <View style={isLandscapePhone && styles.column}>
-            <FormulaField
-              text={text}
-              requestedSelection={draft.requestedSelection}
-              preservesFocus={draft.preservesFocus}
-              isInvalid={isErrorRevealed}
-              usesSystemKeyboard={usesSystemKeyboard}
-              onChangeText={draft.setText}
-              onSelectionChange={draft.setSelection}
-              onSubmit={() => submitPool(onRoll)}
-              onToggleKeyboard={handleKeyboardToggle}
-            />
-          </View>
-          <View style={isLandscapePhone && styles.column}>
-            <FormulaFeedback text={text} result={result} isErrorRevealed={isErrorRevealed} />
-          </View>
-        </View>
-        {!isLandscapePhone && strip}
-        {!usesSystemKeyboard && (
-          <Keypad
-            layout={isLandscapePhone ? 'landscape' : 'portrait'}
-            onInsert={(key) => applyEdit((current) => insertKey(current, key))}
-            onDelete={() => applyEdit(deleteBackward)}
-          />
-        )}
-      </View>
+      <FormulaEditor
+        draft={draft}
+        label="Formula"
+        isLabelHidden
+        testID="formula-input"
+        autoFocus
+        isKeypadVisible
+        recentFormulas={recentFormulas}
+        isStripHidden={isLandscapePhone}
+        onSubmit={handleRoll}
+        onSelectReading={completeAction}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: 8 },
-  compactBody: { gap: 4 },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  column: { flex: 1 },
+  strip: { flex: 1 },
   rollButton: { flexGrow: 1 },
   landscapeRollButton: { minWidth: 96 },
 });

@@ -1,4 +1,11 @@
-export * from './FormulaSheet';
-export * from './GroupSheet';
+import { createLazyComponent } from '@/components';
+
 export { FormulaStrip } from './components/FormulaStrip';
+export { useFormulaDraft, type FormulaDraft } from './hooks/useFormulaDraft';
 export { describePool } from './logic/describePool';
+
+const importEditors = () => import('./editors');
+
+export const FormulaEditor = createLazyComponent(async () => (await importEditors()).FormulaEditor);
+export const FormulaSheet = createLazyComponent(async () => (await importEditors()).FormulaSheet);
+export const GroupSheet = createLazyComponent(async () => (await importEditors()).GroupSheet);

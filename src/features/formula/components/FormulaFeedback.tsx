@@ -1,11 +1,12 @@
-import { Text } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
-import { AppText, ErrorText } from '@/components';
-import type { ParseResult, TextRange } from '@/core';
+import { AppText, ErrorText, LiveText, ScrollCueFrame } from '@/components';
+import type { TextRange } from '@/core';
 import { useLayoutMode, useTheme } from '@/theme';
 
+import type { FormulaDraft } from '../hooks/useFormulaDraft';
 import { describePool } from '../logic/describePool';
-import { FeedbackScrollView } from './FeedbackScrollView';
 
 /** Code points shown before the marked range, so that the range starts within one line. */
 const MAX_CONTEXT_LENGTH = 16;
@@ -32,31 +33,52 @@ function MarkedExcerpt({ text, range }: { text: string; range: TextRange }) {
 }
 
 interface FormulaFeedbackProps {
-  text: string;
-  result: ParseResult;
-  /** False shows an error as a neutral hint. */
-  isErrorRevealed: boolean;
+  draft: FormulaDraft;
+  /** Reserves three lines, so that a keypad below never moves. */
+  hasFixedHeight: boolean;
 }
 
-/** The reading of a formula, or its error. The height is reserved, so the keypad never moves. */
-export function FormulaFeedback({ text, result, isErrorRevealed }: FormulaFeedbackProps) {
+/** The reading of a formula, or its error, which is a neutral hint until it is revealed. */
+export function FormulaFeedback({ draft, hasFixedHeight }: FormulaFeedbackProps) {
+  const { text, result, isErrorRevealed, isAddend } = draft;
   const { isCompact, fontScale } = useLayoutMode();
+  const scrollRef = useRef<ScrollView>(null);
+  const content =
+    !result.ok && isErrorRevealed ? (
+      <>
+        {text.trim() !== '' && <MarkedExcerpt text={text} range={result.error} />}
+        <ErrorText>{result.error.message}</ErrorText>
+      </>
+    ) : (
+      <LiveText
+        variant={isCompact || !hasFixedHeight ? 'caption' : 'body'}
+        color={result.ok && hasFixedHeight ? 'textPrimary' : 'textSecondary'}
+      >
+        {result.ok ? describePool(result.pool, isAddend ? 'Add' : 'Roll') : result.error.message}
+      </LiveText>
+    );
+  if (!hasFixedHeight) return <View style={styles.content}>{content}</View>;
   return (
-    <FeedbackScrollView height={(isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale}>
-      {!result.ok && isErrorRevealed ? (
-        <>
-          {text.trim() !== '' && <MarkedExcerpt text={text} range={result.error} />}
-          <ErrorText>{result.error.message}</ErrorText>
-        </>
-      ) : (
-        <AppText
-          aria-live="polite"
-          variant={isCompact ? 'caption' : 'body'}
-          color={result.ok ? 'textPrimary' : 'textSecondary'}
+    <ScrollCueFrame
+      isVertical
+      style={{ height: (isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale }}
+      onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
+    >
+      {(scrollProps) => (
+        <ScrollView
+          {...scrollProps}
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={styles.content}
         >
-          {result.ok ? describePool(result.pool) : result.error.message}
-        </AppText>
+          {content}
+        </ScrollView>
       )}
-    </FeedbackScrollView>
+    </ScrollCueFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: 2, paddingHorizontal: 4 },
+});

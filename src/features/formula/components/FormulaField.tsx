@@ -1,81 +1,108 @@
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type BlurEvent, type TextInput } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type BlurEvent,
+  type TextInput,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 
 import { AppText, Icon, ThemedTextInput, Touchable } from '@/components';
-import { FONT_FAMILIES, RADII, useTheme } from '@/theme';
+import { FONT_FAMILIES, RADII, useLayoutMode, useTheme } from '@/theme';
 
-import type { TextSelection } from '../logic/textEdits';
+import type { FormulaDraft } from '../hooks/useFormulaDraft';
 
 interface FormulaFieldProps {
-  text: string;
-  /** Each new value moves the selection and, unless `preservesFocus`, focuses the field. */
-  requestedSelection: TextSelection | undefined;
-  preservesFocus: boolean;
-  isInvalid: boolean;
+  draft: FormulaDraft;
+  label: string;
+  placeholder?: string;
+  testID?: string;
+  autoFocus: boolean;
+  isActive: boolean;
+  /** Android and browsers apply this only when a field takes the focus, so a change needs a remount. */
   usesSystemKeyboard: boolean;
-  onChangeText: (text: string) => void;
-  onSelectionChange: (selection: TextSelection) => void;
-  onSubmit: () => void;
+  onFocus?: () => void;
+  onSubmit?: () => void;
   onToggleKeyboard: () => void;
 }
 
 export function FormulaField({
-  text,
-  requestedSelection,
-  preservesFocus,
-  isInvalid,
+  draft,
+  label,
+  placeholder = 'e.g. 2d6 + 3',
+  testID,
+  autoFocus,
+  isActive,
   usesSystemKeyboard,
-  onChangeText,
-  onSelectionChange,
+  onFocus,
   onSubmit,
   onToggleKeyboard,
 }: FormulaFieldProps) {
+  const { text, requestedSelection, preservesFocus, isErrorRevealed, setSelection } = draft;
   const { colors } = useTheme();
+  const { isCompact, fontScale } = useLayoutMode();
   const inputRef = useRef<TextInput>(null);
-  const borderColor = isInvalid ? colors.danger : colors.accent;
+  const validBorderColor = isActive ? colors.accent : colors.borderStrong;
+  const borderColor = isErrorRevealed ? colors.danger : validBorderColor;
+  const maxHeight =
+    (isCompact ? 2 : 4) * LINE_HEIGHT * fontScale + 2 * (VERTICAL_PADDING + BORDER_WIDTH);
 
+  // On mount `autoFocus` applies instead: Android ignores a request before the view is attached.
+  const [mountSelection] = useState(requestedSelection);
   useEffect(() => {
-    if (requestedSelection && !preservesFocus) inputRef.current?.focus();
-  }, [requestedSelection, preservesFocus]);
+    if (requestedSelection && requestedSelection !== mountSelection && !preservesFocus)
+      inputRef.current?.focus();
+  }, [requestedSelection, mountSelection, preservesFocus]);
 
   // React DOM reports no selection change after a paste or a drag of the caret by touch. A keypad
   // press blurs a browser's field first, so the selection is read from the element then.
   const handleBlur = ({ target }: BlurEvent) => {
     const { selectionStart: start, selectionEnd: end } =
-      target as unknown as Partial<HTMLInputElement>;
-    if (typeof start === 'number' && typeof end === 'number') onSelectionChange({ start, end });
+      target as unknown as Partial<HTMLTextAreaElement>;
+    if (typeof start === 'number' && typeof end === 'number') setSelection({ start, end });
+  };
+
+  // react-native-web lacks `submitBehavior`, and would insert a line break.
+  const handleWebKeyPress = (event: TextInputKeyPressEvent) => {
+    const { key, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+    if (key !== 'Enter' || isComposing) return;
+    event.preventDefault();
+    onSubmit?.();
   };
 
   return (
     <View>
       <ThemedTextInput
-        // Android and browsers apply `inputMode` only when a field takes the focus.
-        key={String(usesSystemKeyboard)}
         ref={inputRef}
-        testID="formula-input"
-        aria-label="Formula"
-        aria-invalid={isInvalid}
-        placeholder="e.g. 2d6 + 3"
+        testID={testID}
+        aria-label={label}
+        aria-invalid={isErrorRevealed}
+        placeholder={placeholder}
+        multiline
+        autoFocus={autoFocus}
         inputMode={usesSystemKeyboard ? 'text' : 'none'}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
-        // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web lacks `submitBehavior`.
-        blurOnSubmit={false}
+        submitBehavior="submit"
         value={text}
         selection={requestedSelection}
-        onChangeText={onChangeText}
-        onSelectionChange={(event) => onSelectionChange(event.nativeEvent.selection)}
+        onChangeText={draft.setTypedText}
+        onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
+        onFocus={onFocus}
         onBlur={handleBlur}
+        onKeyPress={Platform.OS === 'web' ? handleWebKeyPress : undefined}
         onSubmitEditing={onSubmit}
         style={[
           styles.input,
+          Platform.OS === 'web' && WEB_AUTO_HEIGHT_STYLE,
           text !== '' && styles.filledInput,
-          { backgroundColor: colors.background, borderColor, outlineColor: borderColor },
+          { maxHeight, backgroundColor: colors.background, borderColor, outlineColor: borderColor },
         ]}
       />
       <Touchable
-        aria-label={usesSystemKeyboard ? 'Use the dice keypad' : 'Use the keyboard'}
+        aria-label={usesSystemKeyboard ? 'Use the dice keypad' : 'ABC, use the keyboard'}
         onPress={onToggleKeyboard}
         style={styles.toggle}
       >
@@ -92,17 +119,24 @@ export function FormulaField({
 }
 
 const TOGGLE_WIDTH = 52;
+const LINE_HEIGHT = 24;
+const VERTICAL_PADDING = 9;
+/** Matches the web focus ring, which each keypad press removes and restores. */
+const BORDER_WIDTH = 2;
+/** A multiline field grows with its text on phones, and with this style in browsers. */
+const WEB_AUTO_HEIGHT_STYLE: object = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
   input: {
     minHeight: 46,
     paddingLeft: 14,
     paddingRight: TOGGLE_WIDTH,
-    paddingVertical: 4,
-    // Matches the web focus ring, which each keypad press removes and restores.
-    borderWidth: 2,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+    borderWidth: BORDER_WIDTH,
     borderRadius: RADII.small,
     fontSize: 19,
+    lineHeight: LINE_HEIGHT,
   },
   filledInput: { fontFamily: FONT_FAMILIES.bold },
   toggle: {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
-import { RADII } from '@/theme';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme';
 
 import { abbreviateFormulas } from '../logic/abbreviateFormulas';
 
@@ -62,7 +62,7 @@ export function FormulaStrip({
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'flex-start', gap: 8 },
+  content: { minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-start', gap: 8 },
   fullWidthScroller: { marginHorizontal: -16 },
   fullWidthContent: { paddingHorizontal: 16 },
   chip: {

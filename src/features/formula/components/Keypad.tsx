@@ -1,7 +1,15 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, RepeatButton, Touchable, useSurfaceStyle, type SurfaceKind } from '@/components';
+import {
+  AppText,
+  Icon,
+  KEEP_FOCUS_PROPS,
+  RepeatButton,
+  Touchable,
+  useSurfaceStyle,
+  type SurfaceKind,
+} from '@/components';
 import {
   FONT_FAMILIES,
   MIN_TOUCH_SIZE,
@@ -11,39 +19,77 @@ import {
   type TextVariant,
 } from '@/theme';
 
-import { BACKSPACE_TOKEN, getKeypadKey, KEYPAD_LAYOUTS, type KeypadKey } from '../logic/keypadKeys';
+import {
+  BACKSPACE_KEY_ID,
+  CONDITION_RULE_KEY_IDS,
+  getKeypadKey,
+  KEYPAD_LAYOUTS,
+  PAGE_KEY_ID,
+} from '../logic/keypadKeys';
+import { deleteBackward, insertKey, type KeyToken } from '../logic/textEdits';
+import type { TextState } from '../logic/textState';
 
-const KEY_APPEARANCES: Record<
-  KeypadKey['kind'],
-  { surface: SurfaceKind; variant: TextVariant; color: ColorRole }
-> = {
-  digit: { surface: 'surfaceRaised', variant: 'heading', color: 'textPrimary' },
-  sign: { surface: 'surfaceRaised', variant: 'heading', color: 'accent' },
+interface KeyAppearance {
+  surface: SurfaceKind;
+  variant: TextVariant;
+  color: ColorRole;
+}
+
+const OPERATOR_APPEARANCE: KeyAppearance = {
+  surface: 'surfaceRaised',
+  variant: 'heading',
+  color: 'accent',
+};
+const WORD_APPEARANCE: KeyAppearance = {
+  surface: 'surfaceRaised',
+  variant: 'captionStrong',
+  color: 'textPrimary',
+};
+
+const KEY_APPEARANCES: Partial<Record<KeyToken['kind'], KeyAppearance>> = {
+  number: { surface: 'surfaceRaised', variant: 'heading', color: 'textPrimary' },
   die: { surface: 'surfaceSelected', variant: 'button', color: 'accent' },
-  rule: { surface: 'surface', variant: 'button', color: 'textPrimary' },
   mode: { surface: 'surface', variant: 'button', color: 'textPrimary' },
+  sign: OPERATOR_APPEARANCE,
+  factor: OPERATOR_APPEARANCE,
+  open: OPERATOR_APPEARANCE,
+  close: OPERATOR_APPEARANCE,
 };
 
 /** The gap between keys is drawn inside their touch targets, so 6 columns fit in 320 pt. */
 const KEY_INSET = 2;
 const KEY_RADIUS = 12;
+const MAX_KEY_FONT_SCALE = 1.25;
 
-function KeyCell({ surface, children }: { surface: SurfaceKind; children: ReactNode }) {
+function KeyCell({
+  surface,
+  columnCount = 1,
+  children,
+}: {
+  surface: SurfaceKind;
+  columnCount?: number;
+  children: ReactNode;
+}) {
   return (
-    <View style={styles.cell}>
+    <View style={{ flex: columnCount }}>
       <View style={[styles.keyBackground, useSurfaceStyle(surface)]} />
       {children}
     </View>
   );
 }
 
-function TokenKey({ token, onInsert }: { token: string; onInsert: (key: KeypadKey) => void }) {
-  const { hasLargeText } = useLayoutMode();
-  const key = getKeypadKey(token);
-  const { surface, variant, color } = KEY_APPEARANCES[key.kind];
+interface TokenKeyProps {
+  keyId: string;
+  showsCaption: boolean;
+  onPress: (keyId: string) => void;
+}
+
+function TokenKey({ keyId, showsCaption, onPress }: TokenKeyProps) {
+  const { token, label, caption, accessibleName } = getKeypadKey(keyId);
+  const { surface, variant, color } = KEY_APPEARANCES[token.kind] ?? WORD_APPEARANCE;
   return (
     <KeyCell surface={surface}>
-      <Touchable aria-label={key.accessibleName} onPress={() => onInsert(key)} style={styles.key}>
+      <Touchable aria-label={accessibleName} onPress={() => onPress(keyId)} style={styles.key}>
         {({ pressed }) => (
           <>
             {pressed && <PressHighlight />}
@@ -51,14 +97,14 @@ function TokenKey({ token, onInsert }: { token: string; onInsert: (key: KeypadKe
               variant={variant}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
               adjustsFontSizeToFit
             >
-              {token === '-' ? '−' : token}
+              {label}
             </AppText>
-            {key.caption && !hasLargeText ? (
+            {caption && showsCaption ? (
               <AppText variant="small" color="textSecondary" style={styles.caption}>
-                {key.caption}
+                {caption}
               </AppText>
             ) : null}
           </>
@@ -75,34 +121,65 @@ function PressHighlight() {
 
 interface KeypadProps {
   layout: keyof typeof KEYPAD_LAYOUTS;
-  onInsert: (key: KeypadKey) => void;
-  onDelete: () => void;
+  onEdit: (edit: (current: TextState) => TextState) => void;
 }
 
-export function Keypad({ layout, onInsert, onDelete }: KeypadProps) {
-  const { isCompact } = useLayoutMode();
-  // The rows reserve their height, and the keys mount after the task that opens the sheet.
-  const areKeysMounted = useDeferredValue(true, false);
+/** Numbers, dice and operators are on the first page, and rules on the second. */
+export function Keypad({ layout, onEdit }: KeypadProps) {
+  const { isCompact, hasLargeText } = useLayoutMode();
+  const [showsRules, setShowsRules] = useState(false);
+
+  const handleKeyPress = (keyId: string) => {
+    onEdit((current) => insertKey(current, getKeypadKey(keyId).token));
+    if (!CONDITION_RULE_KEY_IDS.includes(keyId)) setShowsRules(false);
+  };
+
+  const renderKey = (keyId: string) => {
+    if (keyId === BACKSPACE_KEY_ID) {
+      return (
+        <KeyCell key={keyId} surface="surfaceRaised">
+          <RepeatButton
+            icon="backspace-outline"
+            label="Backspace"
+            color="accent"
+            onStep={() => onEdit(deleteBackward)}
+            style={styles.key}
+          />
+        </KeyCell>
+      );
+    }
+    if (keyId === PAGE_KEY_ID) {
+      return (
+        <KeyCell
+          key={keyId}
+          surface="surface"
+          columnCount={layout === 'portrait' && !showsRules ? 2 : 1}
+        >
+          <Touchable
+            {...KEEP_FOCUS_PROPS}
+            aria-label={showsRules ? 'Numbers' : 'Rules'}
+            onPress={() => setShowsRules(!showsRules)}
+            style={[styles.key, styles.pageKey]}
+          >
+            {showsRules && <Icon name="chevron-back" size={14} color="accent" />}
+            <AppText variant="button" color="accent" maxFontSizeMultiplier={1}>
+              {showsRules ? 'Numbers' : 'Rules'}
+            </AppText>
+            {!showsRules && <Icon name="chevron-forward" size={14} color="accent" />}
+          </Touchable>
+        </KeyCell>
+      );
+    }
+    return (
+      <TokenKey key={keyId} keyId={keyId} showsCaption={!hasLargeText} onPress={handleKeyPress} />
+    );
+  };
+
   return (
     <View role="group" aria-label="Dice keypad" style={styles.keypad}>
-      {KEYPAD_LAYOUTS[layout].map((tokens) => (
-        <View key={tokens[0]} style={[styles.row, !isCompact && styles.regularRow]}>
-          {areKeysMounted &&
-            tokens.map((token) =>
-              token === BACKSPACE_TOKEN ? (
-                <KeyCell key={token} surface="surfaceRaised">
-                  <RepeatButton
-                    icon="backspace-outline"
-                    label="Backspace"
-                    color="accent"
-                    onStep={onDelete}
-                    style={styles.key}
-                  />
-                </KeyCell>
-              ) : (
-                <TokenKey key={token} token={token} onInsert={onInsert} />
-              ),
-            )}
+      {KEYPAD_LAYOUTS[layout][showsRules ? 'rules' : 'terms'].map((keyIds, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, !isCompact && styles.regularRow]}>
+          {keyIds.map(renderKey)}
         </View>
       ))}
     </View>
@@ -113,8 +190,8 @@ const styles = StyleSheet.create({
   keypad: { marginHorizontal: -KEY_INSET },
   row: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
   regularRow: { minHeight: 52 },
-  cell: { flex: 1 },
   keyBackground: { position: 'absolute', inset: KEY_INSET, borderRadius: KEY_RADIUS },
   key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: KEY_RADIUS },
-  caption: { marginTop: -3, fontFamily: FONT_FAMILIES.medium, letterSpacing: -0.2 },
+  pageKey: { flexDirection: 'row' },
+  caption: { marginTop: -2, fontFamily: FONT_FAMILIES.medium, letterSpacing: -0.2 },
 });

@@ -1,40 +1,78 @@
 import { useEffect, useState } from 'react';
 
-import { formatFormula, parseNotation, type Pool } from '@/core';
+import {
+  formatNotation,
+  getVariableValues,
+  parseNotation,
+  parseTerms,
+  type Pool,
+  type Variable,
+} from '@/core';
+import { useCustomDice } from '@/data';
 
-import { replaceRepeatCount, type TextSelection, type TextState } from '../logic/textEdits';
+import { createTextState, type TextSelection, type TextState } from '../logic/textState';
 
 /** `1d1` is invalid on the way to `1d10`, so an error is a hint until typing pauses this long. */
 export const ERROR_DELAY_MS = 900;
 
-/** The text of a dismissed sheet, by the pool that it was opened on. */
-const dismissedTexts = new WeakMap<Pool, string>();
+export interface DraftText {
+  text: string;
+  /** True when the text came from a keyboard, so that its alternatives need a choice. */
+  isTyped?: boolean;
+}
 
-interface DraftState extends TextState {
+interface DraftState extends TextState, DraftText {
   /** Set by an edit from outside the field, and cleared once the field reports its selection. */
   requestedSelection?: TextSelection;
   /** True when `requestedSelection` must not take the focus from another control. */
   preservesFocus?: boolean;
-  isErrorRevealed?: boolean;
+  /** True when the error or the choice of readings is shown. */
+  isRevealed?: boolean;
 }
 
-function createInitialState(pool: Pool): DraftState {
-  const text = dismissedTexts.get(pool) ?? (pool.groups.length > 0 ? formatFormula(pool) : '');
-  const selection = { start: 0, end: text.length };
-  return { text, selection, requestedSelection: selection };
+interface FormulaDraftOptions {
+  variables?: readonly Variable[];
+  /** The text is added to other rolls, so it needs no dice. */
+  isAddend?: boolean;
+  /** Selects all of the text at first, so that a number or a die replaces it. */
+  isInitiallySelected?: boolean;
+  /** An earlier edit of the initial text to continue from. */
+  restoredText?: DraftText;
 }
 
-/** Holds the text being edited, which starts as the formula of `pool`. */
-export function useFormulaDraft(pool: Pool) {
-  const [state, setState] = useState(() => createInitialState(pool));
-  const { text } = state;
-  const result = parseNotation(text);
+export interface SubmittedFormula {
+  pool: Pool;
+  /** The text to store, which keeps its variables. */
+  formula: string;
+}
+
+/** Holds the text that a `FormulaEditor` edits. `initialText` never needs a choice of reading. */
+export function useFormulaDraft(
+  initialText: string,
+  { variables, isAddend = false, isInitiallySelected, restoredText }: FormulaDraftOptions = {},
+) {
+  const customDice = useCustomDice();
+  const [state, setState] = useState((): DraftState => {
+    const { text, isTyped } = restoredText ?? { text: initialText };
+    const selection = { start: isInitiallySelected ? 0 : text.length, end: text.length };
+    return { text, isTyped, selection, requestedSelection: selection };
+  });
+  const { text, isTyped = false, isRevealed = false } = state;
+  const parseText = (formula: string) =>
+    (isAddend ? parseTerms : parseNotation)(formula, {
+      variables: getVariableValues({ variables }),
+      customSides: customDice.map(({ sides }) => sides),
+    });
+  const result = parseText(text);
+  const isChanged = text !== initialText;
+  const needsChoice = result.ok && result.alternatives.length > 0 && isTyped && isChanged;
+  const pool = result.ok && !needsChoice ? result.pool : null;
   const hasDelayedError = !result.ok && !['incomplete', 'no-dice'].includes(result.error.code);
 
   useEffect(() => {
     if (!hasDelayedError) return;
     const timeoutId = setTimeout(
-      () => setState((current) => ({ ...current, isErrorRevealed: true })),
+      () => setState((current) => ({ ...current, isRevealed: true })),
       ERROR_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);
@@ -42,38 +80,47 @@ export function useFormulaDraft(pool: Pool) {
 
   return {
     text,
+    initialText,
+    variables,
+    isAddend,
+    isTyped,
+    isChanged,
     result,
+    /** Null while the text is invalid or needs a choice of reading. */
+    pool,
     requestedSelection: state.requestedSelection,
     preservesFocus: state.preservesFocus === true,
-    isErrorRevealed: !result.ok && state.isErrorRevealed === true,
+    isErrorRevealed: !result.ok && isRevealed,
+    isChoiceRevealed: needsChoice && isRevealed,
 
-    setText: (nextText: string) => setState(({ selection }) => ({ text: nextText, selection })),
-    setRepeatCount: (count: number) =>
-      setState((current) => {
-        const next = replaceRepeatCount(current, count);
-        return { ...next, requestedSelection: next.selection, preservesFocus: true };
-      }),
+    parseText,
+    setTypedText: (nextText: string) =>
+      setState(({ selection }) => ({ text: nextText, selection, isTyped: nextText !== '' })),
     setSelection: (selection: TextSelection) =>
       setState((current) => ({ ...current, selection, requestedSelection: undefined })),
-    /** Applies `edit`, then focuses the field at the resulting selection. */
-    applyEdit: (edit: (current: TextState) => TextState) =>
+    /** Applies `edit`, then focuses the field at the resulting selection unless `preservesFocus`. */
+    applyEdit: (edit: (current: TextState) => TextState & DraftText, preservesFocus?: boolean) =>
       setState((current) => {
         const next = edit(current);
-        return { ...next, requestedSelection: next.selection };
+        return {
+          isTyped: current.isTyped && next.text !== '',
+          ...next,
+          requestedSelection: { ...next.selection },
+          preservesFocus,
+        };
       }),
-    /** Passes the pool to `onValid`, or reveals the error. */
-    submitPool: (onValid: (parsedPool: Pool) => void) => {
-      if (result.ok) {
-        dismissedTexts.delete(pool);
-        onValid(result.pool);
-      } else {
-        setState({ ...state, isErrorRevealed: true });
-      }
+    /** Sets text that needs no choice of reading, and leaves the focus where it is. */
+    replaceText: (nextText: string) => {
+      const next = createTextState(nextText);
+      setState({ ...next, requestedSelection: next.selection, preservesFocus: true });
     },
-    /** Keeps the text for the next time that the sheet opens on the same pool. */
-    retainText: () => {
-      if (text.trim()) dismissedTexts.set(pool, text);
-      else dismissedTexts.delete(pool);
+    /** Returns null, and reveals the error or the choice of readings, unless `pool` is set. */
+    submit: (): SubmittedFormula | null => {
+      if (pool) return { pool, formula: formatNotation(text, pool) || text };
+      setState((current) => ({ ...current, isRevealed: true }));
+      return null;
     },
   };
 }
+
+export type FormulaDraft = ReturnType<typeof useFormulaDraft>;

@@ -1,29 +1,36 @@
+/** Applies keypad keys to the text of the field. */
 import { splitRepeatPrefix } from '@/core';
 
-import type { KeypadKey } from './keypadKeys';
+import { insertComparison, insertRule, insertTarget, toggleD20Mode } from './ruleEdits';
+import {
+  deleteToken,
+  insertCloseParenthesis,
+  insertDie,
+  insertDigit,
+  insertOpenParenthesis,
+  insertOperator,
+  insertValue,
+} from './termEdits';
+import { createTextState, type TextState } from './textState';
+import { hasKind, type Token, type TokenKind } from './tokens';
+import { createTokenState, formatTokenState, type TokenState } from './tokenState';
 
-export interface TextSelection {
-  start: number;
-  end: number;
-}
+const TOKEN_EDITS = {
+  number: insertDigit,
+  die: insertDie,
+  variable: insertValue,
+  sign: insertOperator,
+  factor: insertOperator,
+  open: insertOpenParenthesis,
+  close: insertCloseParenthesis,
+  rule: insertRule,
+  comparison: insertComparison,
+  mode: toggleD20Mode,
+  versus: insertTarget,
+} satisfies Partial<Record<TokenKind, (state: TokenState, key: Token) => TokenState>>;
 
-export interface TextState {
-  text: string;
-  selection: TextSelection;
-}
-
-/** A `d` with no sign, opening parenthesis or repeat marker after it. */
-const TRAILING_GROUP = /d[^+\-(x]*$/i;
-/** What one key inserts, or one code point. A die's sides are deleted digit by digit. */
-const TRAILING_TOKEN = /(?: *[+-]| *\(?(?:adv|dis)\)?|[kd][hl]|r[or]|min|df|[<>]=|[^]) *$/iu;
-
-/** A die, captured, and its success condition. A condition after a rule can belong to that rule. */
-const TRAILING_SUCCESS_CONDITION = /(d(?:\d+|%)) *[<>]?= *\d*$/i;
-const TRAILING_D20_MODE = / \((?:adv|dis)\)$/;
-
-/** Places the cursor between `before` and `after`. */
-export function createTextState(before: string, after = ''): TextState {
-  return { text: before + after, selection: { start: before.length, end: before.length } };
+export interface KeyToken extends Token {
+  kind: keyof typeof TOKEN_EDITS;
 }
 
 /** The body is the text after the repeat prefix. */
@@ -31,50 +38,60 @@ function getBodyStartIndex(text: string): number {
   return text.length - splitRepeatPrefix(text).body.length;
 }
 
-function appendToken(before: string, { token, kind }: KeypadKey): string {
-  if (kind === 'sign' && before.trim()) return `${before.trimEnd()} ${token} `;
-  // Without the sign, `2d6` and `d4` would join into the drop rule `2d6d4`.
-  if (kind === 'die' && TRAILING_GROUP.test(before)) return `${before.trimEnd()} + ${token}`;
-  if (token.endsWith('=')) return before.replace(TRAILING_SUCCESS_CONDITION, '$1') + token;
-  return before + token;
-}
-
-/**
- * Replaces the selection with the token of `key`. When all of the body is selected, a key that
- * cannot start a formula extends the text instead. A D20 mode always stays last.
- */
-export function insertKey({ text, selection }: TextState, key: KeypadKey): TextState {
-  const bodyStartIndex = getBodyStartIndex(text);
-  if (key.kind === 'mode') {
-    const sum = text.slice(bodyStartIndex).replace(TRAILING_D20_MODE, '').trimEnd();
-    return createTextState(`${text.slice(0, bodyStartIndex)}${sum || 'd20'} (${key.token})`);
+/** A key that can start a term replaces the selection. Any other key acts at the selection's end. */
+export function insertKey(textState: TextState, key: KeyToken): TextState {
+  const { text, selection } = textState;
+  const replacesSelection = hasKind(key, 'number', 'die', 'variable', 'open');
+  const start = replacesSelection ? selection.start : selection.end;
+  const state = createTokenState({ ...textState, selection: { ...selection, start } });
+  if (state.joinsDigits && hasKind(key, 'rule', 'comparison', 'mode', 'versus')) {
+    // These keys act elsewhere, so they must not split the number around the caret.
+    return insertKey(createTextState(text, selection.end + 1), key);
   }
-  const isBodySelected = selection.start <= bodyStartIndex && selection.end === text.length;
-  const extendsText = isBodySelected && key.kind !== 'digit' && key.kind !== 'die';
-  const before = extendsText ? text : text.slice(0, selection.start);
-  const d20Mode = TRAILING_D20_MODE.exec(before)?.[0] ?? '';
-  return createTextState(
-    appendToken(before.replace(TRAILING_D20_MODE, ''), key),
-    d20Mode + text.slice(selection.end),
-  );
+  if (hasKind(state.before.at(-1), 'mode')) {
+    state.after = [...state.before.slice(-1), ...state.after];
+    state.before = state.before.slice(0, -1);
+  }
+  const nextState = TOKEN_EDITS[key.kind](state, key);
+  if (nextState === state) return textState;
+  return formatTokenState({
+    ...nextState,
+    joinsDigits: key.kind === 'number' && /^\d/.test(text.slice(selection.end)),
+  });
 }
 
-/** Deletes the selection, or the token before the cursor. */
-export function deleteBackward({ text, selection: { start, end } }: TextState): TextState {
-  const before = text.slice(0, start);
-  return createTextState(
-    start < end ? before : before.replace(TRAILING_TOKEN, ''),
-    text.slice(end),
+/** Deletes the selection, or the token before the caret. A D20 mode goes with the last die. */
+export function deleteBackward(textState: TextState): TextState {
+  const { start, end } = textState.selection;
+  const state =
+    start < end ? createTokenState(textState) : deleteToken(createTokenState(textState));
+  const hasDice = [...state.before, ...state.after].some(({ kind }) => kind === 'die');
+  return formatTokenState(
+    hasDice ? state : { ...state, after: state.after.filter(({ kind }) => kind !== 'mode') },
   );
 }
 
 /** Rewrites the repeat prefix. The selection keeps its range within the body. */
-export function replaceRepeatCount({ text, selection }: TextState, repeatCount: number): TextState {
+export function replaceRepeatCount(
+  { text, selection, pending }: TextState,
+  repeatCount: number,
+): TextState {
   const bodyStartIndex = getBodyStartIndex(text);
   const prefix = repeatCount > 1 ? `${repeatCount}x ` : '';
   const mapIndex = (index: number) => prefix.length + Math.max(0, index - bodyStartIndex);
   return {
     text: prefix + text.slice(bodyStartIndex),
     selection: { start: mapIndex(selection.start), end: mapIndex(selection.end) },
+    pending: pending && { ...pending, caretIndex: mapIndex(pending.caretIndex) },
   };
+}
+
+/** Replaces `text` with `formula`. A repeat count that `initialText` did not have carries over. */
+export function replaceFormula(text: string, formula: string, initialText: string): TextState {
+  const { repeatCount } = splitRepeatPrefix(text);
+  const isRepeatNew = repeatCount > 1 && repeatCount !== splitRepeatPrefix(initialText).repeatCount;
+  const state = createTextState(formula);
+  return isRepeatNew && getBodyStartIndex(formula) === 0
+    ? replaceRepeatCount(state, repeatCount)
+    : state;
 }

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, Touchable, useSurfaceStyle } from '@/components';
+import type { Variable } from '@/core';
+import { RADII } from '@/theme';
+
+import { insertKey } from '../logic/textEdits';
+import type { TextState } from '../logic/textState';
+
+interface VariableKeysProps {
+  variables: readonly Variable[];
+  onEdit: (edit: (current: TextState) => TextState) => void;
+}
+
+/** One key per variable, for the parent's row. */
+export function VariableKeys({ variables, onEdit }: VariableKeysProps) {
+  const surfaceStyle = useSurfaceStyle('surfaceRaised');
+  return variables.map(({ name, value }) => (
+    <Touchable
+      key={name}
+      aria-label={`Stat ${name} ${value}`}
+      onPress={() =>
+        onEdit((current) =>
+          insertKey(current, { kind: 'variable', text: `@${name.toLowerCase()}` }),
+        )
+      }
+      style={[styles.key, surfaceStyle]}
+    >
+      <AppText variant="button" color="accent">
+        {name} <AppText color="textSecondary">{value}</AppText>
+      </AppText>
+    </Touchable>
+  ));
+}
+
+const styles = StyleSheet.create({
+  key: { justifyContent: 'center', paddingHorizontal: 14, borderRadius: RADII.pill },
+});
