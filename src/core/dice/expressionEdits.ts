@@ -10,7 +10,7 @@ import { isDiceSetMember } from './expressionValidation';
 import { listGroupInfo } from './groupInfo';
 import { normalizePool } from './normalizePool';
 import { scalePoolTotal } from './poolArithmetic';
-import type { Expression, Pool, Scaling, Selection, TargetComparison } from './types';
+import type { Expression, Pool, PoolGroup, Scaling, Selection, TargetComparison } from './types';
 
 export interface ConstantTarget {
   value: number;
@@ -34,16 +34,30 @@ export function setPoolTarget(pool: Pool, target: ConstantTarget | null): Pool {
   });
 }
 
-/** Sets or removes the label of a group. A label around a larger term changes as a whole. */
-export function setGroupLabel(pool: Pool, groupIndex: number, label: string | null): Pool {
-  const editedKind = listGroupInfo(pool)[groupIndex].label === null ? 'group' : 'label';
+/**
+ * Replaces a group, its sign included, and sets or removes its `label`. A label around a larger term
+ * changes as a whole.
+ */
+export function editGroup(
+  pool: Pool,
+  groupIndex: number,
+  replacement: PoolGroup,
+  label: string | null,
+): Pool {
+  const labelledKind = listGroupInfo(pool)[groupIndex].label === null ? 'group' : 'label';
+  const flipsSign = replacement.sign !== pool.groups[groupIndex].sign;
   const mapNode = (node: Expression): Expression => {
-    if (node.kind !== editedKind || !listGroupIndices(node).includes(groupIndex)) return node;
-    const operand = node.kind === 'label' ? node.operand : node;
-    return label === null ? operand : { kind: 'label', label, operand };
+    if (!listGroupIndices(node).includes(groupIndex)) return node;
+    let operand = node.kind === 'label' ? node.operand : node;
+    if (node.kind === 'group' && flipsSign)
+      operand = { kind: 'sum', terms: [{ sign: -1, operand }] };
+    return node.kind === labelledKind && label !== null
+      ? { kind: 'label', label, operand }
+      : operand;
   };
   return normalizePool({
     ...pool,
+    groups: pool.groups.map((group, index) => (index === groupIndex ? replacement : group)),
     expression: mapExpression(getPoolExpression(pool), mapNode),
     target: pool.target && {
       ...pool.target,
@@ -111,8 +125,9 @@ export function supportsPoolSelection(pool: Pool): boolean {
   );
 }
 
-/** Requires `supportsPoolSelection(pool)`. A null `selection` adds all dice up. */
+/** A null `selection` adds all dice up. Any other requires `supportsPoolSelection(pool)`. */
 export function setPoolSelection(pool: Pool, selection: Selection | null): Pool {
+  if (!selection && !getPoolSelection(pool)) return pool;
   const expression = mapUnscaledExpression(getPoolExpression(pool), (node) => ({
     kind: 'diceSet',
     members: node.kind === 'diceSet' ? node.members : listTerms(node).map((term) => term.operand),

@@ -6,13 +6,13 @@ import {
   computeTotalBounds,
   createD20Variation,
   doublePoolDice,
+  editGroup,
   findPoolError,
   formatFormula,
   multiplyPool,
   parseTerms,
   removeGroup,
   setGroupCount,
-  setGroupLabel,
   setPoolScaling,
   setPoolSelection,
   setPoolTarget,
@@ -74,8 +74,14 @@ test.each([
   ['(1d8 + 4)[slashing]', 0, 'cold', '(1d8 + 4)[cold]'],
   ['1d6 + (2d6 + 1)[fire]', 1, null, '3d6 + 1'],
   ['1d6 vs 2d10', 1, 'challenge', '1d6 vs 2d10[challenge]'],
-])('setGroupLabel maps %s, group %i and %p to %s', (formula, index, label, expectedFormula) => {
-  expectPool(setGroupLabel(parsePool(formula), index, label), expectedFormula);
+])('editGroup maps %s, group %i and label %p to %s', (formula, index, label, expectedFormula) => {
+  const pool = parsePool(formula);
+  expectPool(editGroup(pool, index, pool.groups[index], label), expectedFormula);
+});
+
+test('editGroup subtracts a group inside an expression', () => {
+  const pool = parsePool('(1d20 + 1d4[bane]) * 2');
+  expectPool(editGroup(pool, 1, { ...pool.groups[1], sign: -1 }, 'bane'), '(1d20 - 1d4[bane]) * 2');
 });
 
 test.each<[string, Selection | null, string]>([

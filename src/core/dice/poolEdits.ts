@@ -41,12 +41,6 @@ export function addDie(pool: Pool, kind: DieKind, dieId?: string): Pool {
   });
 }
 
-/** In a pool with an `expression`, the group keeps its sign. */
-export function replaceGroup(pool: Pool, groupIndex: number, replacement: PoolGroup): Pool {
-  const groups = pool.groups.map((group, index) => (index === groupIndex ? replacement : group));
-  return normalizePool({ ...pool, groups });
-}
-
 /** Also removes each part of the expression that has no dice left. A valid pool stays valid. */
 export function removeGroups(
   pool: Pool,
@@ -78,7 +72,9 @@ export function resizeGroup(group: PoolGroup, count: number): PoolGroup {
 
 /** A `count` below 1 removes the group. */
 export function setGroupCount(pool: Pool, groupIndex: number, count: number): Pool {
-  return count < 1
-    ? removeGroup(pool, groupIndex)
-    : replaceGroup(pool, groupIndex, resizeGroup(pool.groups[groupIndex], count));
+  if (count < 1) return removeGroup(pool, groupIndex);
+  const groups = pool.groups.map((group, index) =>
+    index === groupIndex ? resizeGroup(group, count) : group,
+  );
+  return normalizePool({ ...pool, groups });
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { EMPTY_POOL } from '@/core';
 import { parsePool } from '@test/parsePool';
@@ -11,7 +12,14 @@ jest.useFakeTimers();
 
 async function renderSheet(pool = EMPTY_POOL) {
   const handlers = { onLoad: jest.fn(), onRoll: jest.fn(), onSave: jest.fn(), onClose: jest.fn() };
-  await renderWithProviders(<FormulaSheet pool={pool} recentFormulas={['8d6']} {...handlers} />);
+  await renderWithProviders(
+    <FormulaSheet
+      pool={pool}
+      recentFormulas={['8d6']}
+      variables={[{ name: 'Str', value: 4 }]}
+      {...handlers}
+    />,
+  );
   return handlers;
 }
 
@@ -29,7 +37,7 @@ it('starts with the formula and the reading of the pool, without the system keyb
   expect(getInput()).toHaveProp('inputMode', 'none');
   expect(screen.getByText('Roll 4 D6 and keep the highest 3')).toBeOnTheScreen();
 
-  pressButtons('Use the keyboard');
+  pressButtons('ABC, use the keyboard');
   expect(getInput()).toHaveProp('inputMode', 'text');
   expect(screen.queryByLabelText('Dice keypad')).toBeNull();
 });
@@ -43,15 +51,63 @@ it('passes the typed pool to each action', async () => {
   const pool = parsePool('2d37 + 1');
   expect(onRoll.mock.calls).toEqual([[pool], [pool]]);
   expect(onLoad.mock.calls).toEqual([[pool]]);
-  expect(onSave.mock.calls).toEqual([[pool]]);
+  expect(onSave.mock.calls).toEqual([[pool, '2d37 + 1']]);
 });
 
 it('edits a recent formula at the cursor with the keypad and the repeat stepper', async () => {
   await renderSheet();
   pressButtons('Recent 8d6', 'Plus', '2');
   fireEvent(getInput(), 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
-  pressButtons('Increase repeat', 'Keep lowest', 'Backspace', 'Explode');
-  expect(getInput()).toHaveDisplayValue('2x 8d6! + 2');
+  pressButtons('Increase repeat', 'Rules', 'Reroll once ro', 'At most <=', '2');
+  expect(getInput()).toHaveDisplayValue('2x 8d6ro<=2 + 2');
+  expect(getInput()).toHaveProp('selection', { start: 11, end: 11 });
+});
+
+it('replaces a default number after the native field echoes the caret', async () => {
+  await renderSheet(parsePool('4d6 + 1'));
+  pressButtons('Rules', 'Keep highest kh');
+  for (const index of [10, 6]) {
+    fireEvent(getInput(), 'selectionChange', {
+      nativeEvent: { selection: { start: index, end: index } },
+    });
+  }
+  expect(getInput()).not.toHaveProp('selection');
+  pressButtons('3');
+  expect(getInput()).toHaveDisplayValue('4d6kh3 + 1');
+});
+
+it('focuses the field for the system keyboard, on Android only once it is attached', async () => {
+  await renderSheet();
+  await advancePastErrorDelay();
+  const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+  pressButtons('ABC, use the keyboard');
+  expect(focus).not.toHaveBeenCalled();
+  await advancePastErrorDelay();
+  expect(focus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(getInput()).toHaveProp('autoFocus', Platform.OS !== 'android');
+});
+
+it('resolves a stat key for the roll and keeps its name for saving', async () => {
+  const { onSave } = await renderSheet();
+  pressButtons('d20', 'Stat Str 4', 'Save this roll');
+  expect(onSave).toHaveBeenCalledWith(parsePool('1d20 + 4'), '1d20 + @str');
+});
+
+it('rolls typed text with alternatives only after a choice of reading', async () => {
+  const { onRoll } = await renderSheet();
+  fireEvent.changeText(getInput(), '3d6<=12');
+  pressButtons('Roll', 'Roll');
+  expect(onRoll).not.toHaveBeenCalled();
+  expect(screen.getByText('Roll 3 D6 and count successes on 12 or less')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Roll 3 D6, needing at most 12'));
+  expect(onRoll.mock.calls).toEqual([[parsePool('3d6 vs <=12')]]);
+});
+
+it('asks for no choice on unchanged text or on the output of the keypad', async () => {
+  const { onRoll } = await renderSheet(parsePool('3d6<=12'));
+  pressButtons('Roll', 'd any die', '6', '6', 'Roll');
+  expect(onRoll.mock.calls).toEqual([[parsePool('3d6<=12')], [parsePool('1d66')]]);
 });
 
 it('keeps the body selected when the repeat count changes', async () => {

@@ -30,7 +30,7 @@ async function renderSheet(formula: string, groupIndex = 0) {
 }
 
 function pressControls(...names: string[]) {
-  for (const name of names) fireEvent.press(screen.getByLabelText(name));
+  for (const name of names) fireEvent.press(screen.getByLabelText(new RegExp(`^${name}(,|$)`)));
 }
 
 function typeCount(text: string) {
@@ -41,11 +41,14 @@ it.each([
   ['4d6kh3', ['Keep or drop']],
   ['4d6kl2', ['Keep or drop', 'Lowest', 'Decrease keep the lowest']],
   ['4d6dh2dl1', ['Keep or drop', 'Drop', 'Both', 'Increase drop the highest']],
-  ['4d6!!>=5', ['Explode', 'Into the same die', 'Decrease explode on at least']],
+  ['4d6!!>=5', ['Explode', 'Same die', 'Decrease explode on at least']],
   ['4d6rr<=2', ['Reroll', 'Increase reroll on', '2 or less', 'Keep rerolling']],
   ['4d6rr>=6', ['Reroll', 'Keep rerolling', '1 or more']],
   ['-4d6min2', ['Minimum', 'Subtract']],
   ['4d6=5f=1', ['Count successes', 'Only 5', 'Count failures']],
+  ['4d6>=5ds=6', ['Count successes', 'Counts twice']],
+  ['4d6!o', ['Explode', 'Explode once']],
+  ['4d6 / 3', ['Multiply or divide', 'Divide', 'Increase divide by']],
   ['4d6', ['Count successes', 'Count failures', 'Count successes']],
 ])('builds %s', async (expectedFormula, controlNames) => {
   const { expectFormula } = await renderSheet('4d6');
@@ -92,5 +95,34 @@ it('refuses an impossible rule and names the cause', async () => {
 it('offers no rules for Fudge dice', async () => {
   await renderSheet('4dF');
   expect(screen.getByLabelText('Number of dice')).toHaveDisplayValue('4');
-  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByRole('switch', { name: /^Explode/ })).toBeNull();
+});
+
+it('keeps advantage when a rule is added, and says when it cannot', async () => {
+  const { expectFormula } = await renderSheet('1d20 + 5 (adv)');
+  pressControls('Minimum');
+  fireEvent.changeText(screen.getByLabelText('Raise lower rolls to'), '10');
+  expectFormula('2d20min10kh1 + 5');
+  pressControls('Minimum');
+  expectFormula('1d20 + 5 (adv)');
+  typeCount('2');
+  expectFormula('2d20 + 5');
+  expect(screen.getByRole('alert')).toHaveTextContent(/without advantage/);
+});
+
+it('names a group and keeps the best dice of the whole pool', async () => {
+  const { expectFormula } = await renderSheet('2d8 + 1d6 + 1', 1);
+  fireEvent.changeText(screen.getByLabelText('Name'), ' wild ');
+  pressControls('Keep the best or worst');
+  expectFormula('{2d8 + 1d6[wild]}kh2 + 1');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'a]b');
+  expect(screen.getByRole('alert')).toHaveTextContent(/can't contain/);
+  expectFormula('{2d8 + 1d6[wild]}kh2 + 1');
+});
+
+it('closes when its group was removed before it opened', async () => {
+  const { onChange, onClose } = await renderSheet('2d6', 1);
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(onChange).not.toHaveBeenCalled();
 });

@@ -7,8 +7,9 @@ import { RuleSection } from './RuleSection';
 import type { RuleEditorProps } from './types';
 
 const EXPLODE_MODE_OPTIONS = [
-  { value: 'separate', label: 'As an extra die' },
-  { value: 'compound', label: 'Into the same die' },
+  { value: 'separate', label: 'Extra dice' },
+  { value: 'compound', label: 'Same die' },
+  { value: 'once', label: 'Explode once' },
 ] as const;
 
 const REROLL_MODE_OPTIONS = [
@@ -42,7 +43,7 @@ export function ExplodeEditor({ group: { sides, rules }, onChange }: RuleEditorP
             onChange={(threshold) => onChange({ explode: { ...explode, threshold } })}
           />
           <SegmentedControl
-            label="Where the extra roll goes"
+            label="How dice explode"
             options={EXPLODE_MODE_OPTIONS}
             value={explode.mode}
             onChange={(mode) => onChange({ explode: { ...explode, mode } })}

@@ -1,38 +1,37 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ErrorText } from '@/components';
-import { EMPTY_POOL, formatFormula, type Pool, type PoolGroup } from '@/core';
+import { AppText, ErrorText, LiveText } from '@/components';
+import { formatFormula, type Pool } from '@/core';
 import { RADII, useLayoutMode, useTheme } from '@/theme';
 
 import { describePool } from '../logic/describePool';
 
 interface GroupSummaryProps {
   pool: Pool;
-  group: PoolGroup;
-  /** Replaces the reading of `group`. */
+  /** Replaces the reading of `pool`. */
   notice: string | null;
 }
 
 /** The resulting formula, pinned in the sheet's footer so that a notice is never scrolled away. */
-export function GroupSummary({ pool, group, notice }: GroupSummaryProps) {
+export function GroupSummary({ pool, notice }: GroupSummaryProps) {
   const { colors } = useTheme();
   const { isSplit, isCompact } = useLayoutMode();
   const layoutStyle = isCompact ? isSplit && styles.inline : styles.regular;
   return (
     <View style={[styles.summary, layoutStyle, { backgroundColor: colors.background }]}>
-      <AppText
-        aria-live="polite"
+      <LiveText
+        spokenText={describePool(pool)}
         variant="strong"
         color="accent"
         numberOfLines={3}
         style={styles.text}
       >
         {formatFormula(pool)}
-      </AppText>
+      </LiveText>
       {notice !== null && <ErrorText style={styles.text}>{notice}</ErrorText>}
       {notice === null && !isCompact && (
-        <AppText variant="caption" color="textSecondary" style={styles.text}>
-          {describePool({ ...EMPTY_POOL, groups: [group] })}
+        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
+          {describePool(pool)}
         </AppText>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IntegerStepper, SegmentedControl } from '@/components';
-import type { GroupRules } from '@/core';
+import { hasSelectionRule, NO_SELECTION, type Selection } from '@/core';
 import { useLayoutMode } from '@/theme';
 
 import { RuleSection } from './RuleSection';
@@ -33,70 +33,85 @@ const SELECTION_MODES: readonly SelectionMode[] = [
   { action: 'Drop', label: 'Both', ruleNames: ['dropHighest', 'dropLowest'] },
 ];
 
-const NO_SELECTION: GroupRules = {
-  keepHighest: undefined,
-  keepLowest: undefined,
-  dropHighest: undefined,
-  dropLowest: undefined,
-};
-
-function createModePatch({ ruleNames }: SelectionMode, amount: number | undefined): GroupRules {
+function createModePatch({ ruleNames }: SelectionMode, amount: number | undefined): Selection {
   return { ...NO_SELECTION, ...Object.fromEntries(ruleNames.map((name) => [name, amount])) };
 }
 
-export function SelectionEditor({ group: { count, rules }, onChange }: RuleEditorProps) {
+function createDefaultPatch(action: SelectionMode['action'], count: number): Selection {
+  return {
+    ...NO_SELECTION,
+    ...(action === 'Keep' ? { keepHighest: Math.max(1, count - 1) } : { dropLowest: 1 }),
+  };
+}
+
+interface SelectionSettingsProps {
+  count: number;
+  selection: Selection;
+  /** Takes alternative patches, in order of preference. */
+  onChange: (...patches: Selection[]) => void;
+}
+
+export function SelectionSettings({ count, selection, onChange }: SelectionSettingsProps) {
+  const { fontScale } = useLayoutMode();
   // The last match is the most specific one.
   const mode = SELECTION_MODES.findLast(({ ruleNames }) =>
-    ruleNames.every((name) => rules?.[name]),
+    ruleNames.every((name) => selection[name]),
   );
-  const defaultPatches = {
-    Keep: { ...NO_SELECTION, keepHighest: Math.max(1, count - 1) },
-    Drop: { ...NO_SELECTION, dropLowest: 1 },
-  };
-  const { fontScale } = useLayoutMode();
+  if (!mode) return null;
+  return (
+    <>
+      <View style={styles.row}>
+        <SegmentedControl
+          label="Keep or drop dice"
+          options={ACTION_OPTIONS}
+          value={mode.action}
+          onChange={(action) =>
+            onChange(action === mode.action ? {} : createDefaultPatch(action, count))
+          }
+          style={{ flexGrow: 1, flexBasis: 96 * fontScale }}
+        />
+        <SegmentedControl
+          label={`${mode.action} which dice`}
+          options={SELECTION_MODES.filter(({ action }) => action === mode.action).map((value) => ({
+            value,
+            label: value.label,
+          }))}
+          value={mode}
+          onChange={(nextMode) =>
+            onChange(
+              createModePatch(nextMode, selection[mode.ruleNames[0]]),
+              createModePatch(nextMode, 1),
+            )
+          }
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 * fontScale }}
+        />
+      </View>
+      {mode.ruleNames.map((name) => (
+        <IntegerStepper
+          key={name}
+          label={AMOUNT_LABELS[name]}
+          value={selection[name] ?? 1}
+          min={1}
+          max={mode.action === 'Keep' ? count : count - 1}
+          onChange={(amount) => onChange({ [name]: amount })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SelectionEditor({ group: { count, rules = {} }, onChange }: RuleEditorProps) {
   return (
     <RuleSection
       label="Keep or drop"
       caption="Count only some of the dice"
       icon="funnel-outline"
-      onToggle={(isEnabled) => onChange(isEnabled ? defaultPatches.Keep : NO_SELECTION)}
+      onToggle={(isEnabled) =>
+        onChange(isEnabled ? createDefaultPatch('Keep', count) : NO_SELECTION)
+      }
     >
-      {mode && (
-        <>
-          <View style={styles.row}>
-            <SegmentedControl
-              label="Keep or drop dice"
-              options={ACTION_OPTIONS}
-              value={mode.action}
-              onChange={(action) => onChange(action === mode.action ? {} : defaultPatches[action])}
-              style={{ flexGrow: 1, flexBasis: 96 * fontScale }}
-            />
-            <SegmentedControl
-              label={`${mode.action} which dice`}
-              options={SELECTION_MODES.filter(({ action }) => action === mode.action).map(
-                (value) => ({ value, label: value.label }),
-              )}
-              value={mode}
-              onChange={(nextMode) =>
-                onChange(
-                  createModePatch(nextMode, rules?.[mode.ruleNames[0]]),
-                  createModePatch(nextMode, 1),
-                )
-              }
-              style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 * fontScale }}
-            />
-          </View>
-          {mode.ruleNames.map((name) => (
-            <IntegerStepper
-              key={name}
-              label={AMOUNT_LABELS[name]}
-              value={rules?.[name] ?? 1}
-              min={1}
-              max={mode.action === 'Keep' ? count : count - 1}
-              onChange={(amount) => onChange({ [name]: amount })}
-            />
-          ))}
-        </>
+      {hasSelectionRule(rules) && (
+        <SelectionSettings count={count} selection={rules} onChange={onChange} />
       )}
     </RuleSection>
   );

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 
 import {
   formatNotation,
-  getVariableValues,
   parseNotation,
   parseTerms,
   type Pool,
@@ -60,7 +59,7 @@ export function useFormulaDraft(
   const { text, isTyped = false, isRevealed = false } = state;
   const parseText = (formula: string) =>
     (isAddend ? parseTerms : parseNotation)(formula, {
-      variables: getVariableValues({ variables }),
+      variables: Object.fromEntries(variables?.map(({ name, value }) => [name, value]) ?? []),
       customSides: customDice.map(({ sides }) => sides),
     });
   const result = parseText(text);

@@ -2,68 +2,92 @@ import { useState } from 'react';
 
 import {
   countDice,
+  findLabelError,
   findPoolError,
-  formatCount,
+  getPoolScaling,
+  getPoolSelection,
+  listGroupInfo,
+  listTotalGroups,
   MAX_DIE_COUNT,
+  normalizeLabel,
   removeGroup,
-  replaceGroup,
   resizeGroup,
+  supportsPoolSelection,
   type GroupRules,
   type Pool,
   type PoolGroup,
+  type Scaling,
+  type Selection,
 } from '@/core';
 
-import { describeSelection } from '../logic/describePool';
+import { applyGroupEdit, describeAdjustment, type GroupEdit } from '../logic/groupEdit';
 
-/** Returns null when the count of `group` left `requestedRules` unchanged. */
-function describeAdjustment({ count, rules = {} }: PoolGroup, requestedRules: GroupRules = {}) {
-  const selection = describeSelection(rules);
-  if (selection === describeSelection(requestedRules)) return null;
-  return `Changed to fit ${formatCount(count, 'die', 'dice')}: ${selection || 'nothing is dropped'}.`;
-}
+const SET_MEMBER_MESSAGE =
+  "These dice can't do that while the roll picks among several kinds of dice.";
 
 /**
- * Edits one group. Each edit is applied to `initialPool` as it was on mount, so `groupIndex` stays
- * correct after the group merges with another, and a later edit separates them again.
+ * Edits one group and the rules of its pool. Each edit is applied to `basePool`, which must not
+ * change, so `groupIndex` stays correct after the group merges with another, and a later edit
+ * separates them again.
  */
-export function useGroupDraft(
-  initialPool: Pool,
-  groupIndex: number,
-  onChange: (pool: Pool) => void,
-) {
-  const [basePool] = useState(initialPool);
+export function useGroupDraft(basePool: Pool, groupIndex: number, onChange: (pool: Pool) => void) {
   const baseGroup = basePool.groups[groupIndex];
-  // Its keep and drop rules may exceed its count, so typing "10" loses no rule at "1".
-  const [requestedGroup, setRequestedGroup] = useState(baseGroup);
-  const [faultMessage, setFaultMessage] = useState<string>();
+  const { label: baseLabel, isTarget } = listGroupInfo(basePool)[groupIndex];
+  const [edit, setEdit] = useState<GroupEdit>({ group: baseGroup, label: baseLabel });
+  const [labelText, setLabelText] = useState(baseLabel ?? '');
+  const [errorMessage, setErrorMessage] = useState<string>();
 
-  const fitGroup = (target: PoolGroup) => resizeGroup(target, target.count);
-  const createPool = (target: PoolGroup) => replaceGroup(basePool, groupIndex, target);
-  const group = fitGroup(requestedGroup);
-  const otherDieCount = countDice(basePool) - baseGroup.count;
+  const group = resizeGroup(edit.group, edit.group.count);
+  const pool = applyGroupEdit(basePool, groupIndex, edit);
+  const selection = getPoolSelection(pool);
+  const label = normalizeLabel(labelText);
 
-  const updateGroup = (patch: Partial<PoolGroup>) => {
-    const nextGroup = { ...requestedGroup, ...patch };
-    setRequestedGroup(nextGroup);
-    setFaultMessage(undefined);
-    onChange(createPool(fitGroup(nextGroup)));
-  };
-
-  /** Applies the first valid item of `patches`. If none is valid, the notice names the fault. */
-  const updateRules = (...patches: GroupRules[]) => {
-    const candidates = patches.map((patch) => ({ ...group.rules, ...patch }));
-    const faults = candidates.map((rules) => findPoolError(createPool({ ...group, rules })));
-    if (faults.includes(null)) updateGroup({ rules: candidates[faults.indexOf(null)] });
-    else setFaultMessage(faults[0]?.message);
+  /** Applies the first valid item of `patches`. If none is valid, the notice names the error. */
+  const applyPatches = (patches: readonly Partial<GroupEdit>[]) => {
+    const pools = patches.map((patch) =>
+      applyGroupEdit(basePool, groupIndex, { ...edit, ...patch }),
+    );
+    const errors = pools.map(findPoolError);
+    const index = errors.indexOf(null);
+    if (index < 0)
+      return setErrorMessage(
+        errors[0]?.code === 'set-members' ? SET_MEMBER_MESSAGE : errors[0]?.message,
+      );
+    setEdit({ ...edit, ...patches[index] });
+    setErrorMessage(undefined);
+    onChange(pools[index]);
   };
 
   return {
     group,
-    pool: createPool(group),
-    notice: faultMessage ?? describeAdjustment(group, requestedGroup.rules),
-    maxCount: Math.floor(MAX_DIE_COUNT / (basePool.repeatCount ?? 1)) - otherDieCount,
-    updateGroup,
-    updateRules,
+    pool,
+    isTarget,
+    selection,
+    offersSelection:
+      selection !== null || (listTotalGroups(pool).length > 1 && supportsPoolSelection(pool)),
+    scaling: edit.scaling === undefined ? getPoolScaling(basePool) : edit.scaling,
+    labelText,
+    labelError: label && findLabelError(label)?.message,
+    notice: errorMessage ?? describeAdjustment(basePool, groupIndex, edit),
+    maxCount:
+      Math.floor(MAX_DIE_COUNT / (basePool.repeatCount ?? 1)) -
+      countDice(basePool) +
+      baseGroup.count,
+
+    updateGroup: (patch: Partial<PoolGroup>) =>
+      applyPatches([{ group: { ...edit.group, ...patch } }]),
+    updateRules: (...patches: GroupRules[]) =>
+      applyPatches(
+        patches.map((patch) => ({ group: { ...group, rules: { ...group.rules, ...patch } } })),
+      ),
+    updateLabel: (text: string) => {
+      setLabelText(text);
+      const nextLabel = normalizeLabel(text);
+      if (!nextLabel || !findLabelError(nextLabel)) applyPatches([{ label: nextLabel || null }]);
+    },
+    updateSelection: (...selections: (Selection | null)[]) =>
+      applyPatches(selections.map((nextSelection) => ({ selection: nextSelection }))),
+    updateScaling: (scaling: Scaling | null) => applyPatches([{ scaling }]),
     deleteGroup: () => onChange(removeGroup(basePool, groupIndex)),
   };
 }

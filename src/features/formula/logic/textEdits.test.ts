@@ -84,6 +84,9 @@ it('never changes the sides of a die key, wherever the caret is', () => {
   );
   fc.assert(
     fc.property(fc.array(step, { maxLength: 24, size: 'max' }), (steps) => {
+      const pressedKeyIds = steps.map((keyId) =>
+        keyId === 'adv' || keyId === 'dis' ? 'd20' : keyId,
+      );
       let state = createTextState('');
       for (const keyId of steps) {
         state =
@@ -95,7 +98,7 @@ it('never changes the sides of a die key, wherever the caret is', () => {
           ? result.pool.groups.map(({ sides, isFudge }) => (isFudge ? 'dF' : `d${sides}`))
           : [];
         const dice = [...(state.text.match(/d(?:\d+|F)/g) ?? []), ...parsedDice];
-        expect(dice.filter((die) => !steps.includes(die))).toEqual([]);
+        expect(dice.filter((die) => !pressedKeyIds.includes(die))).toEqual([]);
       }
     }),
     PROPERTY_OPTIONS,

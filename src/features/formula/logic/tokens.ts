@@ -87,7 +87,7 @@ function needsLeadingSpace(tokens: readonly Token[], index: number): boolean {
   const previous = tokens[index - 1];
   const followsUnarySign = previous.kind === 'sign' && expectsTerm(tokens[index - 2]);
   if (previous.kind === 'open' || followsUnarySign) return false;
-  const endsWithName = previous.kind === 'variable' || /[a-z]$/i.test(previous.text);
+  const endsWithName = previous.kind === 'variable' || /^[a-z]+$/i.test(previous.text);
   if (endsWithName && /^[a-z]/.test(token.text)) return true;
   if (hasKind(previous, 'sign', 'factor', 'comma', 'versus', 'repeat', 'unknown')) return true;
   if (previous.kind === 'comparison' && hasKind(tokens[index - 2], 'versus')) return false;
