@@ -1,7 +1,20 @@
-export * from './components/BreakdownText';
-export * from './components/ResultDice';
-export * from './components/ValuesSheet';
-export * from './components/EntryValues';
-export * from './components/OutcomeText';
-export * from './logic/outcomeView';
-export * from './logic/rollNames';
+import { createLazyComponent } from '@/components';
+
+export { OutcomeText } from './components/OutcomeText';
+export { buildRolledDice, buildUnrolledDice } from './logic/dieViews';
+export type { EntryOrder } from './logic/entryOrder';
+export { findPendingMention } from './logic/mentionedDice';
+export { formatSuccessCount, GRADE_MARKS, TEXT_SEPARATOR } from './logic/outcomeView';
+export { formatRollName, isPartialReroll } from './logic/rollNames';
+export { describeRoll } from './logic/rollReports';
+export { fitRollTitle } from './logic/rollTitle';
+export { estimateTextWidth } from './logic/textMetrics';
+export { ResultSummary } from './summary/ResultSummary';
+export { getSummaryMetrics } from './summary/summaryMetrics';
+
+export const DetailsSheet = createLazyComponent(() =>
+  import('./details').then((module) => module.DetailsSheet),
+);
+export const EntryValues = createLazyComponent(() =>
+  import('./details').then((module) => module.EntryValues),
+);

@@ -17,7 +17,7 @@ export function OutcomeText({ entry, numberOfLines }: OutcomeTextProps) {
   const { headline, icon, color, margin, notes } = view;
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={19} color={color} />}
       <AppText variant="button" color={color} numberOfLines={numberOfLines} style={styles.text}>
         {headline}
         <AppText color="textSecondary">
@@ -29,6 +29,6 @@ export function OutcomeText({ entry, numberOfLines }: OutcomeTextProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', gap: 4 },
   text: { flexShrink: 1 },
 });

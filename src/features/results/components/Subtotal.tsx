@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, type AppTextProps } from '@/components';
 import { getLabelColor } from '@/features/dice';
 
-import type { SubtotalView } from '../logic/subtotalViews';
+import { SUBTOTAL_DOT_WIDTH, type SubtotalView } from '../logic/subtotalViews';
 
-/** The width that `Subtotal` needs beside its text. */
-export const SUBTOTAL_DOT_WIDTH = 15;
+const DOT_SIZE = 10;
 
 /** A label's subtotal, after a dot in the colour of its dice. */
 export function Subtotal({ text, labelIndex, ...textProps }: SubtotalView & AppTextProps) {
@@ -21,7 +20,12 @@ export function Subtotal({ text, labelIndex, ...textProps }: SubtotalView & AppT
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
-  dot: { width: 10, height: 10, borderRadius: 5 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SUBTOTAL_DOT_WIDTH - DOT_SIZE,
+    maxWidth: '100%',
+  },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
   text: { flexShrink: 1 },
 });

@@ -1,18 +1,25 @@
-/** The view model of dice that the stage, the values sheet and History share. */
+/** The view model of dice that the stage, the details sheet and History share. */
 import {
-  applyD20Mode,
+  compilePool,
   formatDieFaces,
   formatDieName,
   formatDieValue,
   formatGroup,
+  listGroupInfo,
   type DieAddress,
   type DieResult,
-  type GroupResult,
+  type GroupInfo,
   type Pool,
   type PoolGroup,
-  type RollResult,
+  type RollEntry,
 } from '@/core';
-import type { DieView } from '@/features/dice/types';
+import type { DieView } from '@/features/dice';
+
+import { sortEntries, type EntryOrder } from './entryOrder';
+import { findNatural } from './outcomeView';
+
+/** An accent on more dice than this no longer singles any out. */
+const MAX_ACCENTED_DIE_COUNT = 4;
 
 export interface RolledDieView extends DieView, DieAddress {
   value: number;
@@ -34,16 +41,6 @@ const APPEARANCE_RANKS: Record<DieView['appearance'], number> = {
   struck: 4,
 };
 
-/** Returns the face of the only counted D20 if it is 20 or 1. */
-export function findNatural({ groups }: RollResult): 20 | 1 | undefined {
-  const d20s = groups
-    .filter(({ group }) => group.sides === 20)
-    .flatMap(({ dice }) => dice.filter((die) => die.status === 'counted'));
-  if (d20s.length !== 1) return undefined;
-  const face = d20s[0].faces?.[0] ?? d20s[0].value;
-  return face === 20 || face === 1 ? face : undefined;
-}
-
 function getAppearance({ status, score }: DieResult, group: PoolGroup): DieView['appearance'] {
   if (status !== 'counted') return 'struck';
   if (!group.rules?.success) return 'normal';
@@ -51,43 +48,73 @@ function getAppearance({ status, score }: DieResult, group: PoolGroup): DieView[
   return score > 0 ? 'success' : 'failure';
 }
 
-function buildGroupView(
-  { group, dice, subtotal, heldIndices }: GroupResult,
-  groupIndex: number,
-  natural: DieView['natural'],
-): GroupView {
-  const views = dice.map((die, dieIndex): RolledDieView => {
-    const hasExploded = die.isExtra || (die.faces?.length ?? 0) > 1;
-    const heldMarker = heldIndices?.includes(dieIndex) ? 'held' : undefined;
-    return {
-      key: `${groupIndex}:${dieIndex}`,
-      groupIndex,
-      dieIndex,
-      clusterIndex: groupIndex,
-      sides: group.sides,
-      isFudge: group.isFudge,
-      isSubtracted: group.sign === -1,
-      value: die.value,
-      derivation: die.faces ? formatDieFaces(die, group) : null,
-      appearance: getAppearance(die, group),
-      marker: hasExploded ? 'extra' : heldMarker,
-      natural: group.sides === 20 && die.status === 'counted' ? natural : undefined,
-    };
-  });
-  if (group.rules?.success) {
-    views.sort(
-      (left, right) =>
-        APPEARANCE_RANKS[left.appearance] - APPEARANCE_RANKS[right.appearance] ||
-        right.value - left.value,
-    );
+/** Returns the fields that all dice of `group` share, rolled or not. */
+function getSharedDieFields({ sides, isFudge }: PoolGroup, { labelIndex, isTarget }: GroupInfo) {
+  return { sides, isFudge, labelIndex: labelIndex ?? undefined, isTarget };
+}
+
+/**
+ * Marks a natural 20 or 1, and else the dice of a critical or a fumble: the D20s if there are any,
+ * all dice of a small pool, and the highest or lowest of a large one.
+ */
+function applyAccent(dice: readonly RolledDieView[], { result, outcome }: RollEntry): void {
+  const natural = findNatural(result);
+  const naturalAccent = natural && (natural === 20 ? 'critical' : 'fumble');
+  const { grade } = outcome;
+  const accent = grade === 'critical' || grade === 'fumble' ? grade : naturalAccent;
+  if (!accent) return;
+
+  const countedDice = dice.filter((die) => !die.isTarget && die.appearance !== 'struck');
+  const d20s = countedDice.filter((die) => die.sides === 20);
+  const candidates = d20s.length > 0 ? d20s : countedDice;
+  const values = candidates.map((die) => die.value);
+  const extremeValue = accent === 'critical' ? Math.max(...values) : Math.min(...values);
+  for (const die of candidates) {
+    if (candidates.length <= MAX_ACCENTED_DIE_COUNT || die.value === extremeValue) {
+      die.accent = accent;
+    }
   }
-  return { title: (group.sign ? '-' : '') + formatGroup(group), subtotal, dice: views };
 }
 
 /** Dice keep their draw order, except that a group which counts successes lists those first. */
-export function buildGroupViews(result: RollResult): GroupView[] {
-  const natural = findNatural(result);
-  return result.groups.map((group, groupIndex) => buildGroupView(group, groupIndex, natural));
+export function buildGroupViews(entry: RollEntry): GroupView[] {
+  const groupInfos = listGroupInfo(entry.result.pool);
+  const groupViews = entry.result.groups.map(
+    ({ group, dice, subtotal, heldIndices }, groupIndex) => {
+      const { label, isTarget } = groupInfos[groupIndex];
+      const sharedFields = getSharedDieFields(group, groupInfos[groupIndex]);
+      const views = dice.map((die, dieIndex): RolledDieView => {
+        const hasExploded = die.isExtra || (die.faces?.length ?? 0) > 1;
+        const heldMarker = heldIndices?.includes(dieIndex) ? 'held' : undefined;
+        return {
+          ...sharedFields,
+          key: `${groupIndex}:${dieIndex}`,
+          groupIndex,
+          dieIndex,
+          clusterIndex: entry.repetition?.index ?? groupIndex,
+          isSubtracted: group.sign === -1,
+          value: die.value,
+          derivation: die.faces ? formatDieFaces(die, group) : null,
+          appearance: getAppearance(die, group),
+          marker: hasExploded ? 'extra' : heldMarker,
+        };
+      });
+      if (group.rules?.success) {
+        views.sort(
+          (left, right) =>
+            APPEARANCE_RANKS[left.appearance] - APPEARANCE_RANKS[right.appearance] ||
+            right.value - left.value,
+        );
+      }
+      const titleParts = [isTarget && 'vs', (group.sign ? '-' : '') + formatGroup(group), label];
+      return { title: titleParts.filter(Boolean).join(' '), subtotal, dice: views };
+    },
+  );
+  applyAccent(
+    groupViews.flatMap(({ dice }) => dice),
+    entry,
+  );
+  return groupViews;
 }
 
 /** Keys each die by its kind and occurrence, which edits to other groups do not change. */
@@ -101,26 +128,28 @@ function assignStageKeys(dice: readonly Omit<DieView, 'key'>[]): DieView[] {
   });
 }
 
-export function buildRolledDice(results: readonly RollResult[]): DieView[] {
-  const dice = results.flatMap((result, clusterIndex) => {
-    const views = buildGroupViews(result).flatMap((group) => group.dice);
-    return results.length > 1 ? views.map((die) => ({ ...die, clusterIndex })) : views;
-  });
-  return assignStageKeys(dice);
+/** A die's key does not depend on `order`, so a change of order moves the dice. */
+export function buildRolledDice(entries: readonly RollEntry[], order: EntryOrder): DieView[] {
+  const dice = assignStageKeys(
+    entries.flatMap((entry) => buildGroupViews(entry).flatMap((group) => group.dice)),
+  );
+  if (entries.length === 1 || order === 'rolled') return dice;
+  return sortEntries(entries, order).flatMap(({ repetition }) =>
+    dice.filter((die) => die.clusterIndex === repetition?.index),
+  );
 }
 
-export function buildUnrolledDice({
-  groups,
-  d20Mode,
-  repeatCount = 1,
-}: Omit<Pool, 'modifier'>): DieView[] {
+export function buildUnrolledDice(pool: Pool): DieView[] {
+  const { repeatCount = 1 } = pool;
+  const { groups } = compilePool(pool);
+  const groupInfos = listGroupInfo(pool);
   const dice: Omit<DieView, 'key'>[] = [];
   for (let repetitionIndex = 0; repetitionIndex < repeatCount; repetitionIndex++) {
     groups.forEach((group, groupIndex) => {
-      const { sides, isFudge, count } = applyD20Mode(group, d20Mode);
+      const sharedFields = getSharedDieFields(group, groupInfos[groupIndex]);
       const clusterIndex = repeatCount > 1 ? repetitionIndex : groupIndex;
-      for (let dieIndex = 0; dieIndex < count; dieIndex++) {
-        dice.push({ sides, isFudge, clusterIndex, value: null, appearance: 'normal' });
+      for (let dieIndex = 0; dieIndex < group.count; dieIndex++) {
+        dice.push({ ...sharedFields, clusterIndex, value: null, appearance: 'normal' });
       }
     });
   }
@@ -137,5 +166,7 @@ const APPEARANCE_DESCRIPTIONS: Partial<Record<DieView['appearance'], string>> = 
 export function describeDie(die: RolledDieView): string {
   const value = `${formatDieName(die)}: ${formatDieValue(die.value, die)}`;
   const marker = die.marker === 'extra' ? 'exploded' : die.marker;
-  return [value, APPEARANCE_DESCRIPTIONS[die.appearance], marker].filter(Boolean).join(', ');
+  return [value, APPEARANCE_DESCRIPTIONS[die.appearance], marker, die.isTarget && 'target']
+    .filter(Boolean)
+    .join(', ');
 }

@@ -1,5 +1,8 @@
 import { listGroupInfo, type RollResult } from '@/core';
 
+/** The width of the coloured dot before a subtotal, with its gap. */
+export const SUBTOTAL_DOT_WIDTH = 15;
+
 export interface SubtotalView {
   /** `17 slashing`. */
   text: string;

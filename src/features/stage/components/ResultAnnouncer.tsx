@@ -2,7 +2,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, useAnnouncement } from '@/components';
 import type { StageRoll } from '@/data';
-import { describeRoll } from '@/features/results/logic/rollText';
+import { describeRoll } from '@/features/results';
 
 function Announcement({ text }: { text: string }) {
   useAnnouncement(text);
@@ -10,7 +10,7 @@ function Announcement({ text }: { text: string }) {
   return Platform.OS === 'web' && <AppText>{text}</AppText>;
 }
 
-/** Announces each landed roll once. The key makes an equal total a new announcement. */
+/** Announces each settled roll once. The key makes an equal total a new announcement. */
 export function ResultAnnouncer({ roll }: { roll: StageRoll | null }) {
   return (
     <View aria-live="polite" style={styles.visuallyHidden}>

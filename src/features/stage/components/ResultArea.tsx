@@ -1,68 +1,97 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, useMeasuredWidth } from '@/components';
-import { usePoolState, useStageState } from '@/data';
-import { MAX_STAGE_FONT_SCALE, useLayoutMode } from '@/theme';
+import { AppText } from '@/components';
+import { useStageState, useStageSubject } from '@/data';
+import { getSummaryMetrics, ResultSummary, type EntryOrder } from '@/features/results';
+import { MAX_STAGE_FONT_SCALE } from '@/theme';
 
-import { PreviousTotals } from './PreviousTotals';
+import { useEqualTotalCount } from '../hooks/useEqualTotalCount';
+import { useResultAction } from '../hooks/useResultAction';
+import { useStageScale } from '../hooks/useStageScale';
+import { computeActionWidth, ResultActionButton } from './ResultActionButton';
 import { ResultAnnouncer } from './ResultAnnouncer';
-import { ResultSummary } from './ResultSummary';
 
-function FirstRollPrompt({ isCompact }: { isCompact: boolean }) {
-  const isPoolEmpty = usePoolState((state) => state.pool.groups.length === 0);
+const ACTION_MARGIN = 8;
+
+function FirstRollPrompt({ hasDice, isCompact }: { hasDice: boolean; isCompact: boolean }) {
   return (
     <View style={styles.prompt}>
       <AppText
         variant={isCompact ? 'strong' : 'heading'}
         maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
       >
-        {isPoolEmpty ? 'Tap a die to roll it' : 'Tap the dice to roll'}
+        {hasDice ? 'Tap the dice to roll' : 'Tap a die to roll it'}
       </AppText>
       <AppText
         variant={isCompact ? 'caption' : 'body'}
         color="textSecondary"
         maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
       >
-        {isPoolEmpty ? 'or build a pool below' : 'or add more below'}
+        {hasDice ? 'or add more below' : 'or build a pool below'}
       </AppText>
     </View>
   );
 }
 
 interface ResultAreaProps {
-  isStale: boolean;
-  onOpenValues: () => void;
+  width: number;
+  order: EntryOrder;
+  onChangeOrder: (order: EntryOrder) => void;
+  onOpenDetails: () => void;
 }
 
 /** The bottom of the stage. Its height is fixed, so a result never resizes the tray. */
-export function ResultArea({ isStale, onOpenValues }: ResultAreaProps) {
-  const { roll, previousRolls, isRolling } = useStageState((state) => state);
-  const { isCompact, controlsWidth, fontScale: systemFontScale } = useLayoutMode();
-  const fontScale = Math.min(systemFontScale, MAX_STAGE_FONT_SCALE);
-  const [width, handleLayout] = useMeasuredWidth(controlsWidth);
-  const landedRoll = isRolling ? null : roll;
+export function ResultArea({ width, order, onChangeOrder, onOpenDetails }: ResultAreaProps) {
+  const roll = useStageState((state) => state.roll);
+  const previousRolls = useStageState((state) => state.previousRolls);
+  const isRolling = useStageState((state) => state.isRolling);
+  const { request, isRolled } = useStageSubject();
+  const { isCompact, fontScale } = useStageScale();
+  const equalTotalCount = useEqualTotalCount(roll);
+  const settledRoll = isRolling ? null : roll;
+  const action = useResultAction(settledRoll, order, onChangeOrder);
+
+  const metrics = getSummaryMetrics(isCompact);
+  const height = metrics.height * fontScale;
+  const rowWidth = width - 2 * metrics.padding;
+  const actionWidth = action && computeActionWidth(action, rowWidth, fontScale);
+  const headWidth = actionWidth
+    ? width - metrics.padding - actionWidth - 2 * ACTION_MARGIN
+    : rowWidth;
+  const repeatStatus = equalTotalCount > 1 ? `${equalTotalCount} in a row` : null;
   return (
-    <View style={styles.area}>
-      <View onLayout={handleLayout} style={{ height: (isCompact ? 52 : 104) * fontScale }}>
-        {!roll && <FirstRollPrompt isCompact={isCompact} />}
-        {landedRoll && (
-          <ResultSummary
-            roll={landedRoll}
-            isStale={isStale}
-            isCompact={isCompact}
-            width={width}
-            fontScale={fontScale}
-            onPress={onOpenValues}
-          />
-        )}
-      </View>
-      <PreviousTotals rolls={previousRolls} />
-      <ResultAnnouncer roll={landedRoll} />
+    <View style={{ height, paddingHorizontal: metrics.padding }}>
+      {roll ? (
+        <ResultSummary
+          roll={settledRoll}
+          previousRolls={previousRolls}
+          status={isRolled ? repeatStatus : 'Last roll'}
+          order={order}
+          metrics={metrics}
+          fontScale={fontScale}
+          headWidth={headWidth}
+          breakdownWidth={isCompact ? headWidth : rowWidth}
+          onPress={onOpenDetails}
+        />
+      ) : (
+        <FirstRollPrompt hasDice={request !== null} isCompact={isCompact} />
+      )}
+      {action && (
+        <View
+          style={[
+            styles.action,
+            { width: actionWidth, height: isCompact ? height : metrics.headRowHeight * fontScale },
+          ]}
+        >
+          <ResultActionButton key={action.id} action={action} />
+        </View>
+      )}
+      <ResultAnnouncer roll={settledRoll} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { paddingHorizontal: 16, paddingBottom: 6 },
-  prompt: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  prompt: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingBottom: 4 },
+  action: { position: 'absolute', top: 0, right: ACTION_MARGIN, justifyContent: 'center' },
 });

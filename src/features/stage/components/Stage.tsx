@@ -1,91 +1,82 @@
 import { startTransition, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components';
-import { useCustomDice, usePoolState, useSetting, useStageState } from '@/data';
-import { OddsLine, OddsSheet } from '@/features/probability';
-import { ValuesSheet } from '@/features/results';
-import { MAX_STAGE_FONT_SCALE, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+import { useMeasuredWidth } from '@/components';
+import { useActions, useStageState } from '@/data';
+import { OddsSheet } from '@/features/probability';
+import { DetailsSheet } from '@/features/results';
+import { RADII, useLayoutMode, useTheme } from '@/theme';
 
-import { buildStageView, getRollOddsSubject, type OddsSubject } from '../logic/stageView';
+import { useEntryOrder } from '../hooks/useEntryOrder';
+import { getRollOddsSubject, type OddsSubject } from '../logic/oddsSubject';
 import { ResultArea } from './ResultArea';
 import { StageBackground } from './StageBackground';
+import { StageHeader } from './StageHeader';
 import { StageTray } from './StageTray';
 
+const BORDER_WIDTH = 1;
+
+/** Only its parts subscribe to the roll, so a roll does not render the stage itself. */
 export function Stage() {
   const { colors } = useTheme();
-  const pool = usePoolState((state) => state.pool);
-  const preset = usePoolState((state) => state.preset);
-  const stage = useStageState((state) => state);
-  const showsOdds = useSetting('showOdds');
-  const [isValuesSheetOpen, setIsValuesSheetOpen] = useState(false);
-  const [oddsSheetSubject, setOddsSheetSubject] = useState<OddsSubject | null>(null);
-  const { title, hasUserTitle, isResultStale, oddsSubject } = buildStageView(
-    { pool, preset },
-    stage,
-    useCustomDice(),
-  );
-  const { roll, isRolling } = stage;
+  const { skipAnimation } = useActions();
+  const [outerWidth, handleLayout] = useMeasuredWidth(useLayoutMode().controlsWidth);
+  const [order, setOrder] = useEntryOrder();
+  const [isDetailsSheetOpen, setIsDetailsSheetOpen] = useState(false);
+  const [oddsSubject, setOddsSubject] = useState<OddsSubject | null>(null);
+  const detailedRoll = useStageState((state) => (isDetailsSheetOpen ? state.roll : null));
+  const width = outerWidth - 2 * BORDER_WIDTH;
 
   // An overlay avoids only a keyboard that appears after it. The transition renders it in slices.
   const openSheet = (showSheet: () => void) => {
     Keyboard.dismiss();
     startTransition(showSheet);
   };
+  const openDetails = () => {
+    skipAnimation();
+    openSheet(() => setIsDetailsSheetOpen(true));
+  };
 
   return (
-    <View testID="stage" style={[styles.stage, { borderColor: colors.borderAccent }]}>
+    <View
+      testID="stage"
+      onLayout={handleLayout}
+      style={[styles.stage, { borderColor: colors.borderAccent }]}
+    >
       <StageBackground />
-      <View style={styles.header}>
-        <AppText
-          role="heading"
-          variant={hasUserTitle ? 'captionStrong' : 'label'}
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {showsOdds && oddsSubject && (
-          <OddsLine
-            {...oddsSubject}
-            isPaused={isRolling}
-            onPress={() => openSheet(() => setOddsSheetSubject(oddsSubject))}
-          />
-        )}
-      </View>
-      <StageTray />
-      <ResultArea
-        isStale={isResultStale}
-        onOpenValues={() => openSheet(() => setIsValuesSheetOpen(true))}
+      <StageHeader
+        width={width}
+        onOpenOdds={(subject) => openSheet(() => setOddsSubject(subject))}
       />
-      {isValuesSheetOpen && roll && (
-        <ValuesSheet
-          roll={roll}
-          onOpenOdds={() => setOddsSheetSubject(getRollOddsSubject(roll))}
-          onClose={() => setIsValuesSheetOpen(false)}
+      <StageTray order={order} />
+      <ResultArea
+        width={width}
+        order={order}
+        onChangeOrder={setOrder}
+        onOpenDetails={openDetails}
+      />
+      {detailedRoll && (
+        <DetailsSheet
+          key={detailedRoll.id}
+          roll={detailedRoll}
+          order={order}
+          onChangeOrder={setOrder}
+          onOpenOdds={() => setOddsSubject(getRollOddsSubject(detailedRoll))}
+          onClose={() => setIsDetailsSheetOpen(false)}
         />
       )}
-      {oddsSheetSubject && (
-        <OddsSheet {...oddsSheetSubject} onClose={() => setOddsSheetSubject(null)} />
+      {oddsSubject && (
+        <OddsSheet
+          pool={oddsSubject.request.pool}
+          outcomes={oddsSubject.request.outcomes}
+          total={oddsSubject.total}
+          onClose={() => setOddsSubject(null)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden', borderWidth: 1, borderRadius: RADII.large },
-  header: {
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    height: MIN_TOUCH_SIZE,
-    // The lower part of the odds line's touch target overlaps the tray's margin.
-    marginBottom: -12,
-    paddingHorizontal: 16,
-    pointerEvents: 'box-none',
-  },
-  title: { flex: 1, textAlign: 'left' },
+  stage: { flex: 1, overflow: 'hidden', borderWidth: BORDER_WIDTH, borderRadius: RADII.large },
 });

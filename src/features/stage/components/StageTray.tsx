@@ -1,16 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { formatFormula } from '@/core';
-import { useActions, usePoolState, useSetting, useStageState } from '@/data';
-import { buildRolledDice, buildUnrolledDice } from '@/features/results/logic/dieViews';
-import { DiceTray } from '@/features/tray';
+import { formatFormula, type RollEntry } from '@/core';
+import { useActions, usePoolState, useSetting, useStageState, useStageSubject } from '@/data';
+import {
+  buildRolledDice,
+  buildUnrolledDice,
+  GRADE_MARKS,
+  type EntryOrder,
+} from '@/features/results';
+import { DiceTray, type ClusterCaption } from '@/features/tray';
 import { useTheme } from '@/theme';
 
+const NO_DICE = [] as const;
+
+function buildCaptions(entries: readonly RollEntry[]): ClusterCaption[] | undefined {
+  if (entries.length === 1) return undefined;
+  return entries.map(({ outcome: { total, grade } }, index) => ({
+    number: index + 1,
+    total,
+    mark: grade ? GRADE_MARKS[grade] : undefined,
+  }));
+}
+
 /** Connects the dice tray to the stores. */
-export function StageTray() {
+export function StageTray({ order }: { order: EntryOrder }) {
   const actions = useActions();
-  const pool = usePoolState((state) => state.pool);
+  const { request, origin } = useStageSubject();
+  const isPoolEmpty = usePoolState((state) => state.pool.groups.length === 0);
   const roll = useStageState((state) => (state.showsRolledDice ? state.roll : null));
   const isRolling = useStageState((state) => state.isRolling);
   const prefers3d = useSetting('dice3d');
@@ -23,22 +40,22 @@ export function StageTray() {
     if (!isFocused) actions.skipAnimation();
   }, [actions, isFocused]);
 
-  const { groups, d20Mode, repeatCount, modifier } = pool;
-  const displayedPool = roll ? { ...roll.results[0].pool, modifier } : pool;
-  const rolledDice = roll && buildRolledDice(roll.results);
+  const pool = (request ?? roll?.request)?.pool;
+  const rolledDice = roll && buildRolledDice(roll.entries, order);
   return (
     <DiceTray
-      dice={rolledDice ?? buildUnrolledDice({ groups, d20Mode, repeatCount })}
+      dice={rolledDice ?? (pool ? buildUnrolledDice(pool) : NO_DICE)}
+      captions={roll ? buildCaptions(roll.entries) : undefined}
       rollId={roll?.id ?? null}
       isRolling={isRolling}
       isAnimationEnabled={isAnimationEnabled}
-      showsQuickDice={groups.length === 0}
+      showsQuickDice={isPoolEmpty && (origin === 'pool' || origin === 'quick')}
       prefers3d={prefers3d}
       isVisible={isFocused}
-      rollLabel={`Throw ${formatFormula(displayedPool)}`}
+      rollLabel={pool ? `Throw ${formatFormula(pool)}` : 'Throw'}
       onRoll={actions.rollStageDice}
       onQuickRoll={actions.rollQuickDie}
-      onLanded={actions.landRoll}
+      onAnimationEnd={actions.completeAnimation}
     />
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable, useIncrementalCount, useSurfaceStyle } from '@/components';
-import type { RollResult } from '@/core';
+import type { RollEntry } from '@/core';
 import { DieGlyph } from '@/features/dice';
 import { RADII } from '@/theme';
 
@@ -62,14 +62,17 @@ function DieCell({ die, size, isSelected, onToggle }: DieCellProps) {
 
 const MemoizedDieCell = memo(DieCell);
 
-interface DieGroupsProps {
-  groups: readonly GroupView[];
+export interface DieSelectionProps {
   selection?: readonly RolledDieView[];
   /** Makes each die a checkbox. */
   onToggle?: DieCellProps['onToggle'];
 }
 
-function DieGroups({ groups, selection, onToggle }: DieGroupsProps) {
+function DieGroups({
+  groups,
+  selection,
+  onToggle,
+}: DieSelectionProps & { groups: readonly GroupView[] }) {
   const size = groups.every(({ dice }) => dice.length <= MAX_LARGE_DIE_COUNT) ? 60 : 44;
   const allDice = groups.flatMap(({ dice }) => dice);
   const mountedDice = new Set(allDice.slice(0, useIncrementalCount(allDice.length, BATCH_SIZE)));
@@ -104,12 +107,9 @@ function DieGroups({ groups, selection, onToggle }: DieGroupsProps) {
   ));
 }
 
-/** Every die of a result, by group. */
-export function ResultDice({
-  result,
-  ...props
-}: Omit<DieGroupsProps, 'groups'> & { result: RollResult }) {
-  return <DieGroups groups={buildGroupViews(result)} {...props} />;
+/** Every die of an entry, by group. */
+export function ResultDice({ entry, ...props }: DieSelectionProps & { entry: RollEntry }) {
+  return <DieGroups groups={buildGroupViews(entry)} {...props} />;
 }
 
 const styles = StyleSheet.create({

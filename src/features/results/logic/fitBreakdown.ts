@@ -1,0 +1,75 @@
+import {
+  buildBreakdownSegments,
+  countDice,
+  formatCount,
+  formatGroup,
+  type BreakdownSegment,
+  type GroupResult,
+  type RollEntry,
+} from '@/core';
+
+export function createTextSegment(text: string): BreakdownSegment {
+  return { kind: 'text', text, isStruck: false, isTarget: false, labelIndex: null };
+}
+
+/** Returns the unsigned value of a group, also in a dropped member, whose subtotal is 0. */
+function getGroupValue({ group, dice, subtotal }: GroupResult): number {
+  const isDropped = dice.every((die) => die.status !== 'counted');
+  if (!isDropped) return subtotal * (group.sign ?? 1);
+  return dice.reduce((sum, die) => sum + (die.status === 'dropped' ? die.value : 0), 0);
+}
+
+function buildSegments(
+  { result, outcome }: RollEntry,
+  formatTerm?: (group: GroupResult) => string,
+) {
+  return buildBreakdownSegments(result, { adjustedTotal: outcome.total, formatTerm });
+}
+
+/** `4d6 (14) + 2 = 16` */
+function buildGroupSubtotals(entry: RollEntry): BreakdownSegment[] {
+  return buildSegments(
+    entry,
+    (result) => `${formatGroup(result.group)} (${getGroupValue(result)})`,
+  );
+}
+
+/** `14 + 2 = 16` */
+function buildArithmetic(entry: RollEntry): BreakdownSegment[] {
+  return buildSegments(entry, (result) => {
+    const value = getGroupValue(result);
+    return value < 0 ? `(${value})` : `${value}`;
+  });
+}
+
+/** `14+2` */
+function buildDenseArithmetic(entry: RollEntry): BreakdownSegment[] {
+  const segments = buildArithmetic(entry);
+  const equalsSignIndex = segments.findIndex(({ kind }) => kind === 'total') - 1;
+  return segments
+    .slice(0, equalsSignIndex)
+    .filter(({ kind }) => kind !== 'label')
+    .map((segment) => ({ ...segment, text: segment.text.replaceAll(' ', '') }));
+}
+
+const FORM_BUILDERS = [buildSegments, buildGroupSubtotals, buildArithmetic, buildDenseArithmetic];
+
+/**
+ * Returns the most detailed breakdown whose text passes `fitsText`, or else the number of dice.
+ * A form is built only after the longer ones have failed.
+ */
+export function fitBreakdown(
+  entry: RollEntry,
+  fitsText: (text: string) => boolean,
+): BreakdownSegment[] {
+  for (const buildForm of FORM_BUILDERS) {
+    const segments = buildForm(entry);
+    if (fitsText(segments.map(getUnbrokenText).join(''))) return segments;
+  }
+  return [createTextSegment(formatCount(countDice(entry.result.pool), 'die', 'dice'))];
+}
+
+/** Joins a group to its values with no-break spaces. */
+export function getUnbrokenText({ kind, text }: BreakdownSegment): string {
+  return kind === 'group' ? text.replaceAll(' ', '\u00A0') : text;
+}

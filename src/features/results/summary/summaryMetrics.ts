@@ -1,0 +1,34 @@
+/** The lengths of the result area, at a text scale of 1. */
+
+export const COLUMN_GAP = 10;
+export const LINE_HEIGHT_RATIO = 1.15;
+export const ICON_GAP = 4;
+export const TALLY_GAP = 5;
+
+const REGULAR_METRICS = {
+  height: 94,
+  padding: 16,
+  headRowHeight: 54,
+  totalFontSize: 60,
+  headlineFontSizes: [20, 17, 15, 13],
+  subtotalFontSize: 15,
+  captionFontSize: 13,
+  captionLineCount: 2,
+};
+
+export type SummaryMetrics = typeof REGULAR_METRICS;
+
+const COMPACT_METRICS: SummaryMetrics = {
+  height: 60,
+  padding: 14,
+  headRowHeight: 38,
+  totalFontSize: 40,
+  headlineFontSizes: [17, 15, 13, 11],
+  subtotalFontSize: 13,
+  captionFontSize: 12,
+  captionLineCount: 1,
+};
+
+export function getSummaryMetrics(isCompact: boolean): SummaryMetrics {
+  return isCompact ? COMPACT_METRICS : REGULAR_METRICS;
+}

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, useMeasuredWidth } from '@/components';
+import { useCustomDice, useSetting, useStageState, useStageSubject } from '@/data';
+import { OddsLine } from '@/features/probability';
+import { fitRollTitle, getSummaryMetrics, isPartialReroll } from '@/features/results';
+import { MAX_STAGE_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
+
+import { useStageScale } from '../hooks/useStageScale';
+import { getRollOddsSubject, type OddsSubject } from '../logic/oddsSubject';
+
+const EMPTY_STAGE_TITLE = { text: 'Quick roll', fontSize: 13, lineCount: 1 };
+/** Keeps the target button concentric with the stage's corner. */
+const REGULAR_MARGIN = 6;
+
+interface StageHeaderProps {
+  width: number;
+  onOpenOdds: (subject: OddsSubject) => void;
+}
+
+/** The title over the odds line, and the target button. */
+export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
+  const { request, isRolled } = useStageSubject();
+  const lastRoll = useStageState((state) => state.roll);
+  const isRolling = useStageState((state) => state.isRolling);
+  const showsOdds = useSetting('showOdds');
+  const customDice = useCustomDice();
+  const { isCompact, fontScale } = useStageScale();
+  const [titleWidth, handleTitleLayout] = useMeasuredWidth(width);
+
+  const roll = isRolled ? lastRoll : null;
+  const total = roll && !isRolling ? getRollOddsSubject(roll).total : null;
+  const displayedRequest = roll?.request ?? request;
+  const isPartial = roll !== null && isPartialReroll(roll.entries[0].result);
+  const { text, fontSize, lineCount } = displayedRequest
+    ? fitRollTitle(
+        { ...displayedRequest, previous: roll?.previous ?? null, isPartial, customDice },
+        titleWidth / fontScale,
+      )
+    : EMPTY_STAGE_TITLE;
+
+  const title = (
+    <AppText
+      role="heading"
+      variant="captionStrong"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
+      numberOfLines={lineCount}
+      style={{ fontSize, lineHeight: fontSize + 2, textAlign: 'left' }}
+    >
+      {text}
+    </AppText>
+  );
+  const margin = isCompact ? 0 : REGULAR_MARGIN;
+  const frameStyle = {
+    height: MIN_TOUCH_SIZE * fontScale,
+    marginTop: margin,
+    marginRight: margin,
+    marginLeft: getSummaryMetrics(isCompact).padding,
+  };
+  return (
+    <View style={[styles.header, frameStyle]}>
+      <View onLayout={handleTitleLayout} style={styles.title}>
+        {/* The odds of a whole roll do not apply once some of its dice were held. */}
+        {showsOdds && displayedRequest && !isPartial ? (
+          <OddsLine
+            {...displayedRequest}
+            total={total}
+            isPaused={isRolling}
+            onPress={() => onOpenOdds({ request: displayedRequest, total })}
+          />
+        ) : (
+          title
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1, alignItems: 'flex-start' },
+});
