@@ -51,7 +51,7 @@ test('export, Delete all local data and import restore everything', async ({ pag
 
 test('the version-1 fixture imports once, with a byte-order mark and CRLF', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await openApp(page);
+  await openApp(page, { settings: null });
   await openTab(page, 'Settings');
   await pickFile(
     page,
@@ -69,7 +69,7 @@ test('the version-1 fixture imports once, with a byte-order mark and CRLF', asyn
 test("a shared first bag is added beside the recipient's first bag", async ({ page }) => {
   await openApp(page, STORED_VALUES);
   await openTab(page, 'Settings');
-  await getButton(page, 'Share a bag').click();
+  await getButton(page, /^Share a bag/).click();
   const text = await downloadFile(page, 'Maren');
 
   const ownCollection = { ...presets[0], id: 'default' };
@@ -97,7 +97,7 @@ test("a shared first bag is added beside the recipient's first bag", async ({ pa
 test('a refused file gets a message that names the cause, and changes nothing', async ({
   page,
 }) => {
-  await openApp(page);
+  await openApp(page, { settings: null });
   await openTab(page, 'Settings');
   const text = createBackupText();
   for (const [fileText, expectedMessage] of [

@@ -37,7 +37,7 @@ test('two tabs that roll together lose nothing, and a delete in one reaches both
   }));
   await openApp(page, { settings: SETTINGS, rolls });
   const otherPage = await context.newPage();
-  await openApp(otherPage);
+  await openApp(otherPage, { settings: null });
   await Promise.all([tapRollRepeatedly(page, 50), tapRollRepeatedly(otherPage, 50)]);
   await expectHistoryCount(page, 400);
   await expectHistoryCount(otherPage, 400);

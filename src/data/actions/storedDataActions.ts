@@ -117,7 +117,6 @@ export function createStoredDataActions(
         "Couldn't delete that die.",
       );
     },
-    deleteRollRecord: (recordId: string) => deleteRollRecords([recordId]),
     deleteRollRecords,
     deleteHistory,
     deleteCustomDice: () => {

@@ -102,7 +102,10 @@ export function isSameJson(left: unknown, right: unknown): boolean {
       left.length === right.length && left.every((item, index) => isSameJson(item, right[index]))
     );
   }
-  return isObject(left) && isObject(right) && listChangedFields(left, right).length === 0;
+  if (!isObject(left) || !isObject(right)) return false;
+  for (const name in left) if (!isSameJson(left[name], right[name])) return false;
+  for (const name in right) if (!(name in left) && right[name] !== undefined) return false;
+  return true;
 }
 
 export function listChangedFields<Value extends object>(left: Value, right: Value) {

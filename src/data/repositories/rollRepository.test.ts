@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  createEntryRecord,
   createRollRecord,
   formatFormula,
   MAX_HISTORY_LENGTH,
@@ -12,6 +13,7 @@ import {
   supportsPartialReroll,
   type RollRecord,
   type RollResult,
+  type RollSource,
 } from '@/core';
 import { createTestDataLayer } from '@test/createTestDataLayer';
 import backupFixture from '@test/fixtures/backupVersion1.json';
@@ -20,7 +22,7 @@ import { MemoryStorage } from '@test/MemoryStorage';
 import { parsePool } from '@test/parsePool';
 import { createPoolArbitrary, PROPERTY_OPTIONS } from '@test/poolArbitraries';
 import { SeededRandomSource } from '@test/randomSources';
-import { createPlainRecord } from '@test/recordFactories';
+import { createPlainRecord, getIds } from '@test/recordFactories';
 
 import { MAX_ROW_BYTE_COUNT } from './repository';
 import { decodeRollRecord, OPTIONAL_RECORD_GUARDS, rollRepository } from './rollRepository';
@@ -164,31 +166,50 @@ describe('an invalid record affects no other', () => {
   });
 });
 
-describe('a full history stays under the row limit, and opens again', () => {
+describe('a full history of the largest records', () => {
   const joinGroups = (rules: string) =>
     [13, 13, 13, 13, 12, 12, 12, 12].map((count) => `- ${count}d1000${rules}`).join(' ') + ' - 999';
-  const preset = {
-    id: 'i'.repeat(64),
-    name: '🎲'.repeat(MAX_PRESET_NAME_LENGTH),
-    outcomes: [{ min: null, max: 9_999_999, label: '🐉'.repeat(MAX_OUTCOME_LABEL_LENGTH) }],
-  };
+  const formulas = ['100d1000rr<=500!>=751', joinGroups('>=1000f<=1000rr<=500min750!>=751dh1dl1')];
+  const name = '🎲'.repeat(MAX_PRESET_NAME_LENGTH);
+  const label = '🐉'.repeat(MAX_OUTCOME_LABEL_LENGTH);
 
-  test.each([
-    ['one draw-heavy group', '100d1000rr<=500!>=751'],
-    ['eight groups with every rule', joinGroups('>=1000f<=1000rr<=500min750!>=751dh1dl1')],
-  ])('%s', async (_, formula) => {
-    const storage = new MemoryStorage();
-    const { actions } = await createTestDataLayer({ storage });
-    actions.loadPool(parsePool(formula), preset);
-    for (let index = 0; index < MAX_HISTORY_LENGTH; index++) actions.rollCurrentPool();
-    await storage.waitUntilIdle();
+  /** Stores 500 rolls of a table with the longest name and label, and opens them again. */
+  async function storeHistory(formula: string, source: RollSource = {}, notes: string[] = []) {
+    const { stores, services } = await createTestDataLayer();
+    const { storage, random, createId, getCurrentDate } = services;
+    const pool = parsePool(formula);
+    const records = Array.from({ length: MAX_HISTORY_LENGTH }, () =>
+      createEntryRecord(
+        {
+          result: rollPool(pool, random),
+          outcome: { total: -9_999_999, grade: 'critical', label, notes },
+          source: { presetId: createId(), presetName: name, ...source },
+        },
+        { id: createId(), createdAt: getCurrentDate().toISOString() },
+      ),
+    );
+    expect(await stores.history.updateValue(() => records)).toBe(true);
+    expect(Buffer.byteLength(storage.items.get('rolls') ?? '')).toBeLessThanOrEqual(
+      MAX_ROW_BYTE_COUNT,
+    );
+    const reopenedIds = getIds((await createTestDataLayer({ storage })).stores.history.getValue());
+    expect(reopenedIds).toEqual(getIds(stores.history.getValue()));
+    return { ids: getIds(records), reopenedIds };
+  }
 
-    expect(Buffer.byteLength(storage.items.get('rolls') ?? '')).toBeLessThan(MAX_ROW_BYTE_COUNT);
-    const records = (await createTestDataLayer({ storage })).stores.history.getValue();
-    expect(records).toHaveLength(MAX_HISTORY_LENGTH);
-    expect(records[0]).toMatchObject({
-      presetName: preset.name,
-      outcomeLabel: preset.outcomes[0].label,
-    });
+  test.each([0, 1])('fits its key whole, with formula %i', async (index) => {
+    const { ids, reopenedIds } = await storeHistory(formulas[index]);
+    expect(reopenedIds).toEqual(ids);
+  });
+
+  test('keeps its newest records when each also has 20 bonuses, rules and notes', async () => {
+    const source = {
+      stepName: name,
+      bonusNames: Array<string>(20).fill(name),
+      chosenRules: 'x'.repeat(1000),
+    };
+    const { ids, reopenedIds } = await storeHistory(formulas[1], source, [label]);
+    expect(reopenedIds.length).toBeGreaterThan(200);
+    expect(reopenedIds).toEqual(ids.slice(0, reopenedIds.length));
   });
 });

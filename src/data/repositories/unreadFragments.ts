@@ -58,6 +58,10 @@ export function findUnreadFragments(json: unknown, value: unknown): UnreadFragme
     let itemIndex = 0;
     for (const itemJson of listJson) {
       const item = items.at(itemIndex);
+      if (isSameJson(itemJson, item)) {
+        itemIndex++;
+        continue;
+      }
       const nextKey = item === undefined ? null : getItemKey(item);
       if (listJson.length === items.length || getItemKey(itemJson) === nextKey) {
         visitOwner(itemJson, item, getItemPath(ownerPath, listName, item));
