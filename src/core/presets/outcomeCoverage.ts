@@ -1,6 +1,7 @@
 import type { Pool } from '../dice/types';
 import { planPool } from '../probability/poolPlan';
 import type { TotalRange } from '../probability/types';
+import { sortByMinimum } from './presetValidation';
 import type { OutcomeRange } from './types';
 
 interface OutcomeCoverage {
@@ -17,14 +18,6 @@ export function computePlannedRange(pool: Pool): TotalRange {
   while (!step.done) step = steps.next();
   const { min, max } = step.value.range;
   return { min: min + pool.modifier, max: max + pool.modifier };
-}
-
-/** Returns a sorted copy. A range without a minimum comes first. */
-export function sortByMinimum<Range extends { min: number | null }>(
-  ranges: readonly Range[],
-): Range[] {
-  const getKey = ({ min }: Range) => min ?? Number.MIN_SAFE_INTEGER;
-  return [...ranges].sort((left, right) => getKey(left) - getKey(right));
 }
 
 /** `outcomes` must not overlap. */

@@ -9,11 +9,17 @@ import {
   MAX_PRESET_NAME_LENGTH,
   OUTCOME_LIMIT_MESSAGE,
 } from './limits';
-import { sortByMinimum } from './outcomeCoverage';
 import type { OutcomeRange } from './types';
 
+type Bounds = Omit<OutcomeRange, 'label'>;
+
+function isValidBound(bound: number | null): boolean {
+  return bound === null || isIntegerInRange(bound, -MAX_OUTCOME_BOUND, MAX_OUTCOME_BOUND);
+}
+
 function findLengthError(noun: string, text: string, maxLength: number): string | null {
-  const length = countCharacters(text);
+  // Text has no more code points than code units, so short text needs no count.
+  const length = text.length > maxLength ? countCharacters(text) : 0;
   if (length <= maxLength) return null;
   return `A ${noun} can have ${maxLength} characters at most; this one has ${length}.`;
 }
@@ -24,30 +30,44 @@ export function findNameError(name: string): string | null {
   return findLengthError('name', name, MAX_PRESET_NAME_LENGTH);
 }
 
-export function findOutcomeError({ min, max, label }: OutcomeRange): string | null {
-  const bounds = [min, max].filter((bound) => bound !== null);
-  if (bounds.length === 0) return 'A range needs at least one number.';
-  if (!bounds.every((bound) => isIntegerInRange(bound, -MAX_OUTCOME_BOUND, MAX_OUTCOME_BOUND))) {
-    return 'No roll can reach that total.';
-  }
-  if (min !== null && max !== null && min > max) return 'Put the lower number of a range first.';
-  if (label.trim() === '') return 'Add a label after the range, as in “15+ Hit”.';
-  return findLengthError('label', label, MAX_OUTCOME_LABEL_LENGTH);
+export function findBoundsError({ min, max }: Bounds): string | null {
+  if (min === null && max === null) return 'A range needs at least one number.';
+  if (!isValidBound(min) || !isValidBound(max)) return 'No roll can reach that total.';
+  return min !== null && max !== null && min > max
+    ? 'Put the lower number of a range first.'
+    : null;
 }
 
-function quoteOutcome(outcome: OutcomeRange): string {
-  return quoteExcerpt(formatOutcome(outcome));
+export function findOutcomeError(outcome: OutcomeRange): string | null {
+  const boundsError = findBoundsError(outcome);
+  if (boundsError) return boundsError;
+  if (outcome.label.trim() === '') return 'Add a label after the range, as in “15+ Hit”.';
+  return findLengthError('label', outcome.label, MAX_OUTCOME_LABEL_LENGTH);
+}
+
+/** Returns a sorted copy. A range without a minimum comes first. */
+export function sortByMinimum<Range extends Bounds>(ranges: readonly Range[]): Range[] {
+  const lowest = Number.MIN_SAFE_INTEGER;
+  return [...ranges].sort((left, right) => (left.min ?? lowest) - (right.min ?? lowest));
+}
+
+/** Returns the first two of `sortedRanges` that share a total. */
+export function findOverlap<Range extends Bounds>(
+  sortedRanges: readonly Range[],
+): [Range, Range] | null {
+  const upperIndex = sortedRanges.findIndex(
+    ({ min }, index) =>
+      index > 0 && (min ?? -Infinity) <= (sortedRanges[index - 1].max ?? Infinity),
+  );
+  return upperIndex < 0 ? null : [sortedRanges[upperIndex - 1], sortedRanges[upperIndex]];
 }
 
 /** Checks the constraints between `outcomes`; `findOutcomeError` checks each one. */
 export function findOutcomeTableError(outcomes: readonly OutcomeRange[]): string | null {
   if (outcomes.length > MAX_OUTCOME_COUNT) return OUTCOME_LIMIT_MESSAGE;
-  const sortedOutcomes = sortByMinimum(outcomes);
-  for (let index = 1; index < sortedOutcomes.length; index++) {
-    const [lower, upper] = [sortedOutcomes[index - 1], sortedOutcomes[index]];
-    if ((upper.min ?? -Infinity) <= (lower.max ?? Infinity)) {
-      return `${quoteOutcome(lower)} and ${quoteOutcome(upper)} overlap.`;
-    }
-  }
-  return null;
+  const overlap = findOverlap(sortByMinimum(outcomes));
+  return (
+    overlap &&
+    `${overlap.map((outcome) => quoteExcerpt(formatOutcome(outcome))).join(' and ')} overlap.`
+  );
 }

@@ -1,0 +1,107 @@
+import type { Pool } from '../dice/types';
+import {
+  MAX_OUTCOME_COUNT,
+  MAX_OUTCOME_LABEL_LENGTH,
+  OUTCOME_LIMIT_MESSAGE,
+} from '../presets/limits';
+import { listTotalRuns } from './coverage';
+import { describeMismatch } from './describeMismatch';
+import { buildReading } from './evaluateCandidate';
+import {
+  listRangeColumns,
+  readBoundColumns,
+  readColumnBlocks,
+  readSingleColumns,
+} from './layouts/columns';
+import { readInlineBlocks, readInlineSequences } from './layouts/inline';
+import { readLeadingRanges, readTrailingRanges } from './layouts/lines';
+import { readLists } from './layouts/list';
+import { readDigitColumns, readGrid } from './layouts/tensAndUnits';
+import { selectCandidates } from './selectCandidates';
+import { listSecondarySplits, splitExportedRows, splitLeadingBounds, splitRows } from './splitRows';
+import type { Candidate, OutcomeTableResult, Row, TableReading } from './types';
+
+/** The largest table, with a quarter more for its ranges and markup. In UTF-16 code units. */
+export const MAX_TABLE_TEXT_LENGTH = 1.25 * MAX_OUTCOME_COUNT * MAX_OUTCOME_LABEL_LENGTH;
+export const TABLE_TEXT_LIMIT_MESSAGE = `That is too much text. A table can have ${MAX_OUTCOME_COUNT} rows of ${MAX_OUTCOME_LABEL_LENGTH} characters at most.`;
+/** Leaves room for wrapped and blank lines. */
+const MAX_LINE_COUNT = 10 * MAX_OUTCOME_COUNT;
+
+const EMPTY_READING: TableReading = {
+  key: '',
+  layoutName: '',
+  outcomes: [],
+  formula: null,
+  title: null,
+  gaps: [],
+  unreachableOutcomes: [],
+  skippedLines: [],
+};
+
+function splitLines(text: string): string[] {
+  // Replacing a substring is far cheaper than a pattern in an interpreter.
+  const normalizedText = ['\r\n', '\r', '\u2028', '\u2029'].reduce(
+    (result, lineBreak) => result.replaceAll(lineBreak, '\n'),
+    text,
+  );
+  const lines = normalizedText.split('\n', MAX_LINE_COUNT + 1);
+  const filledLines = lines.filter(Boolean);
+  const isBlockQuote =
+    filledLines.length > 1 && filledLines.every((line) => /^>(?: |$)/.test(line));
+  return isBlockQuote ? lines.map((line) => line.slice(1)) : lines;
+}
+
+function readCellLayouts(rows: readonly Row[]): Candidate[] {
+  const columns = listRangeColumns(rows);
+  if (columns.length === 0) return [];
+  const layouts = [
+    readGrid,
+    readColumnBlocks,
+    readBoundColumns,
+    readDigitColumns,
+    readSingleColumns,
+  ];
+  return layouts.flatMap((readLayout) => readLayout(rows, columns));
+}
+
+/**
+ * Reads typed or pasted `text` as a whole: it tries each layout, and accepts the one whose ranges
+ * cover the totals of `pool`. Without `pool`, each layout is tested against the formula that its
+ * own ranges suggest. Blank `text` has no outcomes.
+ */
+export function parseOutcomeTable(text: string, pool?: Pool): OutcomeTableResult {
+  if (text.length > MAX_TABLE_TEXT_LENGTH)
+    return { ok: false, message: TABLE_TEXT_LIMIT_MESSAGE, readings: [] };
+  const lines = splitLines(text);
+  if (lines.length > MAX_LINE_COUNT)
+    return { ok: false, message: OUTCOME_LIMIT_MESSAGE, readings: [] };
+  const rows = splitRows(lines);
+  if (rows.length === 0) return { ok: true, ...EMPTY_READING };
+
+  const isDelimited = rows.filter(({ cells }) => cells.length > 1).length > rows.length / 2;
+  const boundRows = splitLeadingBounds(rows);
+  const rangeCandidates = [
+    ...[rows, ...(isDelimited ? [] : listSecondarySplits(lines))].flatMap(readCellLayouts),
+    ...[readLeadingRanges, readInlineBlocks, readInlineSequences, readTrailingRanges].flatMap(
+      (readLayout) => readLayout(rows),
+    ),
+    ...readBoundColumns(boundRows, listRangeColumns(boundRows)),
+  ].filter(({ entries }) => entries.length > 0);
+  const runs = pool && listTotalRuns(pool);
+  const { evaluations, isCertain } = selectCandidates(
+    rangeCandidates,
+    () => readLists((isDelimited ? null : splitExportedRows(lines)) ?? rows, runs),
+    { runs, rowCount: rows.length },
+  );
+
+  const results = evaluations.map(buildReading);
+  const [firstResult] = results;
+  const readings = results.filter((result) => 'outcomes' in result);
+  if ('error' in firstResult) return { ok: false, message: firstResult.error, readings };
+  if (isCertain) return { ok: true, ...firstResult };
+  const question =
+    readings.length > 1
+      ? 'This can be read in more than one way.'
+      : 'Check that this is how the table should be read.';
+  return { ok: false, message: describeMismatch(evaluations[0]) ?? question, readings };
+}
