@@ -13,6 +13,8 @@ import {
   type ImportPreview,
 } from '@/data/backup';
 
+import { EXPORT_FAILURE_MESSAGE } from './useShareCollection';
+
 type BackupDialog =
   | { type: 'share-collection' }
   | { type: 'partial-export'; unloadedNames: readonly string[] }
@@ -26,7 +28,7 @@ interface FailureText {
 
 const EXPORT_FAILURE: FailureText = {
   title: 'Nothing was exported',
-  message: "The file couldn't be created. Free some space and try again.",
+  message: EXPORT_FAILURE_MESSAGE,
 };
 const PICK_FAILURE: FailureText = {
   title: 'Nothing was imported',
@@ -36,16 +38,6 @@ const IMPORT_FAILURE: FailureText = {
   title: "The import didn't finish",
   message: "Import the file again to add what's missing.",
 };
-
-/** Shares a collection from outside the Backup section, and reports a failure with a toast. */
-export function useShareCollection() {
-  const dataLayer = useDataLayer();
-  return (collection: PresetCollection) => {
-    exportCollection(dataLayer, collection).catch(() =>
-      dataLayer.actions.showToast(EXPORT_FAILURE.message),
-    );
-  };
-}
 
 /** The open dialog of the Backup section, and the operations that lead from one to the next. */
 export function useBackupFlow() {

@@ -35,7 +35,7 @@ export function DataNotice() {
         <AppText variant="button">{`Some of your ${formatList(names)} couldn't be read`}</AppText>
         <AppText variant="caption" color="textSecondary">
           That part is damaged or from a newer version. It is kept, and included when you export all
-          data, until you delete it below.
+          data. The actions below delete it along with the rest.
         </AppText>
       </View>
     </View>
