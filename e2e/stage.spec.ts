@@ -1,11 +1,11 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { parsePool } from '@test/parsePool';
 
 import { getButton, openApp, openTab, readStoredRecords } from './support/app';
 import { expect, test } from './support/test';
 
-const SETTINGS = { lastPool: parsePool('2d6 + 1d8') };
+const SETTINGS = { lastPool: parsePool('2d6 + 1d8'), dice3d: true };
 
 async function openRolledStage(page: Page) {
   await openApp(page, { settings: SETTINGS });
@@ -29,9 +29,19 @@ async function expectDiceOnCanvas(page: Page) {
   }).toPass();
 }
 
-test('the 3D stage draws no frame at rest', async ({ page }) => {
+function readBounds(locator: Locator): Promise<DOMRect[]> {
+  return locator.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect().toJSON() as DOMRect),
+  );
+}
+
+test("the 3D canvas reaches the stage's border and draws no frame at rest", async ({ page }) => {
   await openRolledStage(page);
   await expectDiceOnCanvas(page);
+  const [stage, canvas] = await readBounds(page.getByTestId('stage').or(page.locator('canvas')));
+  for (const side of ['top', 'bottom', 'left', 'right'] as const) {
+    expect(Math.abs(stage[side] - canvas[side])).toBeLessThan(2);
+  }
   const counter = await page.evaluateHandle(() => {
     const state = { drawCallCount: 0 };
     WebGL2RenderingContext.prototype.drawElementsInstanced = () => state.drawCallCount++;
@@ -98,7 +108,7 @@ test('the "3D dice" switch selects the renderer', async ({ page }) => {
 });
 
 test('a flick, a tap in mid-roll and the Enter key each roll once', async ({ page }) => {
-  await openApp(page, { settings: SETTINGS });
+  await openApp(page, { settings: { ...SETTINGS, dice3d: false } });
   const target = getButton(page, /^Throw /);
   await target.hover();
   await page.mouse.down();
@@ -110,3 +120,28 @@ test('a flick, a tap in mid-roll and the Enter key each roll once', async ({ pag
   await page.getByTestId('roll-total').waitFor();
   expect(await readStoredRecords(page)).toHaveLength(3);
 });
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 393, height: 852 },
+]) {
+  test(`no small quick die replaces a large one at width ${viewport.width}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page, { settings: { animation: false } });
+    await page.getByTestId('svg-dice').waitFor();
+    const quickDice = getButton(page, /^Roll a D/);
+    const largeBounds = await readBounds(quickDice);
+    const [d20] = await readBounds(getButton(page, 'Roll a D20'));
+
+    for (const rollCount of [1, 2]) {
+      await page.mouse.click(d20.x + d20.width / 2, d20.bottom - 3);
+      await expect.poll(() => readStoredRecords(page)).toHaveLength(rollCount);
+      await expect(page.getByTestId('roll-breakdown')).toContainText('1d20');
+    }
+    const smallBounds = await readBounds(quickDice);
+    expect(smallBounds).toHaveLength(8);
+    expect(Math.min(...smallBounds.map(({ top }) => top))).toBeGreaterThanOrEqual(
+      Math.max(...largeBounds.map(({ bottom }) => bottom)),
+    );
+  });
+}

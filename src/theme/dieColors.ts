@@ -1,17 +1,5 @@
-/** Dice keep their colours in both themes, as physical dice would. */
-export const DIE_BODY_COLORS = {
-  coin: '#7C5226',
-  tetrahedron: '#177548',
-  cube: '#2550B0',
-  octahedron: '#0D7280',
-  trapezohedron: '#A31F3A',
-  dodecahedron: '#A9530C',
-  icosahedron: '#5632B4',
-  ball: '#96217E',
-} as const;
-
+/** The colours that every dice set shares. */
 export const DIE_COLORS = {
-  edge: '#E6BE62',
   numeral: '#FFFBEF',
   /** The outline of numerals and badges, and the darkest shade of a face. */
   ink: '#0B0916',
@@ -34,12 +22,12 @@ export const DIE_SHADOWS = {
 
 /** Per label: the body of its dice, and a swatch for text that shows on both themes' surfaces. */
 export const LABEL_COLORS = [
-  { body: '#0D7280', swatch: '#12909F' },
-  { body: '#A9530C', swatch: '#C9660F' },
-  { body: '#2550B0', swatch: '#4673DD' },
+  { body: '#9F4C0A', swatch: '#BF5E0C' },
+  { body: '#0C6B78', swatch: '#108595' },
   { body: '#96217E', swatch: '#C53FA8' },
-  { body: '#3F7415', swatch: '#4E8F1B' },
-  { body: '#5632B4', swatch: '#8563E3' },
+  { body: '#3B6E13', swatch: '#498819' },
+  { body: '#2550B0', swatch: '#4673DD' },
   { body: '#A31F3A', swatch: '#D8435F' },
-  { body: '#756410', swatch: '#937E14' },
+  { body: '#6630BE', swatch: '#8A5FE3' },
+  { body: '#6E620E', swatch: '#897B14' },
 ] as const;

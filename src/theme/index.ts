@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './diceSets';
 export * from './metrics';
 export * from './ThemeContext';
 export * from './typography';

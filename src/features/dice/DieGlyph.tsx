@@ -1,27 +1,30 @@
 import Svg, { G, Path } from 'react-native-svg';
 
+import { getDieShape, layOutNumeral, OUTLINE_DIGIT_HEIGHT } from '@/core/geometry';
+import type { DiceSet } from '@/theme';
 import { DIE_COLORS } from '@/theme/dieColors';
 
-import { DieMarks } from './DieMarks';
+import { DieMarks, hasMarks } from './DieMarks';
 import { getDieStyle, mixColors } from './dieStyle';
-import { OUTLINE_DIGIT_HEIGHT } from './glyphOutlines.generated';
 import { formatNumeralPath, getGlyphPaths, GLYPH_RADIUS } from './glyphPaths';
-import { layOutNumeral } from './numerals';
-import { getDieShape } from './shapes';
 import type { DieFace } from './types';
+import { useDiceSet } from './useDiceSet';
 
 interface DieGlyphProps {
   die: DieFace;
   /** The width and height in points. */
   size: number;
+  /** Defaults to the set that is selected in Settings. */
+  diceSet?: DiceSet;
 }
 
 /** A resting die as a vector drawing. It is decorative: the caller supplies the accessible text. */
-export function DieGlyph({ die, size }: DieGlyphProps) {
+export function DieGlyph({ die, size, diceSet }: DieGlyphProps) {
+  const selectedSet = useDiceSet();
   const radius = size / 2;
   const shape = getDieShape(die);
   const { body, panels, shades, gloss, numeralCenter } = getGlyphPaths(shape);
-  const style = getDieStyle(die);
+  const style = getDieStyle(die, diceSet ?? selectedSet);
   // Edges thicken on a small die, where their true width would be under one pixel.
   const edgeWidth = shape.bevelWidth * GLYPH_RADIUS * Math.max(1.5, 26 / radius);
 
@@ -39,14 +42,21 @@ export function DieGlyph({ die, size }: DieGlyphProps) {
         <Path
           d={body}
           fill={mixColors(style.edge, DIE_COLORS.ink, 0.2)}
-          stroke={mixColors(style.edge, DIE_COLORS.ink, 0.38)}
+          stroke={style.contour}
           strokeWidth={edgeWidth * 1.8}
         />
         <Path d={panels} fill={style.body} />
         {shades.map(({ path, level }) => (
-          <Path key={level} d={path} fill={mixColors(style.body, DIE_COLORS.ink, level)} />
+          <Path
+            key={level}
+            d={path}
+            fill={mixColors(style.body, style.isPale ? style.edge : DIE_COLORS.ink, level)}
+          />
         ))}
-        <Path d={gloss} fill={mixColors(style.body, DIE_COLORS.highlight, 0.1)} />
+        <Path
+          d={gloss}
+          fill={mixColors(style.body, DIE_COLORS.highlight, style.isPale ? 0.5 : 0.1)}
+        />
         <Path
           d={panels}
           fill="none"
@@ -58,14 +68,16 @@ export function DieGlyph({ die, size }: DieGlyphProps) {
           <G transform={`translate(${numeralCenter.x} ${numeralCenter.y}) scale(${numeralScale})`}>
             <Path
               d={numeralPath}
-              stroke={mixColors(style.body, DIE_COLORS.ink, 0.65)}
+              stroke={style.isPale ? style.body : mixColors(style.body, DIE_COLORS.ink, 0.65)}
               strokeWidth={OUTLINE_DIGIT_HEIGHT * (0.12 + 0.18 * numeral.overflow)}
             />
             <Path d={numeralPath} fill={style.numeral} />
           </G>
         )}
       </G>
-      <DieMarks placements={[{ view: die, x: radius, y: radius }]} radius={radius} />
+      {hasMarks(die) && (
+        <DieMarks placements={[{ view: die, x: radius, y: radius }]} radius={radius} />
+      )}
     </Svg>
   );
 }

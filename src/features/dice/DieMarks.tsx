@@ -27,13 +27,13 @@ const BADGES: readonly Badge[] = [
     icon: 'm-0.33 -0.33l0.66 0.66m0 -0.66l-0.66 0.66',
   },
   {
-    appliesTo: (die) => die.natural === 20 && !die.marker,
+    appliesTo: (die) => die.accent === 'critical' && die.marker !== 'extra',
     color: DIE_COLORS.critical,
     corner: [-1, -1],
     icon: 'm0 -0.5l0.29 0.9l-0.77 -0.55l0.96 0l-0.77 0.55z',
   },
   {
-    appliesTo: (die) => die.natural === 1 && !die.marker,
+    appliesTo: (die) => die.accent === 'fumble' && die.marker !== 'extra',
     color: DIE_COLORS.failure,
     corner: [-1, -1],
     icon: 'm0 -0.45l0 0.9m-0.38 -0.38l0.38 0.38l0.38 -0.38',
@@ -70,6 +70,10 @@ function scalePath(path: string, factor: number): string {
 function formatCircle(radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `m${-radius} 0${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
+}
+
+export function hasMarks(die: DieFace): boolean {
+  return die.appearance === 'struck' || BADGES.some(({ appliesTo }) => appliesTo(die));
 }
 
 interface DieMarksProps {

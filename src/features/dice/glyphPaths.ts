@@ -1,17 +1,17 @@
 import { clampNumber } from '@/core';
-
-import { GLYPH_OUTLINES, OUTLINE_DIGIT_HEIGHT } from './glyphOutlines.generated';
-import type { NumeralLayout } from './numerals';
-import { clipPolygon } from './polyhedron';
-import type { ShapeName } from './shapeDefinitions';
-import type { DieShape } from './shapes';
 import {
+  clipPolygon,
   computeDot,
+  GLYPH_OUTLINES,
   multiplyRotations,
   normalizeVector,
+  OUTLINE_DIGIT_HEIGHT,
   rotateVector,
+  type DieShape,
+  type NumeralLayout,
+  type ShapeName,
   type Vector,
-} from './vectors';
+} from '@/core/geometry';
 
 /** The die's radius in SVG user units. */
 export const GLYPH_RADIUS = 100;

@@ -15,8 +15,6 @@ export interface DieView extends DieKind {
   appearance: 'normal' | 'success' | 'failure' | 'dimmed' | 'struck';
   /** `extra`: added or raised by an explosion. `held`: carried over in a partial reroll. */
   marker?: 'extra' | 'held';
-  /** Set on the only counted D20 of a roll when its face is 20 or 1. */
-  natural?: 20 | 1;
   /** Set on a natural 20 or 1, and on the dice that decide a critical or a fumble. */
   accent?: 'critical' | 'fumble';
   isSubtracted?: boolean;

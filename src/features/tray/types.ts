@@ -4,7 +4,7 @@ import type { IconName } from '@/components';
 import type { DieView } from '@/features/dice';
 import type { ColorRole } from '@/theme';
 
-import type { Size } from './logic/restLayout';
+import type { Point, Size } from './logic/grid';
 import type { Scene } from './logic/scene';
 
 /** Shown with one repetition's dice once they are at rest. */
@@ -23,7 +23,7 @@ export interface DiceTrayProps {
   captions?: readonly ClusterCaption[];
   /** Changes with every roll; null while `dice` are unrolled. */
   rollId: string | null;
-  /** True from the tap until `onLanded`. When it turns false earlier, the dice jump to rest. */
+  /** True from the tap until `onAnimationEnd`. When it turns false earlier, the dice jump to rest. */
   isRolling: boolean;
   /** Shows the eight standard dice: large while `dice` is empty, else small along the edge. */
   showsQuickDice: boolean;
@@ -39,14 +39,15 @@ export interface DiceTrayProps {
   onRoll: () => void;
   onQuickRoll: (sides: number) => void;
   /** Called once when the animation of `rollId` reaches its end. */
-  onAnimationEnd?: (rollId: string) => void;
-  onLanded?: (rollId: string) => void;
+  onAnimationEnd: (rollId: string) => void;
 }
 
 export interface RendererProps {
   scene: Scene;
-  /** The whole tray, which can be taller than the scene's rest area. */
+  /** The drawing layer, which covers the stage. */
   size: Size;
+  /** The position in the layer of the scene's top left corner. */
+  origin: Point;
   /** The scene's progress is `clock - scene.motion.startTime`. */
   clock: SharedValue<number>;
   isMoving: boolean;

@@ -25,7 +25,7 @@ export function DiceRenderer({ prefers3d, isVisible, ...rendererProps }: DiceRen
   const [isGlReady, setIsGlReady] = useState(false);
   const [wasGlActive, setWasGlActive] = useState(false);
 
-  // The 3D renderer takes over only at rest, but gives way at once.
+  // The 3D renderer becomes active only at rest, and inactive at any time.
   const isGlActive = isGlReady && (wasGlActive || !isMoving);
   if (isGlActive !== wasGlActive) setWasGlActive(isGlActive);
 
@@ -35,6 +35,9 @@ export function DiceRenderer({ prefers3d, isVisible, ...rendererProps }: DiceRen
     return () => clearTimeout(timeoutId);
   }, [prefers3d, isMoving, glStatus]);
 
+  // Android destroys a detached view's context without an event (`onSurfaceTextureDestroyed`).
+  const canKeepContext = isVisible || Platform.OS !== 'android';
+
   const handleFailure = () => {
     setGlStatus('failed');
     reportEvent('renderer_failed');
@@ -42,7 +45,7 @@ export function DiceRenderer({ prefers3d, isVisible, ...rendererProps }: DiceRen
 
   return (
     <>
-      {prefers3d && glStatus === 'allowed' && (
+      {prefers3d && glStatus === 'allowed' && canKeepContext && (
         <RendererBoundary onFailure={handleFailure}>
           <Suspense>
             <GlDice

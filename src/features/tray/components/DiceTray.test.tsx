@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { ROLL_DURATION_MS, STANDARD_SIDES } from '@/core';
 import { DieGlyph, type DieView } from '@/features/dice';
+import { THEME_COLORS } from '@/theme';
+import { fakeGlContexts } from '@test/fakeExpoGl';
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import type { DiceTrayProps } from '../types';
@@ -14,10 +17,11 @@ const D20: DieView = {
   sides: 20,
   value: 20,
   appearance: 'normal',
-  natural: 20,
+  accent: 'critical',
 };
 const HIDDEN = { includeHiddenElements: true };
 
+jest.mock('expo-gl', () => jest.requireActual<object>('@test/fakeExpoGl'));
 jest.useFakeTimers();
 
 function advanceTime(durationMs: number) {
@@ -25,7 +29,7 @@ function advanceTime(durationMs: number) {
 }
 
 async function renderTray(overrides?: Partial<DiceTrayProps>) {
-  const handlers = { onRoll: jest.fn(), onQuickRoll: jest.fn(), onLanded: jest.fn() };
+  const handlers = { onRoll: jest.fn(), onQuickRoll: jest.fn(), onAnimationEnd: jest.fn() };
   const props: DiceTrayProps = {
     dice: [D20],
     rollId: 'first',
@@ -39,39 +43,69 @@ async function renderTray(overrides?: Partial<DiceTrayProps>) {
     ...overrides,
   };
   await renderWithProviders(<DiceTray {...props} />);
-  fireEvent(screen.getByTestId('dice-tray'), 'layout', {
-    nativeEvent: { layout: { width: 370, height: 235 } },
-  });
+  for (const testId of ['dice-tray', 'dice-layer']) {
+    fireEvent(screen.getByTestId(testId, HIDDEN), 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 370, height: 235 } },
+    });
+  }
   const updateProps = (changes: Partial<DiceTrayProps>) =>
     screen.rerenderAsync(<DiceTray {...props} {...changes} />);
   return { ...handlers, updateProps };
 }
 
-test('a roll lands once after its duration, then shows the natural accent', async () => {
-  const { onLanded, updateProps } = await renderTray({ isRolling: true });
+test('a roll reports its end once after its duration, then shows the accent', async () => {
+  const { onAnimationEnd, updateProps } = await renderTray({ isRolling: true });
   await advanceTime(ROLL_DURATION_MS - 100);
-  expect(onLanded).not.toHaveBeenCalled();
-  expect(screen.queryByTestId('natural-accent', HIDDEN)).toBeNull();
+  expect(onAnimationEnd).not.toHaveBeenCalled();
+  expect(screen.queryByTestId('die-accent', HIDDEN)).toBeNull();
   await advanceTime(ROLL_DURATION_MS);
-  expect(onLanded.mock.calls).toEqual([['first']]);
+  expect(onAnimationEnd.mock.calls).toEqual([['first']]);
   await updateProps({ isRolling: false });
-  expect(screen.getByTestId('natural-accent', HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByTestId('die-accent', HIDDEN)).toBeOnTheScreen();
 });
 
-test('a roll that is replaced or skipped does not report a landing', async () => {
-  const { onLanded, updateProps } = await renderTray({ isRolling: true });
+test('a roll that is replaced or skipped does not report its end', async () => {
+  const { onAnimationEnd, updateProps } = await renderTray({ isRolling: true });
   await advanceTime(300);
   await updateProps({ rollId: 'second' });
   await advanceTime(2 * ROLL_DURATION_MS);
   await updateProps({ rollId: 'third' });
   await updateProps({ rollId: 'third', isRolling: false });
   await advanceTime(2 * ROLL_DURATION_MS);
-  expect(onLanded.mock.calls).toEqual([['second']]);
+  expect(onAnimationEnd.mock.calls).toEqual([['second']]);
 });
 
-test('with animation off a natural 20 has no accent', async () => {
+test('with animation off a critical has no animated accent', async () => {
   await renderTray({ isAnimationEnabled: false });
-  expect(screen.queryByTestId('natural-accent', HIDDEN)).toBeNull();
+  expect(screen.queryByTestId('die-accent', HIDDEN)).toBeNull();
+});
+
+test('captions show at rest, and follow a later change of grade', async () => {
+  const dice = [D20, { ...D20, key: 'b', clusterIndex: 1 }];
+  const captions = [
+    { number: 1, total: 23 },
+    { number: 2, total: 8 },
+  ];
+  const { updateProps } = await renderTray({ dice, captions, isRolling: true });
+  expect(screen.queryByText('23', HIDDEN)).toBeNull();
+  const mark = { icon: 'checkmark', color: 'success' } as const;
+  await updateProps({ isRolling: false, captions: [{ ...captions[0], mark }, captions[1]] });
+  expect(screen.getAllByTestId('cluster-card', HIDDEN)[1]).toHaveTextContent('#28');
+  expect(screen.getByText('23', HIDDEN)).toHaveStyle({ color: THEME_COLORS.light.success });
+});
+
+test('the dice are drawn on a live context after the stage was hidden', async () => {
+  AppState.currentState = 'active';
+  const { updateProps } = await renderTray({ prefers3d: true });
+  await screen.findByTestId('gl-dice', HIDDEN);
+  await updateProps({ isVisible: false });
+  if (Platform.OS === 'android') fakeGlContexts[0].isDestroyed = true;
+  for (const context of fakeGlContexts) context.frameCount = 0;
+
+  await updateProps({ isVisible: true });
+  await screen.findByTestId('gl-dice', HIDDEN);
+  const drawnStates = fakeGlContexts.map(({ frameCount }) => frameCount > 0);
+  expect(drawnStates).toEqual(Platform.OS === 'android' ? [false, true] : [true]);
 });
 
 test('a tap rolls once, and so does a flick with the press that follows it', async () => {
@@ -100,7 +134,7 @@ test('dice past 200 are counted instead of drawn', async () => {
     key: `${index}`,
     sides: 2,
     value: null,
-    natural: undefined,
+    accent: undefined,
   }));
   await renderTray({ dice, isAnimationEnabled: false });
   expect(screen.UNSAFE_getAllByType(DieGlyph)).toHaveLength(200);

@@ -1,56 +1,51 @@
-import { startTransition, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
+import { resolveColorConflicts, useDiceSet } from '@/features/dice';
 import { useTheme } from '@/theme';
 
+import { useFrame } from '../hooks/useFrame';
 import { useMotionClock } from '../hooks/useMotionClock';
 import { useScene } from '../hooks/useScene';
-import type { Size } from '../logic/restLayout';
+import { estimateTotalWidth } from '../logic/cardLayout';
 import { MAX_DRAWN_DIE_COUNT, QUICK_DICE, type SceneInput } from '../logic/scene';
 import type { DiceTrayProps } from '../types';
 import { DiceRenderer } from './DiceRenderer';
-import { NaturalAccent } from './NaturalAccent';
 import { QUICK_ROW_HEIGHT, QuickDiceRow, QuickDiceTargets } from './QuickDice';
 import { RollTarget } from './RollTarget';
+import { SceneBackdrop } from './SceneBackdrop';
 
 const OVERFLOW_LABEL_HEIGHT = 16;
 
-/** The dice on the stage and their touch targets. It fills its parent and has no background. */
+/**
+ * The dice on the stage and their touch targets. They rest in the space that their siblings leave,
+ * and are drawn on a layer that covers the whole parent, so only the parent clips them in flight.
+ */
 export function DiceTray(props: DiceTrayProps) {
-  const { dice, rollId, showsQuickDice, isAnimationEnabled, onRoll, onQuickRoll } = props;
+  const { dice, captions, rollId, isRolling, showsQuickDice, onRoll, onQuickRoll } = props;
   const { isMotionReduced } = useTheme();
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const diceSet = useDiceSet();
+  const [trayFrame, handleTrayLayout] = useFrame();
+  const [layerFrame, handleLayerLayout] = useFrame();
   const [flick, setFlick] = useState<SceneInput['flick']>(null);
 
   const showsQuickSet = showsQuickDice && dice.length === 0;
-  const showsQuickRow = showsQuickDice && dice.length > 0;
   const overflowCount = dice.length - MAX_DRAWN_DIE_COUNT;
-  const footerHeight =
-    (showsQuickRow ? QUICK_ROW_HEIGHT : 0) + (overflowCount > 0 ? OVERFLOW_LABEL_HEIGHT : 0);
+  // The large set leaves the row's area empty, so that the row never replaces a large die.
+  const rowHeight = showsQuickDice ? QUICK_ROW_HEIGHT : 0;
+  const footerHeight = rowHeight + (overflowCount > 0 ? OVERFLOW_LABEL_HEIGHT : 0);
   const enabledMotionLevel = isMotionReduced ? 'reduced' : 'full';
 
   const scene = useScene({
-    dice: showsQuickSet ? QUICK_DICE : dice,
+    dice: showsQuickSet ? QUICK_DICE : resolveColorConflicts(dice, diceSet),
     rollId: showsQuickSet ? null : rollId,
-    size: { width: size.width, height: size.height - footerHeight },
-    motionLevel: isAnimationEnabled ? enabledMotionLevel : 'none',
+    size: { width: trayFrame.width, height: trayFrame.height - footerHeight },
+    totalWidth: estimateTotalWidth(captions),
+    motionLevel: props.isAnimationEnabled ? enabledMotionLevel : 'none',
     flick,
   });
-  const { clock, isMoving } = useMotionClock(
-    scene,
-    props.isRolling,
-    (props.onAnimationEnd ?? props.onLanded)!,
-  );
-  const hasLanded = !isMoving && scene.motion.durationMs > 0;
-
-  const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
-    const { width, height } = nativeEvent.layout;
-    // A hidden tab measures 0 on the web; the dice keep their positions meanwhile.
-    if (width === 0 || (width === size.width && height === size.height)) return;
-    // A transition lets React mount up to 200 SVG dice in short slices.
-    startTransition(() => setSize({ width, height }));
-  };
+  const { clock, isMoving } = useMotionClock(scene, isRolling, props.onAnimationEnd);
 
   const handleFlick = (heading: number) => {
     setFlick({ heading });
@@ -58,47 +53,54 @@ export function DiceTray(props: DiceTrayProps) {
   };
 
   return (
-    <View testID="dice-tray" style={styles.tray} onLayout={handleLayout}>
-      {hasLanded &&
-        scene.dice
-          .filter(({ view }) => view.natural)
-          .map((die) => <NaturalAccent key={die.view.key} die={die} />)}
-      {size.height > 0 && (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+    <>
+      <View testID="dice-tray" style={styles.tray} onLayout={handleTrayLayout}>
+        {trayFrame.height > 0 && (
+          <SceneBackdrop scene={scene} captions={captions} isRolling={isRolling} />
+        )}
+        {overflowCount > 0 && (
+          <AppText
+            variant="captionStrong"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.overflowLabel, { bottom: rowHeight }]}
+          >
+            +{overflowCount}
+          </AppText>
+        )}
+        {dice.length > 0 && (
+          <RollTarget label={props.rollLabel} onTap={onRoll} onFlick={handleFlick} />
+        )}
+        {showsQuickSet && <QuickDiceTargets scene={scene} onQuickRoll={onQuickRoll} />}
+        {showsQuickDice && !showsQuickSet && (
+          <QuickDiceRow width={trayFrame.width} onQuickRoll={onQuickRoll} />
+        )}
+      </View>
+      <View
+        testID="dice-layer"
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.layer]}
+        onLayout={handleLayerLayout}
+      >
+        {trayFrame.height > 0 && layerFrame.height > 0 && (
           <DiceRenderer
             scene={scene}
-            size={size}
+            size={layerFrame}
+            origin={{ x: trayFrame.x - layerFrame.x, y: trayFrame.y - layerFrame.y }}
             clock={clock}
             isMoving={isMoving}
             prefers3d={props.prefers3d}
             isVisible={props.isVisible}
           />
-        </View>
-      )}
-      {overflowCount > 0 && (
-        <AppText
-          variant="captionStrong"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.2}
-          style={styles.overflowLabel}
-        >
-          +{overflowCount}
-        </AppText>
-      )}
-      {dice.length > 0 && (
-        <RollTarget label={props.rollLabel} onTap={onRoll} onFlick={handleFlick} />
-      )}
-      {showsQuickSet && <QuickDiceTargets dice={scene.dice} onQuickRoll={onQuickRoll} />}
-      {showsQuickRow && (
-        <QuickDiceRow width={size.width} onRoll={onRoll} onQuickRoll={onQuickRoll} />
-      )}
-    </View>
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  tray: { flex: 1, pointerEvents: 'box-none' },
   // Whatever paints above the canvas needs its own compositor layer, blended in every frame.
-  tray: { flex: 1, zIndex: 2, pointerEvents: 'box-none' },
-  drawing: { zIndex: 1, overflow: 'hidden', pointerEvents: 'none' },
-  overflowLabel: { pointerEvents: 'none', position: 'absolute', bottom: 0, alignSelf: 'center' },
+  layer: { zIndex: 2, pointerEvents: 'none' },
+  overflowLabel: { pointerEvents: 'none', position: 'absolute', alignSelf: 'center' },
 });

@@ -1,12 +1,13 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Touchable, WHEEL_SCROLL_PROPS } from '@/components';
 import { clampNumber, formatDieName } from '@/core';
 import { DieGlyph } from '@/features/dice';
-import { DURATIONS_MS, MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
+import { MIN_TOUCH_SIZE, RADII, useTheme } from '@/theme';
 
-import { QUICK_DICE, type SceneDie } from '../logic/scene';
+import { QUICK_DICE, type Scene } from '../logic/scene';
+import { ROLL_CONTROL_ID } from './RollTarget';
 
 export const QUICK_ROW_HEIGHT = MIN_TOUCH_SIZE;
 const ROW_GLYPH_SIZE = 36;
@@ -21,15 +22,17 @@ interface QuickRollProps {
 interface QuickDieButtonProps extends QuickRollProps {
   sides: number;
   style: ViewStyle;
+  controlId?: string;
   children?: ReactNode;
 }
 
-function QuickDieButton({ sides, style, onQuickRoll, children }: QuickDieButtonProps) {
+function QuickDieButton({ sides, style, controlId, onQuickRoll, children }: QuickDieButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       testID={`quick-roll-die-${sides}`}
       aria-label={`Roll a ${formatDieName({ sides })}`}
+      controlId={controlId}
       style={[styles.button, style]}
       onPress={() => onQuickRoll(sides)}
     >
@@ -43,20 +46,18 @@ function QuickDieButton({ sides, style, onQuickRoll, children }: QuickDieButtonP
 }
 
 /** A button over each die of the large quick-roll set, which the renderer draws. */
-export function QuickDiceTargets({
-  dice,
-  onQuickRoll,
-}: QuickRollProps & { dice: readonly SceneDie[] }) {
-  return dice.map(({ view, x, y, radius }) => {
+export function QuickDiceTargets({ scene, onQuickRoll }: QuickRollProps & { scene: Scene }) {
+  return scene.dice.map(({ view, x, y, radius }) => {
     const size = Math.max(MIN_TOUCH_SIZE, 2.2 * radius);
     return (
       <QuickDieButton
         key={view.key}
         sides={view.sides}
+        controlId={ROLL_CONTROL_ID}
         style={{
           position: 'absolute',
           left: x - size / 2,
-          top: y - size / 2,
+          top: Math.min(y - size / 2, scene.input.size.height - size),
           width: size,
           height: size,
         }}
@@ -68,55 +69,41 @@ export function QuickDiceTargets({
 
 interface QuickDiceRowProps extends QuickRollProps {
   width: number;
-  /** Rolls the die in the centre again. */
-  onRoll: () => void;
 }
 
 /** The small quick-roll set along the tray's bottom edge. If it overflows, it starts centred. */
-export function QuickDiceRow({ width, onQuickRoll, onRoll }: QuickDiceRowProps) {
+export function QuickDiceRow({ width, onQuickRoll }: QuickDiceRowProps) {
   const scrollRef = useRef<ScrollView>(null);
   // The drawings mount after the task that starts the first quick roll.
   const areGlyphsMounted = useDeferredValue(true, false);
-  const [hasSettled, setHasSettled] = useState(false);
   const hasOverflow = width < QUICK_DICE.length * MIN_TOUCH_SIZE;
   const visibleCount = hasOverflow ? OVERFLOWING_VISIBLE_COUNT : QUICK_DICE.length;
   const itemWidth = clampNumber(width / visibleCount, MIN_TOUCH_SIZE, MAX_ROW_ITEM_WIDTH);
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasSettled(true), DURATIONS_MS.long);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
   return (
-    <View>
-      <ScrollView
-        {...WHEEL_SCROLL_PROPS}
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={(contentWidth) =>
-          scrollRef.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
-        }
-        style={styles.row}
-        contentContainerStyle={styles.rowContent}
-      >
-        {QUICK_DICE.map((die) => (
-          <QuickDieButton
-            key={die.key}
-            sides={die.sides}
-            style={{ width: itemWidth }}
-            onQuickRoll={onQuickRoll}
-          >
-            {areGlyphsMounted && <DieGlyph die={die} size={ROW_GLYPH_SIZE} />}
-          </QuickDieButton>
-        ))}
-      </ScrollView>
-      {/* The row appears under the finger, and a double tap means the die that was just rolled. */}
-      {!hasSettled && (
-        <Pressable aria-hidden tabIndex={-1} onPress={onRoll} style={StyleSheet.absoluteFill} />
-      )}
-    </View>
+    <ScrollView
+      {...WHEEL_SCROLL_PROPS}
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={(contentWidth) =>
+        scrollRef.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
+      }
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {QUICK_DICE.map((die) => (
+        <QuickDieButton
+          key={die.key}
+          sides={die.sides}
+          style={{ width: itemWidth }}
+          onQuickRoll={onQuickRoll}
+        >
+          {areGlyphsMounted && <DieGlyph die={die} size={ROW_GLYPH_SIZE} />}
+        </QuickDieButton>
+      ))}
+    </ScrollView>
   );
 }
 

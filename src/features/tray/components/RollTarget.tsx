@@ -5,6 +5,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Touchable } from '@/components';
 import { RADII } from '@/theme';
 
+/** Shared with the large quick dice, so that a second tap on one rolls it again. */
+export const ROLL_CONTROL_ID = 'roll';
 const MIN_FLICK_DISTANCE = 16;
 
 interface RollTargetProps {
@@ -34,6 +36,7 @@ export function RollTarget({ label, onTap, onFlick }: RollTargetProps) {
       <View collapsable={false} style={styles.area}>
         <Touchable
           aria-label={label}
+          controlId={ROLL_CONTROL_ID}
           style={styles.target}
           onPress={() => {
             if (!isFlicking.get()) onTap();
@@ -45,7 +48,6 @@ export function RollTarget({ label, onTap, onFlick }: RollTargetProps) {
 }
 
 const styles = StyleSheet.create({
-  // The margin leaves the touch targets of the stage's header their full height.
-  area: { flex: 1, marginTop: 12 },
+  area: { flex: 1 },
   target: { flex: 1, borderRadius: RADII.small, outlineOffset: -3 },
 });

@@ -40,16 +40,16 @@ function SvgDie({ die, startTime, clock, isMoving }: SvgDieProps) {
     <Animated.View style={[styles.die, { left: x - radius, top: y - radius }, animatedStyle]}>
       {!isTumbling && <View style={[styles.shadow, { borderRadius: radius, boxShadow }]} />}
       <View>
-        <DieGlyph die={isMoving ? getTumblingFace(view) : view} size={2 * radius} />
+        <DieGlyph die={isMoving ? getTumblingFace(die) : view} size={2 * radius} />
       </View>
     </Animated.View>
   );
 }
 
 /** The vector renderer: shown until the 3D renderer is ready, and whenever it is off or broken. */
-export function SvgDice({ scene, clock, isMoving }: RendererProps) {
+export function SvgDice({ scene, origin, clock, isMoving }: RendererProps) {
   return (
-    <View testID="svg-dice" style={StyleSheet.absoluteFill}>
+    <View testID="svg-dice" style={[StyleSheet.absoluteFill, { left: origin.x, top: origin.y }]}>
       {scene.dice.map((die) => (
         <SvgDie
           key={die.view.key}

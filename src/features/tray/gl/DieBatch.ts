@@ -9,11 +9,9 @@ import {
 } from 'three';
 
 import type { DieKind } from '@/core';
-import { getDieStyle, parseColor } from '@/features/dice/dieStyle';
-import { layOutNumeral } from '@/features/dice/numerals';
-import { getDieShape } from '@/features/dice/shapes';
-import type { DieFace } from '@/features/dice/types';
-import { multiplyRotations, type Quaternion } from '@/features/dice/vectors';
+import { getDieShape, layOutNumeral, multiplyRotations, type Quaternion } from '@/core/geometry';
+import { getDieStyle, parseColor, type DieFace } from '@/features/dice';
+import type { DiceSet } from '@/theme';
 
 import { computeOrientation, getResultRotation } from '../logic/orientation';
 import { getTumblingFace, MAX_DRAWN_DIE_COUNT, type SceneDie } from '../logic/scene';
@@ -45,12 +43,12 @@ function getStride(layout: AttributeLayout): number {
   return Object.values(layout).reduce((sum, size) => sum + size);
 }
 
-function listColorChannels(die: DieFace): number[] {
-  const { body, edge, numeral } = getDieStyle(die);
+function listColorChannels(die: DieFace, diceSet: DiceSet): number[] {
+  const { body, edge, numeral } = getDieStyle(die, diceSet);
   return [...parseColor(body), ...parseColor(edge), ...parseColor(numeral)];
 }
 
-function createInstance(die: SceneDie): Instance {
+function createInstance(die: SceneDie, diceSet: DiceSet): Instance {
   const { glyphs, height, fittedHeight, overflow } = layOutNumeral(die.view, die.radius);
   const slots = new Array<number>(RESULT_SLOT_COUNT).fill(0);
   glyphs.forEach(({ character, centerX }, slot) => {
@@ -61,8 +59,8 @@ function createInstance(die: SceneDie): Instance {
     resultRotation: getResultRotation(die.view),
     bevelWidth: getDieShape(die.view).bevelWidth,
     overflow,
-    tumblingColors: listColorChannels(getTumblingFace(die.view)),
-    restColors: listColorChannels(die.view),
+    tumblingColors: listColorChannels(getTumblingFace(die), diceSet),
+    restColors: listColorChannels(die.view, diceSet),
     numeralData: [...slots, height, fittedHeight, glyphs.length],
     glyphCount: glyphs.length,
   };
@@ -71,20 +69,24 @@ function createInstance(die: SceneDie): Instance {
 /** All dice that share a mesh: one instanced draw call for their shadows and one for the dice. */
 export class DieBatch {
   readonly mesh: Mesh<InstancedBufferGeometry>;
-  private readonly engravedIndexCount: number;
+  private readonly bodyIndexCount: number;
   private instances: Instance[] = [];
   private readonly instanceBuffer = new InstancedInterleavedBuffer(
     new Float32Array(MAX_DRAWN_DIE_COUNT * getStride(INSTANCE_LAYOUT)),
     getStride(INSTANCE_LAYOUT),
   ).setUsage(DynamicDrawUsage);
 
-  constructor(kind: DieKind) {
-    const { vertexData, indices, solidIndexCount, engravedIndexCount } = buildDieMesh(kind);
-    this.engravedIndexCount = engravedIndexCount;
+  constructor(kind: DieKind, isLowDetail: boolean, materials: [die: Material, shadow: Material]) {
+    const { vertexData, indices, shadowEndIndex, resultStartIndex } = buildDieMesh(
+      kind,
+      isLowDetail,
+    );
+    this.bodyIndexCount = resultStartIndex - shadowEndIndex;
     const geometry = new InstancedBufferGeometry().setIndex(indices);
-    geometry.addGroup(0, solidIndexCount, 0);
-    geometry.addGroup(0, indices.length, 1);
-    this.mesh = new Mesh(geometry, []);
+    geometry.addGroup(shadowEndIndex, this.bodyIndexCount, 0);
+    if (shadowEndIndex > 0) geometry.addGroup(0, shadowEndIndex, 1);
+    this.mesh = new Mesh(geometry, materials);
+    this.mesh.visible = false;
     this.mesh.frustumCulled = false;
     const vertexArray = new Float32Array(vertexData);
     this.bindAttributes(
@@ -102,13 +104,12 @@ export class DieBatch {
     }
   }
 
-  setDice(dice: readonly SceneDie[], materials: [shadow: Material, die: Material]): void {
-    this.instances = dice.map(createInstance);
+  setDice(dice: readonly SceneDie[], diceSet: DiceSet): void {
+    this.instances = dice.map((die) => createInstance(die, diceSet));
     const glyphCount = Math.max(0, ...this.instances.map((instance) => instance.glyphCount));
     const { geometry } = this.mesh;
-    geometry.groups[1].count = this.engravedIndexCount + glyphCount * INDICES_PER_RESULT_GLYPH;
+    geometry.groups[0].count = this.bodyIndexCount + glyphCount * INDICES_PER_RESULT_GLYPH;
     geometry.instanceCount = dice.length;
-    this.mesh.material = materials;
     this.mesh.visible = dice.length > 0;
   }
 

@@ -5,7 +5,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DieMarks } from '@/features/dice/DieMarks';
+import { DieMarks, hasMarks, useDiceSet } from '@/features/dice';
 import { useTheme } from '@/theme';
 
 import { useIsAppActive } from '../hooks/useIsAppActive';
@@ -24,12 +24,13 @@ const WEB_CONTEXT_ATTRIBUTES: WebGLContextAttributes = { antialias: false, depth
 
 /** The 3D renderer. An error in one of its effects reaches the enclosing error boundary. */
 export default function GlDice(props: GlDiceProps) {
-  const { scene, size, clock, isMoving, isActive, isVisible, onReadyChange, onFailure } = props;
+  const { scene, size, origin, clock, isMoving, isActive, onReadyChange, onFailure } = props;
   const { scheme } = useTheme();
+  const diceSet = useDiceSet();
   const [layoutCount, countLayout] = useReducer((count: number) => count + 1, 0);
   const isFramePending = useSharedValue(false);
   // iOS stops executing GL commands while the app is inactive, and a query would then block.
-  const canDraw = useIsAppActive() && isVisible;
+  const canDraw = useIsAppActive() && props.isVisible;
   const { renderer, setContext } = useGlRenderer(canDraw, onFailure);
 
   useLayoutEffect(() => {
@@ -38,9 +39,12 @@ export default function GlDice(props: GlDiceProps) {
   }, [renderer, onReadyChange]);
 
   const showScene = useEffectEvent(() => {
-    if (canDraw) renderer?.showScene(scene, size, scheme, isMoving);
+    if (canDraw) renderer?.showScene({ scene, size, origin, scheme, diceSet, isMoving });
   });
-  useLayoutEffect(() => showScene(), [renderer, canDraw, scene, size, scheme, isMoving]);
+  useLayoutEffect(
+    () => showScene(),
+    [renderer, canDraw, scene, size, origin.x, origin.y, scheme, diceSet, isMoving],
+  );
   // On the web, `GLView` resizes and so clears its canvas in a passive effect after each layout.
   useEffect(() => showScene(), [layoutCount]);
 
@@ -80,8 +84,13 @@ export default function GlDice(props: GlDiceProps) {
         onLayout={countLayout}
         {...Platform.select({ web: webProps })}
       />
-      {isActive && !isMoving && scene.dice.length > 0 && (
-        <Svg {...size} style={StyleSheet.absoluteFill}>
+      {isActive && !isMoving && scene.dice.some(({ view }) => hasMarks(view)) && (
+        <Svg
+          width={size.width}
+          height={size.height}
+          viewBox={`${-origin.x} ${-origin.y} ${size.width} ${size.height}`}
+          style={StyleSheet.absoluteFill}
+        >
           <DieMarks placements={scene.dice} radius={scene.dice[0].radius} />
         </Svg>
       )}

@@ -3,35 +3,41 @@ import {
   Camera,
   CustomBlending,
   DataTexture,
+  DoubleSide,
   GLSL3,
   Group,
   LinearFilter,
-  MaxEquation,
   Mesh,
+  OneFactor,
   RawShaderMaterial,
   RedFormat,
   WebGLRenderer,
 } from 'three';
 
 import { STANDARD_SIDES, type DieKind } from '@/core';
-import { parseColor } from '@/features/dice/dieStyle';
-import { getDieShape } from '@/features/dice/shapes';
-import type { ColorScheme } from '@/theme/colors';
+import { getDieShape, scaleVector } from '@/core/geometry';
+import { parseColor } from '@/features/dice';
+import { DICE_SETS, type ColorScheme, type DiceSet } from '@/theme';
 import { DIE_SHADOWS } from '@/theme/dieColors';
 
 import { listFaceValues } from '../logic/orientation';
-import type { Size } from '../logic/restLayout';
-import { QUICK_DICE, type Scene, type SceneDie } from '../logic/scene';
+import { QUICK_DICE, type SceneDie } from '../logic/scene';
 import { STATIONARY_TRAJECTORY } from '../logic/trajectory';
+import type { RendererProps } from '../types';
 import { DieBatch } from './DieBatch';
 import { DIE_SHADER } from './dieShader';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
 import { SHADOW_SHADER } from './shadowShader';
 
-/** In points. */
-const MIN_DETAILED_RADIUS = 17;
+interface SceneOptions extends Omit<RendererProps, 'clock'> {
+  scheme: ColorScheme;
+  diceSet: DiceSet;
+}
 
-/** Outside the tray, and small enough for the low-detail material. */
+/** In points. */
+const MIN_DETAILED_RADIUS = 20;
+
+/** Outside the layer, and small enough for the low-detail material. */
 const WARM_UP_DIE: SceneDie = {
   view: QUICK_DICE[0],
   x: -100,
@@ -71,7 +77,8 @@ export class GlRenderer {
   private readonly camera = new Camera();
   private readonly batches = new Map<string, DieBatch>();
   private readonly uniforms = {
-    traySize: { value: [1, 1] },
+    layerSize: { value: [1, 1] },
+    sceneOrigin: { value: [0, 0] },
     pixelRatio: { value: 1 },
     shadowColor: { value: [0, 0, 0, 0] },
     digitAtlas: { value: createAtlasTexture() },
@@ -80,19 +87,20 @@ export class GlRenderer {
     glslVersion: GLSL3,
     uniforms: this.uniforms,
     depthTest: false,
+    // The shaders collapse what faces away; a mirrored face has the opposite winding.
+    side: DoubleSide,
   };
   /** Not `transparent`, so that three draws every shadow before any die. */
   private readonly shadowMaterial = new RawShaderMaterial({
     ...SHADOW_SHADER,
     ...this.materialOptions,
-    // The pieces of a penumbra overlap; their maximum is the distance to the silhouette.
     blending: CustomBlending,
-    blendEquation: MaxEquation,
+    blendSrc: OneFactor,
   });
   private readonly dieMaterial = this.createDieMaterial({});
   private readonly lowDetailMaterial = this.createDieMaterial({ LOW_DETAIL: true });
   private dice: readonly SceneDie[] = [];
-  private shadow = DIE_SHADOWS.dark;
+  private diceSet = DICE_SETS[0];
   private startTime = 0;
   private drawnTime = 0;
   private skipsNextTick = false;
@@ -125,13 +133,13 @@ export class GlRenderer {
   listWarmUpSteps(): (() => void)[] {
     const materials = [this.shadowMaterial, this.dieMaterial, this.lowDetailMaterial];
     const compileMaterial = (material: RawShaderMaterial) => {
-      const { geometry } = this.getBatch({ sides: 6 }).mesh;
+      const { geometry } = this.getBatch({ sides: 6 }, false).mesh;
       this.renderer.compile(new Mesh(geometry, material), this.camera);
     };
     return [
       ...materials.map((material) => () => compileMaterial(material)),
       // The driver compiles while the meshes are built; reading the uniforms then waits for it.
-      ...STANDARD_SIDES.map((sides) => () => this.getBatch({ sides })),
+      ...STANDARD_SIDES.map((sides) => () => this.getBatch({ sides }, false)),
       ...materials.map((_, index) => () => this.renderer.info.programs?.[index].getUniforms()),
       // A driver builds a material's pipeline at its first draw.
       () => {
@@ -141,11 +149,12 @@ export class GlRenderer {
     ];
   }
 
-  private getBatch(kind: DieKind): DieBatch {
-    const key = listFaceValues(kind).join() + getDieShape(kind).name;
+  private getBatch(kind: DieKind, isLowDetail: boolean): DieBatch {
+    const key = [getDieShape(kind).name, isLowDetail, listFaceValues(kind)].join();
     let batch = this.batches.get(key);
     if (!batch) {
-      batch = new DieBatch(kind);
+      const dieMaterial = isLowDetail ? this.lowDetailMaterial : this.dieMaterial;
+      batch = new DieBatch(kind, isLowDetail, [dieMaterial, this.shadowMaterial]);
       this.batches.set(key, batch);
       this.root.add(batch.mesh);
     }
@@ -155,21 +164,23 @@ export class GlRenderer {
   private loadDice(dice: readonly SceneDie[]): void {
     this.dice = dice;
     const isLowDetail = dice.some(({ radius }) => radius < MIN_DETAILED_RADIUS);
-    // Small, closely packed dice cover their shadows, which would double the cost of a frame.
-    this.shadowMaterial.visible = !isLowDetail;
-    const dieMaterial = isLowDetail ? this.lowDetailMaterial : this.dieMaterial;
-    const dieBatches = dice.map(({ view }) => this.getBatch(view));
+    const dieBatches = dice.map(({ view }) => this.getBatch(view, isLowDetail));
     for (const batch of this.batches.values()) {
       const batchDice = dice.filter((_, index) => dieBatches[index] === batch);
-      batch.setDice(batchDice, [this.shadowMaterial, dieMaterial]);
+      batch.setDice(batchDice, this.diceSet);
     }
   }
 
   /** Replaces the scene and draws it: at rest, or else as far as its motion has come. */
-  showScene(scene: Scene, size: Size, scheme: ColorScheme, isMoving: boolean): void {
-    if (scene.dice !== this.dice) this.loadDice(scene.dice);
-    this.shadow = DIE_SHADOWS[scheme];
-    this.uniforms.traySize.value = [size.width, size.height];
+  showScene({ scene, size, origin, scheme, diceSet, isMoving }: SceneOptions): void {
+    if (scene.dice !== this.dice || diceSet !== this.diceSet) {
+      this.diceSet = diceSet;
+      this.loadDice(scene.dice);
+    }
+    const { color, opacity } = DIE_SHADOWS[scheme];
+    this.uniforms.shadowColor.value = [...scaleVector(parseColor(color), opacity), opacity];
+    this.uniforms.sceneOrigin.value = [origin.x, origin.y];
+    this.uniforms.layerSize.value = [size.width, size.height];
     this.startTime = scene.motion.startTime;
     this.skipsNextTick = isMoving;
     this.drawFrame(isMoving ? Math.max(this.startTime, this.drawnTime) : this.startTime + 1);
@@ -188,9 +199,7 @@ export class GlRenderer {
     this.drawnTime = time;
     const progress = time - this.startTime;
     for (const batch of this.batches.values()) batch.updateInstances(progress);
-    const { color, opacity } = this.shadow;
-    this.uniforms.shadowColor.value = [...parseColor(color), opacity];
-    this.uniforms.pixelRatio.value = drawingBufferWidth / this.uniforms.traySize.value[0];
+    this.uniforms.pixelRatio.value = drawingBufferWidth / this.uniforms.layerSize.value[0];
     this.renderer.setViewport(0, 0, drawingBufferWidth, drawingBufferHeight);
     this.renderer.render(this.root, this.camera);
     this.gl.endFrameEXP();

@@ -1,17 +1,20 @@
 import type { DieKind } from '@/core';
-import { layOutNumeral } from '@/features/dice/numerals';
-import { isOnPlane } from '@/features/dice/polyhedron';
-import { getDieShape, type DieShape } from '@/features/dice/shapes';
 import {
   addVectors,
   computeCross,
   computeDot,
+  getDieShape,
+  GLYPH_OUTLINES,
+  isOnPlane,
+  layOutNumeral,
   normalizeVector,
   rotateVector,
   scaleVector,
   Z_AXIS,
+  type DieShape,
+  type Face,
   type Vector,
-} from '@/features/dice/vectors';
+} from '@/core/geometry';
 
 import { listFaceValues } from '../logic/orientation';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
@@ -19,25 +22,32 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
 /**
  * The parts of a die in drawing order. A die is convex, so this order needs no depth buffer.
  *
- * | Part      | `normal`    | `adjacentNormal`     | `detail`                                |
- * | --------- | ----------- | -------------------- | --------------------------------------- |
- * | rim       | first face  | second face          | end (-1, 1), side (0, 1), edge length   |
- * | face      | the face    | face across the edge | distance from the edge, metal tone or 0 |
- * | engraving | the face    |                      | corner x, corner y, atlas cell          |
- * | result    |             |                      | corner x, corner y, quad index          |
+ * | Part      | `normal`   | `adjacentNormal`     | `detail`                                      |
+ * | --------- | ---------- | -------------------- | --------------------------------------------- |
+ * | shadow    | first face | second face          | end (-1, 0, 1), side (0, 1), corner rounding  |
+ * | rim       | first face | second face          | end (-1, 1), side (0, 1), edge length         |
+ * | ring      |            |                      | inner radius, side (0, 1), silhouette radius  |
+ * | face      | the face   | face across the edge | distance from the edge, metal tone, back sign |
+ * | engraving | the face   |                      | corner x, corner y, atlas cell                |
+ * | result    |            |                      | corner x, corner y, glyph slot                |
+ *
+ * A face that points away is scaled by its back sign: -1 turns it into the opposite face, which the
+ * mesh then omits, and 0 collapses it.
  */
-export const MESH_PARTS = { rim: 0, face: 1, engraving: 2, result: 3 } as const;
+export const MESH_PARTS = { shadow: 0, rim: 1, ring: 2, face: 3, engraving: 4, result: 5 } as const;
 
 /** Attribute names and their component counts, in buffer order. */
 export const VERTEX_LAYOUT = { position: 3, normal: 3, adjacentNormal: 3, detail: 3, part: 1 };
 
 export const RESULT_SLOT_COUNT = 5;
-/** An outline quad and a fill quad. */
-export const INDICES_PER_RESULT_GLYPH = 12;
+export const INDICES_PER_RESULT_GLYPH = 6;
 /** Engravings are smaller than a result, so that they clear the bevel on every face. */
 export const ENGRAVING_SCALE = 0.8;
-/** Half the side of a glyph quad, in digit heights. */
-const GLYPH_EXTENT = 0.72;
+/** Around an engraved glyph, in digit heights. */
+const ENGRAVING_MARGIN = 0.07;
+/** A low-detail mesh omits engravings on faces whose numerals are shorter than this, in radii. */
+const MIN_LOW_DETAIL_NUMERAL_HEIGHT = 0.45;
+const RING_SEGMENT_COUNT = 20;
 
 const QUAD_CORNERS = [
   [-1, -1],
@@ -48,7 +58,7 @@ const QUAD_CORNERS = [
 
 type Vertex = [position: Vector, normal: Vector, adjacentNormal: Vector, detail: Vector];
 
-const UNUSED: Vector = [0, 0, 0];
+const ORIGIN: Vector = [0, 0, 0];
 
 class MeshBuilder {
   readonly vertexData: number[] = [];
@@ -65,89 +75,166 @@ class MeshBuilder {
     this.vertexCount += vertices.length;
   }
 
-  addQuad(part: number, extent: number, createVertex: (x: number, y: number) => Vertex): void {
+  addQuad(part: number, createVertex: (x: number, y: number) => Vertex): void {
     this.addPolygon(
       part,
-      QUAD_CORNERS.map(([x, y]) => createVertex(x * extent, y * extent)),
+      QUAD_CORNERS.map(([x, y]) => createVertex(x, y)),
     );
   }
 }
 
-function addSolid(builder: MeshBuilder, { faces, faceRotations, hasMetalBlanks }: DieShape): void {
-  const halfEdges = faces.flatMap((face, faceIndex) =>
+interface HalfEdge {
+  start: Vector;
+  end: Vector;
+  length: number;
+  face: Face;
+  adjacentFace: Face;
+  /** True for one of the two half-edges of each edge. */
+  isPrimary: boolean;
+}
+
+/** Returns the half-edges of each face. */
+function listHalfEdges(faces: readonly Face[]): HalfEdge[][] {
+  return faces.map((face, faceIndex) =>
     face.vertices.map((start, index) => {
       const end = face.vertices[(index + 1) % face.vertices.length];
       const adjacentIndex = faces.findIndex(
         (other) => other !== face && isOnPlane(start, other) && isOnPlane(end, other),
       );
-      return { start, end, faceIndex, adjacentIndex };
+      const isPrimary = faceIndex < adjacentIndex;
+      const length = Math.hypot(...addVectors(end, start, -1));
+      return { start, end, length, face, adjacentFace: faces[adjacentIndex], isPrimary };
     }),
   );
+}
 
-  for (const { start, end, faceIndex, adjacentIndex } of halfEdges) {
-    if (faceIndex > adjacentIndex) continue;
-    const length = Math.hypot(...addVectors(end, start, -1));
-    builder.addQuad(MESH_PARTS.rim, 1, (x, y) => [
-      scaleVector(addVectors(start, end), 0.5),
-      faces[faceIndex].normal,
-      faces[adjacentIndex].normal,
-      [x, Math.max(0, y), length],
-    ]);
+function addShadow(builder: MeshBuilder, edges: readonly HalfEdge[], circumradius: number): void {
+  // The factor at which the falloff has no crease at the ends of an edge of mean length.
+  const meanLength = edges.reduce((sum, edge) => sum + edge.length, 0) / edges.length;
+  const cornerRounding = 1 / (((4 * circumradius) / meanLength) ** 2 - 1);
+  for (const { start, end, face, adjacentFace } of edges) {
+    builder.addPolygon(
+      MESH_PARTS.shadow,
+      [start, ORIGIN, end].map((position, index) => [
+        position,
+        face.normal,
+        adjacentFace.normal,
+        [index - 1, Math.abs(index - 1), cornerRounding],
+      ]),
+    );
   }
+}
 
-  for (const { start, end, faceIndex, adjacentIndex } of halfEdges) {
-    const { normal, distance } = faces[faceIndex];
-    const adjacentNormal = faces[adjacentIndex].normal;
-    const outward = normalizeVector(computeCross(addVectors(end, start, -1), normal));
-    // Metal faces alternate in brightness, as the reeding of a coin.
-    const metalTone =
-      hasMetalBlanks && faceIndex >= faceRotations.length ? 1 - 0.13 * (faceIndex % 2) : 0;
-    const center = scaleVector(normal, distance);
-    builder.addPolygon(MESH_PARTS.face, [
-      [center, normal, adjacentNormal, [computeDot(start, outward), metalTone, 0]],
-      [start, normal, adjacentNormal, [0, metalTone, 0]],
-      [end, normal, adjacentNormal, [0, metalTone, 0]],
+function addRim(builder: MeshBuilder, edges: readonly HalfEdge[]): void {
+  for (const { start, end, length, face, adjacentFace } of edges) {
+    builder.addQuad(MESH_PARTS.rim, (x, y) => [
+      scaleVector(addVectors(start, end), 0.5),
+      face.normal,
+      adjacentFace.normal,
+      [x, Math.max(0, y), length],
     ]);
   }
 }
 
-function addEngravings(builder: MeshBuilder, kind: DieKind, shape: DieShape): void {
-  listFaceValues(kind).forEach((value, faceIndex) => {
+/** Adds a circular rim, in place of one quad for each of the ball's 180 edges. */
+function addRing(builder: MeshBuilder, { faces, circumradius }: DieShape): void {
+  for (let index = 0; index < RING_SEGMENT_COUNT; index++) {
+    builder.addQuad(MESH_PARTS.ring, (x, y) => {
+      const angle = (Math.PI * (2 * index + x)) / RING_SEGMENT_COUNT;
+      const detail: Vector = [faces[0].distance, Math.max(0, y), circumradius];
+      return [[Math.cos(angle), Math.sin(angle), 0], Z_AXIS, Z_AXIS, detail];
+    });
+  }
+}
+
+function computeApothem({ start, end, face }: HalfEdge): number {
+  return computeDot(start, normalizeVector(computeCross(addVectors(end, start, -1), face.normal)));
+}
+
+function addFaces(
+  builder: MeshBuilder,
+  { faces, faceRotations, hasMetalBlanks }: DieShape,
+  halfEdges: readonly HalfEdge[][],
+  isLowDetail: boolean,
+): void {
+  faces.forEach(({ normal, distance, vertices }, faceIndex) => {
+    const oppositeIndex = faces.findIndex((other) => computeDot(other.normal, normal) < -0.9999);
+    if (oppositeIndex >= 0 && oppositeIndex < faceIndex) return;
+    const backSign = oppositeIndex >= 0 ? -1 : 0;
+    // Metal faces alternate in brightness, as the reeding of a coin.
+    const metalTone =
+      hasMetalBlanks && faceIndex >= faceRotations.length ? 1 - 0.13 * (faceIndex % 2) : 0;
+    const addFan = (boundary: readonly Vector[], adjacentNormal: Vector, apothem: number) =>
+      builder.addPolygon(
+        MESH_PARTS.face,
+        [scaleVector(normal, distance), ...boundary].map((position, index) => [
+          position,
+          normal,
+          adjacentNormal,
+          [index === 0 ? apothem : 0, metalTone, backSign],
+        ]),
+      );
+
+    const edges = halfEdges[faceIndex];
+    if (isLowDetail) {
+      // The triangles share their vertices, so every bevel of the face has one shade.
+      const apothemSum = edges.reduce((sum, edge) => sum + computeApothem(edge), 0);
+      addFan([...vertices, vertices[0]], normal, apothemSum / edges.length);
+      return;
+    }
+    for (const edge of edges) {
+      addFan([edge.start, edge.end], edge.adjacentFace.normal, computeApothem(edge));
+    }
+  });
+}
+
+function addEngravings(builder: MeshBuilder, kind: DieKind, minNumeralHeight: number): void {
+  const shape = getDieShape(kind);
+  const numerals = listFaceValues(kind).map((value) => layOutNumeral({ ...kind, value }, Infinity));
+  if (numerals.every(({ height }) => height < minNumeralHeight)) return;
+  numerals.forEach(({ glyphs, height }, faceIndex) => {
     const { normal } = shape.faces[faceIndex];
     const [i, j, k, w] = shape.faceRotations[faceIndex];
-    const { glyphs, height } = layOutNumeral({ ...kind, value }, Infinity);
     const scale = height * ENGRAVING_SCALE;
     for (const { character, centerX } of glyphs) {
-      builder.addQuad(MESH_PARTS.engraving, GLYPH_EXTENT, (x, y) => [
-        rotateVector(addVectors(shape.numeralCenter, [centerX + x, y, 0], scale), [-i, -j, -k, w]),
-        normal,
-        UNUSED,
-        [x, y, DIGIT_ATLAS.characters.indexOf(character)],
-      ]);
+      builder.addQuad(MESH_PARTS.engraving, (cornerX, cornerY) => {
+        const x = cornerX * (GLYPH_OUTLINES[character].advance / 2 + ENGRAVING_MARGIN / 2);
+        const y = cornerY * (0.5 + ENGRAVING_MARGIN);
+        const facePoint = addVectors(shape.numeralCenter, [centerX + x, y, 0], scale);
+        const cell = DIGIT_ATLAS.characters.indexOf(character);
+        return [rotateVector(facePoint, [-i, -j, -k, w]), normal, normal, [x, y, cell]];
+      });
     }
   });
 }
 
 function addResultQuads(builder: MeshBuilder, shape: DieShape): void {
-  for (let index = 0; index < 2 * RESULT_SLOT_COUNT; index++) {
-    builder.addQuad(MESH_PARTS.result, GLYPH_EXTENT, (x, y) => [
+  for (let slot = 0; slot < RESULT_SLOT_COUNT; slot++) {
+    builder.addQuad(MESH_PARTS.result, (x, y) => [
       shape.numeralCenter,
       Z_AXIS,
-      UNUSED,
-      [x, y, index],
+      Z_AXIS,
+      [x, y, slot],
     ]);
   }
 }
 
-/** `solidIndexCount` covers the parts that cast a shadow; `engravedIndexCount` all but the result. */
-export function buildDieMesh(kind: DieKind) {
+/** The shadow's indices end at `shadowEndIndex`, and the result's start at `resultStartIndex`. */
+export function buildDieMesh(kind: DieKind, isLowDetail: boolean) {
   const shape = getDieShape(kind);
+  const halfEdges = listHalfEdges(shape.faces);
+  const edges = halfEdges.flat().filter(({ isPrimary }) => isPrimary);
   const builder = new MeshBuilder();
   const { vertexData, indices } = builder;
-  addSolid(builder, shape);
-  const solidIndexCount = indices.length;
-  addEngravings(builder, kind, shape);
-  const engravedIndexCount = indices.length;
+
+  // Small, closely packed dice would cover their shadows.
+  if (!isLowDetail) addShadow(builder, edges, shape.circumradius);
+  const shadowEndIndex = indices.length;
+  if (isLowDetail && shape.name === 'ball') addRing(builder, shape);
+  else addRim(builder, edges);
+  addFaces(builder, shape, halfEdges, isLowDetail);
+  addEngravings(builder, kind, isLowDetail ? MIN_LOW_DETAIL_NUMERAL_HEIGHT : 0);
+  const resultStartIndex = indices.length;
   addResultQuads(builder, shape);
-  return { vertexData, indices, solidIndexCount, engravedIndexCount };
+  return { vertexData, indices, shadowEndIndex, resultStartIndex };
 }

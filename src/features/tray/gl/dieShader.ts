@@ -1,8 +1,15 @@
+import { GLYPH_OUTLINES } from '@/core/geometry';
+
 import { ENGRAVING_SCALE } from './dieMesh';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
 import { formatFloat, FRAGMENT_PRELUDE, GLYPH_CENTER_RANGE, VERTEX_PRELUDE } from './shaderChunks';
 
 const { characters, cellSize, digitHeight, distanceRange } = DIGIT_ATLAS;
+const HALF_ADVANCES = Array.from(characters, (character) =>
+  formatFloat(GLYPH_OUTLINES[character].advance / 2),
+);
+/** The width of a result's blurred outline edge, in digit heights. */
+const OUTLINE_BLUR = 0.14;
 
 const LIGHTING = /* glsl */ `
 const vec3 KEY_LIGHT = vec3(-0.45, 0.62, 0.64);
@@ -21,6 +28,10 @@ vec3 shadeMetal(vec3 color, vec3 direction) {
 `;
 
 const vertexShader = /* glsl */ `${VERTEX_PRELUDE}${LIGHTING}
+const float HALF_ADVANCES[${characters.length}] = float[${characters.length}](${HALF_ADVANCES.join(', ')});
+uniform float pixelRatio;
+// On the rim, see expandRim. On a glyph, x fades the outline.
+out vec3 vCapsule;
 // On a face, x is the distance from the edge in bevel widths. On a glyph: atlas coordinates.
 out vec2 vCoordinates;
 out vec3 vBevelNormal;
@@ -28,14 +39,28 @@ out vec3 vBevelNormal;
 out vec3 vSurface;
 // The lit body colour or the glyph colour, and the opacity.
 flat out vec4 vColor;
-// The metal colour, and the rim's width in pixels.
+// The metal colour and the rim's width in pixels, or a glyph outline's colour and opacity.
 flat out vec4 vMetal;
-// A glyph's pixels per atlas value (0 on other parts) and the atlas value of its boundary.
+// A glyph's pixels per atlas value and the atlas value of its outline's edge. On other parts x is 0
+// and y attenuates the surface pattern.
 flat out vec2 vGlyph;
 
-void selectGlyph(float cell, float pixelHeight, float dilation) {
+// Expands a silhouette edge into the outer half of a capsule, and collapses any other edge.
+// Sets vCapsule to (along, across, half length) in units of width.
+vec2 expandRim(vec3 first, vec3 second, float width, out vec2 outward) {
+  outward = normalize(first.xy * abs(second.z) + second.xy * abs(first.z) + 1e-6);
+  float halfLength = 0.5 * detail.z * length(normalize(cross(first, second)).xy) / width;
+  // Short edges meet at shallow angles, where a full cap would cover the next edge.
+  float capLength = clamp(4.0 * detail.z - 0.3, 0.08, 1.0);
+  // The quad starts inside the silhouette, so that no crack opens between it and the faces.
+  vCapsule = vec3(detail.x * (halfLength + capLength), mix(-0.2, 1.0, detail.y), halfLength);
+  vec2 offset = vec2(outward.y, -outward.x) * vCapsule.x + outward * vCapsule.y;
+  return first.z * second.z > 0.0 ? vec2(0.0) : offset * width;
+}
+
+void selectGlyph(float cell, vec2 corner, float pixelHeight, float dilation) {
   const float RANGE = ${formatFloat(distanceRange / digitHeight)};
-  vec2 cellPoint = 0.5 + detail.xy * ${formatFloat(digitHeight / cellSize)};
+  vec2 cellPoint = 0.5 + corner * ${formatFloat(digitHeight / cellSize)};
   vCoordinates = vec2(cellPoint.x, (cell + cellPoint.y) / ${formatFloat(characters.length)});
   vGlyph = vec2(max(pixelHeight * RANGE, 2.0), 0.5 - dilation / RANGE);
 }
@@ -46,16 +71,25 @@ void main() {
   float pixelRadius = placement.z * pixelRatio;
   // Bevels thicken on a small die, where their true width would be under one pixel.
   float bevelWidth = appearance.z * max(1.0, 19.0 / pixelRadius);
+  float rimWidth = max(bevelWidth * pixelRadius, 0.55 * pixelRatio) + 0.5;
 
   vec4 rotation = part == RESULT_PART ? resultRotation : modelRotation;
-  vec3 point = rotateVector(position, rotation);
   vec3 faceNormal = rotateVector(normal, rotation);
   vec3 adjacent = rotateVector(adjacentNormal, rotation);
+  vec3 modelPoint = position;
+  if (part == FACE_PART && faceNormal.z < 0.0) {
+    modelPoint *= detail.z;
+    faceNormal = -faceNormal;
+    adjacent = -adjacent;
+  }
+  vec3 point = rotateVector(modelPoint, rotation);
   // The normal on the centre line of an edge, leaning toward the viewer.
   vec3 crest = normalize(normalize(faceNormal + adjacent) + vec3(0.0, 0.0, 0.9));
   bool isResultFace = dot(faceNormal, rotateVector(vec3(0.0, 0.0, 1.0), resultRotation)) > 0.999;
 
   float glyphVisibility = smoothstep(0.05, 0.4, faceNormal.z);
+  // 1 for a pale body with dark numerals.
+  float paleness = clampUnit(0.5 + 2.0 * (bodyColor.g - numeralColor.g));
 
   vCapsule = vec3(0.0);
   vCoordinates = vec2(0.0);
@@ -67,9 +101,17 @@ void main() {
 
   if (part == RIM_PART) {
     vec2 outward;
-    vMetal.a = max(bevelWidth * pixelRadius, 0.55 * pixelRatio) + 0.5;
-    point.xy += expandRim(faceNormal, adjacent, vMetal.a / pixelRadius, outward);
+    vMetal.a = rimWidth;
+    point.xy += expandRim(faceNormal, adjacent, rimWidth / pixelRadius, outward);
     vBevelNormal = mix(crest, vec3(outward, 0.7), vCapsule.y);
+#ifdef LOW_DETAIL
+  } else if (part == RING_PART) {
+    vMetal.a = rimWidth;
+    float radius = mix(detail.x, detail.z + rimWidth / pixelRadius, detail.y);
+    point = position * radius;
+    vCapsule.y = (radius - detail.z) * pixelRadius / rimWidth;
+    crest = vec3(position.xy, 0.9);
+#endif
   } else if (part == FACE_PART) {
     float inset = detail.x / bevelWidth;
     vec3 inward = normalize(faceNormal * dot(faceNormal, adjacent) - adjacent);
@@ -89,39 +131,44 @@ void main() {
     float brightness = 0.24 + 0.82 * diffuse * diffuse;
     brightness = mix(brightness, isResultFace ? 0.92 : (0.74 + 0.3 * overflow) * brightness, emphasis);
     float rim = max(dot(faceNormal, RIM_LIGHT), 0.0);
-    vColor.rgb = bodyColor * brightness + (0.7 * bodyColor + 0.2 * RIM_TINT) * rim * rim;
+    vec3 darkShade = bodyColor * brightness + (0.7 * bodyColor + 0.2 * RIM_TINT) * rim * rim;
+    // A pale body darkens toward its edge colour, since a darkened white reads as grey.
+    vec3 paleShade = mix(0.9 * edgeColor, bodyColor, 0.08 + brightness);
+    vColor.rgb = mix(darkShade, paleShade, paleness);
+    vGlyph.y = 0.7 * paleness;
     vec2 facePoint = point.xy - faceNormal.xy * dot(point, faceNormal);
-    vSurface.xy = position.xy * 5.4 + position.z * vec2(4.0, -3.5);
+    vSurface.xy = modelPoint.xy * 5.4 + modelPoint.z * vec2(4.0, -3.5);
     vSurface.z = dot(0.6 * faceNormal.xy + facePoint, vec2(-0.6, 0.8));
   } else if (part == ENGRAVING_PART) {
-    selectGlyph(detail.z, 0.4 * pixelRadius * (0.3 + 0.7 * faceNormal.z), 0.0);
+    selectGlyph(detail.z, detail.xy, 0.4 * pixelRadius * (0.3 + 0.7 * faceNormal.z), 0.0);
     float restOpacity = 0.26 * smoothstep(16.0, 30.0, placement.z) * (1.0 - overflow);
-    vColor.rgb = mix(numeralColor, edgeColor, emphasis);
+    vColor.rgb = mix(numeralColor, edgeColor, emphasis * (1.0 - paleness));
+    vMetal.a = 0.0;
     vColor.a *= mix(0.92, restOpacity, emphasis) * glyphVisibility;
     if (isResultFace || numeral.w == 0.0 || vColor.a < 0.02) point = vec3(0.0);
   } else {
-    // Every outline precedes every fill, since an outline reaches into the neighbouring glyph.
-    float glyphCount = numeral.w;
-    bool isFill = detail.z >= glyphCount;
-    float slot = isFill ? detail.z - glyphCount : detail.z;
+    float slot = detail.z;
     vec4 slotMask = vec4(equal(vec4(slot), vec4(0.0, 1.0, 2.0, 3.0)));
     float glyph = slot > 3.5 ? numeral.x : dot(leadingGlyphs, slotMask);
     float height = mix(numeral.z * ${formatFloat(ENGRAVING_SCALE)}, numeral.y, emphasis);
     float centerX = (fract(glyph) - 0.5) * ${formatFloat(GLYPH_CENTER_RANGE)};
-    vec2 dropShadow = isFill ? vec2(0.0) : vec2(0.02, -0.035) * (1.0 - overflow);
-    vec3 offset = vec3((detail.xy + vec2(centerX, 0.0) + dropShadow) * height, 0.0);
+    float dilation = 0.04 + 0.1 * overflow;
+    float halfAdvance = HALF_ADVANCES[int(glyph)];
+    vec2 corner = detail.xy * (vec2(halfAdvance, 0.52) + dilation + ${formatFloat(OUTLINE_BLUR / 2)});
+    // An outline fades out on the left, where it would cover the previous glyph.
+    float leftEdge = slot > 0.0 ? -halfAdvance - 0.03 : -1.0;
+    corner.x = max(corner.x, leftEdge);
+    vCapsule.x = (corner.x - leftEdge) * 16.0;
+    vec3 offset = vec3((corner + vec2(centerX, 0.0)) * height, 0.0);
     // A numeral that outgrows its face also turns toward the viewer.
     offset = mix(rotateVector(offset, rotation), offset, max(overflow, 0.35 * emphasis));
-    if (slot < glyphCount) point += offset;
-    // The outline is blurred by drawing it as if the glyph were a few pixels tall.
-    float pixelHeight = isFill ? height * pixelRadius : 7.0;
-    selectGlyph(floor(glyph), pixelHeight, isFill ? 0.0 : 0.03 + 0.11 * overflow);
-    vColor.rgb = isFill ? numeralColor : 0.26 * bodyColor;
-    vColor.a *= isFill ? mix(0.92, 1.0, emphasis) : 0.7 * emphasis + 0.2 * overflow;
-    vColor.a *= glyphVisibility;
+    if (slot < numeral.w && glyphVisibility > 0.0) point += offset;
+    selectGlyph(floor(glyph), corner, height * pixelRadius, dilation);
+    vColor = vec4(numeralColor, vColor.a * mix(0.92, 1.0, emphasis) * glyphVisibility);
+    vMetal = vec4(mix(0.26, 1.0, paleness) * bodyColor, 0.7 * emphasis + 0.2 * overflow);
   }
 #ifdef LOW_DETAIL
-  vMetal.rgb = shadeMetal(vMetal.rgb, crest);
+  if (part < ENGRAVING_PART) vMetal.rgb = shadeMetal(vMetal.rgb, crest + 0.3 * KEY_LIGHT);
 #endif
   gl_Position = projectOffset(point.xy);
 }
@@ -129,10 +176,16 @@ void main() {
 
 const fragmentShader = /* glsl */ `${FRAGMENT_PRELUDE}${LIGHTING}
 uniform sampler2D digitAtlas;
+in vec3 vCapsule;
 in vec2 vCoordinates;
 flat in vec4 vColor;
 flat in vec4 vMetal;
 flat in vec2 vGlyph;
+
+// 0 on the silhouette and inside it, 1 at the outer boundary of the rim.
+float computeRimDistance() {
+  return length(max(vec2(abs(vCapsule.x) - vCapsule.z, vCapsule.y), 0.0));
+}
 
 #ifdef LOW_DETAIL
 vec3 shadeSolid(float bodyCoverage) {
@@ -158,24 +211,27 @@ vec3 shadeSolid(float bodyCoverage) {
   float reflection = clampUnit((vSurface.z - 0.17) * 36.0) * clampUnit(1.15 - 1.5 * vSurface.z);
   vec3 body = vColor.rgb * (1.12 + 0.2 * vSurface.z) * marbling * occlusion
     + (0.11 + 0.2 * vColor.rgb) * reflection;
-  return mix(shadeMetal(vMetal.rgb, vBevelNormal), body, bodyCoverage);
+  return mix(shadeMetal(vMetal.rgb, vBevelNormal), mix(body, vColor.rgb, vGlyph.y), bodyCoverage);
 }
 #endif
 
 void main() {
   float bodyCoverage = clampUnit((vCoordinates.x - 1.0) / max(fwidth(vCoordinates.x), 1e-4) + 0.5);
-  vec3 color = vColor.rgb;
-  float coverage;
+  vec4 color;
   if (vGlyph.x > 0.0) {
-    coverage = (textureLod(digitAtlas, vCoordinates, 0.0).r - vGlyph.y) * vGlyph.x + 0.5;
+    const float OUTLINE_SLOPE = ${formatFloat(distanceRange / digitHeight / OUTLINE_BLUR)};
+    float atlasValue = textureLod(digitAtlas, vCoordinates, 0.0).r;
+    float fill = clampUnit((atlasValue - 0.5) * vGlyph.x + 0.5);
+    float outline = clampUnit((atlasValue - vGlyph.y) * OUTLINE_SLOPE + 0.5);
+    outline *= min(vCapsule.x, 1.0) * vMetal.a * (1.0 - fill);
+    color = vec4(vColor.rgb, 1.0) * fill + vec4(vMetal.rgb, 1.0) * outline;
   } else {
-    color = shadeSolid(bodyCoverage);
     float rimDistance = computeRimDistance();
-    color *= 1.0 - vec3(0.3, 0.38, 0.5) * rimDistance * rimDistance;
-    coverage = (1.0 - rimDistance) * vMetal.a;
+    vec3 rimShade = 1.0 - vec3(0.3, 0.38, 0.5) * rimDistance * rimDistance;
+    float coverage = clampUnit((1.0 - rimDistance) * vMetal.a);
+    color = vec4(min(shadeSolid(bodyCoverage) * rimShade, 1.0), 1.0) * coverage;
   }
-  float alpha = clampUnit(coverage) * vColor.a * computeBoundaryFade(6.0);
-  fragmentColor = vec4(min(color, 1.0), 1.0) * alpha;
+  fragmentColor = color * vColor.a;
 }
 `;
 

@@ -1,35 +1,39 @@
 import { LIFT_PER_HEIGHT } from '../logic/trajectory';
 import { formatFloat, FRAGMENT_PRELUDE, VERTEX_PRELUDE } from './shaderChunks';
 
-/** The die's own silhouette with a penumbra, which widens, fades and moves away with height. */
+/**
+ * The die's enlarged silhouette as one triangle per silhouette edge, so that no pixel is shaded
+ * twice. Its penumbra widens, fades and moves away with the die's height.
+ */
 export const SHADOW_SHADER = {
   vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-const float UMBRA_SCALE = 0.8;
-flat out float vOpacity;
+// The position along the edge in [-y, y], and the fraction of the way to the boundary.
+out vec2 vCoordinates;
+// The opacity, the reciprocal of the penumbra's share of the radius, and the corner rounding.
+flat out vec3 vFalloff;
 
 void main() {
   float height = placement.w;
-  vec2 point = rotateVector(position, modelRotation).xy;
-  vCapsule = vec3(0.0);
-  if (part == RIM_PART) {
-    vec2 outward;
-    vec3 first = rotateVector(normal, modelRotation);
-    vec3 second = rotateVector(adjacentNormal, modelRotation);
-    point += expandRim(first, second, 0.56 + 0.3 * height, outward);
-  }
+  float facing = rotateVector(normal, modelRotation).z * rotateVector(adjacentNormal, modelRotation).z;
+  vec2 point = facing > 0.0 ? vec2(0.0) : rotateVector(position, modelRotation).xy;
   vec2 shift = vec2(0.08, -0.14) + height * vec2(0.2, -0.15 - ${formatFloat(LIFT_PER_HEIGHT)});
-  gl_Position = projectOffset(point * UMBRA_SCALE * (1.0 - 0.25 * height) + shift);
-  vOpacity = appearance.x * (1.0 - 0.5 * height);
+  gl_Position = projectOffset(point * (1.26 + 1.5 * detail.z - 0.06 * height) + shift);
+  vCoordinates = detail.xy;
+  vFalloff = vec3(appearance.x * (1.0 - 0.5 * height), 1.0 / (0.44 + detail.z + 0.2 * height), detail.z);
 }
 `,
   fragmentShader: /* glsl */ `${FRAGMENT_PRELUDE}
+// Premultiplied by its opacity.
 uniform vec4 shadowColor;
-flat in float vOpacity;
+in vec2 vCoordinates;
+flat in vec3 vFalloff;
 
 void main() {
-  float falloff = 1.0 - smoothstep(0.0, 1.0, computeRimDistance());
-  float density = falloff * (0.4 + 0.6 * falloff) * computeBoundaryFade(10.0);
-  fragmentColor = vec4(shadowColor.rgb, 1.0) * shadowColor.a * vOpacity * density;
+  vec2 squares = vCoordinates * vCoordinates;
+  float endProximity = squares.x / (squares.y + 1e-6);
+  float extent = vCoordinates.y * (1.0 + vFalloff.z * endProximity * endProximity);
+  float ramp = clampUnit((1.0 - extent) * vFalloff.y);
+  fragmentColor = shadowColor * (vFalloff.x * ramp * ramp * (3.0 - 2.0 * ramp));
 }
 `,
 };

@@ -8,15 +8,23 @@ import type { Scene } from '../logic/scene';
  * Runs the scene's motion. The clock only advances, by 1 per motion, so a new scene reads as
  * progress 0 even before the UI thread has started its animation.
  */
-export function useMotionClock(scene: Scene, isRolling: boolean, onLanded: (id: string) => void) {
-  const { startTime, durationMs } = scene.motion;
+export function useMotionClock(
+  scene: Scene,
+  isRolling: boolean,
+  onAnimationEnd: (rollId: string) => void,
+) {
+  const { startTime, durationMs, isRoll } = scene.motion;
   const { rollId } = scene.input;
   const [endedStartTime, setEndedStartTime] = useState<number | null>(null);
-  const isMoving = rollId === null ? durationMs > 0 && endedStartTime !== startTime : isRolling;
+  const isMoving =
+    (rollId !== null && isRolling) || (!isRoll && durationMs > 0 && endedStartTime !== startTime);
   const clock = useSharedValue(0);
 
   const startMotion = useEffectEvent(() => {
-    const endMotion = () => (rollId === null ? setEndedStartTime(startTime) : onLanded(rollId));
+    const endMotion = () => {
+      if (!isRoll) setEndedStartTime(startTime);
+      if (rollId !== null && isRolling) onAnimationEnd(rollId);
+    };
     // Under reduce-motion the scene is already a short turn in place, which must not be skipped.
     const timing = {
       duration: durationMs,

@@ -1,19 +1,19 @@
 import type { DieKind } from '@/core';
-import { getDieShape } from '@/features/dice/shapes';
-import type { DieFace } from '@/features/dice/types';
 import {
   createRotation,
+  getDieShape,
   multiplyRotations,
   Z_AXIS,
   type Quaternion,
-} from '@/features/dice/vectors';
+} from '@/core/geometry';
+import type { DieFace } from '@/features/dice';
 
 import type { SceneDie } from './scene';
 import type { Pose } from './trajectory';
 
 /**
- * Returns the value engraved on each numbered face. The ball has fewer faces than values, so it
- * carries a sample, and a result replaces the one engraving that could equal it.
+ * Returns the value engraved on each numbered face. The ball and the barrel can have fewer faces
+ * than values. They carry a sample, and a result replaces the one engraving that could equal it.
  */
 export function listFaceValues(kind: DieKind): number[] {
   const { faceRotations } = getDieShape(kind);

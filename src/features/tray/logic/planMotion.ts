@@ -1,6 +1,7 @@
 import { clampNumber, drawUnitFloat, EARLIEST_REST_FRACTION, type RandomSource } from '@/core';
 
-import { MAX_SCATTER_COUNT, TUMBLING_EXTENT, type Point, type Size } from './restLayout';
+import type { Point, Size } from './grid';
+import { MAX_SCATTER_COUNT, TUMBLING_EXTENT } from './restLayout';
 import { STATIONARY_TRAJECTORY, type Trajectory } from './trajectory';
 
 export interface Circle extends Point {
@@ -15,7 +16,7 @@ export function drawInRange(random: RandomSource, min: number, max: number): num
 
 /** Returns a heading from the left or the right, where the tray's edge is the stage's frame. */
 export function drawHeading(random: RandomSource): number {
-  // An upward slope keeps the airborne dice below the tray's top edge.
+  // An upward slope keeps the airborne dice clear of the stage's header.
   const slope = drawInRange(random, 0.06, 0.2);
   return drawUnitFloat(random) < 0.5 ? -slope : Math.PI + slope;
 }
@@ -55,7 +56,7 @@ export function planTumble(start: Circle, end: Circle, random: RandomSource): Tr
   return {
     ...slide,
     endProgress: 1,
-    swerve: end.radius * drawInRange(random, -0.4, 0.4),
+    deflection: end.radius * drawInRange(random, -0.4, 0.4),
     dropHeight: drawInRange(random, 0.85, 1),
     // The upper limit keeps the rotation per frame small enough to read as a direction.
     spin:
@@ -76,7 +77,7 @@ function computeClearance(die: Circle, dice: readonly Circle[]): number {
  *
  * A few dice travel in parallel, and a die that rests farther along `heading` always has less
  * distance left than one behind it. Their separation is therefore never less than at rest, and a
- * swerve uses at most half of the gap at rest. Many dice fan out from one side instead.
+ * deflection uses at most half of the gap at rest. Many dice fan out from one side instead.
  */
 export function planThrow(
   dice: readonly Circle[],
@@ -105,8 +106,8 @@ export function planThrow(
     const landingOrder = isScatter ? lag : lag ** drawInRange(random, 0.3, 2);
     trajectory.endProgress = 1 - (1 - EARLIEST_REST_FRACTION) * (1 - landingOrder);
     if (isScatter) {
-      const maxSwerve = computeClearance(die, dice) / 2;
-      trajectory.swerve = clampNumber(trajectory.swerve, -maxSwerve, maxSwerve);
+      const maxDeflection = Math.max(0, computeClearance(die, dice)) / 2;
+      trajectory.deflection = clampNumber(trajectory.deflection, -maxDeflection, maxDeflection);
     }
     return trajectory;
   });

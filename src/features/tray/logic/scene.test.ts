@@ -1,12 +1,19 @@
 import { STANDARD_SIDES, type DieKind } from '@/core';
-import { layOutNumeral } from '@/features/dice/numerals';
-import { getDieShape } from '@/features/dice/shapes';
-import type { DieView } from '@/features/dice/types';
-import { multiplyRotations, rotateVector, Y_AXIS } from '@/features/dice/vectors';
+import {
+  getDieShape,
+  layOutNumeral,
+  multiplyRotations,
+  rotateVector,
+  Y_AXIS,
+  Z_AXIS,
+} from '@/core/geometry';
+import type { DieView } from '@/features/dice';
 import { SeededRandomSource } from '@test/randomSources';
 
+import { estimateTotalWidth } from './cardLayout';
+import type { Size } from './grid';
 import { computeOrientation, getResultRotation, listFaceValues } from './orientation';
-import { MAX_SCATTER_COUNT, type Size } from './restLayout';
+import { MAX_SCATTER_COUNT } from './restLayout';
 import { QUICK_DICE, updateScene, type Scene, type SceneDie, type SceneInput } from './scene';
 import { samplePose } from './trajectory';
 
@@ -37,7 +44,13 @@ function createDice(count: number, clusterCount = 1, overrides?: Partial<DieView
 }
 
 function createScene(dice: readonly DieView[], overrides?: Partial<SceneInput>, previous?: Scene) {
-  const defaults = { rollId: 'a', size: PHONE_SIZE, motionLevel: 'full', flick: null } as const;
+  const defaults = {
+    rollId: 'a',
+    size: PHONE_SIZE,
+    totalWidth: 0,
+    motionLevel: 'full',
+    flick: null,
+  } as const;
   return updateScene(previous ?? null, { dice, ...defaults, ...overrides }, random);
 }
 
@@ -74,15 +87,20 @@ describe('the final pose', () => {
       const [die] = createScene(createDice(1, 1, { ...kind, value })).dice;
       const { resultRotation, modelRotation } = getRestRotations(die);
       const heights = faces.map(({ normal }) => rotateVector(normal, modelRotation)[2]);
-      const topValue = faceValues[heights.indexOf(Math.max(...heights))];
-      // The ball shows a value that it does not carry on one of its numbered faces.
-      expect(topValue).toEqual(faceValues.includes(value) ? value : expect.any(Number));
+      const topIndex = heights.indexOf(Math.max(...heights));
+      // The result numeral lies on the top face and replaces that face's engraving.
+      expect(rotateVector(Z_AXIS, resultRotation)[2]).toBeCloseTo(heights[topIndex]);
+      const { glyphs } = layOutNumeral(die.view, die.radius);
+      const numeral = glyphs.map(({ character }) => character).join('');
+      expect(numeral.replace('.', '')).toBe(kind.isFudge ? '-0+'[value + 1] : `${value}`);
+      expect(topIndex).toBe((draw - 1) % faceValues.length);
+      if (faceValues.includes(value)) expect(faceValues[topIndex]).toBe(value);
       const [upX, upY] = rotateVector(Y_AXIS, resultRotation);
       expect(Math.atan2(upX, upY)).toBeCloseTo(0);
     }
   });
 
-  test.each(kinds)('of %j in a scatter leans under 6° and stays in its square', (kind) => {
+  test.each(kinds)('of %j in a scatter is rotated by under 6° and stays in its square', (kind) => {
     for (const die of createScene(createDice(MAX_SCATTER_COUNT, 1, kind)).dice) {
       const { resultRotation, modelRotation } = getRestRotations(die);
       const [upX, upY] = rotateVector(Y_AXIS, resultRotation);
@@ -125,6 +143,57 @@ describe('resting dice', () => {
   });
 });
 
+test.each(TRAY_SIZES)("the target's dice rest past a divider in a $width×$height tray", (size) => {
+  for (const [ownCount, targetCount] of [
+    [1, 1],
+    [1, 2],
+    [12, 7],
+    [2, 98],
+  ]) {
+    const views = createDice(ownCount + targetCount).map((die, index) => ({
+      ...die,
+      isTarget: index >= ownCount,
+    }));
+    const { dice, dividers } = createScene(views, { size });
+    expect(dividers).toHaveLength(1);
+    for (const { view, x, radius } of dice) {
+      expect((x - dividers[0].x) * (view.isTarget ? 1 : -1)).toBeGreaterThan(radius);
+      expect(Math.min(x, size.width - x)).toBeGreaterThan(radius);
+    }
+  }
+});
+
+test.each(TRAY_SIZES)('each repetition has its own card in a $width×$height tray', (size) => {
+  const { abs, max, min } = Math;
+  const mark = { icon: 'checkmark', color: 'success' } as const;
+  const totalWidth = estimateTotalWidth([{ number: 1, total: 24, mark }]);
+  for (let cardCount = 2; cardCount <= 20; cardCount++) {
+    for (const clusterSize of [1, 2, 5]) {
+      const views = createDice(cardCount * clusterSize, cardCount);
+      const { dice, cards } = createScene(views, { size, totalWidth });
+      const { width, height, captionFrame, captionSide, captionScale } = cards[0];
+      expect(cards).toHaveLength(cardCount);
+      expect(captionFrame.width).toBeGreaterThan(totalWidth * captionScale);
+      expect(
+        findMinOverPairs(cards, (a, b) => max(abs(a.x - b.x) - width, abs(a.y - b.y) - height)),
+      ).toBeGreaterThan(0);
+      const cardMargins = cards.map(({ x, y }) =>
+        min(x, y, size.width - x - width, size.height - y - height),
+      );
+      expect(min(...cardMargins)).toBeGreaterThan(0);
+      const [right, bottom] =
+        captionSide === 'right' ? [captionFrame.x, height] : [width, captionFrame.y];
+      const dieMargins = dice.map((die) => {
+        const card = cards[die.view.clusterIndex];
+        const [x, y] = [die.x - card.x, die.y - card.y];
+        return min(x, y, right - x, bottom - y);
+      });
+      expect(min(...dieMargins)).toBeGreaterThan(dice[0].radius);
+      expect(dice[0].radius).toBeGreaterThan(clusterSize === 1 ? 10 : 4);
+    }
+  }
+});
+
 describe('a throw', () => {
   const progressSteps = Array.from({ length: 49 }, (_, frame) => frame / 48);
 
@@ -145,7 +214,7 @@ describe('a throw', () => {
     }
   });
 
-  test('has decaying bounces and ends without a snap', () => {
+  test('has decaying bounces and ends without a discontinuity', () => {
     const [{ trajectory }] = createScene(createDice(1)).dice;
     const poses = progressSteps.map((progress) => samplePose(trajectory, progress));
     const heights = [0, ...poses.map(({ height }) => height)];
@@ -159,7 +228,7 @@ describe('a throw', () => {
     expect(Math.abs(spin)).toBeLessThan(0.02);
   });
 
-  test('staggers the landings', () => {
+  test('staggers the end times', () => {
     const { dice } = createScene(createDice(7));
     expect(new Set(dice.map(({ trajectory }) => trajectory.endProgress)).size).toBe(7);
   });
@@ -188,7 +257,7 @@ describe('a throw', () => {
     });
   });
 
-  test('leaves a held die where it lies', () => {
+  test('does not move a held die', () => {
     const [held, rerolled] = createDice(2);
     const first = createScene([held, rerolled]);
     const { dice } = createScene([{ ...held, marker: 'held' }, rerolled], { rollId: 'b' }, first);
@@ -203,6 +272,22 @@ describe('a scene update', () => {
     const [kept, added] = createScene(createDice(2), { rollId: null }, first).dice;
     expect(kept.x + samplePose(kept.trajectory, 0).offsetX).toBeCloseTo(first.dice[0].x);
     expect(samplePose(added.trajectory, 0).height).toBeGreaterThan(0);
+  });
+
+  test('shows a changed accent without a new motion', () => {
+    const first = createScene(createDice(3));
+    const second = createScene(createDice(3, 1, { accent: 'critical' }), {}, first);
+    expect(second.motion).toBe(first.motion);
+    expect(second.dice[2]).toMatchObject({ x: first.dice[2].x, view: { accent: 'critical' } });
+  });
+
+  test('slides the dice of a sorted roll without rotating them', () => {
+    const first = createScene(createDice(3, 3), { totalWidth: 18 });
+    const sorted = createScene(createDice(3, 3).reverse(), { totalWidth: 18 }, first);
+    const [{ x, trajectory }] = sorted.dice;
+    expect(sorted.cards.map(({ clusterIndex }) => clusterIndex)).toEqual([2, 1, 0]);
+    expect(x + trajectory.offsetX).toBeCloseTo(first.dice[2].x);
+    expect([trajectory.spin, sorted.motion.isRoll]).toEqual([0, false]);
   });
 
   test('keeps the scene for equal input, and the motion across a resize', () => {

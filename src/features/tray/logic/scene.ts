@@ -1,12 +1,15 @@
+import { shallow } from 'zustand/shallow';
+
 import {
   REDUCED_MOTION_ROLL_DURATION_MS,
   ROLL_DURATION_MS,
   STANDARD_SIDES,
   type RandomSource,
 } from '@/core';
-import type { DieFace, DieView } from '@/features/dice/types';
+import type { DieFace, DieView } from '@/features/dice';
 import { DURATIONS_MS } from '@/theme/metrics';
 
+import type { Point, Size } from './grid';
 import {
   drawHeading,
   drawInRange,
@@ -17,7 +20,7 @@ import {
   planTumble,
   type Circle,
 } from './planMotion';
-import { computeRestLayout, MAX_SCATTER_COUNT, type Point, type Size } from './restLayout';
+import { computeRestLayout, MAX_SCATTER_COUNT, type RestLayout } from './restLayout';
 import { STATIONARY_TRAJECTORY, type Trajectory } from './trajectory';
 
 export interface SceneInput {
@@ -25,6 +28,8 @@ export interface SceneInput {
   rollId: string | null;
   /** The area in which dice rest. */
   size: Size;
+  /** From `estimateTotalWidth`; 0 without captions. */
+  totalWidth: number;
   motionLevel: 'full' | 'reduced' | 'none';
   /** The latest flick. It directs the first roll that follows it. */
   flick: { heading: number } | null;
@@ -43,11 +48,13 @@ export interface Motion {
   startTime: number;
   /** 0 when the dice appear at rest. */
   durationMs: number;
+  /** True for the animation of a roll; false for that of a pool edit or a sort. */
+  isRoll: boolean;
   flick: SceneInput['flick'];
 }
 
 /** What the tray shows and how it gets there, independent of the renderer. */
-export interface Scene {
+export interface Scene extends Pick<RestLayout, 'cards' | 'dividers'> {
   input: SceneInput;
   dice: readonly SceneDie[];
   motion: Motion;
@@ -64,29 +71,36 @@ export const QUICK_DICE: readonly DieView[] = STANDARD_SIDES.map((sides) => ({
   appearance: 'normal',
 }));
 
-/** A die shows no colour or mark that depends on its result until it lands. */
-export function getTumblingFace(view: DieView): DieFace {
-  const { sides, isFudge, value, marker } = view;
-  return marker === 'held' ? view : { sides, isFudge, value };
+/** A die shows no colour or mark that depends on its result until it is at rest. */
+export function getTumblingFace({ view, trajectory }: SceneDie): DieFace {
+  const { sides, isFudge, value, labelIndex } = view;
+  return trajectory.spin === 0 ? view : { sides, isFudge, value, labelIndex };
 }
 
 /** Compares content, so that a caller may rebuild `dice` on every render. */
-function hasSameDice(a: SceneInput, b: SceneInput): boolean {
+function areDiceEqual(a: SceneInput, b: SceneInput, isEqual: (a: DieView, b: DieView) => boolean) {
   return (
     a.rollId === b.rollId &&
     a.dice.length === b.dice.length &&
-    a.dice.every(
-      ({ key, sides }, index) => key === b.dice[index].key && sides === b.dice[index].sides,
-    )
+    a.dice.every((die, index) => isEqual(die, b.dice[index]))
   );
 }
 
-function placeDice(input: SceneInput, getJitter: (view: DieView) => Point): SceneDie[] {
+function layOutDice(input: SceneInput, getJitter: (view: DieView) => Point) {
+  const { size, totalWidth } = input;
+  const isThrown = input.rollId !== null;
   const views = input.dice.slice(0, MAX_DRAWN_DIE_COUNT);
-  const items = views.map((view) => ({ clusterIndex: view.clusterIndex, jitter: getJitter(view) }));
-  const { radius, centers } = computeRestLayout(items, input.size, input.rollId !== null);
-  const isAngled = input.rollId !== null && views.length > 1 && views.length <= MAX_SCATTER_COUNT;
-  return items.map(({ jitter }, index) => ({
+  const items = views.map((view) => {
+    const { clusterIndex, isTarget } = view;
+    return { clusterIndex, isTarget, jitter: getJitter(view) };
+  });
+  const { radius, centers, cards, dividers } = computeRestLayout(items, {
+    size,
+    isThrown,
+    totalWidth,
+  });
+  const isAngled = isThrown && views.length > 1 && views.length <= MAX_SCATTER_COUNT;
+  const dice = items.map(({ jitter }, index): SceneDie => ({
     view: views[index],
     x: centers[index].x,
     y: centers[index].y,
@@ -95,6 +109,7 @@ function placeDice(input: SceneInput, getJitter: (view: DieView) => Point): Scen
     angle: isAngled ? jitter.y * MAX_REST_ANGLE : 0,
     trajectory: STATIONARY_TRAJECTORY,
   }));
+  return { dice, cards, dividers };
 }
 
 function planRoll(
@@ -108,9 +123,9 @@ function planRoll(
     return dice.map((die) => (isHeld(die) ? STATIONARY_TRAJECTORY : IN_PLACE_TRAJECTORY));
   }
   if (dice.some(isHeld)) {
-    // The rerolled dice are tossed where they lie, since a throw would cross the held dice.
+    // The rerolled dice tumble at their rest positions, since a throw would cross the held dice.
     return dice.map((die) =>
-      isHeld(die) ? STATIONARY_TRAJECTORY : { ...planTumble(die, die, random), swerve: 0 },
+      isHeld(die) ? STATIONARY_TRAJECTORY : { ...planTumble(die, die, random), deflection: 0 },
     );
   }
   if (previous?.input.dice === QUICK_DICE && dice.length === 1) {
@@ -127,16 +142,22 @@ export function updateScene(
   input: SceneInput,
   random: RandomSource,
 ): Scene {
-  const isSameContent = previous !== null && hasSameDice(previous.input, input);
-  if (isSameContent) {
-    const { width, height } = previous.input.size;
-    if (width === input.size.width && height === input.size.height) return previous;
+  const hasSameDice =
+    previous !== null &&
+    areDiceEqual(previous.input, input, (a, b) => a.key === b.key && a.sides === b.sides);
+  if (
+    hasSameDice &&
+    previous.input.totalWidth === input.totalWidth &&
+    shallow(previous.input.size, input.size) &&
+    areDiceEqual(previous.input, input, shallow)
+  ) {
+    return previous;
   }
 
-  const isRoll = input.rollId !== null;
+  const isNewRoll = input.rollId !== null && input.rollId !== previous?.input.rollId;
   const previousDice = new Map(previous?.dice.map((die) => [die.view.key, die]));
-  const keepsPositions = isSameContent || input.dice.some(({ marker }) => marker === 'held');
-  const dice = placeDice(
+  const keepsPositions = !isNewRoll || input.dice.some(({ marker }) => marker === 'held');
+  const { dice, cards, dividers } = layOutDice(
     input,
     ({ key }) =>
       (keepsPositions ? previousDice.get(key)?.jitter : undefined) ?? {
@@ -147,9 +168,9 @@ export function updateScene(
 
   let trajectories: readonly Trajectory[] = [];
   let durationMs = 0;
-  if (isSameContent) {
+  if (hasSameDice) {
     trajectories = previous.dice.map(({ trajectory }) => trajectory);
-  } else if (isRoll && input.motionLevel !== 'none') {
+  } else if (isNewRoll && input.motionLevel !== 'none') {
     trajectories = planRoll(dice, input, previous, random);
     durationMs = input.motionLevel === 'full' ? ROLL_DURATION_MS : REDUCED_MOTION_ROLL_DURATION_MS;
   } else if (input.motionLevel === 'full' && previous) {
@@ -161,8 +182,10 @@ export function updateScene(
   }
   trajectories.forEach((trajectory, index) => (dice[index].trajectory = trajectory));
 
-  // A resize keeps the running motion.
+  // A resize or a change of appearance keeps the running motion.
   const startTime = previous ? previous.motion.startTime + 1 : 0;
-  const motion = isSameContent ? previous.motion : { startTime, durationMs, flick: input.flick };
-  return { input, dice, motion };
+  const motion = hasSameDice
+    ? previous.motion
+    : { startTime, durationMs, isRoll: isNewRoll && durationMs > 0, flick: input.flick };
+  return { input, dice, cards, dividers, motion };
 }

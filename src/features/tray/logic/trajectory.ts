@@ -11,7 +11,7 @@ export interface Trajectory {
   /** The direction of travel, clockwise from the x axis. */
   heading: number;
   /** The largest sideways deflection, reached at the first bounce. */
-  swerve: number;
+  deflection: number;
   /** The start height, in [0, 1]. */
   dropHeight: number;
   startScale: number;
@@ -42,7 +42,7 @@ export const STATIONARY_TRAJECTORY: Trajectory = {
   offsetX: 0,
   offsetY: 0,
   heading: 0,
-  swerve: 0,
+  deflection: 0,
   dropHeight: 0,
   startScale: 1,
   spin: 0,
@@ -57,10 +57,10 @@ const SCALE_PER_HEIGHT = 0.15;
 /** The arcs between impacts: the fall, then one arc after each bounce. */
 const ARC_BOUNDARIES = [0, ...BOUNCE_FRACTIONS, 1];
 const ARC_HEIGHTS = [1, 0.62, 0.24, 0];
-const BOUNDARY_SWERVES = [0, 1, -0.3, 0.06, 0];
+const BOUNDARY_DEFLECTIONS = [0, 1, -0.3, 0.06, 0];
 const DECELERATION_EXPONENT = 2.1;
-/** After its last bounce a die tips past its face by about this angle and rocks back. */
-const ROCK_ANGLE = 0.23;
+/** After its last bounce a die rotates past its rest pose by about this angle and returns. */
+const OVERSHOOT_ANGLE = 0.23;
 
 /** Evaluates `trajectory` in closed form, so that any frame can be drawn or skipped. */
 export function samplePose(trajectory: Trajectory, progress: number): Pose {
@@ -74,18 +74,19 @@ export function samplePose(trajectory: Trajectory, progress: number): Pose {
   const phase = (time - ARC_BOUNDARIES[arc]) / (ARC_BOUNDARIES[arc + 1] - ARC_BOUNDARIES[arc]);
   const parabola = arc === 0 ? 1 - phase * phase : 4 * phase * (1 - phase);
   const height = dropHeight * ARC_HEIGHTS[arc] * parabola;
-  const swerve =
-    trajectory.swerve * (BOUNDARY_SWERVES[arc] * (1 - phase) + BOUNDARY_SWERVES[arc + 1] * phase);
+  const deflection =
+    trajectory.deflection *
+    (BOUNDARY_DEFLECTIONS[arc] * (1 - phase) + BOUNDARY_DEFLECTIONS[arc + 1] * phase);
   const isLastArc = arc === ARC_HEIGHTS.length - 1;
-  const rock = isLastArc ? dropHeight * ROCK_ANGLE * parabola * (1 - phase) * 1.7 : 0;
+  const overshoot = isLastArc ? dropHeight * OVERSHOOT_ANGLE * parabola * (1 - phase) * 1.7 : 0;
   const emphasis = isLastArc ? phase * phase * (3 - 2 * phase) : 0;
 
   return {
-    offsetX: trajectory.offsetX * remaining - Math.sin(heading) * swerve,
-    offsetY: trajectory.offsetY * remaining + Math.cos(heading) * swerve,
+    offsetX: trajectory.offsetX * remaining - Math.sin(heading) * deflection,
+    offsetY: trajectory.offsetY * remaining + Math.cos(heading) * deflection,
     height,
     scale: (1 + (trajectory.startScale - 1) * remaining) * (1 + SCALE_PER_HEIGHT * height),
-    spin: trajectory.spin * remaining - rock,
+    spin: trajectory.spin * remaining - overshoot,
     twist: trajectory.twist * remaining,
     opacity: trajectory.fadesIn ? Math.min(1, time / ARC_BOUNDARIES[1]) : 1,
     emphasis: trajectory.spin === 0 || trajectory.fadesIn ? 1 : emphasis,

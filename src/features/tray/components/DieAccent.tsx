@@ -29,11 +29,13 @@ const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
   return `M${formatPoint(-0.22, 40)}L${tip}L${formatPoint(0.22, 40)}Z`;
 }).join('');
 
-/** Plays once behind a landed die: gold rays spread for a 20, and a red ring closes for a 1. */
-export function NaturalAccent({ die }: { die: SceneDie }) {
+/** Plays once behind a die: gold rays spread for a critical, and a red ring closes for a fumble. */
+export function DieAccent({ die }: { die: SceneDie }) {
   const { colors, isMotionReduced } = useTheme();
-  const isCritical = die.view.natural === 20;
+  const isCritical = die.view.accent === 'critical';
   const color = isCritical ? PRIMARY_GRADIENT[1] : colors.danger;
+  // On the web, gradient ids are shared by the whole document.
+  const gradientId = isCritical ? 'critical-glow' : 'fumble-glow';
   const radius = die.radius * ACCENT_RADIUS;
   const progress = useSharedValue(0);
 
@@ -57,19 +59,19 @@ export function NaturalAccent({ die }: { die: SceneDie }) {
 
   return (
     <Animated.View
-      testID="natural-accent"
+      testID="die-accent"
       aria-hidden
       style={[styles.accent, { left: die.x - radius, top: die.y - radius }, animatedStyle]}
     >
       <Svg width={2 * radius} height={2 * radius} viewBox="-100 -100 200 200">
         <Defs>
-          <RadialGradient id="natural-glow">
+          <RadialGradient id={gradientId}>
             <Stop offset={0.35} stopColor={color} stopOpacity={0.7} />
             <Stop offset={0.7} stopColor={color} stopOpacity={0.18} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Circle r={100} fill="url(#natural-glow)" />
+        <Circle r={100} fill={`url(#${gradientId})`} />
         {isCritical ? (
           <Path d={RAYS_PATH} fill={color} />
         ) : (

@@ -1,8 +1,12 @@
-import { clampNumber } from '@/core';
-
+import type { DieKind } from '../dice/types';
+import { clampNumber } from '../numbers';
 import { GLYPH_OUTLINES } from './glyphOutlines.generated';
 import { getDieShape } from './shapes';
-import type { DieFace } from './types';
+
+export interface NumberedDie extends DieKind {
+  /** Null for a die that shows no numeral. */
+  value: number | null;
+}
 
 export interface NumeralLayout {
   /** `centerX` is measured from the numeral's centre, in digit heights. */
@@ -23,7 +27,7 @@ function getLegibleHeight(radius: number): number {
 const OVERFLOW_BOX = { width: 1.62, height: 0.92 };
 const FUDGE_SYMBOLS = ['-', '0', '+'];
 
-function formatNumeral({ sides, isFudge, value }: DieFace): string {
+function formatNumeral({ sides, isFudge, value }: NumberedDie): string {
   if (value === null) return '';
   if (isFudge) return FUDGE_SYMBOLS[value + 1];
   // A dot tells 6 from 9 on a die that has both.
@@ -31,7 +35,7 @@ function formatNumeral({ sides, isFudge, value }: DieFace): string {
 }
 
 /** Lays out the numeral on top of a resting `die` whose radius is `radius` points. */
-export function layOutNumeral(die: DieFace, radius: number): NumeralLayout {
+export function layOutNumeral(die: NumberedDie, radius: number): NumeralLayout {
   let width = 0;
   const glyphs = Array.from(formatNumeral(die), (character) => {
     const { advance } = GLYPH_OUTLINES[character];

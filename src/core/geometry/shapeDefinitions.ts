@@ -10,8 +10,8 @@ export interface ShapeDefinition {
   hasMetalBlanks?: boolean;
   /** Balances the shapes' apparent sizes; the outline at rest stays within the layout square. */
   circumradius: number;
-  /** The part of a face that the top of its numeral points at. */
-  numeralUp: 'vertex' | 'edge';
+  /** The part of a face that the top of its numeral points at; `aroundAxis` reads along x. */
+  numeralUp: 'vertex' | 'edge' | 'aroundAxis';
   /** The largest numeral that fits a face. */
   numeralBox: { width: number; height: number };
   /** Moves the numeral up from the point of its face that is nearest the die's centre. */
@@ -61,6 +61,10 @@ const TETRAHEDRON_NORMALS = OCTAHEDRON_AXES.map((axis) => scaleVector(axis, axis
 const DODECAHEDRON_AXES = permuteAxis(0, PHI, 1);
 const ICOSAHEDRON_AXES = [...TETRAHEDRON_NORMALS, ...permuteAxis(0, 1 / PHI, PHI)];
 const TRIACONTAHEDRON_AXES = [...CUBE_AXES, ...permuteAxis(1, PHI, PHI * PHI)];
+const PRISM_AXES = createRing(3, Math.PI / 3, 0).map(([z, y]): Vector => [0, y, z]);
+const PRISM_CAP_AXES = PRISM_AXES.flatMap(([, y, z]) =>
+  [1.35, -1.35].map((x): Vector => [x, y, z]),
+);
 
 export const SHAPE_DEFINITIONS = {
   coin: {
@@ -134,6 +138,16 @@ export const SHAPE_DEFINITIONS = {
     numeralBox: { width: 0.66, height: 0.42 },
     tilt: { yaw: -5, pitch: -6 },
     bevelWidth: 0.017,
+  },
+  /** Every custom die: a hexagonal prism with pointed ends, whose wide faces hold four digits. */
+  barrel: {
+    numberedPlanes: createPlanePairs(PRISM_AXES),
+    blankPlanes: createPlanePairs(PRISM_CAP_AXES, 1.22),
+    circumradius: 1,
+    numeralUp: 'aroundAxis',
+    numeralBox: { width: 0.84, height: 0.5 },
+    tilt: { yaw: -9, pitch: -9 },
+    bevelWidth: 0.026,
   },
 } satisfies Record<string, ShapeDefinition>;
 

@@ -1,9 +1,9 @@
-import type { DieKind } from '@/core';
-
+import type { DieKind } from '../dice/types';
 import { intersectPlanes, type Face } from './polyhedron';
 import { SHAPE_DEFINITIONS, type ShapeDefinition, type ShapeName } from './shapeDefinitions';
 import {
   addVectors,
+  computeCross,
   createRotation,
   multiplyRotations,
   rotateVector,
@@ -34,6 +34,7 @@ const SHAPE_NAMES_BY_SIDES: Partial<Record<number, ShapeName>> = {
   10: 'trapezohedron',
   12: 'dodecahedron',
   20: 'icosahedron',
+  100: 'ball',
 };
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -45,10 +46,11 @@ function computeFaceRotation({ normal, vertices }: Face, definition: ShapeDefini
     createRotation(Y_AXIS, -Math.atan2(x, z)),
   );
   // The farthest vertex is the apex of a kite, and any vertex of a regular polygon.
-  const target =
-    definition.numeralUp === 'edge'
-      ? addVectors(vertices[0], vertices[1])
-      : vertices.reduce((a, b) => (Math.hypot(...b) > Math.hypot(...a) + 1e-6 ? b : a));
+  const target = {
+    vertex: vertices.reduce((a, b) => (Math.hypot(...b) > Math.hypot(...a) + 1e-6 ? b : a)),
+    edge: addVectors(vertices[0], vertices[1]),
+    aroundAxis: computeCross(normal, X_AXIS),
+  }[definition.numeralUp];
   const [targetX, targetY] = rotateVector(target, towardViewer);
   return multiplyRotations(createRotation(Z_AXIS, Math.atan2(targetX, targetY)), towardViewer);
 }
@@ -73,6 +75,6 @@ function buildShape(name: ShapeName): DieShape {
 const shapeCache: Partial<Record<ShapeName, DieShape>> = {};
 
 export function getDieShape({ sides, isFudge }: DieKind): DieShape {
-  const name = isFudge ? 'cube' : (SHAPE_NAMES_BY_SIDES[sides] ?? 'ball');
+  const name = isFudge ? 'cube' : (SHAPE_NAMES_BY_SIDES[sides] ?? 'barrel');
   return (shapeCache[name] ??= buildShape(name));
 }

@@ -1,7 +1,6 @@
-import { layOutNumeral } from './numerals';
-import type { DieFace } from './types';
+import { layOutNumeral, type NumberedDie } from './numerals';
 
-test.each<[DieFace, string]>([
+test.each<[NumberedDie, string]>([
   [{ sides: 20, value: 17 }, '17'],
   [{ sides: 10, value: 6 }, '6.'],
   [{ sides: 9, value: 9 }, '9.'],

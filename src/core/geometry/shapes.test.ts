@@ -9,6 +9,7 @@ test.each([
   { sides: 12, faceCount: 12, edgeCount: 30 },
   { sides: 20, faceCount: 20, edgeCount: 30 },
   { sides: 100, faceCount: 62, edgeCount: 180 },
+  { sides: 1000, faceCount: 18, edgeCount: 30 },
 ])('a D$sides has $faceCount faces and $edgeCount edges', ({ sides, faceCount, edgeCount }) => {
   const { faces } = getDieShape({ sides });
   expect(faces).toHaveLength(faceCount);
@@ -22,7 +23,8 @@ test.each([2, 6, 8, 10, 12, 20])('opposite faces of a D%i sum to sides + 1', (si
   }
 });
 
-test('a Fudge die is a cube and a custom die is a ball', () => {
+test('a Fudge die is a cube and a custom die is a barrel, unlike the D100', () => {
   expect(getDieShape({ sides: 3, isFudge: true }).name).toBe('cube');
-  expect(getDieShape({ sides: 3 }).name).toBe('ball');
+  expect(getDieShape({ sides: 3 }).name).toBe('barrel');
+  expect(getDieShape({ sides: 100 }).name).toBe('ball');
 });

@@ -1,0 +1,1 @@
+export { DiceSetPicker } from './DiceSetPicker';
