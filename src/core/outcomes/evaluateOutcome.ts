@@ -59,12 +59,18 @@ function readMetric(result: RollResult, metric: Metric): number | null {
 
 /** Judges one repetition. A roll with a target and no graded rule is pass or fail. */
 export function evaluateOutcome(result: RollResult, rules: readonly OutcomeRule[]): RollOutcome {
-  const { addition, grade, label, notes } = matchRules(
-    appendDefaultRules(rules),
+  const allRules = appendDefaultRules(rules);
+  const { addition, grade, lines } = matchRules(
+    allRules,
     (metric) => readMetric(result, metric),
     getMarginSign(result.pool),
   );
-  return { total: result.total + addition, grade, label, notes };
+  const outcome: RollOutcome = { total: result.total + addition, grade, label: null, notes: [] };
+  for (const { ruleIndex, label } of lines) {
+    if (allRules[ruleIndex].kind === 'note') outcome.notes.push(label);
+    else outcome.label = label;
+  }
+  return outcome;
 }
 
 /** Returns the margin after the `add` rules, or undefined without a target. */

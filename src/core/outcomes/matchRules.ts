@@ -6,7 +6,6 @@ import type {
   LabelledRule,
   Metric,
   OutcomeRule,
-  RollOutcome,
   RuleExpression,
 } from './types';
 
@@ -86,11 +85,12 @@ export function appendDefaultRules(rules: readonly OutcomeRule[]): readonly Outc
   return hasGradedRule(rules) ? rules : [...rules, ...PASS_OR_FAIL_RULES];
 }
 
-interface RuleMatch extends Omit<RollOutcome, 'total'> {
+interface RuleMatch {
   /** The sum of the `add` rules. */
   addition: number;
-  /** The indices in `rules` of the graded line and the notes that matched. */
-  ruleIndices: number[];
+  grade: Grade | null;
+  /** The first graded rule that matches and every note that matches, in the order of the rules. */
+  lines: { ruleIndex: number; label: string }[];
 }
 
 /**
@@ -117,21 +117,14 @@ export function matchRules(
   }
 
   let grade: Grade | null = null;
-  let label: string | null = null;
-  const notes: string[] = [];
-  const ruleIndices: number[] = [];
+  const lines: RuleMatch['lines'] = [];
   for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex++) {
     const rule = rules[ruleIndex];
     if (rule.kind === 'add' || (grade && rule.kind !== 'note')) continue;
-    const ruleLabel = matchRule(rule, addition === 0 ? readMetric : readAdjustedMetric);
-    if (ruleLabel === null) continue;
-    ruleIndices.push(ruleIndex);
-    if (rule.kind === 'note') {
-      notes.push(ruleLabel);
-    } else {
-      grade = rule.kind;
-      label = ruleLabel;
-    }
+    const label = matchRule(rule, addition === 0 ? readMetric : readAdjustedMetric);
+    if (label === null) continue;
+    lines.push({ ruleIndex, label });
+    if (rule.kind !== 'note') grade = rule.kind;
   }
-  return { addition, grade, label, notes, ruleIndices };
+  return { addition, grade, lines };
 }

@@ -1,36 +1,37 @@
-import { formatFormula } from '../dice/formatFormula';
+import { compilePool } from '../dice/expression';
 import type { Pool } from '../dice/types';
-import { addRanges, countTotals, MAX_UNTRIMMED_LENGTH } from './distribution';
-import { planPool } from './poolPlan';
-import { SlicedTask, type Steps } from './slicedTask';
-import type { PoolDistribution } from './types';
+import { addRanges } from './distribution';
+import { computeExpressionDistribution } from './expressionPlan';
+import { OPERATIONS_PER_STEP, type Steps } from './slicedTask';
+import type { Distribution, PoolDistribution, TotalRange } from './types';
+import { TaskCache } from './workLimit';
 
-/** The work limit: a pool with a higher estimated operation count has no distribution. */
-const MAX_OPERATION_COUNT = 50_000_000;
-
-const MAX_CACHE_SIZE = 16;
-
-type DistributionTask = SlicedTask<PoolDistribution | null>;
-
-/** Finished and interrupted tasks by formula, least recently used first. */
-const cache = new Map<string, DistributionTask>();
-
-interface DistributionOptions {
-  /** Aborting rejects the promise. A later call for the same dice resumes the work. */
+export interface ComputationOptions {
+  /** Aborting rejects the promise. A later call with the same arguments resumes the work. */
   signal?: AbortSignal;
 }
 
-function* computeDiceDistribution(pool: Pool): Steps<PoolDistribution | null> {
-  const { plan, range, omitsCases } = yield* planPool(pool);
-  if (plan.cost > MAX_OPERATION_COUNT) return null;
+const cache = new TaskCache<PoolDistribution>();
 
-  const { minTotal, probabilities } = yield* plan.execute();
-  const { length } = probabilities;
-  const cumulativeProbabilities = new Float64Array(length + 1);
+function computeGreatestCommonDivisor(left: number, right: number): number {
+  return right === 0 ? left : computeGreatestCommonDivisor(right, left % right);
+}
+
+export function* summarizeDistribution(
+  { minTotal, probabilities }: Distribution,
+  range: TotalRange,
+): Steps<PoolDistribution> {
+  const cumulativeProbabilities = new Float64Array(probabilities.length + 1);
   let mean = 0;
-  for (let index = 0; index < length; index++) {
-    cumulativeProbabilities[index + 1] = cumulativeProbabilities[index] + probabilities[index];
-    mean += (minTotal + index) * probabilities[index];
+  let totalStep = range.max - range.min;
+  for (let index = 0; index < probabilities.length; index++) {
+    const probability = probabilities[index];
+    cumulativeProbabilities[index + 1] = cumulativeProbabilities[index] + probability;
+    mean += (minTotal + index) * probability;
+    if (totalStep > 1 && probability > 0) {
+      totalStep = computeGreatestCommonDivisor(totalStep, minTotal + index - range.min);
+    }
+    if ((index + 1) % OPERATIONS_PER_STEP === 0) yield OPERATIONS_PER_STEP;
   }
   return {
     minTotal,
@@ -39,20 +40,21 @@ function* computeDiceDistribution(pool: Pool): Steps<PoolDistribution | null> {
     cumulativeProbabilities,
     mean,
     range,
-    hasExactZeros: !omitsCases && length === countTotals(range) && length <= MAX_UNTRIMMED_LENGTH,
+    totalStep: Math.max(1, totalStep),
   };
 }
 
-function acquireTask(pool: Pool): DistributionTask {
-  const key = formatFormula({ ...pool, modifier: 0, repeatCount: 1 });
-  const task = cache.get(key) ?? new SlicedTask(computeDiceDistribution(pool));
-  cache.delete(key);
-  cache.set(key, task);
-  if (cache.size > MAX_CACHE_SIZE) {
-    const [oldestKey] = cache.keys();
-    cache.delete(oldestKey);
-  }
-  return task;
+export function* computeTotalDistribution(pool: Pool): Steps<PoolDistribution> {
+  const { groups, total } = compilePool(pool);
+  const distribution = yield* computeExpressionDistribution(total, groups);
+  return yield* summarizeDistribution(distribution, distribution.range);
+}
+
+/** The task leaves out the modifier, so that stepping the modifier computes nothing. */
+function acquireTask(pool: Pool) {
+  const dicePool = { ...pool, modifier: 0 };
+  const { groups, total } = compilePool(dicePool);
+  return cache.acquireTask(JSON.stringify([groups, total]), computeTotalDistribution(dicePool));
 }
 
 function applyModifier(distribution: PoolDistribution, modifier: number): PoolDistribution {
@@ -65,12 +67,12 @@ function applyModifier(distribution: PoolDistribution, modifier: number): PoolDi
 }
 
 /**
- * Computes the distribution of one repetition of a valid pool, yielding to the event loop between
- * slices. Resolves to null past the work limit.
+ * Computes the distribution of the total of one repetition of a valid pool, yielding to the event
+ * loop between slices. Resolves to null past the work limit.
  */
 export async function computeDistribution(
   pool: Pool,
-  { signal }: DistributionOptions = {},
+  { signal }: ComputationOptions = {},
 ): Promise<PoolDistribution | null> {
   const distribution = await acquireTask(pool).runToCompletion(signal);
   return distribution && applyModifier(distribution, pool.modifier);

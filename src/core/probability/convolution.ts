@@ -1,11 +1,9 @@
 import { addScaled, countTotals } from './distribution';
-import type { Steps } from './slicedTask';
+import { OPERATIONS_PER_STEP, type Steps } from './slicedTask';
 import type { Distribution, TotalRange } from './types';
 
 /** The fixed cost of a function call with its allocations, in operations. */
 export const CALL_COST = 40;
-
-const OPERATIONS_PER_STEP = 10_000;
 
 /** One outcome of a die. `score` is its signed contribution to the total. */
 export interface Face {
@@ -48,9 +46,10 @@ export function createKernel(faces: readonly Face[]): Kernel {
 /** Lists the totals with a nonzero probability, in ascending order. */
 export function listFaces({ minTotal, probabilities }: Distribution): Face[] {
   const faces: Face[] = [];
-  probabilities.forEach((probability, index) => {
+  for (let index = 0; index < probabilities.length; index++) {
+    const probability = probabilities[index];
     if (probability > 0) faces.push({ score: minTotal + index, probability });
-  });
+  }
   return faces;
 }
 

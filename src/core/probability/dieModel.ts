@@ -1,4 +1,3 @@
-import { MAX_EXPLOSION_COUNT } from '../dice/limits';
 import {
   computeDrawWeights,
   getFaceValue,
@@ -84,18 +83,21 @@ export function scoreFaces(
 }
 
 /** Returns the untrimmed distribution of the sum over one starting die and its explosions. */
-export function* sumExplosionChain({ terminal, exploding }: DrawFaces): Steps<Distribution> {
+export function* sumExplosionChain(
+  { terminal, exploding }: DrawFaces,
+  explosionLimit: number,
+): Steps<Distribution> {
   const terminalKernel = createKernel(terminal);
   const explodingKernel = createKernel(exploding);
   // The draw after the last permitted explosion ends the chain on any face.
   const cappedKernel = createKernel([...terminal, ...exploding]);
-  const cappedRange = addRanges(scaleRange(explodingKernel, MAX_EXPLOSION_COUNT), cappedKernel);
+  const cappedRange = addRanges(scaleRange(explodingKernel, explosionLimit), cappedKernel);
   const chain = allocateDistribution(mergeRanges(terminalKernel, cappedRange));
 
   const prefixBuffers = new DoubleBuffer();
   const termBuffers = new DoubleBuffer();
   let prefix = createPointMass(0);
-  for (let explosionCount = 0; explosionCount < MAX_EXPLOSION_COUNT; explosionCount++) {
+  for (let explosionCount = 0; explosionCount < explosionLimit; explosionCount++) {
     addScaled(chain, yield* convolveKernel(prefix, terminalKernel, termBuffers), 1);
     prefix = yield* convolveKernel(prefix, explodingKernel, prefixBuffers);
   }

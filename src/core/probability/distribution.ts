@@ -1,3 +1,5 @@
+import { applyScaling } from '../dice/expression';
+import type { Scaling } from '../dice/types';
 import type { Distribution, TotalRange } from './types';
 
 /** The probability mass that one trim may remove from each end. */
@@ -16,6 +18,11 @@ export function addRanges(left: TotalRange, right: TotalRange): TotalRange {
 
 export function scaleRange({ min, max }: TotalRange, factor: number): TotalRange {
   return { min: Math.min(min * factor, max * factor), max: Math.max(min * factor, max * factor) };
+}
+
+export function applyRangeScaling(range: TotalRange, scaling: Scaling): TotalRange {
+  if (scaling.operator === '*') return scaleRange(range, scaling.factor);
+  return { min: applyScaling(range.min, scaling), max: applyScaling(range.max, scaling) };
 }
 
 /** Returns the smallest range that contains both arguments. */

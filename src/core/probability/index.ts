@@ -1,4 +1,5 @@
-export * from './computeDistribution';
+export { computeDistribution, tryComputeDistribution } from './computeDistribution';
 export { countTotals } from './distribution';
+export * from './outcomeOdds/computeOutcomeOdds';
 export * from './queries';
 export type * from './types';

@@ -1,17 +1,21 @@
+import { applyScaling } from '../dice/expression';
+import type { Scaling } from '../dice/types';
 import { CALL_COST, convolveKernel, createKernel, DoubleBuffer, listFaces } from './convolution';
 import type { DieModel } from './dieModel';
 import {
   addRanges,
   addScaled,
   allocateDistribution,
+  applyRangeScaling,
   countTotals,
   createPointMass,
+  getStoredRange,
   MAX_UNTRIMMED_LENGTH,
   mergeRanges,
   scaleRange,
   trimTails,
 } from './distribution';
-import type { Steps } from './slicedTask';
+import { OPERATIONS_PER_STEP, type Steps } from './slicedTask';
 import type { Distribution, TotalRange } from './types';
 
 /** The width of a trimmed normal distribution, in standard deviations. */
@@ -23,6 +27,8 @@ export interface Plan {
   bounds: TotalRange;
   /** The estimated length of the result after trimming. */
   length: number;
+  /** The estimated number of possible totals, where that is below `length`. */
+  supportSize?: number;
   /** The estimated number of operations. One operation is about one multiply-add. */
   cost: number;
   /** True when the result is known to equal its own mirror image. */
@@ -64,23 +70,59 @@ export function planDiceSum(base: Plan, { kernel, variance }: DieModel, dieCount
       const buffers = new DoubleBuffer();
       let sum = yield* base.execute();
       for (let dieIndex = 0; dieIndex < dieCount; dieIndex++) {
-        sum = trimTails(yield* convolveKernel(sum, kernel, buffers, isSymmetric));
+        sum = yield* convolveKernel(trimTails(sum), kernel, buffers, isSymmetric);
       }
       return sum;
     },
   };
 }
 
+function getSupportSize({ supportSize, length }: Plan): number {
+  return Math.min(supportSize ?? length, length);
+}
+
 /** Plans the sum of two independent results. */
 export function planSum(left: Plan, right: Plan): Plan {
-  const [shorter, longer] = left.length < right.length ? [left, right] : [right, left];
+  // A convolution makes one pass over its source per possible total of its kernel.
+  const isLeftKernel = getSupportSize(left) * right.length < getSupportSize(right) * left.length;
+  const [kernelPlan, sourcePlan] =
+    isLeftKernel || left.length === 1 ? [left, right] : [right, left];
+  const kernelCost = kernelPlan.length + CALL_COST;
   return {
     bounds: addRanges(left.bounds, right.bounds),
     length: left.length + right.length - 1,
-    cost: left.cost + right.cost + left.length * right.length + CALL_COST,
+    supportSize: getSupportSize(left) * getSupportSize(right),
+    cost: left.cost + right.cost + getSupportSize(kernelPlan) * sourcePlan.length + kernelCost,
     *execute() {
-      const kernel = createKernel(listFaces(yield* shorter.execute()));
-      return trimTails(yield* convolveKernel(yield* longer.execute(), kernel, new DoubleBuffer()));
+      const kernel = createKernel(listFaces(trimTails(yield* kernelPlan.execute())));
+      const source = yield* sourcePlan.execute();
+      const isShift = kernel.min === kernel.max;
+      return yield* convolveKernel(
+        isShift ? source : trimTails(source),
+        kernel,
+        new DoubleBuffer(),
+      );
+    },
+  };
+}
+
+/** Plans a multiplication or a division of `operand`. A factor of -1 negates it. */
+export function planScaling(operand: Plan, scaling: Scaling): Plan {
+  const length = Math.abs(applyScaling(operand.length - 1, scaling)) + 1;
+  return {
+    bounds: applyRangeScaling(operand.bounds, scaling),
+    length,
+    supportSize: getSupportSize(operand),
+    cost: operand.cost + operand.length + length + CALL_COST,
+    *execute() {
+      const source = yield* operand.execute();
+      const result = allocateDistribution(applyRangeScaling(getStoredRange(source), scaling));
+      for (let index = 0; index < source.probabilities.length; index++) {
+        const total = applyScaling(source.minTotal + index, scaling);
+        result.probabilities[total - result.minTotal] += source.probabilities[index];
+        if ((index + 1) % OPERATIONS_PER_STEP === 0) yield OPERATIONS_PER_STEP;
+      }
+      return result;
     },
   };
 }

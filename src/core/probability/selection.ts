@@ -1,5 +1,4 @@
 /** Keep and drop rules over independent, identically distributed dice. */
-import { clampNumber } from '../numbers';
 import { computeBinomialProbability, getBinomialCoefficient } from './binomial';
 import {
   appendFace,
@@ -17,17 +16,17 @@ import {
   createPointMass,
   mergeRanges,
   scaleRange,
-  trimTails,
 } from './distribution';
 import { planConstant, planDiceSum, type Plan } from './plan';
 import type { Steps } from './slicedTask';
+import { planSweep } from './sweepPlan';
 import type { Distribution } from './types';
 
 /** The cost of one `computeBinomialProbability` call, in operations. */
 const BINOMIAL_COST = 10;
 
 /** A partition of sorted dice: `lowest` are dropped, `kept` count, and `highest` are dropped. */
-export interface Selection {
+export interface Partition {
   lowest: number;
   kept: number;
   highest: number;
@@ -92,79 +91,37 @@ function* accumulateOneSided(
   }
 }
 
-function estimateOneSidedCost({ faces, kernel }: DieModel, selection: Selection): number {
-  const { lowest, kept, highest } = selection;
+function estimateOneSidedCost({ faces, kernel }: DieModel, partition: Partition): number {
+  const { lowest, kept, highest } = partition;
   const meanSpan = countTotals(kernel) / 2;
   const convolutionCost = meanSpan * ((kernel.passCount * (kept - 2)) / 2 + 2) + CALL_COST;
   const coefficientCost = (lowest + kept + highest) * BINOMIAL_COST + CALL_COST;
   return faces.length * ((kept - 1) * convolutionCost + coefficientCost);
 }
 
-/**
- * Adds into `result` the sum of the middle dice, by dynamic programming over ascending faces.
- * `states[n]` is the distribution of the kept sum, joint with `n` dice showing the faces so far.
- */
-function* accumulateTwoSided(
-  result: Distribution,
-  faces: readonly Face[],
-  { lowest, kept, highest }: Selection,
-): Steps<void> {
-  const dieCount = lowest + kept + highest;
-  const countKept = (assignedCount: number) => clampNumber(assignedCount - lowest, 0, kept);
-  const remainingMasses = computeRemainingMasses(faces);
-  let scoreRange = { min: Infinity, max: -Infinity };
-  let states = [createPointMass(0)];
-  for (const [faceIndex, { score, probability }] of faces.entries()) {
-    const laterMass = remainingMasses[faceIndex];
-    scoreRange = mergeRanges(scoreRange, { min: score, max: score });
-    const nextStates = Array.from({ length: lowest + kept }, (_, assignedCount) =>
-      allocateDistribution(scaleRange(scoreRange, countKept(assignedCount))),
-    );
-    for (const [assignedCount, state] of states.entries()) {
-      const freeCount = dieCount - assignedCount;
-      const keptCount = countKept(assignedCount);
-      let completionWeight = 0;
-      for (let hitCount = 0; hitCount <= freeCount; hitCount++) {
-        const weight = computeBinomialProbability(freeCount, hitCount, probability, laterMass);
-        const nextCount = assignedCount + hitCount;
-        const shift = (countKept(nextCount) - keptCount) * score;
-        if (nextCount < nextStates.length) addScaled(nextStates[nextCount], state, weight, shift);
-        else completionWeight += weight;
-      }
-      addScaled(result, state, completionWeight, (kept - keptCount) * score);
-      const targetCount = nextStates.length - assignedCount + 1;
-      yield targetCount * state.probabilities.length + 2 * freeCount * BINOMIAL_COST + CALL_COST;
-    }
-    states = nextStates;
-  }
-}
-
-function estimateTwoSidedCost({ faces, kernel }: DieModel, selection: Selection): number {
-  const { lowest, kept, highest } = selection;
-  const stateCount = lowest + kept;
-  const transitionCost = (countTotals(kernel) * (kept - 1) * kept * (kept + 4)) / 12;
-  const weightCost = stateCount * ((stateCount + 2 * highest) * BINOMIAL_COST + CALL_COST);
-  return faces.length * (transitionCost + weightCost);
-}
-
 /** Plans the sum of the scores of the kept dice. */
-export function planSelection(die: DieModel, selection: Selection): Plan {
+export function planSelection(die: DieModel, partition: Partition): Plan {
   const { faces, kernel } = die;
-  const { lowest, kept, highest } = selection;
+  const { lowest, kept, highest } = partition;
   const bounds = scaleRange(kernel, kept);
   if (bounds.min === bounds.max) return planConstant(bounds.min);
   if (lowest + highest === 0) return planDiceSum(planConstant(0), die, kept);
-  const isTwoSided = lowest > 0 && highest > 0;
+  if (lowest > 0 && highest > 0) {
+    return planSweep({
+      faces: faces.map((face, rank) => ({ ...face, value: rank, sourceIndex: 0 })),
+      cases: [{ dieCounts: [lowest + kept + highest], probability: 1 }],
+      selection: { dropLowest: lowest, dropHighest: highest },
+    });
+  }
   return {
     bounds,
     length: countTotals(bounds),
-    cost: (isTwoSided ? estimateTwoSidedCost : estimateOneSidedCost)(die, selection),
+    cost: estimateOneSidedCost(die, partition),
     *execute() {
       const result = allocateDistribution(bounds);
-      if (isTwoSided) yield* accumulateTwoSided(result, faces, selection);
-      else if (highest > 0) yield* accumulateOneSided(result, faces, kept, highest);
+      if (highest > 0) yield* accumulateOneSided(result, faces, kept, highest);
       else yield* accumulateOneSided(result, [...faces].reverse(), kept, lowest);
-      return trimTails(result);
+      return result;
     },
   };
 }

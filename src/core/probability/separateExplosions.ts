@@ -5,8 +5,7 @@
  * are independent and the selection splits into one selection per kind. A starting die ends on one
  * terminal face, unless it is capped: all of its draws show exploding faces.
  */
-import { MAX_EXPLOSION_COUNT } from '../dice/limits';
-import { getDropCounts } from '../dice/rules';
+import { getDropCounts, getExplosionLimit } from '../dice/rules';
 import type { GroupRules } from '../dice/types';
 import { clampNumber } from '../numbers';
 import { getBinomialCoefficient } from './binomial';
@@ -14,22 +13,20 @@ import { CALL_COST, createKernel } from './convolution';
 import { createDieModel, sumProbabilities, type DrawFaces } from './dieModel';
 import { addRanges, mergeRanges, scaleRange } from './distribution';
 import { planMixture, planSum, type Plan, type WeightedPlan } from './plan';
-import { planSelection, type Selection } from './selection';
+import { planSelection, type Partition } from './selection';
 import type { Steps } from './slicedTask';
 import type { TotalRange } from './types';
 
-const MAX_CHAIN_LENGTH = MAX_EXPLOSION_COUNT + 1;
-
 /** A less probable combination of die counts is omitted. */
-const MIN_CASE_PROBABILITY = 1e-17;
+export const MIN_CASE_PROBABILITY = 1e-17;
 
 function splitSelection(
   terminalCount: number,
   explodingCount: number,
   rules: GroupRules,
-): Record<keyof DrawFaces, Selection> {
+): Record<keyof DrawFaces, Partition> {
   const drops = getDropCounts(terminalCount + explodingCount, rules);
-  const selectDice = (dieCount: number, lowerCount: number, higherCount: number): Selection => {
+  const selectDice = (dieCount: number, lowerCount: number, higherCount: number): Partition => {
     const lowest = clampNumber(drops.lowest - lowerCount, 0, dieCount);
     const highest = clampNumber(drops.highest - higherCount, 0, dieCount);
     return { lowest, kept: dieCount - lowest - highest, highest };
@@ -48,10 +45,11 @@ export function computeExplodingRange(
 ): TotalRange {
   const terminalScores = createKernel(faces.terminal);
   const explodingScores = createKernel(faces.exploding);
+  const explosionLimit = getExplosionLimit(rules);
   const ranges: TotalRange[] = [];
   for (let terminalCount = 0; terminalCount <= dieCount; terminalCount++) {
-    const minCount = (dieCount - terminalCount) * MAX_CHAIN_LENGTH;
-    const maxCount = minCount + terminalCount * MAX_EXPLOSION_COUNT;
+    const minCount = (dieCount - terminalCount) * (explosionLimit + 1);
+    const maxCount = minCount + terminalCount * explosionLimit;
     // Each bound is monotonic in the number of exploding dice on either side of `dropHighest`.
     const breakpoint = clampNumber(rules.dropHighest ?? 0, minCount, maxCount);
     for (const explodingCount of [minCount, breakpoint, maxCount]) {
@@ -64,11 +62,17 @@ export function computeExplodingRange(
 }
 
 /** Counts the ways to distribute explosions over uncapped dice, by inclusion-exclusion. */
-function countArrangements(explosionCount: number, dieCount: number): number {
-  if (dieCount === 0) return 1;
+function countArrangements(
+  explosionCount: number,
+  dieCount: number,
+  explosionLimit: number,
+): number {
+  // The alternating sum would cancel catastrophically for a limit of 1.
+  if (dieCount === 0 || explosionLimit === 1)
+    return getBinomialCoefficient(dieCount, explosionCount);
   let arrangementCount = 0;
-  for (let excessCount = 0; excessCount * MAX_CHAIN_LENGTH <= explosionCount; excessCount++) {
-    const freeCount = explosionCount - excessCount * MAX_CHAIN_LENGTH;
+  for (let excessCount = 0; excessCount * (explosionLimit + 1) <= explosionCount; excessCount++) {
+    const freeCount = explosionCount - excessCount * (explosionLimit + 1);
     arrangementCount +=
       (-1) ** excessCount *
       getBinomialCoefficient(dieCount, excessCount) *
@@ -78,17 +82,19 @@ function countArrangements(explosionCount: number, dieCount: number): number {
 }
 
 /** Generates the joint distribution of the numbers of terminal and exploding dice. */
-function* generateDieCounts(dieCount: number, explosionProbability: number) {
+export function* generateDieCounts(faces: DrawFaces, dieCount: number, rules: GroupRules) {
+  const explosionProbability = sumProbabilities(faces.exploding);
+  const explosionLimit = getExplosionLimit(rules);
   for (let cappedCount = 0; cappedCount <= dieCount; cappedCount++) {
     const terminalCount = dieCount - cappedCount;
-    const cappedDrawCount = cappedCount * MAX_CHAIN_LENGTH;
+    const cappedDrawCount = cappedCount * (explosionLimit + 1);
     const capWeight =
       getBinomialCoefficient(dieCount, cappedCount) * explosionProbability ** cappedDrawCount;
     if (capWeight < MIN_CASE_PROBABILITY) return;
-    for (let extraCount = 0; extraCount <= terminalCount * MAX_EXPLOSION_COUNT; extraCount++) {
+    for (let extraCount = 0; extraCount <= terminalCount * explosionLimit; extraCount++) {
       const probability =
         capWeight *
-        countArrangements(extraCount, terminalCount) *
+        countArrangements(extraCount, terminalCount, explosionLimit) *
         explosionProbability ** extraCount *
         (1 - explosionProbability) ** terminalCount;
       if (probability >= MIN_CASE_PROBABILITY) {
@@ -108,10 +114,10 @@ export function* planExplodingSelection(
 ): Steps<Plan> {
   const terminalDie = createDieModel(faces.terminal);
   const explodingDie = createDieModel(faces.exploding);
-  const dieCounts = generateDieCounts(dieCount, sumProbabilities(faces.exploding));
+  const dieCounts = generateDieCounts(faces, dieCount, rules);
 
   // Cases with the same terminal selection share one convolution.
-  const branches = new Map<string, { terminal: Selection; cases: WeightedPlan[] }>();
+  const branches = new Map<string, { terminal: Partition; cases: WeightedPlan[] }>();
   for (const { terminalCount, explodingCount, probability } of dieCounts) {
     const { terminal, exploding } = splitSelection(terminalCount, explodingCount, rules);
     const key = `${terminal.lowest},${terminal.kept},${terminal.highest}`;

@@ -1,6 +1,9 @@
 /** An interruptible computation. Each `yield` reports the operations since the previous one. */
 export type Steps<Result> = Generator<number, Result, undefined>;
 
+/** The number of operations after which a long loop yields. */
+export const OPERATIONS_PER_STEP = 10_000;
+
 /**
  * Half of a 60 Hz frame. A zero-delay timer fires within 4 ms in a browser and within a frame in
  * React Native, so a task still gets about half of the thread.

@@ -23,6 +23,6 @@ export interface PoolDistribution extends Distribution {
   mean: number;
   /** The lowest and highest possible totals, including those in trimmed tails. */
   range: TotalRange;
-  /** True when nothing was trimmed, so that a probability of 0 proves a total impossible. */
-  hasExactZeros: boolean;
+  /** Divides the difference of any two possible totals. */
+  totalStep: number;
 }
