@@ -7,8 +7,9 @@ import {
   getProbability,
   tryComputeDistribution,
   type PoolDistribution,
-} from '@/core';
+} from '@/core/probability';
 import referenceCases from '@test/fixtures/distributions.json';
+import expressionCases from '@test/fixtures/expressionDistributions.json';
 import { parsePool } from '@test/parsePool';
 import { createPoolArbitrary, PROPERTY_OPTIONS } from '@test/poolArbitraries';
 
@@ -26,15 +27,18 @@ function expectNormalized({ probabilities }: PoolDistribution): void {
 }
 
 describe('accuracy', () => {
-  test.each(referenceCases)('$formula matches exact arithmetic', async (referenceCase) => {
-    const { formula, mean, atLeast } = referenceCase;
-    const distribution = await computeFormula(formula);
-    expect(Math.abs(distribution.mean - mean)).toBeLessThan(TOLERANCE * Math.max(1, mean));
-    for (const [min, expected] of atLeast) {
-      const actual = getProbability(distribution, { min, max: null });
-      expect(Math.abs(actual - expected)).toBeLessThan(TOLERANCE);
-    }
-  });
+  test.each([...referenceCases, ...expressionCases])(
+    '$formula matches exact arithmetic',
+    async (referenceCase) => {
+      const { formula, mean, atLeast } = referenceCase;
+      const distribution = await computeFormula(formula);
+      expect(Math.abs(distribution.mean - mean)).toBeLessThan(TOLERANCE * Math.max(1, mean));
+      for (const [min, expected] of atLeast) {
+        const actual = getProbability(distribution, { min, max: null });
+        expect(Math.abs(actual - expected)).toBeLessThan(TOLERANCE);
+      }
+    },
+  );
 
   test('probabilities are nonnegative and sum to 1', async () => {
     const pools = createPoolArbitrary({ maxSides: 12, maxCount: 6, maxGroupCount: 3 });
@@ -51,6 +55,7 @@ describe('accuracy', () => {
     ['8d6!>=4', '8d6!>=4kl2 + 8d6!>=4dh3dl2 + 8d6!>=4kh3'],
     ['9d10ro<=3!>=8', '9d10ro<=3!>=8dl4 + 9d10ro<=3!>=8kl4'],
     ['9d10min3!>=8', '9d10min3!>=8dh4 + 9d10min3!>=8kh4'],
+    ['30d4!o', '30d4!odl4 + 30d4!okl4'],
     ['5d6!!', '5d6!!kl1 + 5d6!!dh1dl1 + 5d6!!kh1'],
   ])('the mean of %s is the mean of its parts, %s', async (whole, parts) => {
     expect((await computeFormula(parts)).mean).toBeCloseTo((await computeFormula(whole)).mean, 10);
@@ -69,17 +74,25 @@ describe('work limit', () => {
     '20d100kh10',
     '10d10!!kh5',
     '100d6>=5!',
+    '100d6 * 1000',
+    '1d1000 * 1000 + 1d1000',
+    '{50d100, 50d100}kh1',
+    '100d4!o>=3kh10',
   ])('admits %s', async (formula) => {
     expectNormalized(await computeFormula(formula));
   });
 
-  test.each(['100d1000kh50', '100d100dh10dl10', '20d1000!dl1', '100d1000!>=501kh50'])(
-    'refuses %s from the estimate alone',
-    async (formula) => {
-      expect(tryComputeDistribution(parsePool(formula), 200_000)).toBeNull();
-      expect(await computeDistribution(parsePool(formula))).toBeNull();
-    },
-  );
+  test.each([
+    '100d1000kh50',
+    '100d100dh10dl10',
+    '20d1000!dl1',
+    '100d1000!>=501kh50',
+    '100d99 * 1000',
+    '{30d100 + 30d99 + 30d98}dl1',
+  ])('refuses %s from the estimate alone', async (formula) => {
+    expect(tryComputeDistribution(parsePool(formula), 200_000)).toBeNull();
+    expect(await computeDistribution(parsePool(formula))).toBeNull();
+  });
 });
 
 describe('scheduling', () => {
@@ -123,6 +136,17 @@ describe('queries', () => {
 
   test.each(['1d6!', '2d6!!kh1', '1d8rr=6'])('%s cannot total 6', async (formula) => {
     expect(getProbability(await computeFormula(formula), { min: 6, max: 6 })).toBe(0);
+  });
+
+  test.each([
+    ['1d100!', 100],
+    ['1d100!', 2000],
+    ['2d100!!kh1', 200],
+    ['4d6 * 100', 1450],
+    ['100d100 * 2 + 1', 204],
+    ['100d20 * 10 + 1d4', 10_507],
+  ])('%s cannot total %d', async (formula, total) => {
+    expect(getProbability(await computeFormula(formula), { min: total, max: total })).toBe(0);
   });
 
   test('findQuantile inverts the cumulative probabilities', async () => {

@@ -165,6 +165,7 @@ export const BUILT_IN_RULE_SETS: readonly OutcomeRuleSet[] = [
     name: 'Doubles',
     description: 'Adds a note when two or more dice match.',
     exampleFormula: '2d6',
+    poolFilter: { minDieCount: 2 },
     text: 'note when matches >= 2: Doubles',
   },
 ];

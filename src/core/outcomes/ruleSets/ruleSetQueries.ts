@@ -1,6 +1,6 @@
 import { listTerms } from '../../dice/expression';
 import { isSameLabel, listLabels } from '../../dice/groupInfo';
-import { countsSuccesses } from '../../dice/pool';
+import { countDice, countsSuccesses } from '../../dice/pool';
 import type { Pool } from '../../dice/types';
 import { parseOutcomeRules } from '../parseOutcomeRules';
 import { listRuleMetrics } from '../ruleMetrics';
@@ -59,8 +59,9 @@ function getTotalKind(pool: Pool): TotalKind {
 /** Lists the built-in sets that are meant for dice like those of `pool`, once it has a target. */
 export function listSuggestedRuleSets(pool: Pool): OutcomeRuleSet[] {
   return BUILT_IN_RULE_SETS.filter((ruleSet) => {
-    const { sides, totalKind } = ruleSet.poolFilter ?? {};
+    const { sides, totalKind, minDieCount = 0 } = ruleSet.poolFilter ?? {};
     return (
+      countDice(pool) >= minDieCount &&
       (sides === undefined || sides === pool.groups.at(0)?.sides) &&
       (totalKind === undefined || totalKind === getTotalKind(pool)) &&
       listMissingRequirements(pool, parseRuleSet(ruleSet)).every(({ kind }) => kind === 'target')

@@ -24,7 +24,7 @@ export interface OutcomeRuleSet {
   /** Canonical text of a formula that has everything the rules read. */
   exampleFormula: string;
   /** The pools that the set is suggested for. `sides` applies to the first group. */
-  poolFilter?: { sides?: number; totalKind?: TotalKind };
+  poolFilter?: { sides?: number; totalKind?: TotalKind; minDieCount?: number };
   /** Text for `parseOutcomeRules`. */
   text: string;
 }
