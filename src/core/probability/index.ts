@@ -1,5 +1,7 @@
+/** Only lazily loaded code imports this module, so that the start-up bundle does not include it. */
 export { computeDistribution, tryComputeDistribution } from './computeDistribution';
-export { countTotals } from './distribution';
+export * from './formatProbability';
 export * from './outcomeOdds/computeOutcomeOdds';
 export * from './queries';
+export * from './startAbortable';
 export type * from './types';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText, Button } from '@/components';
 import { formatDieName, type DieKind } from '@/core';
 import { tallyTestDraws, TEST_DRAW_COUNT, type DieTally } from '@/core/fairness';
+import { startAbortable } from '@/core/probability';
 import { useServices } from '@/data';
-import { startAbortable } from '@/features/probability/startAbortable';
 
 import { FaceCounts } from './FaceCounts';
 import { formatQuantity } from './formatFairness';

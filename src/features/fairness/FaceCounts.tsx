@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, IntegerStepper } from '@/components';
-import { countTotals, formatDieName, getFaceValue } from '@/core';
+import { AppText, IntegerStepper, LiveText } from '@/components';
+import { BarChart, splitIntoBins } from '@/components/chart';
+import { formatDieName, getFaceValue } from '@/core';
 import { sumCounts, type DieTally } from '@/core/fairness';
-import { BarChart } from '@/features/probability/BarChart';
-import { splitIntoBins } from '@/features/probability/chartLayout';
 import { useLayoutMode, useTheme } from '@/theme';
 
 import { formatFace, formatQuantity, formatRollCount } from './formatFairness';
@@ -48,21 +47,22 @@ export function FaceCounts({ tally }: { tally: DieTally }) {
   const hasGrid = sides <= MAX_GRID_SIDES;
   const expectedCount = drawCount / sides;
   const expectedText = expectedCount < 0.1 ? 'under 0.1' : formatQuantity(expectedCount);
-  const domain = { min: getFaceValue(1, tally), max: getFaceValue(sides, tally) };
-  const bars = splitIntoBins(domain, MAX_BAR_COUNT).map((bin) => {
-    const binCounts = faceCounts.slice(bin.min - domain.min, bin.max - domain.min + 1);
+  const faces = faceCounts.map((_, faceIndex) => getFaceValue(faceIndex + 1, tally));
+  const bars = splitIntoBins(faces, MAX_BAR_COUNT).map((bin) => {
+    const binCounts = faceCounts.slice(bin.startIndex, bin.startIndex + bin.valueCount);
     return {
       ...bin,
       magnitude: sumCounts(binCounts) / binCounts.length,
       isHighlighted: true,
     };
   });
-  const binSize = countTotals(bars[0]);
+  const binSize = bars[0].valueCount;
 
   return (
     <>
       <BarChart
         label={`Chart of the faces in ${formatRollCount(drawCount)} of a ${formatDieName(tally)}`}
+        values={faces}
         bars={bars}
         marker={hasGrid ? undefined : { value: selectedFace, label: `Face ${selectedFace}` }}
         referenceMagnitude={expectedCount}
@@ -79,12 +79,11 @@ export function FaceCounts({ tally }: { tally: DieTally }) {
           <IntegerStepper
             label="Face"
             value={selectedFace}
-            {...domain}
+            min={1}
+            max={sides}
             onChange={setSelectedFace}
           />
-          <AppText aria-live="polite">
-            Face {selectedFace} came up in {formatRollCount(faceCounts[selectedFace - 1])}.
-          </AppText>
+          <LiveText>{`Face ${selectedFace} came up in ${formatRollCount(faceCounts[selectedFace - 1])}.`}</LiveText>
         </>
       )}
     </>

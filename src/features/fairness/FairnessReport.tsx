@@ -10,8 +10,8 @@ import {
 import { AppText, SCREEN_CONTENT_STYLE, Section } from '@/components';
 import { formatDieName, isSameDieKind, STANDARD_SIDES, type DieKind } from '@/core';
 import { createEmptyTally, SIGNIFICANCE_LEVEL, tallyRecords, type DieTally } from '@/core/fairness';
+import { startAbortable } from '@/core/probability';
 import { useCustomDice, useRollRecords } from '@/data';
-import { startAbortable } from '@/features/probability/startAbortable';
 import { useTheme } from '@/theme';
 
 import { DiePicker } from './DiePicker';

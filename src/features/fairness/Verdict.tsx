@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, useAnnouncement } from '@/components';
 import { assessFairness, type DieTally } from '@/core/fairness';
-import { formatDecimal, formatProbability } from '@/features/probability/formatOdds';
+import { formatDecimal, formatProbability } from '@/core/probability';
 
 import { formatQuantity, formatRollCount } from './formatFairness';
 

@@ -51,7 +51,7 @@ async function expectEnumeratedOdds(formula: string, lines: string[]) {
     ...lines,
   );
   expectCloseValues(
-    [successProbability ?? 0, ...ruleProbabilities],
+    [successProbability, ...ruleProbabilities],
     [expectedSuccessProbability, ...expectedProbabilities],
   );
   expectCloseValues(
@@ -102,14 +102,13 @@ test('an impossible outcome is exactly 0, a certain one 1, and a rare one neithe
   expect(await computeSuccess('3d6 vs 3')).toBe(1);
   expect(await computeSuccess('100d100 vs 9999')).toBeGreaterThan(0);
   expect(await computeSuccess('100d100 vs 101')).toBeLessThan(1);
-  expect(await computeSuccess('3d6')).toBeNull();
 });
 
 test('a metric that no rule names costs nothing', async () => {
   // The birthday problem.
   const { ruleProbabilities } = await computeOdds('23d365', getRuleSet('doubles').text);
   expectCloseValues(ruleProbabilities, [0.5072972343239854]);
-  expectCloseValues([(await computeOdds('50d100 vs 50d100 - 4950')).successProbability ?? 0], [1]);
+  expectCloseValues([(await computeOdds('50d100 vs 50d100 - 4950')).successProbability], [1]);
 });
 
 test('refuses a joint distribution past the work limit before building it', () => {

@@ -26,8 +26,8 @@ export interface OutcomeOdds {
   ruleProbabilities: number[];
   /** Of the total after the `add` rules. */
   distribution: PoolDistribution;
-  /** Null when no roll has a grade. */
-  successProbability: number | null;
+  successProbability: number;
+  isAlwaysGraded: boolean;
   /** For each labelled rule, implicit pass or fail included, the probability of each of its texts. */
   labelOdds: { rule: LabelledRule; probabilities: ReadonlyMap<string, number> }[];
   /** With `listsUngradedTotals`: the probability of each total together with no grade. */
@@ -112,8 +112,8 @@ function* computeOdds(
       rule.kind === 'add' ? [] : [events.getProbability(ruleIndex)],
     ),
     distribution: plainDistribution ?? (yield* summarizeTotals(totals)),
-    successProbability:
-      events.getProbability('ungraded') === 1 ? null : events.getProbability('succeeded'),
+    successProbability: events.getProbability('succeeded'),
+    isAlwaysGraded: events.getProbability('ungraded') === 0,
     labelOdds: rules.flatMap((rule, ruleIndex) =>
       rule.kind === 'add' ? [] : [{ rule, probabilities: labelProbabilities[ruleIndex] }],
     ),

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { AppText, useMeasuredWidth } from '@/components';
-import { clampNumber, countTotals, type TotalRange } from '@/core';
+import { clampNumber } from '@/core/numbers';
 import { useLayoutMode, useTheme } from '@/theme';
 
-import { createBarPath, getValueAtFraction, getValueFraction, listTicks } from './chartLayout';
+import { AppText } from '../AppText';
+import { useMeasuredWidth } from '../useMeasuredWidth';
+import { createBarPath, getValueAtFraction, listTickIndices, type Bin } from './chartLayout';
 
 const PLOT_HEIGHT = 132;
 const MAX_BAR_HEIGHT = PLOT_HEIGHT - 12;
@@ -15,7 +16,7 @@ const AXIS_HEIGHT = 14;
 const TICK_DIGIT_WIDTH = 7;
 const TICK_GAP = 8;
 
-export interface Bar extends TotalRange {
+interface Bar extends Bin {
   /** The mean over the values of the bin, in any unit. */
   magnitude: number;
   isHighlighted: boolean;
@@ -24,7 +25,9 @@ export interface Bar extends TotalRange {
 interface BarChartProps {
   /** The text alternative. */
   label: string;
-  /** Adjacent bins in ascending order, of which at least one has a positive magnitude. */
+  /** Ascending. */
+  values: readonly number[];
+  /** The bins of `values`, of which at least one has a positive magnitude. */
   bars: readonly Bar[];
   /** A labelled pin on the bar that contains `value`. */
   marker?: { value: number; label: string };
@@ -34,23 +37,23 @@ interface BarChartProps {
   onSelectValue?: (value: number) => void;
 }
 
-function ChartAxis({ domain, width }: { domain: TotalRange; width: number }) {
+function ChartAxis({ values, width }: { values: readonly number[]; width: number }) {
   const textScale = useLayoutMode().fontScale;
-  const digitCount = Math.max(`${domain.min}`.length, `${domain.max}`.length);
+  const digitCount = Math.max(`${values[0]}`.length, `${values[values.length - 1]}`.length);
   const tickWidth = (digitCount * TICK_DIGIT_WIDTH + TICK_GAP) * textScale;
   return (
     <View style={[styles.axis, { minHeight: AXIS_HEIGHT * textScale }]}>
-      {listTicks(domain, width / tickWidth).map((tick) => {
-        const left = getValueFraction(domain, tick) * width - tickWidth / 2;
+      {listTickIndices(values, width / tickWidth).map((index) => {
+        const left = ((index + 0.5) / values.length) * width - tickWidth / 2;
         if (left < -TICK_GAP || left + tickWidth > width + TICK_GAP) return null;
         return (
           <AppText
-            key={tick}
+            key={index}
             variant="small"
             color="textSecondary"
             style={[styles.tick, { left, width: tickWidth }]}
           >
-            {tick}
+            {values[index]}
           </AppText>
         );
       })}
@@ -60,6 +63,7 @@ function ChartAxis({ domain, width }: { domain: TotalRange; width: number }) {
 
 export function BarChart({
   label,
+  values,
   bars,
   marker,
   referenceMagnitude,
@@ -67,22 +71,21 @@ export function BarChart({
 }: BarChartProps) {
   const { colors } = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
-  const domain = { min: bars[0].min, max: bars[bars.length - 1].max };
-  const valueWidth = width / countTotals(domain);
+  const valueWidth = width / values.length;
   const maxMagnitude = Math.max(...bars.map((bar) => bar.magnitude));
   const getBarHeight = (magnitude: number) => (magnitude * MAX_BAR_HEIGHT) / maxMagnitude;
   const createPath = (isHighlighted: boolean) =>
     bars
       .filter((bar) => bar.isHighlighted === isHighlighted)
       .map((bar) => {
-        const left = (bar.min - domain.min) * valueWidth;
-        const slot = { left, width: countTotals(bar) * valueWidth, bottom: PLOT_HEIGHT };
+        const left = bar.startIndex * valueWidth;
+        const slot = { left, width: bar.valueCount * valueWidth, bottom: PLOT_HEIGHT };
         return createBarPath(slot, getBarHeight(bar.magnitude));
       })
       .join('');
 
   const selectValue = ({ x }: { x: number }) =>
-    onSelectValue?.(getValueAtFraction(domain, x / width));
+    onSelectValue?.(getValueAtFraction(values, x / width));
   const isInteractive = onSelectValue !== undefined && width > 0;
   const gesture = Gesture.Race(
     // A vertical drag fails the pan, and so scrolls the enclosing view.
@@ -96,7 +99,7 @@ export function BarChart({
   );
 
   const markedBar = marker && bars.find((bar) => marker.value <= bar.max);
-  const markerFraction = marker ? getValueFraction(domain, marker.value) : 0;
+  const markerFraction = marker ? (values.indexOf(marker.value) + 0.5) / values.length : 0;
   const markerX = clampNumber(markerFraction * width, PIN_RADIUS, width - PIN_RADIUS);
   const markerY = PLOT_HEIGHT - getBarHeight(markedBar?.magnitude ?? 0) - 6;
   // Centers the label on the pin, unless it would then overflow the nearer edge.

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Touchable, useSurfaceStyle } from '@/components';
-import { getProbability, type PoolDistribution } from '@/core';
+import { formatProbability, getProbability, type PoolDistribution } from '@/core/probability';
 import { RADII } from '@/theme';
 
 import {
@@ -9,9 +9,8 @@ import {
   COMPARISONS,
   getComparisonBounds,
   type Comparison,
-} from './comparisons';
+} from '../logic/comparisons';
 import { FigureRow, FigureText, useFigureStyle } from './Figures';
-import { formatProbability } from './formatOdds';
 
 interface ComparisonPickerProps {
   distribution: PoolDistribution;

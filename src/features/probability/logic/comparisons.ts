@@ -1,4 +1,4 @@
-import type { TotalBounds } from '@/core';
+import type { TotalBounds } from '@/core/probability';
 
 import { formatSuccessCount } from './formatOdds';
 

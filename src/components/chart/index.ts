@@ -1,0 +1,3 @@
+/** Not re-exported by `@/components`, so that the start-up bundle does not include it. */
+export * from './BarChart';
+export { splitIntoBins } from './chartLayout';

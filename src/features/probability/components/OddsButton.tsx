@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, Icon, Touchable } from '@/components';
+import type { RollRequest } from '@/core';
+import { useRollOdds } from '@/features/rollOdds';
+import { MAX_STAGE_FONT_SCALE } from '@/theme';
+
+import { formatOddsLine } from '../logic/formatOdds';
+
+export interface OddsButtonProps {
+  request: RollRequest;
+  /** The result of rolling `request`, or null before a roll. */
+  total: number | null;
+  /** Suspends all computation, so that an animation keeps the thread. */
+  isPaused: boolean;
+  onPress: () => void;
+}
+
+export function OddsButton({ request, total, isPaused, onPress }: OddsButtonProps) {
+  const text = formatOddsLine(request, total, useRollOdds(request, isPaused));
+  return (
+    <Touchable aria-label={`Show odds: ${text}`} onPress={onPress} style={styles.button}>
+      <Icon name="stats-chart" size={12} color="accent" />
+      <AppText
+        variant="label"
+        color="accent"
+        maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends over the title above, and takes only the height of its text.
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginTop: -24,
+    paddingTop: 24,
+    marginBottom: -6,
+    paddingBottom: 6,
+    borderRadius: 8,
+  },
+  text: { flexShrink: 1 },
+});
