@@ -141,7 +141,7 @@ export function BarChart({
             </>
           )}
         </Svg>
-        <ChartAxis domain={domain} width={width} />
+        <ChartAxis values={values} width={width} />
       </View>
     </GestureDetector>
   );

@@ -1,11 +1,12 @@
 /** The distribution of the value of an expression tree. */
 import { listGroupIndices } from '../dice/expression';
+import { sumKeptValues } from '../dice/selection';
 import type { Expression, PoolGroup, SetExpression, SumTerm } from '../dice/types';
 import { listFaces } from './convolution';
 import { FACE_COST, type DieModel } from './dieModel';
 import { addRanges, applyRangeScaling, scaleRange } from './distribution';
 import { modelGroup, type TermModel } from './groupModel';
-import { computeDiceSetRange, createGroupSweep, sumKeptValues } from './groupSweep';
+import { computeDiceSetRange, createGroupSweep } from './groupSweep';
 import { planConstant, planDiceSum, planScaling, planSum, type Plan } from './plan';
 import type { Steps } from './slicedTask';
 import type { SweepFace } from './sweep';

@@ -1,5 +1,6 @@
 /** The dice of one or more groups as the input of a sweep. */
-import { getDropCounts, getExplosionLimit, NO_RULES, scoreValue } from '../dice/rules';
+import { getExplosionLimit, NO_RULES, scoreValue } from '../dice/rules';
+import { sumKeptValues } from '../dice/selection';
 import type { PoolGroup, Selection } from '../dice/types';
 import { CALL_COST, listFaces, type Face } from './convolution';
 import { FACE_COST, listDrawFaces, sumExplosionChain, sumProbabilities } from './dieModel';
@@ -85,14 +86,6 @@ function listExtremeRolls(group: PoolGroup, bound: keyof TotalRange): number[][]
     chains.push(rules.explode?.mode === 'compound' ? [sumKeptValues(chain, NO_RULES)] : chain);
   }
   return chains.map((chain) => new Array<number[]>(count).fill(chain).flat());
-}
-
-export function sumKeptValues(values: readonly number[], selection: Selection): number {
-  const { lowest, highest } = getDropCounts(values.length, selection);
-  const keptValues = Float64Array.from(values)
-    .sort()
-    .subarray(lowest, values.length - highest);
-  return keptValues.reduce((sum, value) => sum + value, 0);
 }
 
 /** Returns the lowest and highest possible sum of the dice of `groups` that `selection` keeps. */
