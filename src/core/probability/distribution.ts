@@ -57,9 +57,11 @@ export function addScaled(
   }
 }
 
-/** Returns a view without the negligible mass at each end. */
-export function trimTails({ minTotal, probabilities }: Distribution): Distribution {
-  const maxMass = probabilities.length > MAX_UNTRIMMED_LENGTH ? MAX_TRIMMED_MASS : 0;
+/** Returns a view without a probability of at most `maxMass` at each end. */
+export function trimTails(
+  { minTotal, probabilities }: Distribution,
+  maxMass = probabilities.length > MAX_UNTRIMMED_LENGTH ? MAX_TRIMMED_MASS : 0,
+): Distribution {
   let firstIndex = 0;
   let lastIndex = probabilities.length - 1;
   let mass = probabilities[firstIndex];

@@ -2,6 +2,8 @@
 export { computeDistribution, tryComputeDistribution } from './computeDistribution';
 export * from './formatProbability';
 export * from './outcomeOdds/computeOutcomeOdds';
+export * from './outcomeOdds/outcomeRows';
 export * from './queries';
+export * from './rollOdds';
 export * from './startAbortable';
 export type * from './types';

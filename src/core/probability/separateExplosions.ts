@@ -11,7 +11,7 @@ import { clampNumber } from '../numbers';
 import { getBinomialCoefficient } from './binomial';
 import { CALL_COST, createKernel } from './convolution';
 import { createDieModel, sumProbabilities, type DrawFaces } from './dieModel';
-import { addRanges, mergeRanges, scaleRange } from './distribution';
+import { addRanges, mergeRanges, scaleRange, trimTails } from './distribution';
 import { planMixture, planSum, type Plan, type WeightedPlan } from './plan';
 import { planSelection, type Partition } from './selection';
 import type { Steps } from './slicedTask';
@@ -126,10 +126,17 @@ export function* planExplodingSelection(
     branches.set(key, branch);
     yield CALL_COST + exploding.kept;
   }
-  return planMixture(
+  const mixture = planMixture(
     Array.from(branches.values(), ({ terminal, cases }) => ({
       weight: 1,
       plan: planSum(planSelection(terminalDie, terminal), planMixture(cases)),
     })),
   );
+  return {
+    ...mixture,
+    *execute() {
+      // The omitted cases leave zeros in the far tail, which would read as impossible totals.
+      return trimTails(yield* mixture.execute(), 100 * MIN_CASE_PROBABILITY);
+    },
+  };
 }

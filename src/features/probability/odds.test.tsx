@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { tryComputeDistribution, type OutcomeRange } from '@/core';
+import type { OutcomeRange } from '@/core';
+import { tryComputeDistribution } from '@/core/probability';
 import { parsePool } from '@test/parsePool';
 import { renderWithProviders } from '@test/renderWithProviders';
 
-import { OddsLine, OddsSheet } from '.';
+import { OddsButton } from './components/OddsButton';
+import { OddsSheet } from './components/OddsSheet';
 
 jest.useFakeTimers();
 
@@ -12,10 +14,10 @@ function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-describe('OddsLine', () => {
+describe('OddsButton', () => {
   function createLine(formula: string, total: number | null, isPaused = false) {
-    const pool = parsePool(formula);
-    return <OddsLine pool={pool} total={total} isPaused={isPaused} onPress={jest.fn()} />;
+    const request = { pool: parsePool(formula), source: {} };
+    return <OddsButton request={request} total={total} isPaused={isPaused} onPress={jest.fn()} />;
   }
 
   test('shows everyday pools and plain averages in the first render', async () => {
@@ -48,7 +50,11 @@ describe('OddsLine', () => {
 describe('OddsSheet', () => {
   function renderSheet(formula: string, total: number | null, outcomes?: OutcomeRange[]) {
     return renderWithProviders(
-      <OddsSheet pool={parsePool(formula)} total={total} outcomes={outcomes} onClose={jest.fn()} />,
+      <OddsSheet
+        request={{ pool: parsePool(formula), source: {}, outcomes }}
+        total={total}
+        onClose={jest.fn()}
+      />,
     );
   }
 
@@ -78,6 +84,12 @@ describe('OddsSheet', () => {
       { min: 14, max: null, label: 'Miracle' },
     ]);
     for (const text of ['27.78%', '69.44%', '0%']) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('compares the chance to succeed across the modes of a D20 beside other dice', async () => {
+    await renderSheet('1d20 + 1d4 + 7 vs 16', null);
+    for (const text of ['to succeed', '27.5%', '92.13%', '52.88%'])
+      expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test('explains the work limit', async () => {

@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Icon } from '@/components';
-import { formatProbability } from '@/core/probability';
+import { formatProbability, type OutcomeRow } from '@/core/probability';
 import { GRADE_MARKS } from '@/features/results';
 import { RADII, useTheme } from '@/theme';
-
-import type { OutcomeRow } from './outcomeRows';
 
 /** An outcome table can have a thousand rows. */
 const PAGE_SIZE = 100;

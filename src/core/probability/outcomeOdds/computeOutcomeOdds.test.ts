@@ -108,7 +108,8 @@ test('a metric that no rule names costs nothing', async () => {
   // The birthday problem.
   const { ruleProbabilities } = await computeOdds('23d365', getRuleSet('doubles').text);
   expectCloseValues(ruleProbabilities, [0.5072972343239854]);
-  expectCloseValues([(await computeOdds('50d100 vs 50d100 - 4950')).successProbability], [1]);
+  const opposed = await computeOdds('50d100 vs 50d100', 'note when margin = 0: Tie');
+  expectCloseValues([opposed.successProbability], [0.5 + opposed.ruleProbabilities[0] / 2]);
 });
 
 test('refuses a joint distribution past the work limit before building it', () => {

@@ -2,14 +2,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, EmptyState, Icon, Sheet } from '@/components';
 import { formatFormula, type RollRequest } from '@/core';
-import { formatDecimal, formatProbability } from '@/core/probability';
 import {
+  formatDecimal,
+  formatProbability,
   getSuccessOdds,
   listOutcomeRows,
-  OutcomeOddsList,
-  useRollOdds,
   type RollOdds,
-} from '@/features/rollOdds';
+} from '@/core/probability';
+import { OutcomeOddsList, useRollOdds } from '@/features/rollOdds';
 import { useTheme } from '@/theme';
 
 import { D20ModeComparison } from './D20ModeComparison';

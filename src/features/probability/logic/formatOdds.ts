@@ -10,10 +10,12 @@ import {
   formatDecimal,
   formatProbability,
   getProbability,
+  getSuccessOdds,
+  isJudged,
   type PoolDistribution,
+  type RollOdds,
   type TotalBounds,
 } from '@/core/probability';
-import { getSuccessOdds, type RollOdds } from '@/features/rollOdds';
 
 export function formatSuccessCount(successCount: number): string {
   return formatCount(successCount, 'success', 'successes');
@@ -42,14 +44,13 @@ export function formatOddsLine(
   total: number | null,
   odds: RollOdds | null | undefined,
 ): string {
-  const { pool, outcomeRules } = request;
+  const { pool } = request;
   if (odds === null) return 'Too big for odds';
   const success = getSuccessOdds(odds?.outcomeOdds);
   if (success) return `${formatProbability(success.probability, 0)} ${success.goal}`;
   if (total !== null) return odds ? formatTotalOdds(request, total, odds.distribution) : 'Odds…';
 
-  const isJudged = pool.target !== undefined || Boolean(outcomeRules?.length);
-  const mean = (isJudged ? undefined : computePlainMean(pool)) ?? odds?.distribution.mean;
+  const mean = (isJudged(request) ? undefined : computePlainMean(pool)) ?? odds?.distribution.mean;
   if (mean === undefined) return 'Odds…';
   const meanText = formatDecimal(mean, 1);
   return countsSuccesses(pool)

@@ -1,14 +1,10 @@
-import {
-  findOutcome,
-  formatOutcomeBounds,
-  GRADES,
-  type LabelledRule,
-  type OutcomeRange,
-} from '@/core';
-import { formatRuleLabel } from '@/core/outcomes/ruleSets';
-import { getProbability, type OutcomeOdds } from '@/core/probability';
-
-import type { RollOdds } from './useRollOdds';
+import { GRADES } from '../../outcomes/matchRules';
+import { formatRuleLabel } from '../../outcomes/ruleSets/describeRule';
+import type { LabelledRule } from '../../outcomes/types';
+import { findOutcome, formatOutcomeBounds, type OutcomeRange } from '../../presets';
+import { getProbability } from '../queries';
+import type { RollOdds } from '../rollOdds';
+import type { OutcomeOdds } from './computeOutcomeOdds';
 
 /** A label with a value in it has one row for each of this many most probable texts. */
 const MAX_ROWS_PER_RULE = 6;
