@@ -5,8 +5,8 @@ import {
   type D20Mode,
   type RollRequest,
 } from '@/core';
-import { formatProbability } from '@/core/probability';
-import { useRollOdds, type RollOdds } from '@/features/rollOdds';
+import { formatProbability, type RollOdds } from '@/core/probability';
+import { useRollOdds } from '@/features/rollOdds';
 
 import { Figure, FigureRow } from './Figures';
 import { OddsSection } from './OddsSection';

@@ -22,6 +22,7 @@ export function OddsButton({ request, total, isPaused, onPress }: OddsButtonProp
     <Touchable aria-label={`Show odds: ${text}`} onPress={onPress} style={styles.button}>
       <Icon name="stats-chart" size={12} color="accent" />
       <AppText
+        numberOfLines={1}
         variant="label"
         color="accent"
         maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}

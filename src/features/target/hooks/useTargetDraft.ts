@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import {
   isIntegerInRange,
+  MAX_TOTAL,
   parseInteger,
   parseOutcomeRules,
   setPoolTarget,
@@ -12,7 +13,7 @@ import type { OddsRequest } from '@/core/probability';
 import { useActions, useSetting, useStageSubject, useTargetChoice } from '@/data';
 
 import { getDefaultRulesText, listRuleOptions } from '../logic/ruleOptions';
-import { applyNumberKey, MAX_TARGET, type NumberKey } from '../logic/targetText';
+import { applyNumberKey, type NumberKey } from '../logic/targetText';
 
 const MAX_RECENT_TARGET_COUNT = 5;
 
@@ -40,7 +41,7 @@ export function useTargetDraft() {
     targetValue === null ? null : { value: targetValue, comparison };
 
   const isValid =
-    value === null ? /^\s*-?\s*$/.test(text) : isIntegerInRange(value, -MAX_TARGET, MAX_TARGET);
+    value === null ? /^\s*-?\s*$/.test(text) : isIntegerInRange(value, -MAX_TOTAL, MAX_TOTAL);
 
   const parsedRules = parseOutcomeRules(rulesText);
   // Saved rules can name stats, which only the stage's request has resolved.
@@ -67,7 +68,7 @@ export function useTargetDraft() {
     rulesText,
     keepsOpposedRoll,
     preview,
-    error: isValid ? null : `Use a whole number from ${-MAX_TARGET} to ${MAX_TARGET}.`,
+    error: isValid ? null : `Use a whole number from ${-MAX_TOTAL} to ${MAX_TOTAL}.`,
     ruleOptions: listRuleOptions(pool, [defaultRulesText, initialRulesText]),
     /** Ascending, so that a value keeps its position when it is used again. */
     recentTargets: [...new Set(recentTargets)]

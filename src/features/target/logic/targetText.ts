@@ -1,6 +1,6 @@
 import { MAX_TOTAL, toggleSign } from '@/core';
 
-export const MAX_DIGIT_COUNT = `${MAX_TOTAL}`.length;
+const MAX_DIGIT_COUNT = `${MAX_TOTAL}`.length;
 
 export type NumberKey = number | 'sign' | 'backspace';
 
