@@ -22,12 +22,21 @@ interface IntegerStepperProps {
   value: number;
   min: number;
   max: number;
+  /** The change per press of − or +. */
+  step?: number;
   /** Called with an integer in [min, max], for each step and each keystroke that yields one. */
   onChange: (value: number) => void;
 }
 
 /** A labelled row with a stepper. Typed text outside the range is clamped, with a notice. */
-export function IntegerStepper({ label, value, min, max, onChange }: IntegerStepperProps) {
+export function IntegerStepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+}: IntegerStepperProps) {
   const [draft, setDraft] = useState<Draft | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -54,7 +63,7 @@ export function IntegerStepper({ label, value, min, max, onChange }: IntegerStep
 
   const handleStep = (delta: number) => {
     setDraft(null);
-    onChange(clampNumber(value + delta, min, max));
+    onChange(clampNumber(value + delta * step, min, max));
   };
 
   return (
