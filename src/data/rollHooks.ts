@@ -1,34 +1,52 @@
 /** What a tap would roll, derived from the stores. */
-import { findPresetRoll, type PresetRoll, type RollRequest } from '@/core';
+import {
+  findPresetRoll,
+  getPoolTarget,
+  type Preset,
+  type PresetRoll,
+  type RequestResolution,
+  type RollRequest,
+} from '@/core';
 
-import { usePoolState, usePresetCollections, useStageState } from './hooks';
-import type { RollSubject } from './stores/sessionState';
-import { resolveSubject } from './subjects';
+import { usePoolState, usePresetCollections, useSetting, useStageState } from './hooks';
+import { POOL_SUBJECT, type PresetRollOptions, type RollSubject } from './stores/sessionState';
+import {
+  findNextStep,
+  getTargetKey,
+  isSubjectRolled,
+  normalizeSubject,
+  resolvePresetSubject,
+  resolveSubject,
+  type PresetContext,
+} from './subjects';
+
+function usePresetContext(): PresetContext {
+  return {
+    collections: usePresetCollections(),
+    activeBonusIds: useSetting('activeBonusIds'),
+    presetD20Mode: useStageState((state) => state.presetD20Mode),
+    targetChoices: useStageState((state) => state.targetChoices),
+  };
+}
 
 export interface StageSubject {
-  /** Null while the stage shows only the quick dice. */
+  /** Null while the stage has no dice to roll but the quick ones. */
   request: RollRequest | null;
   origin: RollSubject['origin'];
-  /** True when the stage's last roll is of this subject, with its present modifier. */
+  /** True when the stage's last roll is of this subject, with the present modifier. */
   isRolled: boolean;
 }
 
 export function useStageSubject(): StageSubject {
   const pool = usePoolState((state) => state.pool);
   const presetTag = usePoolState((state) => state.presetTag);
-  const collections = usePresetCollections();
-  const subject = useStageState((state) => state.subject);
-  const rolledModifier = useStageState(({ roll, showsRolledDice }) =>
-    showsRolledDice ? roll?.request.pool.modifier : undefined,
-  );
-  const resolution = resolveSubject(subject, { pool, presetTag, collections });
-  const { origin } = subject;
-  const usesModifier = origin === 'pool' || origin === 'quick';
-  return {
-    request: resolution?.ok ? resolution.request : null,
-    origin,
-    isRolled: usesModifier ? rolledModifier === pool.modifier : rolledModifier !== undefined,
-  };
+  const chosenRules = usePoolState((state) => state.chosenRules);
+  const stageSubject = useStageState((state) => state.subject);
+  const isRolled = useStageState((state) => isSubjectRolled(state, pool.modifier));
+  const presetContext = usePresetContext();
+  const subject = normalizeSubject(stageSubject, { pool });
+  const resolution = resolveSubject(subject, { ...presetContext, pool, presetTag, chosenRules });
+  return { request: resolution?.ok ? resolution.request : null, origin: subject.origin, isRolled };
 }
 
 /** Returns the preset roll that the pool is tagged with. */
@@ -36,4 +54,50 @@ export function usePoolPreset(): PresetRoll | null {
   const presetTag = usePoolState((state) => state.presetTag);
   const collections = usePresetCollections();
   return presetTag && findPresetRoll(collections, presetTag);
+}
+
+/** Returns what a tap on the tile of `preset` would roll, or the reason why it cannot roll. */
+export function usePresetPreview(
+  { id }: Pick<Preset, 'id'>,
+  options?: PresetRollOptions,
+): RequestResolution {
+  const context = usePresetContext();
+  const resolution = resolvePresetSubject({ origin: 'preset', presetId: id, ...options }, context);
+  return resolution ?? { ok: false, message: 'This roll was deleted.' };
+}
+
+export interface NextStep {
+  name: string;
+  /** The number of times that a step with `per` is rolled. */
+  count: number | null;
+  unavailableReason: string | null;
+}
+
+export function useNextStep(): NextStep | null {
+  const context = usePresetContext();
+  const roll = useStageState((state) => (state.showsRolledDice ? state.roll : null));
+  const step = findNextStep(roll, context.collections);
+  const resolution = step && resolvePresetSubject(step.subject, context);
+  if (!resolution) return null;
+  return {
+    name: step.name,
+    count: step.count,
+    unavailableReason: resolution.ok ? null : resolution.message,
+  };
+}
+
+/** Returns the target and the rule text in effect for the stage's subject. */
+export function useTargetChoice() {
+  const { request } = useStageSubject();
+  const collections = usePresetCollections();
+  const unassigned = useStageState((state) => state.targetChoices[getTargetKey(POOL_SUBJECT)]);
+  if (!request) {
+    const { target = null, outcomeRules = null } = unassigned ?? {};
+    return { target, outcomeRules, savedRules: null, isOpposed: false };
+  }
+  const { pool, source } = request;
+  const target = getPoolTarget(pool);
+  const savedRules = findPresetRoll(collections, source)?.definition.outcomeRules ?? null;
+  const isOpposed = pool.target !== undefined && !target;
+  return { target, outcomeRules: source.chosenRules ?? savedRules, savedRules, isOpposed };
 }

@@ -2,7 +2,7 @@ import {
   addDie,
   countsSuccesses,
   EMPTY_POOL,
-  findPoolFault,
+  findPoolError,
   findPresetRoll,
   formatFormula,
   formatGroup,
@@ -12,9 +12,11 @@ import {
   resizeGroup,
   resolvePresetRequest,
   setGroupCount,
+  setPoolTarget,
   type D20Mode,
   type Pool,
   type PresetRollId,
+  type TargetChoice,
 } from '@/core';
 
 import type { Settings } from '../repositories/settingsRepository';
@@ -39,7 +41,7 @@ export function createPoolActions(stores: Stores) {
 
   /** Shows an inline message unless `pool` is valid. */
   function validatePool(pool: Pool): boolean {
-    const error = findPoolFault(pool);
+    const error = findPoolError(pool);
     if (error) showMessage(error.message, 'error');
     return !error;
   }
@@ -95,8 +97,9 @@ export function createPoolActions(stores: Stores) {
 
   /** Replaces the pool and what it came from. Returns false if `pool` is refused. */
   function replacePool(pool: Pool, identity: PoolIdentity): boolean {
-    if (!setPool(normalizePool(pool))) return false;
-    storePoolState({ ...identity, modifierDraft: null });
+    const normalizedPool = normalizePool(pool);
+    if (!validatePool(normalizedPool)) return false;
+    storePoolState({ ...identity, pool: normalizedPool, modifierDraft: null, message: null });
     showPoolOnStage();
     return true;
   }
@@ -124,7 +127,10 @@ export function createPoolActions(stores: Stores) {
   return {
     setPool,
     replacePool,
-    storePoolState,
+    applyPoolTargetChoice: ({ target, outcomeRules }: TargetChoice) => {
+      const pool = target === undefined ? getPool() : setPoolTarget(getPool(), target);
+      if (validatePool(pool)) storePoolState({ pool, chosenRules: outcomeRules });
+    },
     showPoolOnStage,
     setPanelView,
     showMessage,

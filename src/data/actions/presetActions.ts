@@ -1,12 +1,19 @@
 import {
+  addMissingVariables,
   createCopyName,
   findPreset,
+  listDefinitions,
+  listUsedVariables,
+  locatePreset,
   mapPresetLists,
+  MAX_VARIABLE_COUNT,
   PRESET_STORAGE_FULL_MESSAGE,
   removeItem,
   reorderItem,
+  resolveCollection,
   upsertItem,
   upsertPreset,
+  VARIABLE_LIMIT_MESSAGE,
   type Preset,
   type PresetCollection,
   type PresetContent,
@@ -17,36 +24,67 @@ import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
 import type { Stores } from '../stores/createStores';
 import type { Mutation } from '../stores/PersistedStore';
 
-type CollectionsMutation = Mutation<readonly PresetCollection[]>;
+type Collections = readonly PresetCollection[];
+
+function findLimitError(collections: Collections): string | null {
+  if (collections.some(({ variables = [] }) => variables.length > MAX_VARIABLE_COUNT)) {
+    return VARIABLE_LIMIT_MESSAGE;
+  }
+  return exceedsPresetStorageLimit(collections) ? PRESET_STORAGE_FULL_MESSAGE : null;
+}
 
 /** An action that can grow the stored value reports a refusal with a toast and changes nothing. */
-export function createPresetActions(stores: Stores, services: Services) {
-  function applyMutation(mutation: CollectionsMutation): void {
+export function createPresetActions(stores: Stores, { createId }: Services) {
+  function applyMutation(mutation: Mutation<Collections>): void {
     void stores.presets.updateValue(mutation, "Couldn't store the change to your saved rolls.");
   }
 
-  function applyWithinLimit(mutation: CollectionsMutation): boolean {
-    if (exceedsPresetStorageLimit(mutation(stores.presets.getValue()))) {
-      stores.showToast(PRESET_STORAGE_FULL_MESSAGE);
-      return false;
-    }
-    applyMutation(mutation);
-    return true;
+  function applyWithinLimit(mutation: Mutation<Collections>): boolean {
+    const error = findLimitError(mutation(stores.presets.getValue()));
+    if (error) stores.showToast(error);
+    else applyMutation(mutation);
+    return !error;
+  }
+
+  /**
+   * Stores the preset that `getPreset` returns, with the variables that it names and its new
+   * collection lacks. They come from its present collection, or for a new preset the active one.
+   */
+  function storePreset(
+    collectionId: string,
+    getPreset: (current: Collections) => Preset | undefined,
+  ) {
+    const { activeCollectionId } = stores.settings.getValue();
+    return applyWithinLimit((current) => {
+      const preset = getPreset(current);
+      if (!preset) return current;
+      const source =
+        locatePreset(current, preset.id)?.collection ??
+        resolveCollection(current, activeCollectionId);
+      const variables = listUsedVariables(source, listDefinitions(preset));
+      const target = addMissingVariables(resolveCollection(current, collectionId), variables);
+      return upsertPreset(upsertItem(current, target), target.id, preset);
+    });
+  }
+
+  function copyContent({ presets, variables, bonuses }: PresetCollection) {
+    const copyItem = <Item>(item: Item) => ({ ...item, id: createId() });
+    return { presets: presets.map(copyItem), variables, bonuses: bonuses?.map(copyItem) };
   }
 
   return {
+    /** Returns false if the change is refused. */
+    updateCollection: (collectionId: string, mutation: Mutation<PresetCollection>) =>
+      applyWithinLimit((current) =>
+        current.map((collection) =>
+          collection.id === collectionId ? mutation(collection) : collection,
+        ),
+      ),
     /** Creates a preset, or replaces the one with `presetId`. Returns its id unless refused. */
-    savePreset: (content: PresetContent, collectionId: string, presetId = services.createId()) => {
-      const preset = { ...content, id: presetId };
-      const isSaved = applyWithinLimit((current) => upsertPreset(current, collectionId, preset));
-      return isSaved ? presetId : null;
-    },
+    savePreset: (content: PresetContent, collectionId: string, presetId = createId()) =>
+      storePreset(collectionId, () => ({ ...content, id: presetId })) ? presetId : null,
     duplicatePreset: (preset: Preset, { id: collectionId, presets }: PresetCollection) => {
-      const copy = {
-        ...preset,
-        id: services.createId(),
-        name: createCopyName(preset.name, presets),
-      };
+      const copy = { ...preset, id: createId(), name: createCopyName(preset.name, presets) };
       const index = presets.findIndex(({ id }) => id === preset.id) + 1;
       applyWithinLimit((current) => upsertPreset(current, collectionId, copy, index));
     },
@@ -54,31 +92,49 @@ export function createPresetActions(stores: Stores, services: Services) {
       applyMutation((current) =>
         mapPresetLists(current, ({ presets }) => reorderItem(presets, presetId, targetIndex)),
       ),
+    /** Returns false if the move is refused. */
     movePreset: (presetId: string, collectionId: string) =>
-      applyMutation((current) => {
-        const preset = findPreset(current, presetId);
-        return preset ? upsertPreset(current, collectionId, preset) : current;
-      }),
+      storePreset(collectionId, (current) => findPreset(current, presetId)),
     deletePreset: (presetId: string) =>
       applyMutation((current) =>
         mapPresetLists(current, ({ presets }) => removeItem(presets, presetId)),
       ),
 
     /** Creates a collection, or renames the one with `collectionId`. Returns its id unless refused. */
-    saveCollectionName: (name: string, collectionId = services.createId()) => {
+    saveCollectionName: (name: string, collectionId = createId()) => {
       const isSaved = applyWithinLimit((current) => {
         const collection = current.find(({ id }) => id === collectionId);
         return upsertItem(current, { id: collectionId, presets: [], ...collection, name });
       });
       return isSaved ? collectionId : null;
     },
+    /** Copies `template` into the collection with `id`, or a new one, and makes that active. */
+    addCollectionFromTemplate: (template: PresetCollection, id = createId()) => {
+      const { presets, variables = [], bonuses = [] } = copyContent(template);
+      const collections = stores.presets.getValue();
+      const isNameTaken = collections.some(({ name }) => name === template.name);
+      const templateName = isNameTaken ? createCopyName(template.name, collections) : template.name;
+      const [{ name: defaultName }] = stores.presets.createDefaultValue();
+      const isSaved = applyWithinLimit((current) => {
+        const target = current.find((collection) => collection.id === id) ?? {
+          id,
+          name: defaultName,
+          presets: [],
+        };
+        return upsertItem(current, {
+          ...addMissingVariables(target, variables),
+          name: target.name === defaultName ? templateName : target.name,
+          presets: presets.reduce((items, preset) => upsertItem(items, preset), target.presets),
+          bonuses: bonuses.reduce((items, bonus) => upsertItem(items, bonus), target.bonuses ?? []),
+        });
+      });
+      if (!isSaved) return;
+      void stores.settings.updateValue((settings) => ({ ...settings, activeCollectionId: id }));
+    },
     duplicateCollection: (collection: PresetCollection) => {
       const collections = stores.presets.getValue();
-      const copy: PresetCollection = {
-        id: services.createId(),
-        name: createCopyName(collection.name, collections),
-        presets: collection.presets.map((preset) => ({ ...preset, id: services.createId() })),
-      };
+      const name = createCopyName(collection.name, collections);
+      const copy = { ...collection, ...copyContent(collection), id: createId(), name };
       const index = collections.findIndex(({ id }) => id === collection.id) + 1;
       applyWithinLimit((current) => upsertItem(current, copy, index));
     },
@@ -94,3 +150,5 @@ export function createPresetActions(stores: Stores, services: Services) {
     },
   };
 }
+
+export type PresetActions = ReturnType<typeof createPresetActions>;

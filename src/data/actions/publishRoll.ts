@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 
 import type { Stores } from '../stores/createStores';
 import type { RollSubject, StageRoll } from '../stores/sessionState';
+import { getPreviousRoll } from '../subjects';
 
 const PREVIOUS_ROLL_COUNT = 3;
 
@@ -22,13 +23,15 @@ export function publishRoll(
     origin: subject.origin,
     request,
     entries,
-    previous: (subject.origin === 'preset' ? subject.previous : null) ?? null,
+    previous: getPreviousRoll(subject),
     results: entries.map(({ result }) => result),
     isQuickRoll: subject.origin === 'quick',
     preset: null,
   };
   stores.stage.setState((stage) => ({
     subject,
+    selectedTile: subject.origin === 'preset' && !subject.previous ? subject : stage.selectedTile,
+    pendingPrompt: null,
     roll,
     previousRolls: stage.roll
       ? [stage.roll, ...stage.previousRolls].slice(0, PREVIOUS_ROLL_COUNT)

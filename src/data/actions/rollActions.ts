@@ -2,11 +2,14 @@ import {
   computeRollOutcome,
   executeRoll,
   findPresetRoll,
+  getEffectiveD20Mode,
   getRecordPool,
   rerollSelectedDice,
+  type Bonus,
   type DieAddress,
   type Pool,
   type RollRecord,
+  type RollRequest,
 } from '@/core';
 import type { Services } from '@/services/types';
 
@@ -17,22 +20,51 @@ import {
   type RollSubject,
   type StageRoll,
 } from '../stores/sessionState';
-import { getSubjectContext, resolveSubject } from '../subjects';
+import { getPreviousRoll, getSubjectContext, normalizeSubject, resolveSubject } from '../subjects';
 import type { PoolActions } from './poolActions';
 import { publishRoll } from './publishRoll';
+import type { TargetActions } from './targetActions';
 
-type PresetRollOptions = Pick<PresetSubject, 'stepIndex' | 'd20Mode' | 'criticalEffect'>;
-
-export function createRollActions(stores: Stores, services: Services, poolActions: PoolActions) {
+export function createRollActions(
+  stores: Stores,
+  services: Services,
+  poolActions: PoolActions,
+  { assignPendingTarget }: TargetActions,
+) {
   const { effects, random } = services;
   const showsPresets = () => stores.settings.getValue().panelView === 'presets';
 
-  function rollSubject(subject: RollSubject): void {
+  /** Switches off the one-shot toggles that a roll has used. */
+  function consumeToggles(
+    subject: PresetSubject,
+    { pool }: RollRequest,
+    bonuses: readonly Bonus[],
+  ) {
+    const { presetD20Mode } = stores.stage.getState();
+    if (!subject.d20Mode && getEffectiveD20Mode(pool) === presetD20Mode) {
+      stores.stage.setState({ presetD20Mode: null });
+    }
+    const consumedIds = bonuses.filter((bonus) => !bonus.isPersistent).map(({ id }) => id);
+    if (consumedIds.length === 0) return;
+    void stores.settings.updateValue((settings) => ({
+      ...settings,
+      activeBonusIds: settings.activeBonusIds.filter((id) => !consumedIds.includes(id)),
+    }));
+  }
+
+  function rollSubject(requestedSubject: RollSubject): void {
     poolActions.commitModifierDraft();
+    const subject = normalizeSubject(requestedSubject, stores.pool.getState());
+    assignPendingTarget(subject);
     const resolution = resolveSubject(subject, getSubjectContext(stores));
     if (resolution?.ok) {
-      const { request } = resolution;
-      publishRoll(stores, services, subject, { request, entries: executeRoll(request, random) });
+      const { request, bonuses = [] } = resolution;
+      const previousRecordId = getPreviousRoll(subject)?.id;
+      const entries = executeRoll(request, random).map((entry) =>
+        previousRecordId ? { ...entry, source: { ...entry.source, previousRecordId } } : entry,
+      );
+      publishRoll(stores, services, subject, { request, entries });
+      if (subject.origin === 'preset') consumeToggles(subject, request, bonuses);
     } else if (resolution || showsPresets()) {
       stores.showToast(resolution?.message ?? 'Tap a saved roll to roll it.');
     } else {
@@ -47,15 +79,16 @@ export function createRollActions(stores: Stores, services: Services, poolAction
   }
 
   return {
+    rollSubject,
     /** Rolls one die with the pool's modifier, and leaves the pool unchanged. */
     rollQuickDie: (sides: number) => rollSubject({ origin: 'quick', sides }),
-    /** Rolls `pool` and leaves the hand-built pool unchanged. */
-    rollDetachedPool: (pool: Pool) => rollSubject({ origin: 'detached', pool }),
-    rollPreset: (presetId: string, options?: PresetRollOptions) => {
-      const selectedTile: PresetSubject = { origin: 'preset', presetId, ...options };
-      stores.stage.setState({ selectedTile });
-      rollSubject(selectedTile);
-    },
+    /** Rolls `pool` as a continuation of the stage's roll, and leaves the hand-built pool unchanged. */
+    rollDetachedPool: (pool: Pool) =>
+      rollSubject({
+        origin: 'detached',
+        pool,
+        previous: stores.stage.getState().roll ?? undefined,
+      }),
     /** Rolls the dice that the stage shows. */
     rollStageDice: () => rollSubject(stores.stage.getState().subject),
     /** The Roll button: the selected tile in the saved view, else the pool, else the stage's dice. */
@@ -90,3 +123,5 @@ export function createRollActions(stores: Stores, services: Services, poolAction
     if (stores.settings.getValue().haptics) effects.playHaptic('landing');
   }
 }
+
+export type RollActions = ReturnType<typeof createRollActions>;

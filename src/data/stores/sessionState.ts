@@ -1,6 +1,7 @@
 /** State that lives in memory only. */
 import {
   EMPTY_POOL,
+  type D20Mode,
   type Pool,
   type Preset,
   type PresetRollId,
@@ -8,6 +9,8 @@ import {
   type RollEntry,
   type RollRequest,
   type RollResult,
+  type TargetChoice,
+  type Variable,
 } from '@/core';
 
 export type PresetReference = Omit<Preset, 'formula'>;
@@ -37,6 +40,8 @@ export const INITIAL_POOL_STATE: PoolState = {
   message: null,
 };
 
+export type PresetRollOptions = PresetVariation & Pick<PresetRollId, 'stepIndex'>;
+
 export interface PresetSubject extends PresetRollId, PresetVariation {
   origin: 'preset';
   /** The roll that this step continues. */
@@ -47,7 +52,7 @@ export interface PresetSubject extends PresetRollId, PresetVariation {
 export type RollSubject =
   | { origin: 'pool' }
   | { origin: 'quick'; sides: number }
-  | { origin: 'detached'; pool: Pool }
+  | { origin: 'detached'; pool: Pool; previous?: StageRoll }
   | PresetSubject;
 
 export const POOL_SUBJECT: RollSubject = { origin: 'pool' };
@@ -68,11 +73,27 @@ export interface StageRoll {
   preset: PresetReference | null;
 }
 
+/** A roll that waits for the value of a prompted variable. */
+export interface PendingPrompt {
+  subject: PresetSubject;
+  presetName: string;
+  /** Holds the value that was last used. */
+  variable: Variable;
+  remainingVariables: readonly Variable[];
+  /** Why the last submitted value was refused. */
+  error: string | null;
+}
+
 export interface StageState {
   /** What the stage shows, and a tap on it rolls. */
   subject: RollSubject;
   /** The tile that the Roll button repeats in the saved view. */
   selectedTile: PresetSubject | null;
+  /** The targets of every subject but the pool, by `getTargetKey`. */
+  targetChoices: Readonly<Partial<Record<string, TargetChoice>>>;
+  /** Applies to the next preset roll that has a D20. */
+  presetD20Mode: Exclude<D20Mode, 'normal'> | null;
+  pendingPrompt: PendingPrompt | null;
   roll: StageRoll | null;
   /** The rolls before `roll`, newest first. */
   previousRolls: readonly StageRoll[];
@@ -84,6 +105,9 @@ export interface StageState {
 export const INITIAL_STAGE_STATE: StageState = {
   subject: POOL_SUBJECT,
   selectedTile: null,
+  targetChoices: {},
+  presetD20Mode: null,
+  pendingPrompt: null,
   roll: null,
   previousRolls: [],
   isRolling: false,

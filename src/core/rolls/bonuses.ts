@@ -1,0 +1,48 @@
+import { appendTerms, hasD20, type Pool } from '../dice';
+import { parseNotation, parseTerms } from '../notation';
+import type { Bonus, PresetCollection, RollDefinition } from '../presets/types';
+import type { Resolution } from './types';
+import { getVariableValues, listDefinitions } from './variables';
+
+/**
+ * True when every outcome has both bounds, so that a bonus could move the total off the table.
+ * Result bands and target numbers are open-ended.
+ */
+export function isRandomTable({ outcomes }: RollDefinition): boolean {
+  return outcomes?.every(({ min, max }) => min !== null && max !== null) ?? false;
+}
+
+/** True when advantage can apply to a roll or a step in `collection`. */
+export function hasD20Roll(collection: PresetCollection): boolean {
+  const variables = getVariableValues(collection);
+  return collection.presets.some((preset) =>
+    listDefinitions(preset).some((definition) => {
+      const parsed = parseNotation(definition.formula, { variables });
+      return parsed.ok && hasD20(parsed.pool) && !isRandomTable(definition);
+    }),
+  );
+}
+
+/** Returns a message for the user, or null when `formula` is a valid bonus. */
+export function findBonusError(formula: string, collection: PresetCollection): string | null {
+  const parsed = parseTerms(formula, { variables: getVariableValues(collection) });
+  return parsed.ok ? null : parsed.error.message;
+}
+
+export function isBonusInScope({ scope }: Bonus, pool: Pool): boolean {
+  return scope === 'all' || (scope === 'd20') === hasD20(pool);
+}
+
+export function applyBonuses(
+  basePool: Pool,
+  bonuses: readonly Bonus[],
+  variables: Record<string, number>,
+): Resolution<{ pool: Pool }> {
+  let pool = basePool;
+  for (const { name, formula } of bonuses) {
+    const parsed = parseTerms(formula, { variables });
+    if (!parsed.ok) return { ok: false, message: `${name}: ${parsed.error.message}` };
+    pool = appendTerms(pool, parsed.pool);
+  }
+  return { ok: true, pool };
+}

@@ -1,0 +1,81 @@
+import { createEntryRecord, reevaluateEntry, type TargetChoice } from '@/core';
+
+import type { Stores } from '../stores/createStores';
+import { POOL_SUBJECT, type RollSubject } from '../stores/sessionState';
+import {
+  getSubjectContext,
+  getTargetKey,
+  isSubjectRolled,
+  normalizeSubject,
+  resolveSubject,
+} from '../subjects';
+import type { PoolActions } from './poolActions';
+
+export function createTargetActions(stores: Stores, poolActions: PoolActions) {
+  const hasPoolDice = () => stores.pool.getState().pool.groups.length > 0;
+
+  function setSessionChoice(subject: RollSubject, choice: TargetChoice | undefined): void {
+    const key = getTargetKey(subject);
+    stores.stage.setState(({ targetChoices }) => ({
+      targetChoices: { ...targetChoices, [key]: choice },
+    }));
+  }
+
+  /** The pool's target is part of its formula. Every other target lasts for the session. */
+  function storeChoice(subject: RollSubject, choice: TargetChoice): void {
+    if (subject.origin === 'pool' && hasPoolDice()) {
+      poolActions.applyPoolTargetChoice(choice);
+      return;
+    }
+    const previousChoice = stores.stage.getState().targetChoices[getTargetKey(subject)];
+    const { target = previousChoice?.target, outcomeRules } = choice;
+    setSessionChoice(subject, { target, outcomeRules });
+  }
+
+  /** Moves a target that was set on the empty stage to `subject`. */
+  function assignPendingTarget(subject: RollSubject): void {
+    const choice = stores.stage.getState().targetChoices[getTargetKey(POOL_SUBJECT)];
+    if (!choice) return;
+    setSessionChoice(POOL_SUBJECT, undefined);
+    storeChoice(subject, { ...choice, target: choice.target ?? undefined });
+  }
+
+  function reevaluateStageRoll(target: TargetChoice['target']): void {
+    const { subject, roll } = stores.stage.getState();
+    const resolution = resolveSubject(subject, getSubjectContext(stores));
+    if (!roll || !resolution?.ok) return;
+    const entries = roll.entries.map((entry) => reevaluateEntry(entry, resolution.request, target));
+    // The last entry, because doubled repetitions come first. Its pool includes the spent bonuses.
+    const { result, source } = entries[entries.length - 1];
+    const request = { ...resolution.request, pool: result.pool, source };
+    stores.stage.setState({ roll: { ...roll, request, entries } });
+    void stores.history.updateValue(
+      (records) =>
+        records.map((record) => {
+          const { id, createdAt } = record;
+          const index = roll.recordIds.indexOf(id);
+          return index < 0 ? record : createEntryRecord(entries[index], { id, createdAt });
+        }),
+      "Couldn't save to history.",
+    );
+  }
+
+  stores.pool.subscribe(({ pool }, previousState) => {
+    if (pool.groups.length === 0 || previousState.pool.groups.length > 0) return;
+    if (pool.target) setSessionChoice(POOL_SUBJECT, undefined);
+    else assignPendingTarget(POOL_SUBJECT);
+  });
+
+  return {
+    assignPendingTarget,
+    /** Sets the target of the stage's subject, and evaluates the dice on the stage against it. */
+    setTarget: (choice: TargetChoice) => {
+      const stage = stores.stage.getState();
+      const poolState = stores.pool.getState();
+      storeChoice(normalizeSubject(stage.subject, poolState), choice);
+      if (isSubjectRolled(stage, poolState.pool.modifier)) reevaluateStageRoll(choice.target);
+    },
+  };
+}
+
+export type TargetActions = ReturnType<typeof createTargetActions>;
