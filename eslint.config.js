@@ -65,7 +65,14 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^[^.]', message: 'src/core imports relative modules only.' }] },
+        {
+          patterns: [
+            {
+              regex: '^(?!\\.|papaparse$)',
+              message: 'src/core imports only relative modules and papaparse.',
+            },
+          ],
+        },
       ],
     },
   },

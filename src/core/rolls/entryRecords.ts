@@ -51,7 +51,7 @@ export function getRecordEntry(
   collections: readonly PresetCollection[] = [],
 ): RollEntry {
   const { presetId, presetName, stepIndex, stepName, previousRecordId } = record;
-  const { criticalEffect, bonusNames } = record;
+  const { criticalEffect, bonusNames, chosenRules } = record;
   return {
     result: replayRecord(record),
     outcome: {
@@ -68,6 +68,7 @@ export function getRecordEntry(
       previousRecordId,
       criticalEffect,
       bonusNames,
+      chosenRules,
     },
     repetition: record.repetition,
   };

@@ -1,4 +1,4 @@
-import type { Pool, RollResult } from '../dice/types';
+import type { ConstantTarget, Pool, RollResult } from '../dice';
 import type { OutcomeRule, RollOutcome } from '../outcomes/types';
 import type { CriticalEffect, OutcomeRange } from '../presets/types';
 
@@ -25,7 +25,20 @@ export interface RollRequest {
   source: RollSource;
   outcomes?: readonly OutcomeRange[];
   outcomeRules?: readonly OutcomeRule[];
+  /** Present when the repetitions differ, as when only some are doubled: one item for each. */
+  repetitions?: readonly Pick<RollRequest, 'pool' | 'source'>[];
 }
+
+/** A target and outcome rules that take precedence over a roll's own. */
+export interface TargetChoice {
+  /** Null removes the formula's target, and undefined keeps it. */
+  target?: ConstantTarget | null;
+  /** Rule text. Null keeps the preset's rules. */
+  outcomeRules: string | null;
+}
+
+/** `message` is for the user. */
+export type Resolution<Fields> = ({ ok: true } & Fields) | { ok: false; message: string };
 
 /** One repetition of a roll, with everything that is displayed or stored about it. */
 export interface RollEntry {

@@ -101,7 +101,7 @@ export function createRollActions(
     rerollRecord: (record: RollRecord) => {
       const roll = findPresetRoll(stores.presets.getValue(), record);
       const presetTag = roll && { presetId: roll.preset.id, stepIndex: roll.stepIndex };
-      const identity = { presetTag, chosenRules: null };
+      const identity = { presetTag, chosenRules: record.chosenRules ?? null };
       poolActions.setPanelView('dice');
       if (poolActions.replacePool(getRecordPool(record), identity)) rollSubject(POOL_SUBJECT);
     },

@@ -1,7 +1,7 @@
-import { formatFormula, type Preset } from '@/core';
-import { createTestDataLayer, type TestDataLayer } from '@test/createTestDataLayer';
-import { MemoryStorage } from '@test/MemoryStorage';
+import type { Preset } from '@/core';
+import type { TestDataLayer } from '@test/createTestDataLayer';
 import { parsePool } from '@test/parsePool';
+import { createPresetApp, restartApp } from '@test/presetApp';
 
 function createTable(id: string, formula: string, label: string): Preset {
   return { id, name: `Table ${id}`, formula, outcomes: [{ min: 1, max: 20, label }] };
@@ -13,19 +13,7 @@ const ATTACK: Preset = { id: 'attack', name: 'Attack', formula: '1d20 + 7' };
 const FIRE: Preset = { id: 'fire', name: 'Fire', formula: '8d6' };
 const PRESETS = [TABLE_A, TABLE_B, ATTACK, FIRE, createTable('C', '3d6kh1', 'Luck')];
 
-function createApp() {
-  return createTestDataLayer({
-    storage: new MemoryStorage({
-      presets: [{ id: 'bag', name: 'Bag', presets: PRESETS }],
-      settings: { panelView: 'presets' },
-    }),
-  });
-}
-
-async function restartApp({ services: { storage } }: TestDataLayer) {
-  await storage.waitUntilIdle();
-  return createTestDataLayer({ storage });
-}
+const createApp = () => createPresetApp({ presets: PRESETS });
 
 /** Presses Roll and returns the formula, name and outcome of the new record. */
 function pressRoll({ actions, stores }: TestDataLayer) {
@@ -82,7 +70,7 @@ test('a tile changes neither the pool nor its modifier, and Roll repeats it', as
 test('the tag survives edits and a restart', async () => {
   const app = await createApp();
   app.actions.loadPreset('C');
-  app.actions.stepGroupCount(0, 1);
+  app.actions.addPoolDie(6);
   expect(pressRoll(app)).toEqual(['4d6kh1', 'Table C', 'Luck']);
   app.actions.stepModifier(1);
   expect(pressRoll(await restartApp(app))).toEqual(['4d6kh1 + 1', 'Table C', 'Luck']);
