@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
@@ -18,6 +19,22 @@ const layerZones = Object.entries(ALLOWED_LAYER_IMPORTS).map(([layer, allowedLay
   target: `./src/${layer}`,
   from: './src',
   except: [layer, ...allowedLayers].map((name) => `./${name}`),
+}));
+
+const featureNames = readdirSync('./src/features');
+
+/** Code outside a feature imports only its index.ts. */
+const featureZones = featureNames.map((name) => ({
+  target: [
+    './src/*.tsx',
+    './src/navigation',
+    './src/screens',
+    ...featureNames
+      .filter((otherName) => otherName !== name)
+      .map((otherName) => `./src/features/${otherName}`),
+  ],
+  from: `./src/features/${name}`,
+  except: ['./index.ts'],
 }));
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
@@ -55,7 +72,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: ['./src', './index.ts'], from: ['./dev', './test'] }] },
+        {
+          zones: [
+            ...layerZones,
+            ...featureZones,
+            { target: ['./src', './index.ts'], from: ['./dev', './test'] },
+          ],
+        },
       ],
     },
   },
