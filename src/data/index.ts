@@ -3,7 +3,9 @@ export * from './hooks';
 export * from './rollHooks';
 export type { Settings, SwitchName } from './repositories/settingsRepository';
 export type {
+  PendingPrompt,
   PoolState,
+  PresetRollOptions,
   PresetReference,
   StageRoll,
   StageState,
