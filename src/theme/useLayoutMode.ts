@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALE } from './metrics';
 
-const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_HEIGHT = 720;
 const MIN_REGULAR_SPLIT_HEIGHT = 520;
-const MIN_TWO_ROW_SPLIT_HEIGHT = 340;
+const MIN_TWO_ROW_SPLIT_HEIGHT = 330;
 const MIN_EXPANDED_HEIGHT = 640;
 const MIN_TABLET_WIDTH = 700;
 const MIN_LANDSCAPE_WIDTH = 540;

@@ -1,1 +1,2 @@
 export * from './components/PoolEditor';
+export { getPoolEditorHeight } from './logic/editorMetrics';

@@ -31,6 +31,7 @@ export function ModifierStepper() {
       ref={inputRef}
       testID="modifier-input"
       label="Modifier"
+      caption="Modifier"
       value={draft ?? `${modifier}`}
       showsPlusSign={!isEditing && modifier > 0}
       canDecrease={modifier > -MAX_MODIFIER}

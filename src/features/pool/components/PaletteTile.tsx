@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable, useSurfaceStyle, type TouchableProps } from '@/components';
+import { AppText, Button, Touchable, useSurfaceStyle } from '@/components';
 import {
   addDie,
   countDice,
@@ -17,25 +16,7 @@ import { DISABLED_OPACITY, RADII, useTheme } from '@/theme';
 
 export type PaletteDie = Pick<DieType, 'sides'> & Partial<DieType>;
 
-const GLYPH_SIZE = 30;
-
-interface TileProps extends TouchableProps {
-  caption: string;
-  isSelected?: boolean;
-  children: ReactNode;
-}
-
-function Tile({ caption, isSelected, children, style, ...props }: TileProps) {
-  const surfaceStyle = useSurfaceStyle(isSelected ? 'surfaceSelected' : 'surfaceRaised');
-  return (
-    <Touchable style={[styles.tile, surfaceStyle, style]} {...props}>
-      {children}
-      <AppText variant="small" color={isSelected ? 'accent' : 'textPrimary'} numberOfLines={1}>
-        {caption}
-      </AppText>
-    </Touchable>
-  );
-}
+const GLYPH_SIZE = 28;
 
 function countMatchingDice(pool: Pool, die: PaletteDie): number {
   return countDice({ groups: pool.groups.filter((group) => isSameDieKind(group, die)) });
@@ -46,6 +27,7 @@ export function DieTile({ die }: { die: PaletteDie }) {
   const { addPoolDie, rollQuickDie } = useActions();
   const count = usePoolState(({ pool }) => countMatchingDice(pool, die));
   const isBlocked = usePoolState(({ pool }) => findPoolFault(addDie(pool, die)) !== null);
+  const surfaceStyle = useSurfaceStyle(count > 0 ? 'surfaceSelected' : 'surfaceRaised');
   const { sides, label } = die;
   const name = formatDieName(die);
   const accessibleName = [
@@ -55,18 +37,20 @@ export function DieTile({ die }: { die: PaletteDie }) {
     isBlocked && 'pool full',
   ];
   return (
-    <Tile
+    <Touchable
       testID={`palette-die-${sides}`}
-      caption={name}
-      isSelected={count > 0}
       aria-label={accessibleName.filter(Boolean).join(', ')}
       onPress={() => addPoolDie(sides, die.id)}
       longPressAction={{ label: `Roll one ${name}`, run: () => rollQuickDie(sides) }}
-      style={isBlocked && styles.unfilled}
+      style={[styles.tile, surfaceStyle, isBlocked && styles.unfilled]}
     >
       <View style={isBlocked && styles.blockedGlyph}>
-        <DieGlyph die={{ sides, value: null }} size={GLYPH_SIZE} />
+        {/* A label replaces the name in the caption, so the glyph then shows the sides. */}
+        <DieGlyph die={{ sides, value: label ? sides : null }} size={GLYPH_SIZE} />
       </View>
+      <AppText variant="small" color={count > 0 ? 'accent' : 'textPrimary'} numberOfLines={1}>
+        {label ?? name}
+      </AppText>
       {count > 0 && (
         <View style={[styles.countBadge, { backgroundColor: colors.accent }]}>
           <AppText variant="small" color="textInverse" maxFontSizeMultiplier={1.4}>
@@ -74,26 +58,34 @@ export function DieTile({ die }: { die: PaletteDie }) {
           </AppText>
         </View>
       )}
-    </Tile>
+    </Touchable>
   );
 }
 
-export function CustomDiceTile({ onPress }: { onPress: () => void }) {
+export function CustomDiceButton({ onPress }: { onPress?: () => void }) {
   return (
-    <Tile caption="Custom" aria-label="Custom dice" onPress={onPress} style={styles.dashed}>
-      <View style={styles.icon}>
-        <Icon name="add" size={24} color="textPrimary" />
-      </View>
-    </Tile>
+    <Button
+      isStacked
+      icon="add"
+      label="Custom"
+      aria-label="Custom dice"
+      onPress={onPress}
+      style={styles.customDiceButton}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.small },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADII.small,
+  },
   unfilled: { backgroundColor: 'transparent' },
-  dashed: { borderStyle: 'dashed' },
+  customDiceButton: { flex: 1, paddingHorizontal: 0, backgroundColor: 'transparent' },
   blockedGlyph: { opacity: DISABLED_OPACITY },
-  icon: { height: GLYPH_SIZE, justifyContent: 'center' },
   countBadge: {
     position: 'absolute',
     top: 2,

@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorText, useDismissTimer } from '@/components';
+import { AppText, ErrorText, useDismissTimer } from '@/components';
 import { isPoolFull, POOL_FAULT_MESSAGES } from '@/core';
 import { useActions, usePoolState } from '@/data';
 
-/** The reserved line under the pool strip. */
+import { usePoolHint } from '../hooks/usePoolHint';
+import { MESSAGE_LINE_HEIGHT } from '../logic/editorMetrics';
+
+/** The reserved line under the pool strip: a message, or else a one-time hint. */
 export function PoolMessage() {
   const message = usePoolState((state) => state.message);
   const isFull = usePoolState(({ pool }) => isPoolFull(pool));
   useDismissTimer(message, useActions().dismissMessage);
   const text = message?.text ?? (isFull ? POOL_FAULT_MESSAGES['dice-limit'] : null);
+  const hintText = usePoolHint(text === null);
   return (
     <View style={styles.line}>
       {text !== null && (
@@ -21,11 +25,16 @@ export function PoolMessage() {
           {text}
         </ErrorText>
       )}
+      {hintText !== undefined && (
+        <AppText variant="small" color="textSecondary" style={styles.text}>
+          {hintText}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 20, justifyContent: 'center' },
+  line: { minHeight: MESSAGE_LINE_HEIGHT, justifyContent: 'center' },
   text: { fontSize: 12, textAlign: 'center' },
 });

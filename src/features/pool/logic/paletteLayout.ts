@@ -1,16 +1,29 @@
-/** The number of columns that the two-row palette shows without scrolling. */
-export const VISIBLE_COLUMN_COUNT = 5;
+/** The palette is a list of pages of this many columns. The standard dice fill whole pages. */
+export const PAGE_COLUMN_COUNT = 4;
+
+/** Rows of tiles. Rendering a page row by row makes the focus order follow the rows. */
+export type PalettePage<Tile> = Tile[][];
+
+function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}
 
 /**
- * Distributes tiles over columns of `rowCount` rows. The visible columns read row by row, and
- * further tiles fill column by column, so that adding a die never moves an earlier one.
+ * `standardTiles` fill their pages row by row. `extraTiles` fill theirs column by column, so that
+ * appending a tile never moves an earlier one.
  */
-export function arrangePaletteColumns<Tile>(tiles: readonly Tile[], rowCount: number): Tile[][] {
-  const columns: Tile[][] = [];
-  tiles.forEach((tile, index) => {
-    const isVisible = index < VISIBLE_COLUMN_COUNT * rowCount;
-    const columnIndex = isVisible ? index % VISIBLE_COLUMN_COUNT : Math.floor(index / rowCount);
-    (columns[columnIndex] ??= []).push(tile);
-  });
-  return columns;
+export function arrangePalettePages<Tile>(
+  standardTiles: readonly Tile[],
+  extraTiles: readonly Tile[],
+  rowCount: number,
+): PalettePage<Tile>[] {
+  const standardPages = splitIntoChunks(splitIntoChunks(standardTiles, PAGE_COLUMN_COUNT), rowCount);
+  const extraPages = splitIntoChunks(extraTiles, PAGE_COLUMN_COUNT * rowCount).map((tiles) =>
+    Array.from({ length: rowCount }, (_, rowIndex) =>
+      tiles.filter((_tile, index) => index % rowCount === rowIndex),
+    ),
+  );
+  return [...standardPages, ...extraPages];
 }
