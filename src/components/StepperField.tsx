@@ -12,10 +12,14 @@ import { KEEP_FOCUS_PROPS } from './webEventProps';
 /** A blank as wide as a tabular digit. */
 const FIGURE_SPACE = '\u2007';
 
+const CAPTION_HEIGHT = 14;
+
 interface StepperFieldProps extends Omit<ThemedTextInputProps, 'style'> {
   /** The accessible name of the field; the buttons are "Decrease <label>" and "Increase <label>". */
   label: string;
   value: string;
+  /** A visible word under the digits. */
+  caption?: string;
   /** Draws a plus sign before the digits without making it part of `value`. */
   showsPlusSign?: boolean;
   /** Replaces the − button with a ± key, since number pads have no minus. */
@@ -29,6 +33,7 @@ interface StepperFieldProps extends Omit<ThemedTextInputProps, 'style'> {
 /** A numeric text field between − and + buttons. The caller owns the text. */
 export function StepperField({
   label,
+  caption,
   showsPlusSign,
   onToggleSign,
   canDecrease,
@@ -40,10 +45,16 @@ export function StepperField({
   const { fontScale } = useLayoutMode();
   // Without a width, Yoga measures a row that has a growing child as all of the available width.
   const width = MIN_TOUCH_SIZE * (2 + fontScale);
+  const digitsStyle = caption !== undefined && { paddingBottom: CAPTION_HEIGHT * fontScale };
   return (
     <View style={[styles.stepper, useSurfaceStyle('surfaceRaised'), { width }, style]}>
+      {caption !== undefined && (
+        <AppText aria-hidden variant="small" color="textSecondary" style={[styles.overlayText, styles.caption]}>
+          {caption}
+        </AppText>
+      )}
       {showsPlusSign && (
-        <AppText aria-hidden variant="strong" style={styles.plusSign}>
+        <AppText aria-hidden variant="strong" style={[styles.overlayText, styles.plusSign, digitsStyle]}>
           +{FIGURE_SPACE.repeat(inputProps.value.length + 1)}
         </AppText>
       )}
@@ -71,7 +82,7 @@ export function StepperField({
         keyboardType="number-pad"
         returnKeyType="done"
         selectTextOnFocus
-        style={[styles.input, styles.overBorder]}
+        style={[styles.input, styles.overBorder, digitsStyle]}
         {...inputProps}
       />
       <RepeatButton
@@ -87,13 +98,9 @@ export function StepperField({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.pill },
-  plusSign: {
-    position: 'absolute',
-    width: '100%',
-    fontSize: 17,
-    textAlign: 'center',
-    pointerEvents: 'none',
-  },
+  overlayText: { position: 'absolute', width: '100%', textAlign: 'center', pointerEvents: 'none' },
+  plusSign: { fontSize: 17 },
+  caption: { bottom: 3 },
   signKey: { paddingHorizontal: 0, paddingVertical: 0 },
   overBorder: { margin: -1 },
   input: {

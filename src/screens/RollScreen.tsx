@@ -3,15 +3,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePoolState } from '@/data';
 import { RollControls } from '@/features/controlPanel';
-import { useKeepScreenOn } from '@/features/shell/useKeepScreenOn';
+import { useKeepScreenOn } from '@/features/shell';
 import { Stage } from '@/features/stage';
 import { useLayoutMode } from '@/theme';
 
 import { useAppNavigation } from './routes';
 
 const MARGIN = 8;
-/** At large text sizes the control panel scrolls instead of taking more from the stage. */
-const MIN_STAGE_HEIGHT = '48%';
+/** The control panel scrolls instead of taking more from the stage. 256 leaves the tray 150. */
+const MIN_STAGE_HEIGHTS = { defaultText: 256, largeText: '48%' } as const;
 
 export function RollScreen() {
   const navigation = useAppNavigation();
@@ -20,6 +20,7 @@ export function RollScreen() {
   const isEditingModifier = usePoolState((state) => state.modifierDraft !== null);
   useKeepScreenOn();
 
+  const minStageHeight = MIN_STAGE_HEIGHTS[hasLargeText ? 'largeText' : 'defaultText'];
   const insetStyle = { marginTop: top, marginLeft: left, marginRight: right };
   return (
     // `position` shifts the screen instead of resizing it, which would recreate the GL buffer.
@@ -31,9 +32,9 @@ export function RollScreen() {
     >
       <View
         role="main"
-        style={[styles.screen, insetStyle, isSplit ? styles.split : { gap: gutter }]}
+        style={[styles.screen, insetStyle, { paddingVertical: gutter }, isSplit ? styles.split : { gap: gutter }]}
       >
-        <View style={[styles.fill, hasLargeText && !isSplit && styles.pinnedStage]}>
+        <View style={[styles.fill, !isSplit && { minHeight: minStageHeight }]}>
           <Stage />
         </View>
         <View
@@ -54,8 +55,7 @@ export function RollScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  screen: { flex: 1, padding: MARGIN },
+  screen: { flex: 1, paddingHorizontal: MARGIN },
   split: { flexDirection: 'row', gap: MARGIN },
-  pinnedStage: { minHeight: MIN_STAGE_HEIGHT },
   controls: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -23,7 +23,7 @@ export function ControlPanel({
 }: ControlPanelProps) {
   const showsPresets = useSetting('panelView') === 'presets';
   const layoutMode = useLayoutMode();
-  const { isCompact, isSplit, isExpanded, hasLargeText } = layoutMode;
+  const { isCompact, isSplit, isExpanded } = layoutMode;
   // In the expanded layout, the recent rolls take the height that the pool editor leaves.
   const fillsColumn = isSplit && (showsPresets || !isExpanded);
   const padding = isCompact ? 4 : 6;
@@ -41,7 +41,7 @@ export function ControlPanel({
       ) : (
         <ScrollView
           persistentScrollbar
-          scrollEnabled={hasLargeText}
+          bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.editor, { padding }]}
         >

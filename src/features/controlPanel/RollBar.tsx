@@ -1,68 +1,94 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ClearButton, IconButton } from '@/components';
-import { useActions, usePoolState, useSetting } from '@/data';
+import { Button } from '@/components';
+import { useActions, usePoolState, useSetting, useStageState } from '@/data';
 import { useLayoutMode } from '@/theme';
 
-import { FORMULA_BUTTON_LABEL } from './FormulaButton';
+import { FormulaButton } from './FormulaButton';
 
-/** Clear and Roll. In the compact layout it also holds the Saved and formula controls. */
-export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
-  const { clearPool, rollCurrentPool, updateSettings } = useActions();
-  const { isCompact } = useLayoutMode();
-  const showsPresets = useSetting('panelView') === 'presets';
-  const canRoll = usePoolState(({ pool }) => pool.groups.length > 0 || pool.d20Mode !== 'normal');
-  const hasModifier = usePoolState(
-    ({ pool, modifierDraft }) => pool.modifier !== 0 || modifierDraft !== null,
+/** The narrowest column in which the full label fits beside the other two buttons. */
+const MIN_FULL_CLEAR_LABEL_WIDTH = 400;
+
+function ClearPoolButton({ isStacked }: { isStacked: boolean }) {
+  const { clearPool } = useActions();
+  const { controlsWidth } = useLayoutMode();
+  const isCleared = usePoolState(
+    ({ pool: { groups, modifier, d20Mode }, modifierDraft, presetTag }) =>
+      groups.length === 0 &&
+      modifier === 0 &&
+      d20Mode === 'normal' &&
+      modifierDraft === null &&
+      presetTag === null,
   );
   return (
-    <View style={styles.bar}>
-      <ClearButton
-        testID="clear-pool-button"
-        label={isCompact ? 'Clear' : 'Clear pool'}
-        aria-label="Clear pool"
-        disabled={!canRoll && !hasModifier}
-        onPress={clearPool}
-      />
-      {isCompact && (
-        <>
-          <IconButton
-            testID="presets-segment"
-            role="switch"
-            aria-checked={showsPresets}
-            icon={showsPresets ? 'dice-outline' : 'list'}
-            label="Saved"
-            variant={showsPresets ? 'accent' : 'neutral'}
-            onPress={() => updateSettings({ panelView: showsPresets ? 'dice' : 'presets' })}
-          />
-          <IconButton
-            testID="formula-button"
-            icon="create-outline"
-            label={FORMULA_BUTTON_LABEL}
-            onPress={onOpenFormula}
-          />
-        </>
-      )}
+    <Button
+      testID="clear-pool-button"
+      variant="danger"
+      isStacked={isStacked}
+      icon={isStacked ? 'trash-outline' : undefined}
+      label={isStacked || controlsWidth < MIN_FULL_CLEAR_LABEL_WIDTH ? 'Clear' : 'Clear pool'}
+      aria-label="Clear pool"
+      disabled={isCleared}
+      onPress={clearPool}
+    />
+  );
+}
+
+function RollButton({ showsPresets }: { showsPresets: boolean }) {
+  const { rollPanelSelection } = useActions();
+  const { isCompact, hasLargeText } = useLayoutMode();
+  const hasPool = usePoolState(({ pool }) => pool.groups.length > 0 || pool.d20Mode !== 'normal');
+  const hasOtherSubject = useStageState(({ subject }) => subject.origin !== 'pool');
+  const repeatsTile = useStageState(({ selectedTile }) => showsPresets && selectedTile !== null);
+  return (
+    <Button
+      testID="roll-button"
+      variant="primary"
+      label={repeatsTile && !hasLargeText ? 'Roll again' : 'Roll'}
+      aria-label={repeatsTile ? 'Roll again' : 'Roll'}
+      onPress={rollPanelSelection}
+      style={[
+        styles.rollButton,
+        !isCompact && styles.regularRollButton,
+        !hasPool && !hasOtherSubject && !repeatsTile && styles.idleRollButton,
+      ]}
+      labelStyle={[styles.rollLabel, isCompact && styles.compactRollLabel]}
+    />
+  );
+}
+
+/** The switch between the dice and the saved rolls, that view's own buttons, and Roll. */
+export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
+  const { setPanelView } = useActions();
+  const { isCompact, hasLargeText, paletteRowCount } = useLayoutMode();
+  const showsPresets = useSetting('panelView') === 'presets';
+  const isStacked = isCompact || hasLargeText;
+  return (
+    <View style={[styles.bar, isStacked && styles.stackedBar]}>
       <Button
-        testID="roll-button"
-        variant="primary"
-        label="Roll"
-        onPress={rollCurrentPool}
-        style={[
-          styles.rollButton,
-          !isCompact && styles.regularRollButton,
-          !canRoll && styles.idleRollButton,
-        ]}
-        labelStyle={styles.rollLabel}
+        testID="presets-segment"
+        isStacked={isStacked}
+        icon={showsPresets ? 'dice-outline' : 'bookmarks-outline'}
+        label={showsPresets ? 'Dice' : 'Saved'}
+        onPress={() => setPanelView(showsPresets ? 'dice' : 'presets')}
+        style={isStacked ? styles.stackedViewButton : styles.viewButton}
       />
+      {!showsPresets && paletteRowCount === 1 && <FormulaButton onPress={onOpenFormula} />}
+      {!showsPresets && <ClearPoolButton isStacked={isStacked} />}
+      <RollButton showsPresets={showsPresets} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  regularRollButton: { minHeight: 56 },
-  rollButton: { flexGrow: 1, flexBasis: 80, paddingHorizontal: 4 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  stackedBar: { gap: 4 },
+  // Both labels take the same width, so the button does not change size under a finger.
+  viewButton: { minWidth: 96, paddingHorizontal: 12 },
+  stackedViewButton: { minWidth: 52 },
+  rollButton: { flexGrow: 1, flexBasis: 96, paddingHorizontal: 4 },
+  regularRollButton: { minHeight: 52 },
   idleRollButton: { opacity: 0.7 },
   rollLabel: { fontSize: 18, lineHeight: 22, letterSpacing: 2, textTransform: 'uppercase' },
+  compactRollLabel: { fontSize: 16, letterSpacing: 1.5 },
 });

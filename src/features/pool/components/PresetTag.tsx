@@ -11,8 +11,10 @@ export function PresetTag() {
   const { removePoolPreset } = useActions();
   const { fontScale } = useLayoutMode();
   const surfaceStyle = useSurfaceStyle('surfaceRaised');
-  const name = usePoolPreset()?.name;
-  if (name === undefined) return null;
+  const presetRoll = usePoolPreset();
+  if (!presetRoll) return null;
+  const { preset, definition, stepIndex } = presetRoll;
+  const name = stepIndex === undefined ? preset.name : `${preset.name} › ${definition.name}`;
   return (
     <Touchable
       aria-label={`Remove the name ${name}`}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { EmptyState } from '@/components';
-import { formatCount, type Preset, type PresetContent } from '@/core';
-import { useActions } from '@/data';
+import { formatCount, resolveCollection, type Preset, type PresetContent } from '@/core';
+import { useDataLayer } from '@/data';
 
 import { CollectionPickerSheet } from '../collections/CollectionPickerSheet';
 import { ActiveCollectionSelector } from '../collections/CollectionSelector';
@@ -16,11 +16,23 @@ function formatPresetCaption({ formula, outcomes }: Preset): string {
 
 /** Manages the presets of the active collection. */
 export function PresetList() {
-  const actions = useActions();
+  const { actions, stores } = useDataLayer();
   const collection = useActiveCollection();
   const [editedPreset, setEditedPreset] = useState<Preset | PresetContent | null>(null);
-  const [movedPresetId, setMovedPresetId] = useState<string | null>(null);
+  const [movedPreset, setMovedPreset] = useState<Preset | null>(null);
   const closeEditor = () => setEditedPreset(null);
+
+  function movePreset(preset: Preset, collectionId: string) {
+    if (collectionId === collection.id) return;
+    actions.movePreset(preset.id, collectionId);
+    const { name, presets } = resolveCollection(stores.presets.getValue(), collectionId);
+    if (!presets.some(({ id }) => id === preset.id)) return;
+    actions.showToast(`Moved ${preset.name} to ${name}`, {
+      label: 'Show',
+      run: () => actions.updateSettings({ activeCollectionId: collectionId }),
+    });
+  }
+
   return (
     <>
       <ManagedList
@@ -41,7 +53,7 @@ export function PresetList() {
           {
             label: 'Move to another bag',
             icon: 'arrow-redo-outline',
-            onSelect: () => setMovedPresetId(preset.id),
+            onSelect: () => setMovedPreset(preset),
           },
         ]}
         onCreate={() => setEditedPreset({ name: '', formula: '' })}
@@ -53,12 +65,12 @@ export function PresetList() {
       {editedPreset && (
         <PresetEditorSheet preset={editedPreset} onClose={closeEditor} onSaved={closeEditor} />
       )}
-      {movedPresetId !== null && (
+      {movedPreset && (
         <CollectionPickerSheet
           title="Move to"
           selectedId={collection.id}
-          onSelect={(collectionId) => actions.movePreset(movedPresetId, collectionId)}
-          onClose={() => setMovedPresetId(null)}
+          onSelect={(collectionId) => movePreset(movedPreset, collectionId)}
+          onClose={() => setMovedPreset(null)}
         />
       )}
     </>
