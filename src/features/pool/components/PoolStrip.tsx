@@ -2,68 +2,74 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { AppText, Button, ScrollCueFrame } from '@/components';
-import { isPoolFull } from '@/core';
-import { usePoolState } from '@/data';
-import { MIN_TOUCH_SIZE, useLayoutMode } from '@/theme';
+import { isPoolFull, listGroupInfo } from '@/core';
+import { useActions, usePoolState } from '@/data';
+import { useLayoutMode } from '@/theme';
 
-import { findGrownGroupIndex } from '../logic/findGrownGroupIndex';
+import { CONTROL_GAP, getStripHeight } from '../logic/editorMetrics';
+import { findIncreasedGroupIndex } from '../logic/findIncreasedGroupIndex';
+import { listStripItems } from '../logic/listStripItems';
 import { GroupChip } from './GroupChip';
+import { PresetTag } from './PresetTag';
 
-const CHIP_GAP = 8;
-const REMOVAL_PAUSE_MS = 400;
+const REMOVAL_DEBOUNCE_MS = 400;
 
 /** True briefly after a removal, when a repeated tap would hit the chip that took its position. */
-function useRemovalPause(groupCount: number): boolean {
-  const [settledCount, setSettledCount] = useState(groupCount);
-  if (groupCount > settledCount) setSettledCount(groupCount);
-  const isPaused = groupCount < settledCount;
+function useRemovalDebounce(groupCount: number): boolean {
+  const [debouncedCount, setDebouncedCount] = useState(groupCount);
+  if (groupCount > debouncedCount) setDebouncedCount(groupCount);
+  const isPending = groupCount < debouncedCount;
   useEffect(() => {
-    if (!isPaused) return;
-    const timeoutId = setTimeout(() => setSettledCount(groupCount), REMOVAL_PAUSE_MS);
+    if (!isPending) return;
+    const timeoutId = setTimeout(() => setDebouncedCount(groupCount), REMOVAL_DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
-  }, [groupCount, isPaused]);
-  return isPaused;
+  }, [groupCount, isPending]);
+  return isPending;
 }
 
 interface PoolStripProps {
   onEditGroup: (groupIndex: number) => void;
-  onEditRepeat: () => void;
+  onEditFormula: () => void;
 }
 
 interface ChipListProps extends PoolStripProps {
   scrollProps: ScrollViewProps;
   width: number;
-  height: number;
   scrollRef: RefObject<ScrollView | null>;
 }
 
-function ChipList({
-  onEditGroup,
-  onEditRepeat,
-  scrollProps,
-  width,
-  height,
-  scrollRef,
-}: ChipListProps) {
-  const groups = usePoolState(({ pool }) => pool.groups);
-  const repeatCount = usePoolState(({ pool }) => pool.repeatCount);
-  const isFull = usePoolState(({ pool }) => isPoolFull(pool));
-  const isInputPaused = useRemovalPause(groups.length);
+function ChipList({ onEditGroup, onEditFormula, scrollProps, width, scrollRef }: ChipListProps) {
+  const { stepGroupCount } = useActions();
+  const { fontScale } = useLayoutMode();
+  const pool = usePoolState((state) => state.pool);
+  const { groups, repeatCount } = pool;
+  const groupInfos = listGroupInfo(pool);
+  const isInputPaused = useRemovalDebounce(groups.length);
   const chipRefs = useRef<(View | null)[]>([]);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
   const previousGroups = useRef(groups);
+  const isChipEdit = useRef(false);
 
-  // Scrolls the least distance that shows the whole chip of a die that was just added.
+  // Scrolls the least distance that shows the whole chip of a die that was just added. A chip's
+  // own button never scrolls the strip, which would move that button from under the finger.
   useEffect(() => {
-    const groupIndex = findGrownGroupIndex(previousGroups.current, groups);
+    const groupIndex = isChipEdit.current
+      ? -1
+      : findIncreasedGroupIndex(previousGroups.current, groups);
     previousGroups.current = groups;
+    isChipEdit.current = false;
     if (groupIndex < 0 || !contentRef.current) return;
     chipRefs.current[groupIndex]?.measureLayout(contentRef.current, (left, _top, chipWidth) => {
       const x = Math.min(left, Math.max(scrollOffset.current, left + chipWidth - width));
       scrollRef.current?.scrollTo({ x });
     });
   }, [groups, width, scrollRef]);
+
+  const stepChip = (groupIndex: number, delta: number) => {
+    isChipEdit.current = true;
+    stepGroupCount(groupIndex, delta);
+  };
 
   return (
     <ScrollView
@@ -77,29 +83,44 @@ function ChipList({
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.chips, { height }, isInputPaused && styles.paused]}
+        style={[styles.chips, { height: getStripHeight(fontScale) }, isInputPaused && styles.paused]}
       >
+        <PresetTag />
+        {groups.length === 0 && (
+          <AppText color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.placeholder}>
+            Add dice to start a pool
+          </AppText>
+        )}
         {repeatCount !== undefined && (
           <Button
             variant="accent"
             icon="repeat"
             label={`${repeatCount}×`}
             aria-label={`Repeat ${repeatCount}×`}
-            onPress={onEditRepeat}
+            onPress={onEditFormula}
           />
         )}
-        {groups.map((group, groupIndex) => (
-          <GroupChip
-            key={groupIndex}
-            ref={(view) => {
-              chipRefs.current[groupIndex] = view;
-            }}
-            group={group}
-            groupIndex={groupIndex}
-            canIncrease={!isFull}
-            onEdit={onEditGroup}
-          />
-        ))}
+        {listStripItems(pool).map((item, itemIndex) =>
+          typeof item === 'string' ? (
+            <AppText key={`text-${itemIndex}`} variant="strong" color="accent" style={styles.operator}>
+              {item}
+            </AppText>
+          ) : (
+            <GroupChip
+              key={item.groupIndex}
+              ref={(view) => {
+                chipRefs.current[item.groupIndex] = view;
+              }}
+              {...item}
+              group={groups[item.groupIndex]}
+              label={groupInfos[item.groupIndex].label}
+              labelIndex={groupInfos[item.groupIndex].labelIndex}
+              canIncrease={!isPoolFull(pool)}
+              onStep={stepChip}
+              onEdit={onEditGroup}
+            />
+          ),
+        )}
       </View>
     </ScrollView>
   );
@@ -107,35 +128,18 @@ function ChipList({
 
 export function PoolStrip(props: PoolStripProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const isEmpty = usePoolState(({ pool }) => pool.groups.length === 0);
-  const { fontScale } = useLayoutMode();
-  const height = Math.max(MIN_TOUCH_SIZE, 36 * fontScale);
-  if (isEmpty) {
-    return (
-      <View style={[styles.empty, { height }]}>
-        <AppText color="textSecondary" maxFontSizeMultiplier={1.6}>
-          Add dice to start a pool
-        </AppText>
-      </View>
-    );
-  }
   return (
     <ScrollCueFrame onScrollRequest={(x) => scrollRef.current?.scrollTo({ x })}>
       {(scrollProps, width) => (
-        <ChipList
-          {...props}
-          scrollRef={scrollRef}
-          scrollProps={scrollProps}
-          width={width}
-          height={height}
-        />
+        <ChipList {...props} scrollRef={scrollRef} scrollProps={scrollProps} width={width} />
       )}
     </ScrollCueFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: CHIP_GAP },
+  chips: { flexDirection: 'row', gap: CONTROL_GAP },
   paused: { pointerEvents: 'box-only' },
-  empty: { alignItems: 'center', justifyContent: 'center' },
+  placeholder: { alignSelf: 'center', paddingLeft: 12 },
+  operator: { alignSelf: 'center', paddingHorizontal: 4 },
 });

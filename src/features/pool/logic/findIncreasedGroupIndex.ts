@@ -1,7 +1,7 @@
 import type { PoolGroup } from '@/core';
 
 /** Returns the index of the first group that is new or has more dice; -1 if none, or on a removal. */
-export function findGrownGroupIndex(
+export function findIncreasedGroupIndex(
   previousGroups: readonly PoolGroup[],
   groups: readonly PoolGroup[],
 ): number {
