@@ -49,12 +49,21 @@ export function StepperField({
   return (
     <View style={[styles.stepper, useSurfaceStyle('surfaceRaised'), { width }, style]}>
       {caption !== undefined && (
-        <AppText aria-hidden variant="small" color="textSecondary" style={[styles.overlayText, styles.caption]}>
+        <AppText
+          aria-hidden
+          variant="small"
+          color="textSecondary"
+          style={[styles.overlayText, styles.caption]}
+        >
           {caption}
         </AppText>
       )}
       {showsPlusSign && (
-        <AppText aria-hidden variant="strong" style={[styles.overlayText, styles.plusSign, digitsStyle]}>
+        <AppText
+          aria-hidden
+          variant="strong"
+          style={[styles.overlayText, styles.plusSign, digitsStyle]}
+        >
           +{FIGURE_SPACE.repeat(inputProps.value.length + 1)}
         </AppText>
       )}

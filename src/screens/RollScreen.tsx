@@ -32,7 +32,12 @@ export function RollScreen() {
     >
       <View
         role="main"
-        style={[styles.screen, insetStyle, { paddingVertical: gutter }, isSplit ? styles.split : { gap: gutter }]}
+        style={[
+          styles.screen,
+          insetStyle,
+          { paddingVertical: gutter },
+          isSplit ? styles.split : { gap: gutter },
+        ]}
       >
         <View style={[styles.fill, !isSplit && { minHeight: minStageHeight }]}>
           <Stage />

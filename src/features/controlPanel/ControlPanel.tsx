@@ -3,11 +3,26 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components';
 import { useSetting } from '@/data';
 import { getPoolEditorHeight, PoolEditor } from '@/features/pool';
-import { PresetPanel } from '@/features/presets';
+import { PresetPanel, useActiveCollection } from '@/features/presets';
 import { RADII, useLayoutMode } from '@/theme';
 
 import { FormulaButton } from './FormulaButton';
 import type { PoolSheet } from './PoolSheets';
+
+/** Holds the toolbar, the bonus toggles and two rows of tiles. */
+const MIN_HEIGHT_WITH_BONUSES = 210;
+
+/** Takes the height of the pool editor, so that switching views does not resize the stage. */
+function PresetView({ padding, onManage }: { padding: number; onManage: () => void }) {
+  const { bonuses = [] } = useActiveCollection();
+  const editorHeight = getPoolEditorHeight(useLayoutMode());
+  const height = Math.max(editorHeight, bonuses.length > 0 ? MIN_HEIGHT_WITH_BONUSES : 0);
+  return (
+    <View style={[styles.presets, { height: height + 2 * padding, padding, paddingBottom: 0 }]}>
+      <PresetPanel onManage={onManage} />
+    </View>
+  );
+}
 
 interface ControlPanelProps {
   onOpenSheet: (sheet: PoolSheet) => void;
@@ -22,8 +37,7 @@ export function ControlPanel({
   onManagePresets,
 }: ControlPanelProps) {
   const showsPresets = useSetting('panelView') === 'presets';
-  const layoutMode = useLayoutMode();
-  const { isCompact, isSplit, isExpanded } = layoutMode;
+  const { isCompact, isSplit, isExpanded } = useLayoutMode();
   // In the expanded layout, the recent rolls take the height that the pool editor leaves.
   const fillsColumn = isSplit && (showsPresets || !isExpanded);
   const padding = isCompact ? 4 : 6;
@@ -32,12 +46,7 @@ export function ControlPanel({
   return (
     <Card style={[styles.panel, fillsColumn && styles.fill]}>
       {showsPresets ? (
-        <View style={[styles.presets, { padding, paddingBottom: 0 }]}>
-          <PresetPanel
-            preferredHeight={getPoolEditorHeight(layoutMode) + padding}
-            onManage={onManagePresets}
-          />
-        </View>
+        <PresetView padding={padding} onManage={onManagePresets} />
       ) : (
         <ScrollView
           persistentScrollbar

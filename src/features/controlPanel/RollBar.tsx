@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components';
 import { useActions, usePoolState, useSetting, useStageState } from '@/data';
+import { RollBarToggles } from '@/features/presets';
 import { useLayoutMode } from '@/theme';
 
 import { FormulaButton } from './FormulaButton';
@@ -74,7 +75,7 @@ export function RollBar({ onOpenFormula }: { onOpenFormula: () => void }) {
         style={isStacked ? styles.stackedViewButton : styles.viewButton}
       />
       {!showsPresets && paletteRowCount === 1 && <FormulaButton onPress={onOpenFormula} />}
-      {!showsPresets && <ClearPoolButton isStacked={isStacked} />}
+      {showsPresets ? <RollBarToggles /> : <ClearPoolButton isStacked={isStacked} />}
       <RollButton showsPresets={showsPresets} />
     </View>
   );

@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { createLazyComponent } from '@/components';
-import { useActions, useSetting } from '@/data';
+import { useActions, useSetting, useStageState } from '@/data';
 import { RecentRolls } from '@/features/history';
+import { PromptSheet } from '@/features/presets';
 import { useLayoutMode } from '@/theme';
 
 import { ControlPanel } from './ControlPanel';
@@ -20,9 +21,10 @@ interface RollControlsProps {
 
 /** The control panel, the Roll button and the sheets that they open. */
 export function RollControls(props: RollControlsProps) {
-  const { commitModifierDraft, rollPanelSelection } = useActions();
+  const { cancelPrompt, commitModifierDraft, rollPanelSelection } = useActions();
   const { isExpanded } = useLayoutMode();
   const panelView = useSetting('panelView');
+  const prompt = useStageState((state) => state.pendingPrompt);
   const [sheet, setSheet] = useState<PoolSheet | null>(null);
 
   const openSheet = (newSheet: PoolSheet) => {
@@ -42,6 +44,7 @@ export function RollControls(props: RollControlsProps) {
       <ControlPanel {...props} onOpenSheet={openSheet} />
       <RollBar onOpenFormula={openFormulaSheet} />
       {sheet && <PoolSheets sheet={sheet} onClose={() => setSheet(null)} />}
+      {prompt && <PromptSheet key={prompt.variable.name} prompt={prompt} onClose={cancelPrompt} />}
     </>
   );
 }

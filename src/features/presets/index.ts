@@ -1,4 +1,17 @@
-export { SavePresetSheet } from './editor/SavePresetSheet';
-export { PresetManager } from './manager/PresetManager';
-export { PresetGrid } from './panel/PresetGrid';
-export { PresetToolbar } from './panel/PresetToolbar';
+import { createLazyComponent } from '@/components';
+
+export { useActiveCollection } from './collections/useActiveCollection';
+
+const importDeferred = () => import('./deferred');
+
+export const PresetManager = createLazyComponent(
+  async () => (await importDeferred()).PresetManager,
+);
+export const PresetPanel = createLazyComponent(async () => (await importDeferred()).PresetPanel);
+export const PromptSheet = createLazyComponent(async () => (await importDeferred()).PromptSheet);
+export const RollBarToggles = createLazyComponent(
+  async () => (await importDeferred()).RollBarToggles,
+);
+export const SavePresetSheet = createLazyComponent(
+  async () => (await importDeferred()).SavePresetSheet,
+);

@@ -76,13 +76,23 @@ function PaletteList({ onOpenCustomDice, scrollProps, width, listRef }: PaletteL
           windowSize={3}
           maxToRenderPerBatch={1}
           getItemLayout={(_, index) => ({ index, length: pageWidth, offset: pageWidth * index })}
-          renderItem={({ item, index }: { item: PalettePage<PaletteDie | null>; index: number }) => (
+          renderItem={({
+            item,
+            index,
+          }: {
+            item: PalettePage<PaletteDie | null>;
+            index: number;
+          }) => (
             <View style={[styles.page, index < pages.length - 1 && { width: pageWidth }]}>
               {item.map((row, rowIndex) => (
                 <View key={rowIndex} style={styles.row}>
                   {row.map((die) => (
                     <View key={die?.sides ?? 0} style={tileSize}>
-                      {die ? <DieTile die={die} /> : <CustomDiceButton onPress={onOpenCustomDice} />}
+                      {die ? (
+                        <DieTile die={die} />
+                      ) : (
+                        <CustomDiceButton onPress={onOpenCustomDice} />
+                      )}
                     </View>
                   ))}
                 </View>

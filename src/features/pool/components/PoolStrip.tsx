@@ -83,7 +83,11 @@ function ChipList({ onEditGroup, onEditFormula, scrollProps, width, scrollRef }:
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.chips, { height: getStripHeight(fontScale) }, isInputPaused && styles.paused]}
+        style={[
+          styles.chips,
+          { height: getStripHeight(fontScale) },
+          isInputPaused && styles.paused,
+        ]}
       >
         <PresetTag />
         {groups.length === 0 && (
@@ -102,7 +106,12 @@ function ChipList({ onEditGroup, onEditFormula, scrollProps, width, scrollRef }:
         )}
         {listStripItems(pool).map((item, itemIndex) =>
           typeof item === 'string' ? (
-            <AppText key={`text-${itemIndex}`} variant="strong" color="accent" style={styles.operator}>
+            <AppText
+              key={`text-${itemIndex}`}
+              variant="strong"
+              color="accent"
+              style={styles.operator}
+            >
               {item}
             </AppText>
           ) : (

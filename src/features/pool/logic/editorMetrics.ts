@@ -15,5 +15,7 @@ export function getPaletteTileHeight(fontScale: number): number {
 /** Returns the height of `PoolEditor` while its modifier row does not wrap. */
 export function getPoolEditorHeight({ paletteRowCount, fontScale }: LayoutMode): number {
   const paletteHeight = paletteRowCount * (getPaletteTileHeight(fontScale) + CONTROL_GAP);
-  return getStripHeight(fontScale) + MESSAGE_LINE_HEIGHT + paletteHeight + MIN_TOUCH_SIZE * fontScale;
+  return (
+    getStripHeight(fontScale) + MESSAGE_LINE_HEIGHT + paletteHeight + MIN_TOUCH_SIZE * fontScale
+  );
 }

@@ -80,7 +80,10 @@ export function listStripItems(pool: Pool): StripItem[] {
   const { target } = pool;
   const items = listSumItems(listPoolTerms({ ...pool, modifier: 0 }), true);
   if (target && listGroupIndices(target.expression).length > 0) {
-    items.push(target.comparison === '<=' ? 'vs ≤' : 'vs', ...listNodeItems(target.expression, true));
+    items.push(
+      target.comparison === '<=' ? 'vs ≤' : 'vs',
+      ...listNodeItems(target.expression, true),
+    );
   }
   return items.reduce<StripItem[]>((merged, item) => {
     const lastItem = merged.at(-1);

@@ -19,7 +19,10 @@ export function arrangePalettePages<Tile>(
   extraTiles: readonly Tile[],
   rowCount: number,
 ): PalettePage<Tile>[] {
-  const standardPages = splitIntoChunks(splitIntoChunks(standardTiles, PAGE_COLUMN_COUNT), rowCount);
+  const standardPages = splitIntoChunks(
+    splitIntoChunks(standardTiles, PAGE_COLUMN_COUNT),
+    rowCount,
+  );
   const extraPages = splitIntoChunks(extraTiles, PAGE_COLUMN_COUNT * rowCount).map((tiles) =>
     Array.from({ length: rowCount }, (_, rowIndex) =>
       tiles.filter((_tile, index) => index % rowCount === rowIndex),

@@ -1,34 +1,51 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
-import { FormSheet } from '@/components';
+import { AppText, FormSheet } from '@/components';
 import { findNameError, PRESET_STORAGE_FULL_MESSAGE, type PresetCollection } from '@/core';
 import { useActions } from '@/data';
+import type { CollectionTemplate } from '@/data/templates';
 
 import { FormField } from '../FormField';
+import { TemplateList } from './TemplateList';
 
 interface CollectionNameSheetProps {
   /** The collection to rename. Without it, the sheet creates one. */
   collection?: PresetCollection;
+  /** Also lists the templates. A collection made from one becomes the active collection. */
+  offersTemplates?: boolean;
   onClose: () => void;
   onSaved: (collectionId: string) => void;
 }
 
-export function CollectionNameSheet({ collection, onClose, onSaved }: CollectionNameSheetProps) {
+export function CollectionNameSheet({
+  collection,
+  offersTemplates,
+  onClose,
+  onSaved,
+}: CollectionNameSheetProps) {
   const actions = useActions();
   const initialName = collection?.name ?? '';
   const [nameText, setNameText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isStorageFull, setIsStorageFull] = useState(false);
+  const nameRef = useRef<TextInput>(null);
   const name = nameText.trim();
   const error = findNameError(name);
 
-  function handleSubmit() {
+  function saveCollection(collectionName: string, template?: CollectionTemplate) {
     setHasSubmitted(true);
-    if (error) return;
-    const collectionId = actions.saveCollectionName(name, collection?.id);
-    if (collectionId) onSaved(collectionId);
-    else setIsStorageFull(true);
+    if (findNameError(collectionName)) {
+      nameRef.current?.focus();
+      return;
+    }
+    const collectionId = actions.saveCollectionName(collectionName, collection?.id);
+    setIsStorageFull(!collectionId);
+    if (!collectionId) return;
+    if (template) actions.addCollectionFromTemplate(template, collectionId);
+    onSaved(collectionId);
   }
+  const handleSubmit = () => saveCollection(name);
 
   return (
     <FormSheet
@@ -39,6 +56,7 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
       onClose={onClose}
     >
       <FormField
+        ref={nameRef}
         autoFocus
         label="Bag name"
         placeholder="A character or a game"
@@ -47,6 +65,14 @@ export function CollectionNameSheet({ collection, onClose, onSaved }: Collection
         onChangeText={setNameText}
         onSubmitEditing={handleSubmit}
       />
+      {offersTemplates && (
+        <>
+          <AppText variant="label" color="textSecondary">
+            Or begin with a starter bag
+          </AppText>
+          <TemplateList onSelect={(template) => saveCollection(name || template.name, template)} />
+        </>
+      )}
     </FormSheet>
   );
 }

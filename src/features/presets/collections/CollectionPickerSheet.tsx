@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ListRow, Sheet } from '@/components';
@@ -10,6 +10,9 @@ import { CollectionNameSheet } from './CollectionNameSheet';
 interface CollectionPickerSheetProps {
   title: string;
   selectedId: string;
+  /** Shown under the row of the selected collection. */
+  selectedAccessory?: ReactNode;
+  offersTemplates?: boolean;
   onSelect: (collectionId: string) => void;
   onManage?: () => void;
   /** Called on cancel, and before `onSelect` and `onManage`. */
@@ -20,6 +23,8 @@ interface CollectionPickerSheetProps {
 export function CollectionPickerSheet({
   title,
   selectedId,
+  selectedAccessory,
+  offersTemplates,
   onSelect,
   onManage,
   onClose,
@@ -33,7 +38,13 @@ export function CollectionPickerSheet({
   }
 
   if (isCreating) {
-    return <CollectionNameSheet onClose={() => setIsCreating(false)} onSaved={selectCollection} />;
+    return (
+      <CollectionNameSheet
+        offersTemplates={offersTemplates}
+        onClose={() => setIsCreating(false)}
+        onSaved={selectCollection}
+      />
+    );
   }
   const footer = (
     <>
@@ -61,16 +72,18 @@ export function CollectionPickerSheet({
     <Sheet title={title} onClose={onClose} footer={footer}>
       <View role="radiogroup" aria-label={title}>
         {collections.map(({ id, name, presets }) => (
-          <ListRow
-            key={id}
-            role="radio"
-            aria-checked={id === selectedId}
-            icon={id === selectedId ? 'radio-button-on' : 'radio-button-off'}
-            color={id === selectedId ? 'accent' : undefined}
-            label={name}
-            caption={formatCount(presets.length, 'roll')}
-            onPress={() => selectCollection(id)}
-          />
+          <Fragment key={id}>
+            <ListRow
+              role="radio"
+              aria-checked={id === selectedId}
+              icon={id === selectedId ? 'radio-button-on' : 'radio-button-off'}
+              color={id === selectedId ? 'accent' : undefined}
+              label={name}
+              caption={formatCount(presets.length, 'roll')}
+              onPress={() => selectCollection(id)}
+            />
+            {id === selectedId && selectedAccessory}
+          </Fragment>
         ))}
       </View>
     </Sheet>

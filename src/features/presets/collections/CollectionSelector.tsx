@@ -1,62 +1,53 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
 import type { PresetCollection } from '@/core';
-import { useActions } from '@/data';
 import { RADII } from '@/theme';
 
 import { CollectionPickerSheet } from './CollectionPickerSheet';
-import { useActiveCollection } from './useActiveCollection';
+
+/** Fills the free width of its row. */
+export function CollectionButton({ name, onPress }: { name: string; onPress: () => void }) {
+  return (
+    <Touchable
+      aria-label={`Bag: ${name}`}
+      onPress={onPress}
+      style={[styles.selector, useSurfaceStyle('surfaceRaised')]}
+    >
+      <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
+        {name}
+      </AppText>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
+  );
+}
 
 interface CollectionSelectorProps {
   collection: PresetCollection;
+  offersTemplates?: boolean;
   onSelect: (collectionId: string) => void;
-  onManage?: () => void;
 }
 
-/** A button that fills the free width of its row and opens the collection picker. */
-export function CollectionSelector({ collection, onSelect, onManage }: CollectionSelectorProps) {
-  const surfaceStyle = useSurfaceStyle('surfaceRaised');
+/** A `CollectionButton` that opens the collection picker. */
+export function CollectionSelector({ collection, ...pickerProps }: CollectionSelectorProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
   return (
     <>
-      <Touchable
-        aria-label={`Bag: ${collection.name}`}
-        aria-expanded={isOpen}
-        onPress={() => {
-          Keyboard.dismiss();
-          // A transition renders a long list of collections in several short tasks.
-          startTransition(() => setIsOpen(true));
-        }}
-        style={[styles.selector, surfaceStyle]}
-      >
-        <AppText variant="captionStrong" numberOfLines={1} style={styles.name}>
-          {collection.name}
-        </AppText>
-        <Icon name="chevron-down" size={18} />
-      </Touchable>
+      <CollectionButton name={collection.name} onPress={openPicker} />
       {isOpen && (
         <CollectionPickerSheet
+          {...pickerProps}
           title="Bags"
           selectedId={collection.id}
-          onSelect={onSelect}
-          onManage={onManage}
           onClose={() => setIsOpen(false)}
         />
       )}
     </>
-  );
-}
-
-export function ActiveCollectionSelector({ onManage }: { onManage?: () => void }) {
-  const actions = useActions();
-  return (
-    <CollectionSelector
-      collection={useActiveCollection()}
-      onSelect={(activeCollectionId) => actions.updateSettings({ activeCollectionId })}
-      onManage={onManage}
-    />
   );
 }
 
@@ -67,9 +58,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 4,
-    paddingLeft: 16,
-    paddingRight: 12,
-    borderRadius: RADII.pill,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderRadius: RADII.small,
   },
   name: { flexShrink: 1 },
 });

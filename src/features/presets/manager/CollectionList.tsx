@@ -59,7 +59,12 @@ export function CollectionList({ onOpened }: { onOpened: () => void }) {
         onDelete={actions.deleteCollection}
       />
       {nameSheet && (
-        <CollectionNameSheet {...nameSheet} onClose={closeNameSheet} onSaved={closeNameSheet} />
+        <CollectionNameSheet
+          {...nameSheet}
+          offersTemplates={!nameSheet.collection}
+          onClose={closeNameSheet}
+          onSaved={closeNameSheet}
+        />
       )}
     </>
   );

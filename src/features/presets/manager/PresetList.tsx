@@ -5,13 +5,14 @@ import { formatCount, resolveCollection, type Preset, type PresetContent } from 
 import { useDataLayer } from '@/data';
 
 import { CollectionPickerSheet } from '../collections/CollectionPickerSheet';
-import { ActiveCollectionSelector } from '../collections/CollectionSelector';
+import { CollectionSelector } from '../collections/CollectionSelector';
 import { useActiveCollection } from '../collections/useActiveCollection';
 import { PresetEditorSheet } from '../editor/PresetEditorSheet';
 import { ManagedList } from './ManagedList';
 
-function formatPresetCaption({ formula, outcomes }: Preset): string {
-  return outcomes ? `${formula} · ${formatCount(outcomes.length, 'outcome')}` : formula;
+function formatPresetCaption({ formula, outcomes, steps = [] }: Preset): string {
+  const chain = [formula, ...steps.map(({ name }) => name)].join(' › ');
+  return outcomes ? `${chain} · ${formatCount(outcomes.length, 'outcome')}` : chain;
 }
 
 /** Manages the presets of the active collection. */
@@ -21,15 +22,16 @@ export function PresetList() {
   const [editedPreset, setEditedPreset] = useState<Preset | PresetContent | null>(null);
   const [movedPreset, setMovedPreset] = useState<Preset | null>(null);
   const closeEditor = () => setEditedPreset(null);
+  const showCollection = (activeCollectionId: string) =>
+    actions.updateSettings({ activeCollectionId });
 
   function movePreset(preset: Preset, collectionId: string) {
-    if (collectionId === collection.id) return;
-    actions.movePreset(preset.id, collectionId);
-    const { name, presets } = resolveCollection(stores.presets.getValue(), collectionId);
-    if (!presets.some(({ id }) => id === preset.id)) return;
+    if (collectionId === collection.id || !actions.movePreset(preset.id, collectionId)) return;
+    // Read from the store, because the picker may have created the collection since this render.
+    const { name } = resolveCollection(stores.presets.getValue(), collectionId);
     actions.showToast(`Moved ${preset.name} to ${name}`, {
       label: 'Show',
-      run: () => actions.updateSettings({ activeCollectionId: collectionId }),
+      run: () => showCollection(collectionId),
     });
   }
 
@@ -38,7 +40,9 @@ export function PresetList() {
       <ManagedList
         listKey={collection.id}
         items={collection.presets}
-        header={<ActiveCollectionSelector />}
+        header={
+          <CollectionSelector offersTemplates collection={collection} onSelect={showCollection} />
+        }
         emptyState={
           <EmptyState
             title="No rolls in this bag yet"

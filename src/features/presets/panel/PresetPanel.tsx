@@ -1,46 +1,39 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Preset } from '@/core';
 
+import { BonusToggleRow } from '../bonuses/BonusToggles';
 import { useActiveCollection } from '../collections/useActiveCollection';
-import { PresetEditorSheet } from '../editor/PresetEditorSheet';
-import { PresetTile } from './PresetTile';
-import { PresetTileMenu } from './PresetTileMenu';
-import { StarterGrid } from './StarterGrid';
-import { listOfferedStarters } from './starterPresets';
-import { TileList } from './TileList';
+import { EmptyCollection } from './EmptyCollection';
+import { PresetSheets, type PresetSheet } from './PresetSheets';
+import { PresetToolbar } from './PresetToolbar';
+import { TileGrid } from './TileGrid';
 
-/** The tiles of the active collection. Fills its parent. */
-export function PresetGrid() {
-  // Deferred, so that new tiles render in short tasks after the picker or the editor has closed.
-  const { id, presets } = useDeferredValue(useActiveCollection());
-  const [menuPreset, setMenuPreset] = useState<Preset | null>(null);
-  const [editedPreset, setEditedPreset] = useState<Preset | null>(null);
-  const closeEditor = () => setEditedPreset(null);
-  const starters = listOfferedStarters(presets);
+/** The saved view of the control panel. Fills its parent, and owns the state of its sheets. */
+export function PresetPanel({ onManage }: { onManage: () => void }) {
+  const { id, name, presets, variables, bonuses } = useActiveCollection();
+  const [sheet, setSheet] = useState<PresetSheet | null>(null);
+  const openMenu = (preset: Preset) => setSheet({ kind: 'menu', preset });
   return (
-    <>
-      {starters.length === 0 ? (
-        <TileList key={id} presets={presets} onOpenMenu={setMenuPreset} />
+    <View style={styles.panel}>
+      <PresetToolbar
+        collectionName={name}
+        variables={variables}
+        hasPresets={presets.length > 0}
+        onOpenSheet={setSheet}
+      />
+      {bonuses && bonuses.length > 0 && (
+        <BonusToggleRow bonuses={bonuses} onEdit={() => setSheet({ kind: 'bonuses' })} />
+      )}
+      {presets.length > 0 ? (
+        <TileGrid key={id} presets={presets} onOpenMenu={openMenu} />
       ) : (
-        <StarterGrid
-          collectionId={id}
-          starters={starters}
-          savedTiles={presets.map((preset) => (
-            <PresetTile key={preset.id} preset={preset} onOpenMenu={setMenuPreset} />
-          ))}
-        />
+        <EmptyCollection onOpenTemplates={() => setSheet({ kind: 'templates' })} />
       )}
-      {menuPreset && (
-        <PresetTileMenu
-          preset={menuPreset}
-          onEdit={setEditedPreset}
-          onClose={() => setMenuPreset(null)}
-        />
-      )}
-      {editedPreset && (
-        <PresetEditorSheet preset={editedPreset} onClose={closeEditor} onSaved={closeEditor} />
-      )}
-    </>
+      {sheet && <PresetSheets sheet={sheet} onChange={setSheet} onManage={onManage} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ panel: { flex: 1, gap: 4 } });

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Touchable, useSurfaceStyle } from '@/components';
-import { formatFormula, getPresetPool, type Preset } from '@/core';
-import { useActions, usePoolState } from '@/data';
+import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
+import type { Preset } from '@/core';
+import { useActions, useStageState } from '@/data';
+import { RADII, useTheme } from '@/theme';
 
-import { TileText } from './TileText';
-import { useTileStyles } from './useTileStyles';
+import { findTileColor } from './tileColors';
+import { usePresetCaption } from './usePresetCaption';
+
+/** A name of this length fits one line of the narrowest tile, which leaves two for the caption. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 12;
 
 interface PresetTileProps {
   preset: Preset;
@@ -13,49 +17,67 @@ interface PresetTileProps {
 }
 
 export function PresetTile({ preset, onOpenMenu }: PresetTileProps) {
-  const actions = useActions();
-  // A variation keeps its preset selected, with a different formula.
-  const loadedFormula = usePoolState((state) =>
-    state.preset?.id === preset.id ? formatFormula(state.pool) : null,
-  );
-  const isSelected = loadedFormula !== null;
-  const formula = loadedFormula ?? preset.formula;
-  const isVariation = formula !== preset.formula;
+  const { rollPreset } = useActions();
+  const { colors, scheme } = useTheme();
+  const { isValid, isPrompted, caption, note } = usePresetCaption(preset);
+  const isSelected = useStageState(({ selectedTile }) => selectedTile?.presetId === preset.id);
   const surfaceStyle = useSurfaceStyle(isSelected ? 'surfaceSelected' : 'surfaceRaised');
-  const { cellStyle, tileStyle } = useTileStyles();
+  const tileColor = findTileColor(preset.color);
+  const hasShortName = preset.name.length <= MAX_SINGLE_LINE_NAME_LENGTH;
   return (
-    <View style={cellStyle}>
-      <Touchable
-        testID="preset-tile"
-        aria-label={`${preset.name}, ${formula}${isSelected ? ', loaded' : ''}`}
-        accessibilityHint={`Rolls ${isVariation ? preset.formula : 'it'}`}
-        onPress={() => actions.loadAndRollPool(getPresetPool(preset), preset)}
-        onLongPress={() => onOpenMenu(preset)}
-        style={[tileStyle, surfaceStyle]}
+    <Touchable
+      testID="preset-tile"
+      aria-label={`${preset.name}, ${caption}${isSelected ? ', last rolled' : ''}`}
+      accessibilityHint={note}
+      onPress={() => rollPreset(preset.id)}
+      longPressAction={{ label: 'Options', run: () => onOpenMenu(preset) }}
+      style={[
+        styles.tile,
+        surfaceStyle,
+        tileColor && {
+          backgroundColor: tileColor.fills[scheme],
+          borderColor: `${tileColor.hue}66`,
+        },
+        isSelected && { borderColor: colors.accent },
+        !isValid && { borderColor: colors.danger, borderStyle: 'dashed' },
+      ]}
+    >
+      <View style={styles.row}>
+        <AppText
+          variant="captionStrong"
+          color={isSelected ? 'accent' : 'textPrimary'}
+          numberOfLines={hasShortName ? 1 : 2}
+          style={styles.name}
+        >
+          {preset.name}
+        </AppText>
+        {!isValid && <Icon name="alert-circle" size={12} color="danger" />}
+        {isValid && isPrompted && <Icon name="keypad" size={11} />}
+        {isValid && preset.outcomes && <Icon name="list-outline" size={12} />}
+        {isValid && preset.steps && <Icon name="chevron-forward" size={12} color="accent" />}
+      </View>
+      <AppText
+        variant="caption"
+        color={isValid ? 'textSecondary' : 'danger'}
+        numberOfLines={hasShortName ? 2 : 1}
+        style={styles.caption}
       >
-        {/* A variation omits the outcome icon, to fit its longer formula. */}
-        <TileText
-          preset={isVariation ? { name: preset.name, formula } : preset}
-          isSelected={isSelected}
-        />
-      </Touchable>
-      <Touchable
-        aria-label={`Options for ${preset.name}`}
-        onPress={() => onOpenMenu(preset)}
-        style={styles.menuButton}
-      >
-        <Icon name="ellipsis-horizontal" size={16} />
-      </Touchable>
-    </View>
+        {caption}
+      </AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  menuButton: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    alignItems: 'center',
+  tile: {
+    flex: 1,
     justifyContent: 'center',
+    paddingLeft: 10,
+    paddingRight: 5,
+    borderRadius: RADII.small,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 1 },
+  // `textAlign` keeps a right-to-left name above its formula.
+  name: { flex: 1, lineHeight: 15, textAlign: 'left' },
+  caption: { fontSize: 12, lineHeight: 14 },
 });

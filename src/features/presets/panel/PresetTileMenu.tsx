@@ -1,46 +1,59 @@
-import { MenuSheet, type MenuItem } from '@/components';
-import { findPoolFault, formatFormula, getPresetPool, type Preset } from '@/core';
-import { useActions } from '@/data';
+import { View } from 'react-native';
+
+import { ListRow, Sheet } from '@/components';
+import { formatFormula, type Preset, type PresetCollection } from '@/core';
+import { useActions, usePresetPreview } from '@/data';
 
 import { OutcomeTable } from '../OutcomeTable';
-import { listVariations } from './listVariations';
+import { listVariations, type Variation } from './listVariations';
+
+interface VariationRowProps extends Variation {
+  preset: Preset;
+  onPress: () => void;
+}
+
+function VariationRow({ preset, options, ...rowProps }: VariationRowProps) {
+  const preview = usePresetPreview(preset, options);
+  const caption = preview.ok ? formatFormula(preview.request.pool) : preview.message;
+  return <ListRow {...rowProps} caption={caption} disabled={!preview.ok} />;
+}
 
 interface PresetTileMenuProps {
+  collection: PresetCollection;
   preset: Preset;
-  onEdit: (preset: Preset) => void;
+  onEdit: () => void;
   onClose: () => void;
 }
 
-export function PresetTileMenu({ preset, onEdit, onClose }: PresetTileMenuProps) {
-  const actions = useActions();
-  const basePool = getPresetPool(preset);
-  const variationItems = listVariations(basePool, preset).map(
-    ({ pool, presetReference, ...variation }): MenuItem => {
-      const fault = findPoolFault(pool);
-      return {
-        ...variation,
-        caption: fault?.message ?? formatFormula(pool),
-        disabled: fault !== null,
-        onSelect: () => actions.loadAndRollPool(pool, presetReference),
-      };
-    },
-  );
-  const items: MenuItem[] = [
-    ...variationItems,
-    {
-      label: 'Load without rolling',
-      caption: preset.formula,
-      icon: 'download-outline',
-      onSelect: () => {
-        actions.loadPool(basePool, preset);
-        actions.updateSettings({ panelView: 'dice' });
-      },
-    },
-    { label: 'Edit', icon: 'create-outline', onSelect: () => onEdit(preset) },
-  ];
+export function PresetTileMenu({ collection, preset, onEdit, onClose }: PresetTileMenuProps) {
+  const { rollPreset, loadPreset } = useActions();
   return (
-    <MenuSheet title={preset.name} items={items} onClose={onClose}>
+    <Sheet title={preset.name} onClose={onClose}>
+      <View>
+        {listVariations(collection, preset).map((variation, index) => (
+          <VariationRow
+            key={index}
+            {...variation}
+            preset={preset}
+            onPress={() => {
+              onClose();
+              rollPreset(preset.id, variation.options);
+            }}
+          />
+        ))}
+        <VariationRow
+          label="Load without rolling"
+          icon="download-outline"
+          options={{}}
+          preset={preset}
+          onPress={() => {
+            onClose();
+            loadPreset(preset.id);
+          }}
+        />
+        <ListRow label="Edit" icon="create-outline" onPress={onEdit} />
+      </View>
       {preset.outcomes && <OutcomeTable outcomes={preset.outcomes} />}
-    </MenuSheet>
+    </Sheet>
   );
 }

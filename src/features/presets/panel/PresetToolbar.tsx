@@ -1,26 +1,90 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components';
-import { EMPTY_POOL } from '@/core';
-import { usePoolState } from '@/data';
+import { AppText, Button, Touchable, useSurfaceStyle } from '@/components';
+import type { Variable } from '@/core';
+import { RADII } from '@/theme';
 
-import { ActiveCollectionSelector } from '../collections/CollectionSelector';
-import { SavePresetSheet } from '../editor/SavePresetSheet';
+import { CollectionButton } from '../collections/CollectionSelector';
+import type { PresetSheet } from './PresetSheets';
 
-export function PresetToolbar({ onManage }: { onManage: () => void }) {
-  const unsavedPool = usePoolState(({ pool, preset }) => (preset ? EMPTY_POOL : pool));
-  const [isSaving, setIsSaving] = useState(false);
-  const closeSheet = () => setIsSaving(false);
+const MAX_SUMMARY_LENGTH = 16;
+
+/** Returns the first two variables, or only the first when both would not fit. */
+function summarizeVariables(variables: readonly Variable[]): string {
+  const texts = variables.slice(0, 2).map(({ name, value }) => `${name} ${value}`);
+  const summary = texts.join(' · ');
+  return summary.length <= MAX_SUMMARY_LENGTH ? summary : texts[0];
+}
+
+function VariablesButton({ summary, onPress }: { summary: string; onPress: () => void }) {
+  return (
+    <Touchable
+      aria-label={`Stats ${summary}`}
+      onPress={onPress}
+      style={[styles.variablesButton, useSurfaceStyle('surfaceRaised')]}
+    >
+      <AppText variant="captionStrong" maxFontSizeMultiplier={1.3}>
+        Stats
+      </AppText>
+      <AppText variant="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {summary}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface PresetToolbarProps {
+  collectionName: string;
+  variables?: readonly Variable[];
+  hasPresets: boolean;
+  onOpenSheet: (sheet: PresetSheet) => void;
+}
+
+export function PresetToolbar({
+  collectionName,
+  variables,
+  hasPresets,
+  onOpenSheet,
+}: PresetToolbarProps) {
   return (
     <View style={styles.toolbar}>
-      <ActiveCollectionSelector onManage={onManage} />
-      <IconButton icon="add" label="New saved roll" onPress={() => setIsSaving(true)} />
-      {isSaving && <SavePresetSheet pool={unsavedPool} onClose={closeSheet} onSaved={closeSheet} />}
+      <CollectionButton
+        name={collectionName}
+        onPress={() => onOpenSheet({ kind: 'collections' })}
+      />
+      {variables && variables.length > 0 && (
+        <VariablesButton
+          summary={summarizeVariables(variables)}
+          onPress={() => onOpenSheet({ kind: 'variables' })}
+        />
+      )}
+      {hasPresets && (
+        <Button
+          isStacked
+          icon="search"
+          label="All"
+          aria-label="All saved rolls"
+          onPress={() => onOpenSheet({ kind: 'search' })}
+        />
+      )}
+      <Button
+        isStacked
+        icon="add"
+        label="New"
+        aria-label="New saved roll"
+        onPress={() => onOpenSheet({ kind: 'create' })}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  toolbar: { flexDirection: 'row', gap: 4 },
+  variablesButton: {
+    maxWidth: '34%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADII.small,
+  },
 });

@@ -1,12 +1,22 @@
 import type { IconName } from '@/components';
-import { createD20Variation, doublePoolDice, type D20Mode, type Pool } from '@/core';
-import type { PresetReference } from '@/data';
+import {
+  createD20Variation,
+  getEffectiveD20Mode,
+  hasD20,
+  isRandomTable,
+  resolvePresetRequest,
+  type CriticalEffect,
+  type D20Mode,
+  type Preset,
+  type PresetCollection,
+  type PresetRoll,
+} from '@/core';
+import type { PresetRollOptions } from '@/data';
 
-interface Variation {
+export interface Variation {
   label: string;
   icon: IconName;
-  pool: Pool;
-  presetReference: PresetReference;
+  options: PresetRollOptions;
 }
 
 const D20_VARIATIONS: readonly (Pick<Variation, 'label' | 'icon'> & { d20Mode: D20Mode })[] = [
@@ -15,20 +25,45 @@ const D20_VARIATIONS: readonly (Pick<Variation, 'label' | 'icon'> & { d20Mode: D
   { d20Mode: 'disadvantage', label: 'Roll with disadvantage', icon: 'arrow-down-circle-outline' },
 ];
 
-/** Returns the variations that apply to `basePool`. A pool may exceed the dice limit. */
-export function listVariations(basePool: Pool, preset: PresetReference): Variation[] {
-  const d20Variations = D20_VARIATIONS.flatMap(({ d20Mode, ...variation }) => {
-    const pool = d20Mode === basePool.d20Mode ? null : createD20Variation(basePool, d20Mode);
-    return pool ? [{ ...variation, pool, presetReference: preset }] : [];
-  });
-  return [
-    ...d20Variations,
-    {
-      label: 'Roll with doubled dice',
+const CRITICAL_EFFECT_LABELS: Record<CriticalEffect, string> = {
+  doubleDice: 'with doubled dice',
+  doubleTotal: 'with a doubled total',
+};
+
+function listRollVariations(roll: PresetRoll): Variation[] {
+  const { definition, stepIndex } = roll;
+  const isStep = stepIndex !== undefined;
+  const rollLabel = isStep ? `Roll ${definition.name}` : 'Roll';
+  const variations: Variation[] = isStep
+    ? [{ label: rollLabel, icon: 'chevron-forward', options: { stepIndex } }]
+    : [];
+  const resolution = resolvePresetRequest(roll);
+  if (!resolution.ok) return variations;
+
+  const { pool } = resolution.request;
+  for (const { d20Mode, ...variation } of isStep ? [] : D20_VARIATIONS) {
+    if (d20Mode !== getEffectiveD20Mode(pool) && createD20Variation(pool, d20Mode)) {
+      variations.push({ ...variation, options: { d20Mode } });
+    }
+  }
+  // A roll with a D20 is a check or an attack, and a critical doubles neither.
+  if (definition.onCritical ?? !(hasD20(pool) || isRandomTable(definition))) {
+    const criticalEffect = definition.onCritical ?? 'doubleDice';
+    variations.push({
+      label: `${rollLabel} ${CRITICAL_EFFECT_LABELS[criticalEffect]}`,
       icon: 'flash-outline',
-      pool: doublePoolDice(basePool),
-      // The outcomes are omitted, because their ranges describe the totals of `basePool`.
-      presetReference: { id: preset.id, name: `${preset.name} · doubled` },
-    },
+      options: { stepIndex, criticalEffect },
+    });
+  }
+  return variations;
+}
+
+/** Returns the one-off changes of the first roll of `preset`, then each step with its own. */
+export function listVariations(collection: PresetCollection, preset: Preset): Variation[] {
+  return [
+    ...listRollVariations({ collection, preset, definition: preset }),
+    ...(preset.steps ?? []).flatMap((definition, stepIndex) =>
+      listRollVariations({ collection, preset, definition, stepIndex }),
+    ),
   ];
 }

@@ -1,0 +1,25 @@
+import { formatFormula, listUsedVariables, type Preset } from '@/core';
+import { usePresetPreview } from '@/data';
+
+import { useActiveCollection } from '../collections/useActiveCollection';
+
+/** Returns the texts that a tile or a row shows for `preset`. */
+export function usePresetCaption(preset: Preset) {
+  const preview = usePresetPreview(preset);
+  const collection = useActiveCollection();
+  const promptedNames = listUsedVariables(collection, [preset])
+    .filter(({ isPrompted }) => isPrompted)
+    .map(({ name }) => name);
+  const stepNames = preset.steps?.map(({ name }) => name) ?? [];
+  const notes = [
+    promptedNames.length > 0 && `Asks for ${promptedNames.join(', ')}`,
+    stepNames.length > 0 && `Then ${stepNames.join(', ')}`,
+  ];
+  return {
+    isValid: preview.ok,
+    isPrompted: promptedNames.length > 0,
+    /** The formula that a tap would roll, or the reason why it cannot roll. */
+    caption: preview.ok ? formatFormula(preview.request.pool) : preview.message,
+    note: notes.filter(Boolean).join(' · '),
+  };
+}
