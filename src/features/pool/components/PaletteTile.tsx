@@ -4,7 +4,7 @@ import { AppText, Button, Touchable, useSurfaceStyle } from '@/components';
 import {
   addDie,
   countDice,
-  findPoolFault,
+  findPoolError,
   formatDieName,
   isSameDieKind,
   type DieType,
@@ -26,7 +26,7 @@ export function DieTile({ die }: { die: PaletteDie }) {
   const { colors } = useTheme();
   const { addPoolDie, rollQuickDie } = useActions();
   const count = usePoolState(({ pool }) => countMatchingDice(pool, die));
-  const isBlocked = usePoolState(({ pool }) => findPoolFault(addDie(pool, die)) !== null);
+  const isBlocked = usePoolState(({ pool }) => findPoolError(addDie(pool, die)) !== null);
   const surfaceStyle = useSurfaceStyle(count > 0 ? 'surfaceSelected' : 'surfaceRaised');
   const { sides, label } = die;
   const name = formatDieName(die);

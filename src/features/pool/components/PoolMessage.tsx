@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ErrorText, useDismissTimer } from '@/components';
-import { isPoolFull, POOL_FAULT_MESSAGES } from '@/core';
+import { isPoolFull, POOL_ERROR_MESSAGES } from '@/core';
 import { useActions, usePoolState } from '@/data';
 
 import { usePoolHint } from '../hooks/usePoolHint';
@@ -12,7 +12,7 @@ export function PoolMessage() {
   const message = usePoolState((state) => state.message);
   const isFull = usePoolState(({ pool }) => isPoolFull(pool));
   useDismissTimer(message, useActions().dismissMessage);
-  const text = message?.text ?? (isFull ? POOL_FAULT_MESSAGES['dice-limit'] : null);
+  const text = message?.text ?? (isFull ? POOL_ERROR_MESSAGES['dice-limit'] : null);
   const hintText = usePoolHint(text === null);
   return (
     <View style={styles.line}>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import {
   Button,
@@ -8,8 +8,9 @@ import {
   SCREEN_CONTENT_STYLE,
   type MenuItem,
 } from '@/components';
+import { useLayoutMode } from '@/theme';
 
-import { AutoScrollList } from '../AutoScrollList';
+import { FixedRowList } from '../FixedRowList';
 import { ManagedRow, type ManagedItem } from './ManagedRow';
 
 interface ManagedListProps<Item> {
@@ -47,6 +48,8 @@ export function ManagedList<Item extends ManagedItem>({
   onReorder,
   onDelete,
 }: ManagedListProps<Item>) {
+  const listRef = useRef<FlatList<Item>>(null);
+  const rowHeight = 32 + 37 * useLayoutMode().fontScale;
   const [isReorderRequested, setIsReorderRequested] = useState(false);
   const [menuTarget, setMenuTarget] = useState<Item | null>(null);
   const [deleteTarget, setDeleteTarget] = useState<Item | null>(null);
@@ -83,9 +86,11 @@ export function ManagedList<Item extends ManagedItem>({
           />
         )}
       </View>
-      <AutoScrollList
+      <FixedRowList
         key={listKey}
+        listRef={listRef}
         data={items}
+        rowHeight={rowHeight}
         maxToRenderPerBatch={5}
         windowSize={5}
         ListEmptyComponent={emptyState}
@@ -94,6 +99,7 @@ export function ManagedList<Item extends ManagedItem>({
           <ManagedRow
             item={item}
             caption={formatCaption(item)}
+            height={rowHeight}
             index={index}
             isLast={index === items.length - 1}
             isReordering={isReordering}

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, IconButton, ListRow } from '@/components';
+import { AppText, Card, IconButton, Touchable } from '@/components';
+import { RADII } from '@/theme';
+
+const ROW_MARGIN = 8;
 
 export interface ManagedItem {
   id: string;
@@ -10,6 +13,8 @@ export interface ManagedItem {
 interface ManagedRowProps<Item> {
   item: Item;
   caption: string;
+  /** Includes the margin under the row. */
+  height: number;
   index: number;
   isLast: boolean;
   isReordering: boolean;
@@ -21,6 +26,7 @@ interface ManagedRowProps<Item> {
 export function ManagedRow<Item extends ManagedItem>({
   item,
   caption,
+  height,
   index,
   isLast,
   isReordering,
@@ -29,13 +35,19 @@ export function ManagedRow<Item extends ManagedItem>({
   onReorder,
 }: ManagedRowProps<Item>) {
   return (
-    <Card style={styles.card}>
-      <ListRow
-        label={item.name}
-        caption={caption}
+    <Card style={[styles.card, { height: height - ROW_MARGIN }]}>
+      <Touchable
+        aria-label={`${item.name}, ${caption}`}
         onPress={() => onOpen(item)}
         style={styles.summary}
-      />
+      >
+        <AppText variant="button" numberOfLines={1}>
+          {item.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {caption}
+        </AppText>
+      </Touchable>
       {isReordering ? (
         <>
           <IconButton
@@ -64,6 +76,19 @@ export function ManagedRow<Item extends ManagedItem>({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 4, marginBottom: 8, paddingRight: 8 },
-  summary: { flex: 1, minHeight: 60, paddingLeft: 16 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginBottom: ROW_MARGIN,
+    paddingRight: 8,
+  },
+  summary: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingLeft: 16,
+    borderRadius: RADII.medium,
+  },
 });

@@ -1,64 +1,81 @@
-import { useState } from 'react';
-import { View, type ViewToken } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
-import type { Preset } from '@/core';
+import { AppText, ScrollCueFrame } from '@/components';
+import { clampNumber, type Preset } from '@/core';
 import { useDataLayer } from '@/data';
+import { useLayoutMode } from '@/theme';
 
-import { AutoScrollList } from '../AutoScrollList';
-import { OverflowBadge } from './OverflowBadge';
+import { FixedRowList } from '../FixedRowList';
 import { PresetTile } from './PresetTile';
-import { useTileStyles } from './useTileStyles';
 
+const TILE_GAP = 4;
+/** The share of the controls' width that one column needs at the default text size. */
+const MIN_COLUMN_WIDTH = 118;
+const MAX_COLUMN_COUNT = 3;
 /** The number of rows that every layout shows without scrolling. */
 const MIN_VISIBLE_ROW_COUNT = 2;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
-interface TileListProps {
+interface TileGridProps {
   presets: readonly Preset[];
   onOpenMenu: (preset: Preset) => void;
 }
 
-/** A scrolling grid that reveals the selected tile on mount, and counts the tiles out of view. */
-export function TileList({ presets, onOpenMenu }: TileListProps) {
+/** A scrolling grid that fills its parent and reveals the selected tile on mount. */
+export function TileGrid({ presets, onOpenMenu }: TileGridProps) {
   const { stores } = useDataLayer();
-  const { columnCount, gridStyle } = useTileStyles();
+  const { controlsWidth, fontScale, isExpanded } = useLayoutMode();
+  const listRef = useRef<FlatList<Preset>>(null);
   // Read without a subscription, so that a roll does not render the list.
-  const [initialPresetId] = useState(() => stores.pool.getState().preset?.id);
-  const [visibleRange, setVisibleRange] = useState({ firstIndex: 0, lastIndex: Infinity });
+  const [initialPresetId] = useState(() => stores.stage.getState().selectedTile?.presetId);
+  const columnCount = clampNumber(
+    Math.floor(controlsWidth / (MIN_COLUMN_WIDTH * fontScale)),
+    1,
+    MAX_COLUMN_COUNT,
+  );
+  const rowHeight = 44 * fontScale + (isExpanded ? 20 : 4) + TILE_GAP;
   const selectedRowIndex = Math.floor(
     presets.findIndex(({ id }) => id === initialPresetId) / columnCount,
   );
-  const countBelow = presets.length - 1 - visibleRange.lastIndex;
-
-  // react-native-web requires a stable identity, so this function must capture no prop or state.
-  function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<Preset>[] }) {
-    setVisibleRange({
-      firstIndex: viewableItems.at(0)?.index ?? 0,
-      lastIndex: viewableItems.at(-1)?.index ?? Infinity,
-    });
-  }
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%`, height: rowHeight } as const];
 
   return (
-    <View style={gridStyle}>
-      <AutoScrollList
-        // `numColumns` cannot change on a mounted list.
-        key={columnCount}
-        nestedScrollEnabled
-        data={presets}
-        numColumns={columnCount}
-        initialRowIndex={selectedRowIndex >= MIN_VISIBLE_ROW_COUNT ? selectedRowIndex : undefined}
-        initialNumToRender={4}
-        maxToRenderPerBatch={3}
-        windowSize={7}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={handleViewableItemsChanged}
-        renderItem={({ item }) => <PresetTile preset={item} onOpenMenu={onOpenMenu} />}
-      />
-      {countBelow > 0 ? (
-        <OverflowBadge edge="bottom" count={countBelow} />
-      ) : (
-        visibleRange.firstIndex > 0 && <OverflowBadge edge="top" count={visibleRange.firstIndex} />
+    <ScrollCueFrame
+      isVertical
+      style={styles.grid}
+      onScrollRequest={(offset) => listRef.current?.scrollToOffset({ offset })}
+    >
+      {(scrollProps) => (
+        <FixedRowList
+          // `numColumns` cannot change on a mounted list.
+          key={columnCount}
+          {...scrollProps}
+          listRef={listRef}
+          data={presets}
+          numColumns={columnCount}
+          rowHeight={rowHeight}
+          initialScrollIndex={selectedRowIndex >= MIN_VISIBLE_ROW_COUNT ? selectedRowIndex - 1 : 0}
+          initialNumToRender={4}
+          maxToRenderPerBatch={3}
+          windowSize={5}
+          ListFooterComponent={
+            <AppText variant="small" color="textSecondary" style={styles.hint}>
+              Hold a tile for more options.
+            </AppText>
+          }
+          renderItem={({ item }) => (
+            <View style={cellStyle}>
+              <PresetTile preset={item} onOpenMenu={onOpenMenu} />
+            </View>
+          )}
+        />
       )}
-    </View>
+    </ScrollCueFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, marginHorizontal: -TILE_GAP / 2 },
+  cell: { paddingHorizontal: TILE_GAP / 2, paddingBottom: TILE_GAP },
+  hint: { paddingBottom: 2, textAlign: 'center' },
+});
