@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import type { Preset } from '@/core';
+import type { Preset, PresetCollection } from '@/core';
 
 import { getButton, openApp, readStoredRecords } from './support/app';
 import { expectNoAxeViolations } from './support/axe';
 import { expect, test } from './support/test';
 
-function openPresets(page: Page, presets: readonly Preset[]) {
+function openPresets(page: Page, presets: readonly Preset[], content?: Partial<PresetCollection>) {
   return openApp(page, {
     settings: { panelView: 'presets', animation: false, dice3d: false },
-    presets: [{ id: 'game', name: 'Game', presets }],
+    presets: [{ id: 'game', name: 'Game', presets, ...content }],
   });
 }
 
@@ -78,14 +78,14 @@ test('names display as typed', async ({ page }) => {
 
 test('a tile is edited and reordered by keyboard', async ({ page }) => {
   await openPresets(page, createPresets(['Axe', 'Bow', 'Club']));
-  await getButton(page, 'Options for Axe').press('Enter');
+  await getButton(page, 'Axe, 1d20').press('Shift+Enter');
   await getButton(page, 'Edit').press('Enter');
   await page.getByRole('textbox', { name: 'Name' }).fill('Dart');
   await page.keyboard.press('Escape');
   await getButton(page, 'Cancel').press('Enter');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
   await page.keyboard.press('Enter');
-  await expect(getButton(page, 'Options for Dart')).toBeFocused();
+  await expect(getButton(page, 'Dart, 1d20')).toBeFocused();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await getButton(page, 'Bag: Game').press('Enter');
@@ -96,4 +96,72 @@ test('a tile is edited and reordered by keyboard', async ({ page }) => {
   await expectNoAxeViolations(page);
   await getButton(page, 'Back').press('Enter');
   await expect(page.getByTestId('preset-tile')).toContainText(['Bow', 'Club', 'Dart']);
+});
+
+test('a rotation keeps the drafts of a new roll and a new bag', async ({ page }) => {
+  await openPresets(page, createPresets(['Axe']));
+  await getButton(page, 'New saved roll').click();
+  await page.getByTestId('preset-name-input').fill('Draft');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId('presets-segment')).toHaveCSS('flex-direction', 'column');
+  await expect(page.getByTestId('preset-name-input')).toHaveValue('Draft');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Discard').click();
+
+  await getButton(page, 'Bag: Game').click();
+  await getButton(page, 'New bag').click();
+  await page.getByRole('textbox', { name: 'Bag name' }).fill('Mira');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.getByTestId('presets-segment')).toHaveCSS('flex-direction', 'row');
+  await getButton(page, /^D20 adventurer/).click();
+  await expect(getButton(page, 'Bag: Mira')).toBeVisible();
+  await expect(getButton(page, /^Longsword/)).toBeVisible();
+});
+
+test('the scroll cue of the tiles rolls nothing, and All finds and rolls a hidden one', async ({
+  page,
+}) => {
+  await openPresets(page, createPresets(Array.from({ length: 42 }, (_, index) => `Roll ${index}`)));
+  await page.getByTestId('scroll-cue-bottom').click();
+  await expect(getButton(page, 'Roll 9, 1d20')).toBeInViewport({ ratio: 1 });
+  expect(await readStoredRecords(page)).toEqual([]);
+
+  await getButton(page, 'All saved rolls').click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('roll 41');
+  await expectNoAxeViolations(page);
+  await getButton(page.getByRole('dialog'), /^Roll \d+/).click();
+  await getButton(page, 'Roll again').click();
+  const expectedRecord = { presetName: 'Roll 41' };
+  await expect.poll(() => readStoredRecords(page)).toMatchObject([expectedRecord, expectedRecord]);
+});
+
+test('a first stat and bonus are added from the bag picker and change the tile', async ({
+  page,
+}) => {
+  await openPresets(page, [{ id: 'axe', name: 'Axe', formula: '1d20 + @str' }]);
+  const tile = page.getByTestId('preset-tile');
+  await expect(tile).toContainText('@str');
+  await expect(getButton(page, /^Stats/)).toHaveCount(0);
+
+  await getButton(page, 'Bag: Game').click();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Stats of Game').click();
+  await getButton(page, 'Add stat').click();
+  await page.getByRole('textbox', { name: 'Value' }).fill('-2');
+  await page.getByRole('textbox', { name: 'Stat name' }).fill(' @str');
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Increase str').click();
+  await getButton(page, 'Done').click();
+  await expect(tile).toHaveAccessibleName('Axe, 1d20 - 1');
+
+  await getButton(page, 'Bag: Game').click();
+  await getButton(page, 'Bonuses of Game').click();
+  await getButton(page, 'Add bonus').click();
+  await page.getByRole('textbox', { name: 'Bonus name' }).fill('Blessed');
+  await page.getByRole('textbox', { name: 'Adds' }).fill('+ D4');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
+  await page.getByRole('switch', { name: 'Blessed' }).check();
+  await expect(tile).toHaveAccessibleName('Axe, 1d20 + 1d4 - 1');
+  await expectNoAxeViolations(page);
 });
