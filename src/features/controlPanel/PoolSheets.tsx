@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { listRecentFormulas, type Pool } from '@/core';
 import { useActions, usePoolState, useRollRecords } from '@/data';
 import { FormulaSheet, GroupSheet } from '@/features/formula';
-import { SavePresetSheet } from '@/features/presets';
+import { PresetEditorSheet, SavePresetSheet, useActiveCollection } from '@/features/presets';
 
 const RECENT_FORMULA_COUNT = 8;
 
@@ -14,7 +14,8 @@ export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () =
   const { setPool, loadPool, loadAndRollPool } = useActions();
   const pool = usePoolState((state) => state.pool);
   const records = useRollRecords();
-  const [typedPool, setTypedPool] = useState<Pool | null>(null);
+  const { variables } = useActiveCollection();
+  const [typedFormula, setTypedFormula] = useState<string | null>(null);
 
   if (sheet.kind === 'group') {
     return (
@@ -34,13 +35,18 @@ export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () =
       <FormulaSheet
         pool={pool}
         recentFormulas={listRecentFormulas(records, RECENT_FORMULA_COUNT)}
+        variables={variables}
         onLoad={closeAfter(loadPool)}
         onRoll={closeAfter(loadAndRollPool)}
-        onSave={setTypedPool}
+        onSave={(_pool, formula) => setTypedFormula(formula)}
         onClose={onClose}
       />
-      {typedPool && (
-        <SavePresetSheet pool={typedPool} onSaved={onClose} onClose={() => setTypedPool(null)} />
+      {typedFormula !== null && (
+        <PresetEditorSheet
+          preset={{ name: '', formula: typedFormula }}
+          onSaved={onClose}
+          onClose={() => setTypedFormula(null)}
+        />
       )}
     </>
   );

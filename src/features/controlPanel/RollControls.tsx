@@ -1,18 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { createLazyComponent } from '@/components';
 import { useActions, useSetting, useStageState } from '@/data';
 import { RecentRolls } from '@/features/history';
 import { PromptSheet } from '@/features/presets';
 import { useLayoutMode } from '@/theme';
 
 import { ControlPanel } from './ControlPanel';
-import type { PoolSheet } from './PoolSheets';
+import { PoolSheets, type PoolSheet } from './PoolSheets';
 import { RollBar } from './RollBar';
 import { useRollShortcuts } from './useRollShortcuts';
-
-const PoolSheets = createLazyComponent(async () => (await import('./PoolSheets')).PoolSheets);
 
 interface RollControlsProps {
   onOpenCustomDice: () => void;

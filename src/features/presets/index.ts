@@ -4,6 +4,9 @@ export { useActiveCollection } from './collections/useActiveCollection';
 
 const importDeferred = () => import('./deferred');
 
+export const PresetEditorSheet = createLazyComponent(
+  async () => (await importDeferred()).PresetEditorSheet,
+);
 export const PresetManager = createLazyComponent(
   async () => (await importDeferred()).PresetManager,
 );
