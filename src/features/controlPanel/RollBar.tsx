@@ -9,6 +9,8 @@ import { FormulaButton } from './FormulaButton';
 
 /** The narrowest column in which the full label fits beside the other two buttons. */
 const MIN_FULL_CLEAR_LABEL_WIDTH = 400;
+/** The narrowest column in which the large "Roll again" fits beside the D20 toggles. */
+const MIN_LARGE_ROLL_LABEL_WIDTH = 388;
 
 function ClearPoolButton({ isStacked }: { isStacked: boolean }) {
   const { clearPool } = useActions();
@@ -37,7 +39,8 @@ function ClearPoolButton({ isStacked }: { isStacked: boolean }) {
 
 function RollButton({ showsPresets }: { showsPresets: boolean }) {
   const { rollPanelSelection } = useActions();
-  const { isCompact, hasLargeText } = useLayoutMode();
+  const { isCompact, hasLargeText, controlsWidth } = useLayoutMode();
+  const hasSmallLabel = isCompact || controlsWidth < MIN_LARGE_ROLL_LABEL_WIDTH;
   const hasPool = usePoolState(({ pool }) => pool.groups.length > 0 || pool.d20Mode !== 'normal');
   const hasOtherSubject = useStageState(({ subject }) => subject.origin !== 'pool');
   const repeatsTile = useStageState(({ selectedTile }) => showsPresets && selectedTile !== null);
@@ -53,7 +56,7 @@ function RollButton({ showsPresets }: { showsPresets: boolean }) {
         !isCompact && styles.regularRollButton,
         !hasPool && !hasOtherSubject && !repeatsTile && styles.idleRollButton,
       ]}
-      labelStyle={[styles.rollLabel, isCompact && styles.compactRollLabel]}
+      labelStyle={[styles.rollLabel, hasSmallLabel && styles.smallRollLabel]}
     />
   );
 }
@@ -91,5 +94,5 @@ const styles = StyleSheet.create({
   regularRollButton: { minHeight: 52 },
   idleRollButton: { opacity: 0.7 },
   rollLabel: { fontSize: 18, lineHeight: 22, letterSpacing: 2, textTransform: 'uppercase' },
-  compactRollLabel: { fontSize: 16, letterSpacing: 1.5 },
+  smallRollLabel: { fontSize: 16, letterSpacing: 1 },
 });
