@@ -137,8 +137,10 @@ function ChipList({ onEditGroup, onEditFormula, scrollProps, width, scrollRef }:
 
 export function PoolStrip(props: PoolStripProps) {
   const scrollRef = useRef<ScrollView>(null);
+  const presetId = usePoolState(({ presetTag }) => presetTag?.presetId);
   return (
-    <ScrollCueFrame onScrollRequest={(x) => scrollRef.current?.scrollTo({ x })}>
+    // The key resets the scroll offset, so that a newly loaded preset's tag is in view.
+    <ScrollCueFrame key={presetId} onScrollRequest={(x) => scrollRef.current?.scrollTo({ x })}>
       {(scrollProps, width) => (
         <ChipList {...props} scrollRef={scrollRef} scrollProps={scrollProps} width={width} />
       )}

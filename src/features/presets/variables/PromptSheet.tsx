@@ -27,7 +27,7 @@ export function PromptSheet({ prompt, onClose }: { prompt: PendingPrompt; onClos
     </>
   );
   return (
-    <Sheet title={`${presetName}: ${variable.name}?`} footer={footer} onClose={onClose}>
+    <Sheet title={`${presetName}: choose ${variable.name}`} footer={footer} onClose={onClose}>
       <View style={styles.grid}>
         {listPromptValues(variable.value).map((value) => (
           <View key={value} style={styles.cell}>
