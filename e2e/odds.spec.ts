@@ -26,6 +26,7 @@ test('the target of the odds sheet follows a tap, a drag and the keyboard', asyn
   const getTick = (total: number) => chart.getByText(`${total}`, { exact: true });
   await getTick(3).click();
   await expect(headline).toHaveText(/97.22%\s*to roll at least 3/);
+  await sheet.getByRole('textbox', { name: 'Target' }).fill('4');
   await page.mouse.down();
   await getTick(5).hover();
   await getTick(12).hover();

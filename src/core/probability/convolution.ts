@@ -1,6 +1,7 @@
 import { addScaled, countTotals } from './distribution';
 import { OPERATIONS_PER_STEP, type Steps } from './slicedTask';
 import type { Distribution, TotalRange } from './types';
+import { enforceLimit } from './workLimit';
 
 /** The fixed cost of a function call with its allocations, in operations. */
 export const CALL_COST = 40;
@@ -49,6 +50,18 @@ export function listFaces({ minTotal, probabilities }: Distribution): Face[] {
   for (let index = 0; index < probabilities.length; index++) {
     const probability = probabilities[index];
     if (probability > 0) faces.push({ score: minTotal + index, probability });
+  }
+  return faces;
+}
+
+/** The sliced form of `listFaces`. It ends the enclosing task past `maxFaceCount` faces. */
+export function* collectFaces(distribution: Distribution, maxFaceCount: number): Steps<Face[]> {
+  const faces: Face[] = [];
+  for (let start = 0; start < distribution.probabilities.length; start += OPERATIONS_PER_STEP) {
+    const probabilities = distribution.probabilities.subarray(start, start + OPERATIONS_PER_STEP);
+    faces.push(...listFaces({ minTotal: distribution.minTotal + start, probabilities }));
+    yield* enforceLimit(faces.length, maxFaceCount);
+    yield probabilities.length;
   }
   return faces;
 }

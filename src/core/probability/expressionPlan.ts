@@ -2,7 +2,7 @@
 import { listGroupIndices } from '../dice/expression';
 import { sumKeptValues } from '../dice/selection';
 import type { Expression, PoolGroup, SetExpression, SumTerm } from '../dice/types';
-import { listFaces } from './convolution';
+import { collectFaces } from './convolution';
 import { FACE_COST, type DieModel } from './dieModel';
 import { addRanges, applyRangeScaling, scaleRange } from './distribution';
 import { modelGroup, type TermModel } from './groupModel';
@@ -52,8 +52,7 @@ function* planTotalSet(
   const ranges: TotalRange[] = [];
   for (const [sourceIndex, member] of members.entries()) {
     const distribution = yield* computeExpressionDistribution(member, groups);
-    const memberFaces = listFaces(distribution);
-    yield* enforceLimit(faces.length + memberFaces.length, MAX_MEMBER_FACE_COUNT);
+    const memberFaces = yield* collectFaces(distribution, MAX_MEMBER_FACE_COUNT - faces.length);
     for (const { score, probability } of memberFaces) {
       faces.push({ score, probability, value: score, sourceIndex });
     }

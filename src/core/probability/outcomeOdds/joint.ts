@@ -6,7 +6,7 @@ import { enforceLimit } from '../workLimit';
 export const STATE_COST = 40;
 
 /** Bounds the memory of one joint distribution at about 30 MB. */
-const MAX_STATE_COUNT = 150_000;
+export const MAX_STATE_COUNT = 150_000;
 
 const STATES_PER_STEP = 250;
 
@@ -55,7 +55,6 @@ export function* collectJoint<State extends { probability: number }>(
   states: readonly State[],
   getVector: (state: State) => Vector,
 ): Steps<Joint> {
-  yield* enforceLimit(states.length, MAX_STATE_COUNT);
   const joint: Joint = new Map();
   yield* visitStates(states, STATE_COST, (state) =>
     addState(joint, getVector(state), state.probability),

@@ -2,7 +2,7 @@
 import { compilePool, listChildren, listGroupIndices } from '../../dice/expression';
 import { getDropCounts, NO_RULES } from '../../dice/rules';
 import type { Expression, Pool, PoolGroup, SetExpression, SumTerm } from '../../dice/types';
-import { listFaces } from '../convolution';
+import { collectFaces } from '../convolution';
 import { computeExpressionDistribution, flattenSum } from '../expressionPlan';
 import { createGroupSweep, type GroupFace } from '../groupSweep';
 import type { Steps } from '../slicedTask';
@@ -12,6 +12,7 @@ import {
   collectJoint,
   createJoint,
   mapJoint,
+  MAX_STATE_COUNT,
   measureWork,
   multiplyJoints,
   type Joint,
@@ -59,7 +60,7 @@ function* computeValueJoint(
   getVector: (value: number) => Vector,
 ): Steps<Joint> {
   const distribution = yield* computeExpressionDistribution(node, groups);
-  const faces = listFaces(distribution);
+  const faces = yield* collectFaces(distribution, MAX_STATE_COUNT);
   for (const score of [distribution.range.min, distribution.range.max]) {
     faces.push({ score, probability: TRIMMED_TOTAL_PROBABILITY });
   }

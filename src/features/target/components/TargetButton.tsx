@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AppText, createLazyComponent, Icon, Touchable, useSurfaceStyle } from '@/components';
+import { useTargetChoice } from '@/data';
+import { MAX_STAGE_FONT_SCALE, RADII } from '@/theme';
+
+const TargetSheet = createLazyComponent(() =>
+  import('./TargetSheet').then((module) => module.TargetSheet),
+);
+
+/** Shows the target of the dice on the stage, and opens the sheet that sets it. */
+export function TargetButton() {
+  const { target, isOpposed } = useTargetChoice();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isSet = target !== null || isOpposed;
+  const surfaceStyle = useSurfaceStyle(isSet ? 'surfaceSelected' : 'surfaceRaised');
+  const color = isSet ? 'accent' : 'textSecondary';
+  const targetText = target
+    ? `vs ${target.comparison === '<=' ? '≤' : ''}${target.value}`
+    : 'vs roll';
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  };
+  return (
+    <>
+      <Touchable
+        testID="target-button"
+        aria-label={isSet ? `Target: ${targetText}` : 'Target'}
+        onPress={openSheet}
+        style={[styles.button, surfaceStyle]}
+      >
+        <Icon name="flag-outline" size={16} color={color} />
+        <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}>
+          {isSet ? targetText : 'Target'}
+        </AppText>
+      </Touchable>
+      {isSheetOpen && <TargetSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: RADII.pill,
+  },
+});

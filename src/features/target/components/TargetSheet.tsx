@@ -1,0 +1,150 @@
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { AppText, Button, ErrorText, Sheet, ThemedTextInput } from '@/components';
+import type { TargetComparison } from '@/core';
+import { PASS_OR_FAIL_RULE_SET } from '@/core/outcomes/ruleSets';
+import { RADII, TEXT_STYLES, useTheme } from '@/theme';
+
+import { useTargetDraft } from '../hooks/useTargetDraft';
+import { Chip } from './Chip';
+import { NumberPad } from './NumberPad';
+import { NO_TARGET_HINT, TargetChance } from './TargetChance';
+
+const COMPARISON_OPTIONS: readonly { comparison: TargetComparison; label: string }[] = [
+  { comparison: '>=', label: 'At least' },
+  { comparison: '<=', label: 'At most' },
+];
+
+/** Closing the sheet in any way applies a valid draft, so a typed number is never lost. */
+export function TargetSheet({ onClose }: { onClose: () => void }) {
+  const { colors } = useTheme();
+  const draft = useTargetDraft();
+  const { error, preview, recentTargets, ruleOptions, rulesText } = draft;
+  const closeAfter = (action: () => void) => () => {
+    action();
+    onClose();
+  };
+  const submitDraft = error ? undefined : closeAfter(draft.applyDraft);
+
+  const footer = (
+    <>
+      <View style={styles.chance}>
+        {error ? <ErrorText>{error}</ErrorText> : null}
+        {preview && (
+          <TargetChance request={preview} isPassOrFail={rulesText === PASS_OR_FAIL_RULE_SET.text} />
+        )}
+        {!error && !preview && (
+          <AppText variant="captionStrong">
+            {draft.value === null ? NO_TARGET_HINT : 'Your next roll takes this target.'}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label="Done"
+        variant="primary"
+        disabled={!submitDraft}
+        onPress={submitDraft}
+        style={styles.done}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title="Target" onClose={closeAfter(draft.applyDraft)} footer={footer}>
+      <View style={styles.section}>
+        <View style={styles.valueRow}>
+          <ThemedTextInput
+            aria-label="Target number"
+            aria-invalid={error !== null}
+            // The number pad replaces the on-screen keyboard. A hardware keyboard still types.
+            inputMode="none"
+            autoFocus={Platform.OS === 'web'}
+            selectTextOnFocus
+            placeholder={draft.keepsOpposedRoll ? 'Rolled' : '–'}
+            value={draft.text}
+            onChangeText={draft.setText}
+            onSubmitEditing={submitDraft}
+            style={[
+              styles.value,
+              { backgroundColor: colors.background, borderColor: colors.border },
+            ]}
+          />
+          <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
+        </View>
+        <View role="radiogroup" aria-label="The total must be" style={styles.row}>
+          {COMPARISON_OPTIONS.map(({ comparison, label }) => (
+            <Chip
+              key={comparison}
+              role="radio"
+              label={label}
+              isSelected={comparison === draft.comparison}
+              disabled={draft.keepsOpposedRoll}
+              onPress={() => draft.setComparison(comparison)}
+              style={styles.stretchedChip}
+            />
+          ))}
+        </View>
+        {recentTargets.length > 0 && (
+          <View style={styles.row}>
+            <AppText aria-hidden variant="small" color="textSecondary" style={styles.recentLabel}>
+              Recent
+            </AppText>
+            {recentTargets.map((value) => (
+              <Chip
+                key={value}
+                label={`${value}`}
+                aria-label={`Recent target ${value}`}
+                isSelected={value === draft.value}
+                onPress={closeAfter(() => draft.applyValue(value))}
+                style={styles.stretchedChip}
+              />
+            ))}
+          </View>
+        )}
+        <NumberPad onPressKey={draft.pressKey} />
+      </View>
+      <View style={styles.section}>
+        <AppText aria-hidden variant="label" color="textSecondary">
+          Read the result as
+        </AppText>
+        <View role="radiogroup" aria-label="Read the result as" style={styles.row}>
+          {ruleOptions.map(({ name, text }) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={name}
+              isSelected={text === rulesText}
+              onPress={() => draft.setRulesText(text)}
+            />
+          ))}
+        </View>
+        <AppText variant="caption" color="textSecondary" style={styles.description}>
+          {ruleOptions.find(({ text }) => text === rulesText)?.description}
+        </AppText>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  valueRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  value: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    padding: 0,
+    borderWidth: 1,
+    borderRadius: RADII.small,
+    fontFamily: TEXT_STYLES.totalCompact.fontFamily,
+    fontSize: TEXT_STYLES.totalCompact.fontSize,
+    textAlign: 'center',
+  },
+  stretchedChip: { flexGrow: 1, paddingHorizontal: 8 },
+  recentLabel: { minWidth: 48, textTransform: 'uppercase' },
+  // Two lines, so that choosing a rule set moves no control.
+  description: { minHeight: 2 * TEXT_STYLES.caption.lineHeight },
+  chance: { width: '100%' },
+  done: { flexGrow: 1, minHeight: 48 },
+});

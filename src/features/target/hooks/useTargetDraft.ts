@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import {
+  isIntegerInRange,
+  MAX_TOTAL,
+  parseInteger,
+  parseOutcomeRules,
+  setPoolTarget,
+  type ConstantTarget,
+  type TargetComparison,
+} from '@/core';
+import type { OddsRequest } from '@/core/probability';
+import { useActions, useSetting, useStageSubject, useTargetChoice } from '@/data';
+
+import { getDefaultRulesText, listRuleOptions } from '../logic/ruleOptions';
+import { applyNumberKey, type NumberKey } from '../logic/targetText';
+
+const MAX_RECENT_TARGET_COUNT = 5;
+
+/** The state of the target sheet. Nothing reaches the stage before `applyDraft`. */
+export function useTargetDraft() {
+  const { setTarget, updateSettings } = useActions();
+  const { request } = useStageSubject();
+  const choice = useTargetChoice();
+  const recentTargets = useSetting('recentTargets');
+  const pool = request?.pool;
+
+  const defaultRulesText = getDefaultRulesText(choice.savedRules);
+  const initialRulesText = choice.outcomeRules ?? defaultRulesText;
+  // Percentile games roll under their target.
+  const initialComparison =
+    (choice.target ?? pool?.target)?.comparison ?? (pool?.groups[0].sides === 100 ? '<=' : '>=');
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [comparison, setComparison] = useState<TargetComparison>(initialComparison);
+  const [rulesText, setRulesText] = useState(initialRulesText);
+
+  const text = typedText ?? `${choice.target?.value ?? ''}`;
+  const value = parseInteger(text);
+  const keepsOpposedRoll = choice.isOpposed && value === null;
+  const createTarget = (targetValue: number | null): ConstantTarget | null =>
+    targetValue === null ? null : { value: targetValue, comparison };
+
+  const isValid =
+    value === null ? /^\s*-?\s*$/.test(text) : isIntegerInRange(value, -MAX_TOTAL, MAX_TOTAL);
+
+  const parsedRules = parseOutcomeRules(rulesText);
+  // Saved rules can name stats, which only the stage's request has resolved.
+  const outcomeRules = parsedRules.ok ? parsedRules.rules : request?.outcomeRules;
+  const hasPreview = pool && isValid && (parsedRules.ok || rulesText === initialRulesText);
+  const preview: OddsRequest | null = hasPreview
+    ? { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, createTarget(value)), outcomeRules }
+    : null;
+
+  const applyValue = (targetValue: number | null) => {
+    setTarget({
+      target: choice.isOpposed && targetValue === null ? undefined : createTarget(targetValue),
+      outcomeRules: rulesText === defaultRulesText ? null : rulesText,
+    });
+    if (targetValue === null) return;
+    const nextTargets = [...new Set([targetValue, ...recentTargets])];
+    updateSettings({ recentTargets: nextTargets.slice(0, MAX_RECENT_TARGET_COUNT) });
+  };
+
+  return {
+    text,
+    value,
+    comparison,
+    rulesText,
+    keepsOpposedRoll,
+    preview,
+    error: isValid ? null : `Use a whole number from ${-MAX_TOTAL} to ${MAX_TOTAL}.`,
+    ruleOptions: listRuleOptions(pool, [defaultRulesText, initialRulesText]),
+    /** Ascending, so that a value keeps its position when it is used again. */
+    recentTargets: [...new Set(recentTargets)]
+      .slice(0, MAX_RECENT_TARGET_COUNT)
+      .sort((left, right) => left - right),
+    setText: setTypedText,
+    setComparison,
+    setRulesText,
+    pressKey: (key: NumberKey) =>
+      setTypedText((previousText) =>
+        applyNumberKey(previousText ?? text, key, previousText === null),
+      ),
+    applyValue,
+    /** Does nothing while the draft is unchanged or invalid. */
+    applyDraft: () => {
+      const isChanged =
+        typedText !== null || comparison !== initialComparison || rulesText !== initialRulesText;
+      if (isChanged && isValid) applyValue(value);
+    },
+    removeTarget: () => setTarget({ target: null, outcomeRules: null }),
+  };
+}
