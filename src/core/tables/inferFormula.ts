@@ -63,13 +63,14 @@ export function inferFormula(
   };
 
   const namedFormulas = headings.slice(-MAX_HEADING_COUNT).reverse().map(listNamedFormulas);
+  const nearestFormulas = namedFormulas[0]?.slice(0, 1) ?? [];
   // Modifiers reach rows such as `21+` that the die cannot, most of all when it heads a column.
   const headsColumn = /^\W*\d*[dwk][\d%]+\W*\t/i.test(headings.at(-1) ?? '');
   const modifierRowCount = headsColumn ? ranges.length - 1 : ranges.length / 3;
   const namedFormula =
     findFormula(namedFormulas.flat(), false) ??
-    findFormula(namedFormulas.flat(), false, modifierRowCount) ??
-    findFormula(namedFormulas[0]?.slice(0, 1) ?? [], true);
+    findFormula(nearestFormulas, false, modifierRowCount) ??
+    findFormula(nearestFormulas, true);
   if (namedFormula || ranges.length === 1) return namedFormula;
 
   const [{ min }, { max }] = [ranges[0], ranges[ranges.length - 1]];

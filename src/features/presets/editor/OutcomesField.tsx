@@ -1,41 +1,102 @@
-import { StyleSheet } from 'react-native';
+import { useState, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
-import { TextField } from '@/components';
-import { computePlannedRange, parseNotation, parseOutcomeTable } from '@/core';
+import { Button, TextField } from '@/components';
+import { formatCount, formatList, quoteExcerpt } from '@/core';
+import { formatRanges, TABLE_TEXT_LIMIT_MESSAGE, type TableReading } from '@/core/tables';
+import type { FormulaDraft } from '@/features/formula';
 
 import { OutcomeTable } from '../OutcomeTable';
-import { describeOutcomeTable } from './describeOutcomeTable';
-import type { EditorFieldProps } from './types';
-import { useDeferredError } from './useDeferredError';
+import { TableReadingChoice } from './TableReadingChoice';
+import type { TableDraft } from './useTableDraft';
 
-interface OutcomesFieldProps extends EditorFieldProps {
-  /** The text of the formula field, which may be invalid. */
-  formula: string;
+const MAX_LISTED_LINE_COUNT = 3;
+
+interface OutcomesFieldProps {
+  ref: Ref<TextInput>;
+  draft: TableDraft;
+  formula: FormulaDraft;
+  /** True when the last submission was refused because of this field. */
+  isRefused: boolean;
+  onFocus: () => void;
 }
 
-/** The text of an outcome table, with its live reading. */
-export function OutcomesField({ formula, hasSubmitted, ...props }: OutcomesFieldProps) {
-  const notation = parseNotation(formula);
-  const totalRange = notation.ok ? computePlannedRange(notation.pool) : null;
-  const table = parseOutcomeTable(props.value, totalRange?.min);
-  const errorProps = useDeferredError(table.ok ? undefined : table.message, hasSubmitted);
+function describeReading(
+  { unreachableOutcomes, skippedLines }: TableReading,
+  outcomeCount: number,
+): string {
+  if (outcomeCount === 0) return 'Paste a table or a list, or type one outcome per line.';
+  const skippedText = formatList(skippedLines.map(quoteExcerpt), MAX_LISTED_LINE_COUNT);
+  return [
+    `${formatCount(outcomeCount, 'outcome')}.`,
+    unreachableOutcomes.length > 0 && `${formatRanges(unreachableOutcomes)} can't be rolled.`,
+    skippedLines.length > 0 && `Left out: ${skippedText}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The text of an outcome table, with any question about it and a preview of each range. */
+export function OutcomesField({ ref, draft, formula, isRefused, onFocus }: OutcomesFieldProps) {
+  const { table, reading, firstReading } = draft;
+  const [isFocused, setIsFocused] = useState(false);
+  const readings = table.ok ? [] : table.readings;
+  const previewReading = reading ?? (readings.length === 1 ? firstReading : undefined);
+  const outcomes = draft.outcomes ?? previewReading?.outcomes ?? [];
+  const isMismatched =
+    firstReading && firstReading.gaps.length + firstReading.unreachableOutcomes.length > 0;
+  const ownFormula = isMismatched || !formula.pool ? firstReading?.formula : null;
+  // Valid text passes through invalid states while it is typed, and a question is no error.
+  const showsError = !table.ok && !reading && (isRefused || (!isFocused && !firstReading));
+  const tableError = showsError ? table.message : null;
+
   return (
     <>
       <TextField
+        ref={ref}
         multiline
-        autoFocus={props.value === ''}
+        autoFocus={draft.text === ''}
+        autoCorrect={false}
+        spellCheck={false}
         label="Outcomes"
         placeholder={'For example:\n10+ Success\n7-9 Partial success\n6 or less Miss'}
-        hint={describeOutcomeTable(table, totalRange)}
+        value={draft.text}
+        hint={table.ok ? describeReading(table, outcomes.length) : table.message}
+        error={draft.isTextRefused ? TABLE_TEXT_LIMIT_MESSAGE : tableError}
+        onChangeText={draft.changeText}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus();
+        }}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
-        {...errorProps}
-        {...props}
       />
-      {table.ok && table.outcomes.length > 0 && <OutcomeTable outcomes={table.outcomes} />}
+      {ownFormula && ownFormula !== formula.text ? (
+        <Button
+          variant="accent"
+          label={`Use ${ownFormula}`}
+          onPress={() => formula.replaceText(ownFormula)}
+        />
+      ) : null}
+      {readings.length > 0 && (
+        <TableReadingChoice
+          key={String(isRefused)}
+          readings={readings}
+          chosenReading={reading}
+          isRequested={isRefused}
+          onChoose={draft.chooseReading}
+        />
+      )}
+      {outcomes.length > 0 && (
+        <OutcomeTable
+          outcomes={outcomes}
+          gaps={outcomes.length > 1 ? previewReading?.gaps : undefined}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 108, maxHeight: 180, paddingTop: 12, textAlignVertical: 'top' },
+  input: { height: 132, paddingTop: 12, textAlignVertical: 'top' },
 });

@@ -1,110 +1,138 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, FormSheet } from '@/components';
+import { AppText, ConfirmDialog, FormSheet } from '@/components';
 import {
-  findNameError,
-  formatPresetForm,
-  parsePresetForm,
+  addMissingVariables,
+  MAX_STEP_COUNT,
+  MAX_VARIABLE_COUNT,
   PRESET_STORAGE_FULL_MESSAGE,
   resolveCollection,
+  VARIABLE_LIMIT_MESSAGE,
   type PresetContent,
+  type PresetStep,
 } from '@/core';
 import { useActions, usePresetCollections } from '@/data';
 
 import { CollectionSelector } from '../collections/CollectionSelector';
 import { useActiveCollection } from '../collections/useActiveCollection';
-import { FormField } from '../FormField';
-import { OutcomesField } from './OutcomesField';
-import { PresetFormulaField } from './PresetFormulaField';
+import { TileColorPicker } from '../panel/TileColorPicker';
+import { DefinitionFields, UnfoldButton } from './DefinitionFields';
+import { StepEditorSheet } from './StepEditorSheet';
+import { StepList } from './StepList';
+import { applyChanges, useDefinitionDraft } from './useDefinitionDraft';
+
+const PLACEHOLDERS = { name: 'e.g. Longsword attack', formula: 'e.g. 1d20 + 7' };
+const NO_STEPS: readonly PresetStep[] = [];
+const NEW_STEP: PresetStep = { name: '', formula: '' };
 
 interface PresetEditorSheetProps {
   /** A preset of the active collection, or without an id the initial content of a new one. */
   preset: PresetContent & { id?: string };
   onClose: () => void;
-  onSaved: () => void;
+  onSaved: (presetId: string) => void;
 }
 
 export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorSheetProps) {
   const actions = useActions();
-  const initialForm = formatPresetForm(preset);
-  const [name, setName] = useState(initialForm.name);
-  const [formula, setFormula] = useState(initialForm.formula);
-  const [outcomes, setOutcomes] = useState(initialForm.outcomes);
-  const activeCollectionId = useActiveCollection().id;
-  const [collectionId, setCollectionId] = useState(activeCollectionId);
-  const [showsOutcomes, setShowsOutcomes] = useState(outcomes !== '');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isStorageFull, setIsStorageFull] = useState(false);
-  const nameRef = useRef<TextInput>(null);
-  const formulaRef = useRef<TextInput>(null);
-  const outcomesRef = useRef<TextInput>(null);
+  const activeCollection = useActiveCollection();
+  const [collectionId, setCollectionId] = useState(activeCollection.id);
   const collection = resolveCollection(usePresetCollections(), collectionId);
-  const result = parsePresetForm({ name, formula, outcomes });
-  // The error under the outcomes, the last field, can be scrolled out of view.
-  const hasOutcomesError = hasSubmitted && !result.ok && result.invalidField === 'outcomes';
-  const storageError = isStorageFull ? PRESET_STORAGE_FULL_MESSAGE : null;
+  // A preset that is saved into another collection brings the variables that this one lacks.
+  const { variables } = addMissingVariables(collection, activeCollection.variables ?? []);
+  const draft = useDefinitionDraft(preset, variables);
+  const storedSteps = preset.steps ?? NO_STEPS;
+  const [steps, setSteps] = useState(storedSteps);
+  const [stepDialog, setStepDialog] = useState<{ kind: 'edit' | 'remove'; index: number } | null>(
+    null,
+  );
+  const [color, setColor] = useState(preset.color);
+  const [showsColor, setShowsColor] = useState(color !== undefined);
+  const [isPastLimit, setIsPastLimit] = useState(false);
+  const limitMessage =
+    (variables?.length ?? 0) > MAX_VARIABLE_COUNT
+      ? VARIABLE_LIMIT_MESSAGE
+      : PRESET_STORAGE_FULL_MESSAGE;
+
+  function replaceSteps(startIndex: number, count: number, ...newSteps: PresetStep[]) {
+    setSteps([...steps.slice(0, startIndex), ...newSteps, ...steps.slice(startIndex + count)]);
+    setStepDialog(null);
+  }
 
   function handleSubmit() {
-    if (!result.ok) {
-      setHasSubmitted(true);
-      const inputRefs = { name: nameRef, formula: formulaRef, outcomes: outcomesRef };
-      inputRefs[result.invalidField].current?.focus();
-    } else if (actions.savePreset(result.content, collection.id, preset.id)) {
-      if (collection.id !== activeCollectionId) actions.showToast(`Saved to ${collection.name}`);
-      onSaved();
-    } else {
-      setIsStorageFull(true);
-    }
+    const definition = draft.submit();
+    if (!definition) return;
+    const content = applyChanges(preset, {
+      ...definition,
+      color,
+      steps: steps.length > 0 ? steps : undefined,
+    });
+    const presetId = actions.savePreset(content, collection.id, preset.id);
+    setIsPastLimit(presetId === null);
+    if (presetId === null) return;
+    if (collection.id !== activeCollection.id) actions.showToast(`Saved to ${collection.name}`);
+    onSaved(presetId);
   }
 
   return (
     <FormSheet
       title={preset.id ? 'Edit roll' : 'Save a roll'}
-      error={hasOutcomesError ? 'Correct the outcomes, then save.' : storageError}
-      isDirty={
-        name !== initialForm.name ||
-        formula !== initialForm.formula ||
-        outcomes !== initialForm.outcomes
-      }
+      error={draft.error ?? (isPastLimit ? limitMessage : null)}
+      isDirty={draft.isChanged || steps !== storedSteps || color !== preset.color}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormField
-        ref={nameRef}
-        testID="preset-name-input"
-        autoFocus={!preset.id}
-        label="Name"
-        placeholder="e.g. Longsword attack"
-        returnKeyType={formula ? 'done' : 'next'}
-        value={name}
-        error={hasSubmitted || name.trim() ? findNameError(name.trim()) : null}
-        onChangeText={setName}
-        onSubmitEditing={formula ? handleSubmit : () => formulaRef.current?.focus()}
-      />
-      <PresetFormulaField
-        ref={formulaRef}
-        value={formula}
-        hasSubmitted={hasSubmitted}
-        onChangeText={setFormula}
-        onSubmitEditing={handleSubmit}
-      />
+      <DefinitionFields
+        draft={draft}
+        isNew={!preset.id}
+        placeholders={PLACEHOLDERS}
+        nameTestID="preset-name-input"
+        onSubmit={handleSubmit}
+        unfoldButtons={
+          <>
+            {steps.length < MAX_STEP_COUNT && (
+              <UnfoldButton
+                label="Then roll"
+                onPress={() => setStepDialog({ kind: 'edit', index: steps.length })}
+              />
+            )}
+            {!showsColor && <UnfoldButton label="Colour" onPress={() => setShowsColor(true)} />}
+          </>
+        }
+      >
+        {steps.length > 0 && (
+          <StepList
+            steps={steps}
+            onEdit={(index) => setStepDialog({ kind: 'edit', index })}
+            onMoveUp={(index) => replaceSteps(index - 1, 2, steps[index], steps[index - 1])}
+            onRemove={(index) => setStepDialog({ kind: 'remove', index })}
+          />
+        )}
+        {showsColor && <TileColorPicker value={color} onChange={setColor} />}
+      </DefinitionFields>
       <View style={styles.collectionRow}>
         <AppText aria-hidden variant="label" color="textSecondary">
           Bag
         </AppText>
         <CollectionSelector collection={collection} onSelect={setCollectionId} />
       </View>
-      {showsOutcomes ? (
-        <OutcomesField
-          ref={outcomesRef}
-          formula={formula}
-          value={outcomes}
-          hasSubmitted={hasSubmitted}
-          onChangeText={setOutcomes}
+      {stepDialog?.kind === 'edit' && (
+        <StepEditorSheet
+          step={steps[stepDialog.index] ?? NEW_STEP}
+          previousName={stepDialog.index > 0 ? steps[stepDialog.index - 1].name : draft.name.trim()}
+          variables={variables}
+          onSubmit={(step) => replaceSteps(stepDialog.index, 1, step)}
+          onClose={() => setStepDialog(null)}
         />
-      ) : (
-        <Button label="Add outcomes" icon="list-outline" onPress={() => setShowsOutcomes(true)} />
+      )}
+      {stepDialog?.kind === 'remove' && (
+        <ConfirmDialog
+          title={`Remove ${steps[stepDialog.index].name}?`}
+          message="The other steps stay as they are."
+          confirmLabel="Remove"
+          onConfirm={() => replaceSteps(stepDialog.index, 1)}
+          onClose={() => setStepDialog(null)}
+        />
       )}
     </FormSheet>
   );

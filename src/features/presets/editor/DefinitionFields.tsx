@@ -1,0 +1,121 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '@/components';
+import { FormulaEditor } from '@/features/formula';
+import { OutcomeRulesField } from '@/features/outcomeRules';
+
+import { FormField } from '../FormField';
+import { OutcomesField } from './OutcomesField';
+import type { DefinitionDraft } from './useDefinitionDraft';
+
+interface DefinitionFieldsProps {
+  draft: DefinitionDraft;
+  isNew: boolean;
+  placeholders: { name: string; formula: string };
+  nameTestID?: string;
+  /** Further fields, above the buttons that unfold the optional ones. */
+  children?: ReactNode;
+  /** Further `UnfoldButton`s. */
+  unfoldButtons?: ReactNode;
+  onSubmit: () => void;
+}
+
+export function UnfoldButton({ label, onPress }: { label: string; onPress: () => void }) {
+  return <Button icon="add" label={label} onPress={onPress} style={styles.unfoldButton} />;
+}
+
+/** The name and formula of a roll. Its outcome table and rules unfold on request. */
+export function DefinitionFields({
+  draft,
+  isNew,
+  placeholders,
+  nameTestID,
+  children,
+  unfoldButtons,
+  onSubmit,
+}: DefinitionFieldsProps) {
+  const { formula, refusal } = draft;
+  const [isKeypadVisible, setIsKeypadVisible] = useState(false);
+  const [showsOutcomes, setShowsOutcomes] = useState(draft.table.text !== '');
+  const [showsRules, setShowsRules] = useState(draft.rulesText !== '');
+  const nameRef = useRef<TextInput>(null);
+  const outcomesRef = useRef<TextInput>(null);
+  const hideKeypad = () => setIsKeypadVisible(false);
+  const focusFormula = () => formula.applyEdit((current) => current);
+
+  const focusRefusedField = useEffectEvent((field: string) => {
+    if (field === 'name') nameRef.current?.focus();
+    if (field === 'formula') focusFormula();
+    // The keyboard would cover a choice of readings.
+    if (field === 'outcomes' && !draft.table.firstReading) outcomesRef.current?.focus();
+  });
+  useEffect(() => {
+    if (refusal) focusRefusedField(refusal.field);
+  }, [refusal]);
+
+  return (
+    <>
+      <FormField
+        ref={nameRef}
+        testID={nameTestID}
+        autoFocus={isNew}
+        label="Name"
+        placeholder={placeholders.name}
+        returnKeyType={formula.text ? 'done' : 'next'}
+        value={draft.name}
+        error={draft.nameError}
+        onFocus={hideKeypad}
+        onChangeText={draft.setName}
+        onSubmitEditing={formula.text ? onSubmit : focusFormula}
+      />
+      <FormulaEditor
+        draft={formula}
+        label="Formula"
+        placeholder={placeholders.formula}
+        isKeypadVisible={isKeypadVisible}
+        onActivate={() => setIsKeypadVisible(true)}
+        onSubmit={onSubmit}
+      />
+      {showsOutcomes && (
+        <OutcomesField
+          ref={outcomesRef}
+          draft={draft.table}
+          formula={formula}
+          isRefused={refusal?.field === 'outcomes'}
+          onFocus={hideKeypad}
+        />
+      )}
+      {showsRules && (
+        <OutcomeRulesField
+          text={draft.rulesText}
+          formula={formula.text}
+          variables={draft.variableValues}
+          onChangeText={draft.setRulesText}
+          onChangeFormula={formula.replaceText}
+        />
+      )}
+      {children}
+      <View style={styles.unfoldButtons}>
+        {!showsOutcomes && (
+          <UnfoldButton label="Add outcomes" onPress={() => setShowsOutcomes(true)} />
+        )}
+        {unfoldButtons}
+        {!showsRules && (
+          <UnfoldButton
+            label="Read the result as"
+            onPress={() => {
+              hideKeypad();
+              setShowsRules(true);
+            }}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unfoldButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  unfoldButton: { flexGrow: 1, gap: 4, paddingLeft: 8, paddingRight: 12 },
+});
