@@ -1,8 +1,5 @@
 import { formatDieValue, type RollResult } from '@/core';
 
-/** The side of the small die face that a tally starts with. */
-export const TALLY_FACE_SIZE = 15;
-
 const MIN_TALLIED_DIE_COUNT = 12;
 const MAX_TALLIED_SIDES = 12;
 
@@ -11,6 +8,11 @@ export interface FaceTally {
   count: number;
   /** `normal` in a sum, and for a face that scores nothing in a success count. */
   appearance: 'normal' | 'success' | 'failure';
+}
+
+/** Returns the side of a tally's die face, and the space after its count. */
+export function getTallyLengths(fontSize: number): { faceSize: number; gap: number } {
+  return { faceSize: Math.round(fontSize * 1.38), gap: 2 * fontSize - 17 };
 }
 
 /** Counts the dice by face, highest first. Returns null unless the pool is one group of many. */

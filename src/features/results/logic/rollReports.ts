@@ -2,13 +2,28 @@
 import { formatBreakdown, formatTotal, type RollEntry } from '@/core';
 
 import { sortEntries, type EntryOrder } from './entryOrder';
-import { buildOutcomeView, formatOutcomeView, formatSuccessCount } from './outcomeView';
+import {
+  buildOutcomeView,
+  countSuccessfulEntries,
+  formatOutcomeView,
+  formatSuccessCount,
+} from './outcomeView';
 import { formatRollName, isPartialReroll, listChainRolls, type ChainedRoll } from './rollNames';
 import { listSubtotalViews } from './subtotalViews';
+
+const MAX_BRIEF_TOTAL_COUNT = 3;
 
 /** Returns the total after the outcome rules, with its unit: `17` or `7 successes`. */
 export function formatEntryTotal({ result, outcome }: RollEntry): string {
   return formatTotal({ pool: result.pool, total: outcome.total });
+}
+
+/** Returns `17` for a single roll, and `7 of 16`, `12, 4` or `(8 rolls)` for a repeated one. */
+export function formatBriefResult(entries: readonly RollEntry[]): string {
+  const successes = countSuccessfulEntries(entries);
+  if (successes) return `${successes.count} of ${entries.length}`;
+  if (entries.length > MAX_BRIEF_TOTAL_COUNT) return `(${entries.length} rolls)`;
+  return entries.map(({ outcome }) => outcome.total).join(', ');
 }
 
 /** Lists the name, a line per entry that starts with `formatEntry`, and the success count. */

@@ -8,7 +8,6 @@ import {
   type RollRequest,
 } from '@/core';
 
-import { countSuccessfulEntries } from './outcomeView';
 import {
   CHAIN_SEPARATOR,
   formatSourceName,
@@ -16,7 +15,7 @@ import {
   listSourceEffects,
   type ChainedRoll,
 } from './rollNames';
-import { formatEntryTotal } from './rollReports';
+import { formatBriefResult, formatEntryTotal } from './rollReports';
 import { fitsTextBox, type TextBox } from './textMetrics';
 
 const TITLE_STYLES = [
@@ -41,13 +40,11 @@ function formatPoolTitle(pool: Pool, customDice: readonly DieType[]): string {
   return dieLabel ? `${dieLabel}, ${formula}` : formula;
 }
 
-/** Returns an earlier roll of a chain with its result: `Longsword 30`, `Goblins 7 of 16 hit`. */
+/** Returns an earlier roll of a chain: `Longsword 30`, `Goblins 7 of 16`, `14 successes`. */
 function formatChainLink(entries: readonly RollEntry[], chainIndex: number): string {
-  const successes = countSuccessfulEntries(entries);
-  const repeatResult = successes ? `${successes.count} of ${entries.length}` : `×${entries.length}`;
-  const result = entries.length > 1 ? repeatResult : formatEntryTotal(entries[0]);
   const name = formatSourceName(entries[0].source, chainIndex > 0);
-  return name ? `${name} ${result}` : result;
+  if (name) return `${name} ${formatBriefResult(entries)}`;
+  return entries.length > 1 ? formatBriefResult(entries) : formatEntryTotal(entries[0]);
 }
 
 /** Lists the titles from the whole chain down to the roll's own name. */

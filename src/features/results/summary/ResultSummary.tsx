@@ -12,7 +12,7 @@ import { estimateTextWidth } from '../logic/textMetrics';
 import { computeBreakdownLayout } from './breakdownLayout';
 import { computeHeadLayout, fitPreviousTotals, type Aside } from './headLayout';
 import { SummaryHead } from './SummaryHead';
-import { COLUMN_GAP, TALLY_GAP, type SummaryMetrics } from './summaryMetrics';
+import { COLUMN_GAP, type SummaryMetrics } from './summaryMetrics';
 import { SummaryText } from './SummaryText';
 
 const LINK_LABEL = 'Details';
@@ -40,11 +40,15 @@ interface BreakdownLineProps {
 
 function BreakdownLine({ entries, status, width, metrics }: BreakdownLineProps) {
   const { captionFontSize: fontSize, captionLineCount: lineCount } = metrics;
-  const { tallies, segments } = computeBreakdownLayout(entries, status ? `${status}  ` : '', {
-    width,
-    fontSize,
-    lineCount,
-  });
+  const { tallies, tallyFontSize, segments } = computeBreakdownLayout(
+    entries,
+    status ? `${status}  ` : '',
+    {
+      width,
+      fontSize,
+      lineCount,
+    },
+  );
   const statusText = status && (
     <SummaryText variant="button" fontSize={fontSize}>
       {status}
@@ -53,8 +57,8 @@ function BreakdownLine({ entries, status, width, metrics }: BreakdownLineProps) 
   if (tallies) {
     return (
       <View testID="roll-breakdown" style={styles.tallies}>
-        {statusText}
-        <FaceTallies tallies={tallies} />
+        {statusText && <View style={styles.tallyStatus}>{statusText}</View>}
+        <FaceTallies tallies={tallies} fontSize={tallyFontSize} />
         {segments.length > 0 && (
           <SummaryText color="textSecondary" fontSize={fontSize}>
             <BreakdownText segments={segments} />
@@ -100,7 +104,7 @@ export function ResultSummary(props: ResultSummaryProps) {
   return (
     <Touchable onPress={props.onPress} style={[styles.summary, { width: breakdownWidth }]}>
       <View style={[styles.head, { width: headWidth, height: metrics.headRowHeight * fontScale }]}>
-        {layout && <SummaryHead layout={layout} metrics={metrics} />}
+        {layout && <SummaryHead layout={layout} />}
         {aside && <AsideColumn {...aside} fontSize={fontSize} />}
       </View>
       <View style={styles.foot}>
@@ -133,8 +137,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: TALLY_GAP,
     rowGap: 2,
   },
+  tallyStatus: { marginRight: 6 },
   link: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
 });

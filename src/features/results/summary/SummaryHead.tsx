@@ -4,7 +4,7 @@ import { Icon } from '@/components';
 
 import { Subtotal } from '../components/Subtotal';
 import type { HeadLayout, HeadlineLayout } from './headLayout';
-import { ICON_GAP, type SummaryMetrics } from './summaryMetrics';
+import { ICON_GAP } from './summaryMetrics';
 import { getSummaryTextProps, SummaryText } from './SummaryText';
 
 function Headline({ icon, color, isJudged, title, caption }: HeadlineLayout) {
@@ -62,8 +62,8 @@ function Total({ total, totalSuffix }: Pick<HeadLayout, 'total' | 'totalSuffix'>
 }
 
 /** The total, the outcome and the subtotals, as items of the parent's row. */
-export function SummaryHead({ layout, metrics }: { layout: HeadLayout; metrics: SummaryMetrics }) {
-  const { total, totalSuffix, headline, subtotalColumns, hiddenSubtotalCount } = layout;
+export function SummaryHead({ layout }: { layout: HeadLayout }) {
+  const { total, totalSuffix, headline, subtotalColumns, subtotalFontSize } = layout;
   return (
     <>
       <Total total={total} totalSuffix={totalSuffix} />
@@ -74,19 +74,12 @@ export function SummaryHead({ layout, metrics }: { layout: HeadLayout; metrics: 
             <Subtotal
               key={subtotal.labelIndex}
               {...subtotal}
-              {...getSummaryTextProps(metrics.subtotalFontSize)}
+              {...getSummaryTextProps(subtotalFontSize)}
               numberOfLines={1}
             />
           ))}
         </View>
       ))}
-      {hiddenSubtotalCount > 0 && (
-        <View>
-          <SummaryText color="textSecondary" fontSize={metrics.captionFontSize}>
-            {`${hiddenSubtotalCount} more`}
-          </SummaryText>
-        </View>
-      )}
     </>
   );
 }

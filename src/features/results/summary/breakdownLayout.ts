@@ -3,21 +3,23 @@ import {
   formatCount,
   formatFormula,
   formatTotal,
+  GRADES,
   type BreakdownSegment,
+  type Grade,
   type RollEntry,
 } from '@/core';
 
-import { buildFaceTallies, TALLY_FACE_SIZE, type FaceTally } from '../logic/faceTallies';
+import { buildFaceTallies, getTallyLengths, type FaceTally } from '../logic/faceTallies';
 import { createTextSegment, fitBreakdown } from '../logic/fitBreakdown';
 import { TEXT_SEPARATOR } from '../logic/outcomeView';
 import { estimateTextWidth, fitsTextBox, type TextBox } from '../logic/textMetrics';
-import { TALLY_GAP } from './summaryMetrics';
 
-const TALLY_FONT_SIZE = 11;
+const MIN_TALLY_FONT_SIZE = 11;
 
 export interface BreakdownLayout {
   /** When present, `segments` only hold the modifier that follows them. */
   tallies: FaceTally[] | null;
+  tallyFontSize?: number;
   segments: BreakdownSegment[];
 }
 
@@ -29,7 +31,10 @@ function listRepeatSummaries(entries: readonly RollEntry[]): string[] {
     const sum = `${formatTotal({ pool, total: outcomes.reduce((total, outcome) => total + outcome.total, 0) })} in all`;
     return [formatFormula(pool) + TEXT_SEPARATOR + sum, sum];
   }
-  const labels = outcomes.map(({ label }) => label ?? '—');
+  const getGradeRank = (grade: Grade | null) => (grade ? GRADES.indexOf(grade) : GRADES.length);
+  const labels = outcomes
+    .sort((left, right) => getGradeRank(left.grade) - getGradeRank(right.grade))
+    .map(({ label }) => label ?? '—');
   const labelCounts = [...new Set(labels)].map(
     (label) => `${label}\u00A0×${labels.filter((other) => other === label).length}`,
   );
@@ -39,8 +44,9 @@ function listRepeatSummaries(entries: readonly RollEntry[]): string[] {
 }
 
 function fitsTallies(tallies: readonly FaceTally[], otherText: string, box: TextBox): boolean {
+  const { faceSize, gap } = getTallyLengths(box.fontSize);
   const widths = tallies.map(
-    ({ count }) => TALLY_FACE_SIZE + estimateTextWidth(`×${count}`, TALLY_FONT_SIZE) + TALLY_GAP,
+    ({ count }) => faceSize + estimateTextWidth(`×${count}`, box.fontSize) + gap,
   );
   const width = widths.reduce(
     (sum, tallyWidth) => sum + tallyWidth,
@@ -70,7 +76,11 @@ export function computeBreakdownLayout(
     .filter(Boolean)
     .map((value) => `${value < 0 ? '-' : '+'} ${Math.abs(value)}`)
     .join(' ');
-  return tallies && fitsTallies(tallies, prefix + additions, box)
-    ? { tallies, segments: additions ? [createTextSegment(additions)] : [] }
-    : { tallies: null, segments: fitBreakdown(entry, fitsText) };
+  const tallyBox = [
+    { ...box, lineCount: 1 },
+    { ...box, fontSize: MIN_TALLY_FONT_SIZE },
+  ].find((candidate) => tallies && fitsTallies(tallies, prefix + additions, candidate));
+  if (!tallyBox) return { tallies: null, segments: fitBreakdown(entry, fitsText) };
+  const segments = additions ? [createTextSegment(additions)] : [];
+  return { tallies, tallyFontSize: tallyBox.fontSize, segments };
 }

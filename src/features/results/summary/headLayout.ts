@@ -9,16 +9,17 @@ import {
   type OutcomeView,
 } from '../logic/outcomeView';
 import type { ChainedRoll } from '../logic/rollNames';
+import { formatBriefResult } from '../logic/rollReports';
 import { computeScaledTotals } from '../logic/scaledTotals';
 import { listSubtotalViews, SUBTOTAL_DOT_WIDTH, type SubtotalView } from '../logic/subtotalViews';
 import { estimateTextWidth, fitsTextBox, type TextBox } from '../logic/textMetrics';
 import { COLUMN_GAP, ICON_GAP, LINE_HEIGHT_RATIO, type SummaryMetrics } from './summaryMetrics';
 
 const MAX_TOTAL_WIDTH_RATIO = 0.6;
-const MAX_LISTED_PREVIOUS_REPETITIONS = 3;
-const REPEAT_FONT_SIZES = [32, 28, 23, 20, 16, 13, 11];
+const REPEAT_FONT_SIZES = [32, 28, 24, 20, 18, 16, 13, 11];
+const MIN_SINGLE_LINE_FONT_SIZE = 16;
 /** A list of totals is not set smaller than this to leave room for the previous totals. */
-const MIN_REPEAT_FONT_SIZE_WITH_ASIDE = 20;
+const MIN_REPEAT_FONT_SIZE_WITH_ASIDE = 18;
 
 export interface FittedText extends TextBox {
   text: string;
@@ -41,8 +42,7 @@ export interface HeadLayout {
   totalSuffix: FittedText | null;
   headline: HeadlineLayout | null;
   subtotalColumns: SubtotalView[][];
-  /** The subtotals that have no room. */
-  hiddenSubtotalCount: number;
+  subtotalFontSize: number;
   aside: Aside | null;
 }
 
@@ -113,27 +113,23 @@ function fitSubtotalColumns(
   subtotals: readonly SubtotalView[],
   width: number,
   isFirstRequired: boolean,
-  { headRowHeight, subtotalFontSize }: SummaryMetrics,
+  metrics: SummaryMetrics,
 ) {
-  const rowCount = Math.floor(headRowHeight / (subtotalFontSize * LINE_HEIGHT_RATIO));
+  const fontSize = subtotals.length > 2 ? metrics.captionFontSize : metrics.subtotalFontSize;
+  const rowCount = Math.floor(metrics.headRowHeight / (fontSize * LINE_HEIGHT_RATIO));
   const columns: SubtotalView[][] = [];
   let remainingWidth = width;
   for (let index = 0; index < subtotals.length; index += rowCount) {
     const column = subtotals.slice(index, index + rowCount);
-    const textWidths = column.map(({ text }) => estimateTextWidth(text, subtotalFontSize));
+    const textWidths = column.map(({ text }) => estimateTextWidth(text, fontSize));
     remainingWidth -= SUBTOTAL_DOT_WIDTH + Math.max(...textWidths);
     if (remainingWidth < 0 && !(isFirstRequired && index === 0)) break;
     columns.push(column);
     remainingWidth -= COLUMN_GAP;
   }
-  return { columns, remainingWidth };
-}
-
-function formatPreviousRoll({ entries }: ChainedRoll): string {
-  const successes = countSuccessfulEntries(entries);
-  if (successes) return `${successes.count} of ${entries.length}`;
-  if (entries.length > MAX_LISTED_PREVIOUS_REPETITIONS) return `${entries.length} rolls`;
-  return entries.map(({ outcome }) => outcome.total).join(', ');
+  const lastSubtotal = columns.flat().at(-1);
+  if (lastSubtotal && lastSubtotal !== subtotals.at(-1)) lastSubtotal.text += ' …';
+  return { columns, fontSize, remainingWidth };
 }
 
 /** Lists as many whole totals of `previousRolls`, newest first, as fit `width`. */
@@ -144,7 +140,7 @@ export function fitPreviousTotals(
 ): Aside | null {
   const label = 'Before';
   const fitsWidth = (text: string) => estimateTextWidth(text, captionFontSize) <= width;
-  const totals = previousRolls.map(formatPreviousRoll);
+  const totals = previousRolls.map(({ entries }) => formatBriefResult(entries));
   const text = totals
     .map((_, index) => totals.slice(0, totals.length - index).join(TEXT_SEPARATOR))
     .find(fitsWidth);
@@ -181,7 +177,7 @@ function computeRepeatHeadLayout(roll: ChainedRoll, constraints: HeadConstraints
     totalSuffix: null,
     headline: null,
     subtotalColumns: [],
-    hiddenSubtotalCount: 0,
+    subtotalFontSize: metrics.subtotalFontSize,
   };
   const successes = countSuccessfulEntries(roll.entries);
   if (successes) {
@@ -199,8 +195,12 @@ function computeRepeatHeadLayout(roll: ChainedRoll, constraints: HeadConstraints
   const text = sortEntries(roll.entries, order)
     .map(({ outcome }) => outcome.total)
     .join(TEXT_SEPARATOR);
-  const fitTotals = (maxWidth: number) =>
-    fitText(text, maxWidth, metrics.headRowHeight, REPEAT_FONT_SIZES);
+  const fitTotals = (maxWidth: number) => {
+    const singleLine = fitText(text, maxWidth, 0, REPEAT_FONT_SIZES);
+    return singleLine.fontSize >= MIN_SINGLE_LINE_FONT_SIZE
+      ? singleLine
+      : fitText(text, maxWidth, metrics.headRowHeight, REPEAT_FONT_SIZES);
+  };
   const asideWidth = width / 5;
   const aside = fitAside(roll, asideWidth, constraints);
   const narrowTotal = fitTotals(width - asideWidth - COLUMN_GAP);
@@ -219,13 +219,18 @@ export function computeHeadLayout(roll: ChainedRoll, constraints: HeadConstraint
   const headline = fitHeadline(entry, width, metrics);
   if (headline) width -= headline.width + COLUMN_GAP;
   const subtotals = listSubtotalViews(entry.result);
-  const { columns, remainingWidth } = fitSubtotalColumns(subtotals, width, !headline, metrics);
+  const { columns, fontSize, remainingWidth } = fitSubtotalColumns(
+    subtotals,
+    width,
+    !headline,
+    metrics,
+  );
   return {
     total,
     totalSuffix: null,
     headline,
     subtotalColumns: columns,
-    hiddenSubtotalCount: columns.length > 0 ? subtotals.length - columns.flat().length : 0,
+    subtotalFontSize: fontSize,
     aside: fitAside(roll, remainingWidth, constraints),
   };
 }

@@ -3,7 +3,6 @@
 export const COLUMN_GAP = 10;
 export const LINE_HEIGHT_RATIO = 1.15;
 export const ICON_GAP = 4;
-export const TALLY_GAP = 5;
 
 const REGULAR_METRICS = {
   height: 94,

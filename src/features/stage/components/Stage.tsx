@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useMeasuredWidth } from '@/components';
@@ -27,14 +27,15 @@ export function Stage() {
   const detailedRoll = useStageState((state) => (isDetailsSheetOpen ? state.roll : null));
   const width = outerWidth - 2 * BORDER_WIDTH;
 
-  // An overlay avoids only a keyboard that appears after it. The transition renders it in slices.
-  const openSheet = (showSheet: () => void) => {
+  // An overlay avoids only a keyboard that appears after it.
+  const openOdds = (subject: OddsSubject) => {
     Keyboard.dismiss();
-    startTransition(showSheet);
+    setOddsSubject(subject);
   };
   const openDetails = () => {
     skipAnimation();
-    openSheet(() => setIsDetailsSheetOpen(true));
+    Keyboard.dismiss();
+    setIsDetailsSheetOpen(true);
   };
 
   return (
@@ -44,10 +45,7 @@ export function Stage() {
       style={[styles.stage, { borderColor: colors.borderAccent }]}
     >
       <StageBackground />
-      <StageHeader
-        width={width}
-        onOpenOdds={(subject) => openSheet(() => setOddsSubject(subject))}
-      />
+      <StageHeader width={width} onOpenOdds={openOdds} />
       <StageTray order={order} />
       <ResultArea
         width={width}
