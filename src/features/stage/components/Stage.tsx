@@ -63,14 +63,7 @@ export function Stage() {
           onClose={() => setIsDetailsSheetOpen(false)}
         />
       )}
-      {oddsSubject && (
-        <OddsSheet
-          pool={oddsSubject.request.pool}
-          outcomes={oddsSubject.request.outcomes}
-          total={oddsSubject.total}
-          onClose={() => setOddsSubject(null)}
-        />
-      )}
+      {oddsSubject && <OddsSheet {...oddsSubject} onClose={() => setOddsSubject(null)} />}
     </View>
   );
 }

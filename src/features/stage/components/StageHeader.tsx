@@ -4,6 +4,7 @@ import { AppText, useMeasuredWidth } from '@/components';
 import { useCustomDice, useSetting, useStageState, useStageSubject } from '@/data';
 import { OddsLine } from '@/features/probability';
 import { fitRollTitle, getSummaryMetrics, isPartialReroll } from '@/features/results';
+import { TargetButton } from '@/features/target';
 import { MAX_STAGE_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
 
 import { useStageScale } from '../hooks/useStageScale';
@@ -64,15 +65,18 @@ export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
         {/* The odds of a whole roll do not apply once some of its dice were held. */}
         {showsOdds && displayedRequest && !isPartial ? (
           <OddsLine
-            {...displayedRequest}
+            request={displayedRequest}
             total={total}
             isPaused={isRolling}
             onPress={() => onOpenOdds({ request: displayedRequest, total })}
-          />
+          >
+            {title}
+          </OddsLine>
         ) : (
           title
         )}
       </View>
+      <TargetButton />
     </View>
   );
 }

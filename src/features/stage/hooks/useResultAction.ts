@@ -1,5 +1,5 @@
 import type { IconName } from '@/components';
-import { useActions, type StageRoll } from '@/data';
+import { useActions, useNextStep, type StageRoll } from '@/data';
 import { findPendingMention, type EntryOrder } from '@/features/results';
 
 export interface ResultAction {
@@ -20,9 +20,22 @@ export function useResultAction(
   order: EntryOrder,
   onChangeOrder: (order: EntryOrder) => void,
 ): ResultAction | null {
-  const { rollDetachedPool } = useActions();
+  const { rollNextStep, rollDetachedPool } = useActions();
+  const nextStep = useNextStep();
   if (!roll) return null;
 
+  if (nextStep) {
+    const { name, count, unavailableReason } = nextStep;
+    return {
+      id: `step:${roll.id}`,
+      label: count === null ? name : `${name} ${count}`,
+      icon: 'chevron-forward',
+      variant: 'primary',
+      unavailableReason,
+      testID: 'next-step-button',
+      run: rollNextStep,
+    };
+  }
   const mention = findPendingMention(roll);
   if (mention) {
     return {
