@@ -1,5 +1,8 @@
 import {
+  addMissingVariables,
   createCopyName,
+  listDefinitions,
+  listUsedVariables,
   type Bonus,
   type Preset,
   type PresetCollection,
@@ -59,11 +62,22 @@ function appendItems(
   { presets, variables, bonuses }: CollectionAddition,
 ): PresetCollection {
   return {
-    ...collection,
+    ...addMissingVariables(collection, variables),
     presets: [...collection.presets, ...presets],
-    ...(variables.length > 0 && { variables: [...(collection.variables ?? []), ...variables] }),
     ...(bonuses.length > 0 && { bonuses: [...(collection.bonuses ?? []), ...bonuses] }),
   };
+}
+
+/** A preset that the user moved is replaced in `collection`, which can lack its variables. */
+function addUsedVariables(
+  collection: PresetCollection,
+  imported: PresetCollection,
+): PresetCollection {
+  const presets = collection.presets.filter((preset) => imported.presets.includes(preset));
+  return addMissingVariables(
+    collection,
+    listUsedVariables(imported, presets.flatMap(listDefinitions)),
+  );
 }
 
 /**
@@ -130,5 +144,11 @@ export function mergeCollections(
     collections[index] = appendItems(target, addition);
     if (isNewCollection || listItems(addition).length > 0) additions.push(addition);
   }
-  return { collections, additions, conflicts };
+  return {
+    collections: collections.map((collection) =>
+      importedCollections.reduce(addUsedVariables, collection),
+    ),
+    additions,
+    conflicts,
+  };
 }
