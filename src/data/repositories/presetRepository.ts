@@ -6,6 +6,7 @@ import {
   listVariableNames,
   MAX_PRESET_BYTE_COUNT,
   MAX_STEP_COUNT,
+  MAX_VARIABLE_VALUE,
   parseNotation,
   type Bonus,
   type CriticalEffect,
@@ -109,7 +110,7 @@ export function decodeVariable(json: unknown): Variable | null {
   if (!isObject(json)) return null;
   const { name, value, isPrompted = false } = json;
   if (!isName(name) || !isBoolean(isPrompted)) return null;
-  if (!isIntegerInRange(value, Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER)) return null;
+  if (!isIntegerInRange(value, -MAX_VARIABLE_VALUE, MAX_VARIABLE_VALUE)) return null;
   return { name, value, ...(isPrompted && { isPrompted }) };
 }
 
