@@ -20,6 +20,14 @@ function createPlatformProject(platform) {
         },
       ],
     },
+    // three is published as an ES module only.
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    },
+    transformIgnorePatterns: require(
+      `jest-expo/${platform}/jest-preset`,
+    ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(three|')),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupComponentTests.ts'],

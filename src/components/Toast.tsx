@@ -8,6 +8,9 @@ import { Button } from './Button';
 import { EnterTransition } from './EnterTransition';
 import { useAnnouncement } from './useAnnouncement';
 
+/** The toast leaves a screen's title and the buttons beside it uncovered. */
+const HEADER_HEIGHT = 62;
+
 interface ToastProps {
   message: string;
   action?: { label: string; run: () => void };
@@ -20,7 +23,7 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
   const { top } = useSafeAreaInsets();
   useAnnouncement(message);
   const themedStyle = {
-    top: top + 6,
+    top: top + HEADER_HEIGHT,
     backgroundColor: colors.textPrimary,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   };

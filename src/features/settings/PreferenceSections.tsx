@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Section,
@@ -8,6 +8,7 @@ import {
   type SegmentOption,
 } from '@/components';
 import { useActions, useSetting, type Settings, type SwitchName } from '@/data';
+import { DiceSetPicker } from '@/features/diceSets';
 
 const THEME_OPTIONS: readonly SegmentOption<Settings['theme']>[] = [
   { value: 'light', label: 'Light' },
@@ -39,8 +40,13 @@ export function PreferenceSections() {
           value={theme}
           onChange={(newTheme) => updateSettings({ theme: newTheme })}
           textVariant="button"
-          style={styles.themeControl}
+          style={styles.wideControl}
         />
+      </Section>
+      <Section title="Dice">
+        <View style={styles.wideControl}>
+          <DiceSetPicker />
+        </View>
       </Section>
       <Section title="Effects">
         <SettingSwitch name="animation" label="Animation" icon="sparkles-outline" />
@@ -79,4 +85,4 @@ export function PreferenceSections() {
   );
 }
 
-const styles = StyleSheet.create({ themeControl: { marginVertical: 4, marginHorizontal: -8 } });
+const styles = StyleSheet.create({ wideControl: { marginVertical: 4, marginHorizontal: -8 } });

@@ -15,16 +15,17 @@ function Repetition({ entry }: { entry: RollEntry }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.repetition, { borderTopColor: colors.border }]}>
-      <View style={styles.repetitionHeader}>
-        <AppText variant="captionStrong" color="textSecondary">
-          {`#${(entry.repetition?.index ?? 0) + 1}`}
-        </AppText>
-        <View style={styles.repetitionOutcome}>
-          <OutcomeText entry={entry} />
-        </View>
+      <View accessible style={styles.repetitionTotal}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+        >{`#${(entry.repetition?.index ?? 0) + 1}`}</AppText>
         <AppText variant="heading">{entry.outcome.total}</AppText>
       </View>
-      <EntryValues entry={entry} />
+      <View style={styles.repetitionValues}>
+        <OutcomeText entry={entry} />
+        <EntryValues entry={entry} />
+      </View>
     </View>
   );
 }
@@ -125,9 +126,15 @@ const styles = StyleSheet.create({
     borderRadius: RADII.medium,
   },
   expansion: { gap: 12, paddingHorizontal: 16, paddingBottom: 12 },
-  repetition: { gap: 4, paddingTop: 8, borderTopWidth: 1 },
-  repetitionHeader: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  repetitionOutcome: { flex: 1 },
+  repetition: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingTop: 12,
+    borderTopWidth: 1,
+  },
+  repetitionTotal: { minWidth: 36 },
+  repetitionValues: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1 },
 });

@@ -1,9 +1,10 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge } from '@/components';
 import { getEffectiveD20Mode, type D20Mode, type RollEntry, type RollRecord } from '@/core';
 import { useCustomDice } from '@/data';
-import { formatRollName, OutcomeText, TEXT_SEPARATOR } from '@/features/results';
+import { formatRollName, GRADE_MARKS, OutcomeText, TEXT_SEPARATOR } from '@/features/results';
 
 import { getRowFigure, listCustomDieNames } from '../logic/rowText';
 
@@ -48,8 +49,15 @@ export function RollSummary({ record, entries, timeText, isExpanded }: RollSumma
         {entries.length === 1 ? (
           <OutcomeText entry={entry} numberOfLines={numberOfLines} />
         ) : (
-          <AppText variant="button" color="accent">
-            {entries.map(({ outcome }) => outcome.total).join(', ')}
+          <AppText color="textSecondary">
+            {entries.map(({ outcome: { total, grade } }, index) => (
+              <Fragment key={index}>
+                {index > 0 && ', '}
+                <AppText variant="button" color={grade ? GRADE_MARKS[grade].color : 'accent'}>
+                  {total}
+                </AppText>
+              </Fragment>
+            ))}
           </AppText>
         )}
         <View style={styles.details}>
