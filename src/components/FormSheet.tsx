@@ -8,7 +8,8 @@ import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;
-  /** Pinned above the Save button. */
+  submitLabel?: string;
+  /** Pinned above the submit button. */
   error: string | null;
   /** Closing a dirty form needs confirmation. */
   isDirty: boolean;
@@ -17,7 +18,15 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-export function FormSheet({ title, error, isDirty, onSubmit, onClose, children }: FormSheetProps) {
+export function FormSheet({
+  title,
+  submitLabel = 'Save',
+  error,
+  isDirty,
+  onSubmit,
+  onClose,
+  children,
+}: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const confirmDiscard = () => {
     // On iOS the keyboard would stay up, over the dialog.
@@ -32,7 +41,12 @@ export function FormSheet({ title, error, isDirty, onSubmit, onClose, children }
         footer={
           <>
             {error ? <ErrorText style={styles.error}>{error}</ErrorText> : null}
-            <Button label="Save" variant="primary" onPress={onSubmit} style={styles.submit} />
+            <Button
+              label={submitLabel}
+              variant="primary"
+              onPress={onSubmit}
+              style={styles.submit}
+            />
           </>
         }
       >

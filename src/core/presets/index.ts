@@ -3,6 +3,5 @@ export * from './collectionEdits';
 export * from './findOutcome';
 export * from './formatOutcome';
 export * from './limits';
-export * from './presetPools';
 export * from './presetValidation';
 export type * from './types';

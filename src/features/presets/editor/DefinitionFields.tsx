@@ -100,7 +100,6 @@ export function DefinitionFields({
         {!showsOutcomes && (
           <UnfoldButton label="Add outcomes" onPress={() => setShowsOutcomes(true)} />
         )}
-        {unfoldButtons}
         {!showsRules && (
           <UnfoldButton
             label="Read the result as"
@@ -110,6 +109,7 @@ export function DefinitionFields({
             }}
           />
         )}
+        {unfoldButtons}
       </View>
     </>
   );
@@ -117,5 +117,5 @@ export function DefinitionFields({
 
 const styles = StyleSheet.create({
   unfoldButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  unfoldButton: { flexGrow: 1, gap: 4, paddingLeft: 8, paddingRight: 12 },
+  unfoldButton: { flexGrow: 1, minWidth: '40%', gap: 4, paddingLeft: 8, paddingRight: 12 },
 });

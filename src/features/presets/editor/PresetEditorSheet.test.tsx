@@ -36,7 +36,7 @@ async function renderEditor(preset: PresetContent & { id?: string } = NEW_PRESET
 }
 
 async function pressControls(...names: (string | RegExp)[]) {
-  for (const name of names) await fireEventAsync.press(screen.getAllByLabelText(name).reverse()[0]);
+  for (const name of names) await fireEventAsync.press(screen.getByLabelText(name));
 }
 
 /** Types into the last field with `label`, which belongs to the topmost sheet. */
@@ -95,7 +95,7 @@ test('keeps variables, gaps and unknown fields through an edit of the steps', as
   const { readPresets } = await renderEditor(preset);
   await pressControls(/^Damage/, 'Per success', 'Double dice');
   await typeText('Formula', 'd8+@dex');
-  await pressControls('Save', 'Colour', 'Teal', 'Save');
+  await pressControls('Done', 'Colour', 'Teal', 'Save');
   const expectedStep = {
     ...damageStep,
     formula: 'd8 + @dex',

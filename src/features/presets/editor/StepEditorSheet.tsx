@@ -47,6 +47,7 @@ export function StepEditorSheet({
   return (
     <FormSheet
       title="Then roll"
+      submitLabel="Done"
       error={draft.error}
       isDirty={draft.isChanged || per !== step.per || onCritical !== step.onCritical}
       onSubmit={handleSubmit}
