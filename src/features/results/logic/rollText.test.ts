@@ -1,4 +1,4 @@
-import { formatBreakdownSegments, type RollEntry } from '@/core';
+import type { RollEntry } from '@/core';
 import { getRuleSet } from '@/core/outcomes/ruleSets';
 import { rollEntries } from '@test/rollEntries';
 import { rollFormula } from '@test/rollFormula';
@@ -53,7 +53,8 @@ describe('fitBreakdown', () => {
   ])('fits %s into %i characters as %s', (formula, maxLength, expectedText) => {
     const [entry] = rollEntries(formula, [1, 2, 1, 2, 1, 2, 1, 2]);
     const segments = fitBreakdown(entry, (text) => text.length <= maxLength);
-    expect(formatBreakdownSegments(segments)).toBe(expectedText);
+    const texts = segments.map(({ text, isStruck }) => (isStruck ? `~~${text}~~` : text));
+    expect(texts.join('')).toBe(expectedText);
   });
 });
 

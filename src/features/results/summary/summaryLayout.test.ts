@@ -1,4 +1,4 @@
-import { formatBreakdownSegments, type RollEntry } from '@/core';
+import type { RollEntry } from '@/core';
 import { getRuleSet } from '@/core/outcomes/ruleSets';
 import { rollEntries } from '@test/rollEntries';
 
@@ -93,7 +93,9 @@ describe('computeBreakdownLayout', () => {
   it('does not count on a line break between a group and its values', () => {
     const entries = rollEntries('1d10', [7]);
     const getText = (width: number) =>
-      formatBreakdownSegments(computeBreakdownLayout(entries, '', { ...box, width }).segments);
+      computeBreakdownLayout(entries, '', { ...box, width })
+        .segments.map(({ text }) => text)
+        .join('');
     expect(getText(60)).toBe('1d10 [7] = 7');
     expect(getText(45)).toBe('7 = 7');
   });
