@@ -106,3 +106,12 @@ test('the focus moves to a control when its own is removed, disabled or hidden',
   await expect(page.getByTestId('roll-button')).toBeVisible();
   await expect(focusedButton).toBeVisible();
 });
+
+test('the first field of a sheet over another sheet takes the focus', async ({ page }) => {
+  await openApp(page);
+  await addDice(page, [20]);
+  await getButton(page, 'Save this roll').click();
+  await getButton(page, 'Then roll').click();
+  const stepSheet = page.getByRole('dialog', { name: 'Then roll' });
+  await expect(stepSheet.getByRole('textbox').first()).toBeFocused();
+});

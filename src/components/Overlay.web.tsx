@@ -1,3 +1,4 @@
+import { useEffect, useId, useState } from 'react';
 import { Modal } from 'react-native';
 
 import type * as native from './Overlay';
@@ -5,9 +6,22 @@ import { useBrowserBack } from './useBrowserBack';
 
 /** The web `Modal` traps focus and handles Escape. */
 function WebOverlay({ label, onClose, children }: native.OverlayProps) {
+  const id = useId();
+  const [isShown, setIsShown] = useState(false);
   useBrowserBack(onClose);
+  // Until `onShow`, the trap of a lower sheet takes the focus back from an `autoFocus` field.
+  useEffect(() => {
+    if (!isShown) return;
+    document.getElementById(id)?.querySelector<HTMLElement>('[data-auto-focus]')?.focus();
+  }, [id, isShown]);
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      id={id}
+      aria-label={label}
+      onShow={() => setIsShown(true)}
+      onRequestClose={onClose}
+    >
       {children}
     </Modal>
   );

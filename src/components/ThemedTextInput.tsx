@@ -53,6 +53,7 @@ export function ThemedTextInput({
       autoFocus={autoFocus && !delaysFocus}
       onFocus={handleFocus}
       {...viewProps}
+      {...(autoFocus && { dataSet: { ...viewProps.dataSet, autoFocus } })}
       {...(isTouchIgnored && { readOnly: true })}
       onTouchStart={handleTouchStart}
       onTouchEnd={() => setIsTouchIgnored(false)}

@@ -5,7 +5,7 @@ import { isMisdirectedTap, type CompletedTap } from './secondTap';
 
 export interface TapGuard {
   /** Props of the control's view. */
-  viewProps: Pick<ViewProps, 'onStartShouldSetResponderCapture'>;
+  viewProps: Pick<ViewProps, 'onStartShouldSetResponderCapture'> & { dataSet?: object };
   /** Whether `event` belongs to a touch that must have no effect. */
   isIgnored: (event: GestureResponderEvent) => boolean;
   /** Records a completed press. Returns false if it must have no effect. */

@@ -41,7 +41,7 @@ addEventListener('pointerup', handlePointerUp, true);
 for (const type of FOLLOWING_EVENT_TYPES) addEventListener(type, handleFollowingEvent, true);
 
 export const useTapGuard = ((controlId = '') => ({
-  viewProps: { dataSet: { controlId } } as object,
+  viewProps: { dataSet: { controlId } },
   isIgnored: () => false,
   acceptPress: () => true,
 })) satisfies typeof native.useTapGuard;
