@@ -24,8 +24,8 @@ export function drawGroup(
   const { count, sides, isFudge, rules = NO_RULES } = group;
   const { reroll, minimum, explode, success } = rules;
   const explosionLimit = getExplosionLimit(rules);
-  const draws: number[] = [];
-  const dice: DieResult[] = [];
+  const draws = new Array<number>(count);
+  const dice = new Array<DieResult>(count);
   let dieCount = 0;
   let die: DieResult | undefined;
   let scoreSum = 0;

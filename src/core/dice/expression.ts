@@ -24,19 +24,20 @@ export function listTerms(expression: Expression): readonly SumTerm[] {
   return expression.kind === 'sum' ? expression.terms : [{ sign: 1, operand: expression }];
 }
 
-/** Returns the top-level terms of the total of `pool`, with a nonzero modifier last. */
-export function listPoolTerms({ groups, modifier, expression }: Pool): SumTerm[] {
-  const terms: SumTerm[] = expression ? listTerms(expression).slice() : [];
-  for (let groupIndex = 0; !expression && groupIndex < groups.length; groupIndex++) {
-    terms.push({ sign: groups[groupIndex].sign ?? 1, operand: { kind: 'group', groupIndex } });
-  }
-  if (modifier !== 0) terms.push(createConstantTerm(modifier));
-  return terms;
+function createGroupTerm({ sign }: PoolGroup, groupIndex: number): SumTerm {
+  return { sign: sign ?? 1, operand: { kind: 'group', groupIndex } };
 }
 
 /** Returns the total of `pool` without its modifier, also when `pool.expression` is absent. */
-export function getPoolExpression(pool: Pool): Expression {
-  return pool.expression ?? { kind: 'sum', terms: listPoolTerms({ ...pool, modifier: 0 }) };
+export function getPoolExpression({ expression, groups }: Pool): Expression {
+  return expression ?? { kind: 'sum', terms: groups.map(createGroupTerm) };
+}
+
+/** Returns the top-level terms of the total of `pool`, with a nonzero modifier last. */
+export function listPoolTerms({ groups, modifier, expression }: Pool): SumTerm[] {
+  const terms = expression ? listTerms(expression).slice() : groups.map(createGroupTerm);
+  if (modifier !== 0) terms.push(createConstantTerm(modifier));
+  return terms;
 }
 
 /** Returns the index of the group that `node` is or labels directly, or -1. */
@@ -47,12 +48,10 @@ export function getLeafGroupIndex(node: Expression): number {
 
 /** Expresses the signs, modifier and D20 mode of `pool` as trees over unsigned groups. */
 export function compilePool(pool: Pool): CompiledPool {
-  const groups: PoolGroup[] = [];
-  for (let groupIndex = 0; groupIndex < pool.groups.length; groupIndex++) {
-    const group = pool.groups[groupIndex];
-    if (group.sign) groups.push({ ...group, sign: undefined });
-    else groups.push(groupIndex === 0 ? applyD20Mode(group, pool.d20Mode) : group);
-  }
+  const groups = pool.groups.map((group, groupIndex) => {
+    if (group.sign) return { ...group, sign: undefined };
+    return groupIndex === 0 ? applyD20Mode(group, pool.d20Mode) : group;
+  });
   return { groups, total: { kind: 'sum', terms: listPoolTerms(pool) }, target: pool.target };
 }
 
@@ -107,14 +106,20 @@ export function containsNode(
   );
 }
 
+/** Calls `visitNode` with `expression` and its descendants, from left to right, parents first. */
+export function visitNodes(expression: Expression, visitNode: (node: Expression) => void): void {
+  visitNode(expression);
+  if (expression.kind === 'group' || expression.kind === 'constant') return;
+  const children = listChildren(expression);
+  for (let index = 0; index < children.length; index++) visitNodes(children[index], visitNode);
+}
+
 /** Returns the indices of the groups in `expression`, from left to right. */
 export function listGroupIndices(expression: Expression): number[] {
   const groupIndices: number[] = [];
-  const visitNode = (node: Expression) => {
+  visitNodes(expression, (node) => {
     if (node.kind === 'group') groupIndices.push(node.groupIndex);
-    else listChildren(node).forEach(visitNode);
-  };
-  visitNode(expression);
+  });
   return groupIndices;
 }
 

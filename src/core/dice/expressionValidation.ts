@@ -1,20 +1,11 @@
 import { isIntegerInRange } from '../numbers';
 import { countCharacters } from '../text';
-import { compilePool, containsNode, getLeafGroupIndex, listChildren } from './expression';
-import { formatFormula } from './formatFormula';
-import {
-  MAX_FACTOR,
-  MAX_FORMULA_LENGTH,
-  MAX_MODIFIER,
-  MAX_NESTING_DEPTH,
-  MAX_TERM_LABEL_LENGTH,
-  MAX_TOTAL,
-} from './limits';
+import { containsNode, getLeafGroupIndex, listChildren } from './expression';
+import { MAX_FACTOR, MAX_TERM_LABEL_LENGTH } from './limits';
 import { createPoolError, type PoolError } from './poolErrors';
 import { hasSelectionRule } from './rules';
 import { findSelectionError } from './ruleValidation';
-import { computeExpressionRange, type ValueRange } from './totalRange';
-import type { Expression, Pool, PoolGroup, SetExpression } from './types';
+import type { Expression, PoolGroup, SetExpression } from './types';
 
 /** A letter of any script, or an emoji. */
 const LABEL_LETTER = /[a-zA-Z\u00c0-\u1fff\u2600-\u27bf\u2b00-\u2dff\u3040-\ufdff\uff21-\uffdc]/;
@@ -81,35 +72,4 @@ export function findTreeError(node: Expression, groups: readonly PoolGroup[]): P
     if (error) return error;
   }
   return findNodeError(node, groups);
-}
-
-/** A record stores the canonical text, so that text must be within the limits of the parser. */
-function findTextLimitError(formula: string): PoolError | null {
-  if (formula.length > MAX_FORMULA_LENGTH) return createPoolError('length-limit');
-  let depth = 0;
-  for (const bracket of formula.match(/\[.*?\]|\((?:adv|dis)\)|[(){}]/g) ?? []) {
-    if (bracket === ')' || bracket === '}') depth--;
-    else if (bracket.length === 1 && ++depth > MAX_NESTING_DEPTH)
-      return createPoolError('depth-limit');
-  }
-  return null;
-}
-
-function exceedsModifierRange({ operand }: { operand: Expression }): boolean {
-  const leaf = operand.kind === 'label' ? operand.operand : operand;
-  return leaf.kind === 'constant' && !isIntegerInRange(leaf.value, 0, MAX_MODIFIER);
-}
-
-/** Checks the limits that span the trees of `pool`. Each group and node must be valid. */
-export function findExpressionLimitError(pool: Pool): PoolError | null {
-  const { groups, total, target } = compilePool(pool);
-  const errors: PoolError[] = [];
-  const checkRange = ({ min, max }: ValueRange, node: Expression) => {
-    if (node.kind === 'sum' && node.terms.some(exceedsModifierRange))
-      errors.push(createPoolError('modifier-range'));
-    if (!(min >= -MAX_TOTAL && max <= MAX_TOTAL)) errors.push(createPoolError('total-range'));
-  };
-  computeExpressionRange(total, groups, checkRange);
-  if (target) computeExpressionRange(target.expression, groups, checkRange);
-  return errors.length > 0 ? errors[0] : findTextLimitError(formatFormula(pool));
 }

@@ -62,7 +62,6 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
 }
 
 class BreakdownWriter implements ExpressionWriter {
-  readonly segments: BreakdownSegment[] = [];
   isTarget = false;
   private isStruck = false;
   private labelIndex: number | null = null;
@@ -70,10 +69,11 @@ class BreakdownWriter implements ExpressionWriter {
   constructor(
     private readonly result: RollResult,
     private readonly formatTerm: BreakdownOptions['formatTerm'],
+    private readonly onSegment: (segment: BreakdownSegment) => void,
   ) {}
 
   writeSegment(kind: BreakdownSegment['kind'], text: string, isStruck = this.isStruck): void {
-    this.segments.push({
+    this.onSegment({
       kind,
       text,
       isStruck,
@@ -112,10 +112,11 @@ class BreakdownWriter implements ExpressionWriter {
   }
 
   private writeDice({ dice, group }: GroupResult): void {
+    const { isFudge } = group;
     let run = '';
     for (let index = 0; index < dice.length; index++) {
       const die = dice[index];
-      const faces = formatDieFaces(die, group);
+      const faces = isFudge || die.faces ? formatDieFaces(die, group) : `${die.value}`;
       const text = die.isExtra ? '!' + faces : faces;
       if (index > 0) run += ', ';
       if (die.status === 'counted') {
@@ -130,14 +131,14 @@ class BreakdownWriter implements ExpressionWriter {
   }
 }
 
-/** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
-export function buildBreakdownSegments(
+function writeBreakdown(
   result: RollResult,
-  options?: BreakdownOptions,
-): BreakdownSegment[] {
+  options: BreakdownOptions | undefined,
+  onSegment: (segment: BreakdownSegment) => void,
+): void {
   const { pool, total } = result;
   const adjustedTotal = options?.adjustedTotal ?? total;
-  const writer = new BreakdownWriter(result, options?.formatTerm);
+  const writer = new BreakdownWriter(result, options?.formatTerm, onSegment);
   writeTerms(listPoolTerms(pool), writer);
   writer.writeText(D20_MODE_SUFFIXES[pool.d20Mode] + ' = ');
   if (adjustedTotal !== total) {
@@ -156,23 +157,26 @@ export function buildBreakdownSegments(
     }
     writer.writeSegment('total', `${result.targetTotal}`);
   }
-  return writer.segments;
 }
 
-/** Joins `segments`, with STRIKETHROUGH_DELIMITER around each run of struck ones. */
-export function formatBreakdownSegments(segments: readonly BreakdownSegment[]): string {
-  let text = '';
-  let isStruck = false;
-  for (let index = 0; index < segments.length; index++) {
-    const segment = segments[index];
-    if (segment.isStruck !== isStruck) text += STRIKETHROUGH_DELIMITER;
-    text += segment.text;
-    isStruck = segment.isStruck;
-  }
-  return isStruck ? text + STRIKETHROUGH_DELIMITER : text;
+/** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
+export function buildBreakdownSegments(
+  result: RollResult,
+  options?: BreakdownOptions,
+): BreakdownSegment[] {
+  const segments: BreakdownSegment[] = [];
+  writeBreakdown(result, options, (segment) => segments.push(segment));
+  return segments;
 }
 
 /** Returns every value: `2d6 [3, 5] + 1d8 [7] + 2 = 17`. An extra die has the prefix `!`. */
 export function formatBreakdown(result: RollResult, options?: BreakdownOptions): string {
-  return formatBreakdownSegments(buildBreakdownSegments(result, options));
+  let text = '';
+  let wasStruck = false;
+  // The last segment is a total, which is never struck, so every struck run is closed.
+  writeBreakdown(result, options, (segment) => {
+    text += segment.isStruck === wasStruck ? segment.text : STRIKETHROUGH_DELIMITER + segment.text;
+    wasStruck = segment.isStruck;
+  });
+  return text;
 }

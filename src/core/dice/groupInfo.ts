@@ -1,5 +1,5 @@
 /** What the expression trees say about each group and label. */
-import { listChildren } from './expression';
+import { listChildren, visitNodes } from './expression';
 import type { Expression, Pool } from './types';
 
 export interface GroupInfo {
@@ -13,18 +13,19 @@ export interface GroupInfo {
 
 /** Labels match without regard to letter case. */
 export function isSameLabel(left: string | null, right: string | null): boolean {
-  return left === right || left?.toLowerCase() === right?.toLowerCase();
+  if (left === right) return true;
+  return left?.length === right?.length && left?.toLowerCase() === right?.toLowerCase();
 }
 
 /** Returns the first spelling of each distinct label, from left to right, the target's included. */
 export function listLabels({ expression, target }: Pool): string[] {
   const labels: string[] = [];
-  const visitNode = (node: Expression) => {
-    if (node.kind !== 'label') listChildren(node).forEach(visitNode);
-    else if (!labels.some((label) => isSameLabel(label, node.label))) labels.push(node.label);
+  const collectLabel = (node: Expression) => {
+    if (node.kind === 'label' && !labels.some((label) => isSameLabel(label, node.label)))
+      labels.push(node.label);
   };
-  if (expression) visitNode(expression);
-  if (target) visitNode(target.expression);
+  if (expression) visitNodes(expression, collectLabel);
+  if (target) visitNodes(target.expression, collectLabel);
   return labels;
 }
 

@@ -49,14 +49,20 @@ function collectGroups(
       }));
       return { kind: 'sum', terms };
     }
-    case 'scale':
+    case 'scale': {
+      const operand = collectGroups(node.operand, sign, input, output);
+      return { kind: 'scale', operand, operator: node.operator, factor: node.factor };
+    }
     case 'label':
-      return { ...node, operand: collectGroups(node.operand, sign, input, output) };
-    default:
       return {
-        ...node,
-        members: node.members.map((member) => collectGroups(member, sign, input, output)),
+        kind: 'label',
+        label: node.label,
+        operand: collectGroups(node.operand, sign, input, output),
       };
+    default: {
+      const members = node.members.map((member) => collectGroups(member, sign, input, output));
+      return { kind: node.kind, members, selection: node.selection };
+    }
   }
 }
 

@@ -1,5 +1,6 @@
 import { isIntegerInRange } from '../numbers';
-import { findExpressionLimitError, findTreeError } from './expressionValidation';
+import { findExpressionLimitError } from './expressionLimits';
+import { findTreeError } from './expressionValidation';
 import {
   MAX_DIE_COUNT,
   MAX_GROUP_COUNT,
@@ -35,7 +36,9 @@ export function findAggregateError(pool: Pool): PoolError | null {
     return createPoolError('modifier-range');
   }
   if (d20Mode !== 'normal' && !supportsD20Mode(pool)) return createPoolError('d20-mode');
-  return (pool.expression ?? pool.target) ? findExpressionLimitError(pool) : null;
+  // Among plain sums, only a full pool of groups with rules can exceed the length limit.
+  const isLongSum = groups.length === MAX_GROUP_COUNT && groups.every((group) => group.rules);
+  return pool.expression || pool.target || isLongSum ? findExpressionLimitError(pool) : null;
 }
 
 /** The validator for every source of pools. Returns null for a valid pool, empty or not. */

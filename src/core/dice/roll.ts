@@ -20,22 +20,26 @@ interface Evaluation {
   droppedMembers: Expression[];
 }
 
-function listCountedDice(groups: readonly GroupResult[]): DieResult[] {
-  const countedDice: DieResult[] = [];
-  for (const { dice } of groups) {
-    for (const die of dice) if (die.status === 'counted') countedDice.push(die);
-  }
-  return countedDice;
-}
-
 /** Drops the dice of `groups` that `selection` discards, or all of them without a `selection`. */
 function dropDice(groups: readonly GroupResult[], selection?: Selection): void {
-  const countedDice = listCountedDice(groups);
-  for (const die of selection ? listDroppedItems(countedDice, selection) : countedDice) {
-    die.status = 'dropped';
-    die.score = 0;
+  const countedDice: DieResult[] = [];
+  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
+    const { dice } = groups[groupIndex];
+    for (let index = 0; index < dice.length; index++) {
+      if (dice[index].status === 'counted') countedDice.push(dice[index]);
+    }
   }
-  for (const group of groups) group.subtotal = group.dice.reduce((sum, die) => sum + die.score, 0);
+  const droppedDice = selection ? listDroppedItems(countedDice, selection) : countedDice;
+  for (let index = 0; index < droppedDice.length; index++) {
+    droppedDice[index].status = 'dropped';
+    droppedDice[index].score = 0;
+  }
+  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
+    const { dice } = groups[groupIndex];
+    let subtotal = 0;
+    for (let index = 0; index < dice.length; index++) subtotal += dice[index].score;
+    groups[groupIndex].subtotal = subtotal;
+  }
 }
 
 /** Applies the selection of `set`, whose members are already evaluated to `values`. */
@@ -106,12 +110,12 @@ function computeValue(
 /** Evaluates one repetition of a valid pool on the draws from `provideDraw`. */
 export function evaluatePool(pool: Pool, provideDraw: DrawProvider): RollResult {
   const { groups: compiledGroups, total, target } = compilePool(pool);
-  const groups: GroupResult[] = [];
+  const groups = new Array<GroupResult>(compiledGroups.length);
   for (let groupIndex = 0; groupIndex < compiledGroups.length; groupIndex++) {
     const { rules } = compiledGroups[groupIndex];
     const group = drawGroup(compiledGroups[groupIndex], groupIndex, provideDraw);
     if (rules && hasSelectionRule(rules)) dropDice([group], rules);
-    groups.push(group);
+    groups[groupIndex] = group;
   }
 
   const result: RollResult & Evaluation = {

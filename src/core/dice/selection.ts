@@ -9,22 +9,42 @@ export const NO_SELECTION: Selection = {
   dropLowest: undefined,
 };
 
-/** Returns the `items` that `selection` discards. On a tie, the earlier item is the lower. */
+/**
+ * Returns the dice or members of a valid pool that `selection` discards. On a tie, the earlier item
+ * is the lower.
+ */
 export function listDroppedItems<Item extends { value: number }>(
   items: readonly Item[],
   selection: Selection,
 ): Item[] {
-  const { lowest, highest } = getDropCounts(items.length, selection);
-  const sortedItems = items.slice().sort((left, right) => left.value - right.value);
-  sortedItems.splice(lowest, items.length - lowest - highest);
-  return sortedItems;
+  const itemCount = items.length;
+  const { lowest, highest } = getDropCounts(itemCount, selection);
+  // A key encodes (value, index), because a typed array sorts without a comparator callback.
+  const sortKeys = new Uint32Array(itemCount);
+  let minValue = 0;
+  for (let index = 0; index < itemCount; index++) {
+    if (items[index].value < minValue) minValue = items[index].value;
+  }
+  for (let index = 0; index < itemCount; index++) {
+    sortKeys[index] = (items[index].value - minValue) * itemCount + index;
+  }
+  sortKeys.sort();
+
+  const droppedItems: Item[] = [];
+  for (let rank = 0; rank < itemCount; rank++) {
+    if (rank < lowest || rank >= itemCount - highest)
+      droppedItems.push(items[sortKeys[rank] % itemCount]);
+  }
+  return droppedItems;
 }
 
 /** Returns the sum of the `values` that `selection` keeps. */
 export function sumKeptValues(values: readonly number[], selection: Selection): number {
-  const items = values.map((value) => ({ value }));
-  for (const item of listDroppedItems(items, selection)) item.value = 0;
-  return items.reduce((sum, item) => sum + item.value, 0);
+  const { lowest, highest } = getDropCounts(values.length, selection);
+  const sortedValues = new Float64Array(values).sort();
+  let sum = 0;
+  for (let rank = lowest; rank < values.length - highest; rank++) sum += sortedValues[rank];
+  return sum;
 }
 
 /** Lowers or unsets the rules that `count` items cannot satisfy. */

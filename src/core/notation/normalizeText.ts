@@ -44,7 +44,7 @@ function normalizePart(part: string): string {
 
 /** Outside labels, ASCII letters become lower case and the only whitespace is U+0020. */
 export function normalizeText(source: string): string {
-  return source.replace(NON_CANONICAL_PARTS, normalizePart);
+  return /[^ -@[-~]/.test(source) ? source.replace(NON_CANONICAL_PARTS, normalizePart) : source;
 }
 
 /** Converts a `range` of `normalizeText(source)` to the corresponding range of `source`. */

@@ -102,6 +102,12 @@ it('parses the longest canonical formula', () => {
   expect(parsePool(formatFormula(pool))).toEqual(pool);
 });
 
+it('refuses text whose canonical form would be too long for its record', () => {
+  const text = '-12d1000<=99999ds<=99999f<=99999ro<=99999min499!!>=999dh10dl1'.repeat(8) + '-999';
+  expect(text.length).toBeLessThanOrEqual(500);
+  expect(parseError(text).code).toBe('length-limit');
+});
+
 describe('refused text', () => {
   it.each<[text: string, markedText: string, suggestions: string[]]>([
     ['3d6<3', '<3', ['3d6<=3', '3d6<=2']],

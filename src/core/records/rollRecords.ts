@@ -51,11 +51,20 @@ export function getRecordDraws(record: RollRecord, groupIndex: number): readonly
   return (groupIndex === 0 ? record.d20Pair : null) ?? draws ?? values;
 }
 
+/** A history repeats few formulas, and every record is replayed at start-up. */
+const poolsByFormula = new Map<string, Pool>();
+
 /** Returns the pool that produced `record`. Throws if its `formula` does not parse. */
 export function getRecordPool({ formula, repetition }: RollRecord): Pool {
-  const parsed = parseNotation(formula);
-  if (!parsed.ok) throw new RangeError(`record.formula does not parse: ${parsed.error.code}`);
-  return repetition ? { ...parsed.pool, repeatCount: repetition.count } : parsed.pool;
+  let pool = poolsByFormula.get(formula);
+  if (!pool) {
+    const parsed = parseNotation(formula);
+    if (!parsed.ok) throw new RangeError(`record.formula does not parse: ${parsed.error.code}`);
+    if (poolsByFormula.size === MAX_HISTORY_LENGTH) poolsByFormula.clear();
+    pool = parsed.pool;
+    poolsByFormula.set(formula, pool);
+  }
+  return repetition ? { ...pool, repeatCount: repetition.count } : pool;
 }
 
 /** Evaluates the stored draws again. Throws if the pool needs more draws than `record` holds. */

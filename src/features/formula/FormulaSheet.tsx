@@ -65,7 +65,9 @@ export function FormulaSheet({
     <>
       {isLandscapePhone && (
         <View style={styles.strip}>
-          <DraftStrip draft={draft} recentFormulas={recentFormulas} showsKeys />
+          {!draft.isChoiceRevealed && (
+            <DraftStrip draft={draft} recentFormulas={recentFormulas} showsKeys />
+          )}
         </View>
       )}
       <IconButton

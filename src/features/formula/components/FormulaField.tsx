@@ -98,6 +98,7 @@ export function FormulaField({
           styles.input,
           Platform.OS === 'web' && WEB_AUTO_HEIGHT_STYLE,
           text !== '' && styles.filledInput,
+          isCompact && text.length > MAX_LARGE_TEXT_LENGTH && styles.longInput,
           { maxHeight, backgroundColor: colors.background, borderColor, outlineColor: borderColor },
         ]}
       />
@@ -119,6 +120,8 @@ export function FormulaField({
 }
 
 const TOGGLE_WIDTH = 52;
+/** About two lines on a narrow phone. A smaller font then fits three in the same height. */
+const MAX_LARGE_TEXT_LENGTH = 36;
 const LINE_HEIGHT = 24;
 const VERTICAL_PADDING = 9;
 /** Matches the web focus ring, which each keypad press removes and restores. */
@@ -139,6 +142,7 @@ const styles = StyleSheet.create({
     lineHeight: LINE_HEIGHT,
   },
   filledInput: { fontFamily: FONT_FAMILIES.bold },
+  longInput: { fontSize: 16, lineHeight: 19, paddingTop: 4, paddingBottom: 4 },
   toggle: {
     position: 'absolute',
     top: 0,

@@ -165,7 +165,9 @@ export function Keypad({ layout, onEdit }: KeypadProps) {
             <AppText variant="button" color="accent" maxFontSizeMultiplier={1}>
               {showsRules ? 'Numbers' : 'Rules'}
             </AppText>
-            {!showsRules && <Icon name="chevron-forward" size={14} color="accent" />}
+            {!showsRules && layout === 'portrait' && (
+              <Icon name="chevron-forward" size={14} color="accent" />
+            )}
           </Touchable>
         </KeyCell>
       );

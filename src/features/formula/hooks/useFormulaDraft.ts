@@ -1,12 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import {
-  formatNotation,
-  parseNotation,
-  parseTerms,
-  type Pool,
-  type Variable,
-} from '@/core';
+import { formatNotation, parseNotation, parseTerms, type Pool, type Variable } from '@/core';
 import { useCustomDice } from '@/data';
 
 import { createTextState, type TextSelection, type TextState } from '../logic/textState';
