@@ -7,10 +7,17 @@ import { expectNoAxeViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 const KEY_NAMES_BY_FORMULA = {
-  '6x 4d6kh3': ['4', 'd6', 'Keep highest', '3', ...Array<string>(5).fill('Increase repeat')],
-  '2d20kh1 + 1d4 + 5': ['2', 'd20', 'Keep highest', 'd4', 'Plus', '5'],
-  '40d6>=4': ['4', '0', 'd6', 'At least', '4'],
-  '4dF + 2': ['4', 'dF', 'Plus', '2'],
+  '6x 4d6kh3': [
+    '4',
+    'd6',
+    'Rules',
+    'Keep highest kh',
+    '3',
+    ...Array<string>(5).fill('Increase repeat'),
+  ],
+  '2d20kh1 + 1d4 + 5': ['2', 'd20', 'Rules', 'Keep highest kh', 'd4', 'Plus', '5'],
+  '40d6>=4': ['4', '0', 'd6', 'Rules', 'At least >=', '4'],
+  '(4dF + 2) * 5': ['4', 'dF', '2', 'Close parenthesis', 'Multiply', '5'],
 };
 
 async function openFormulaSheet(page: Page) {
@@ -70,12 +77,31 @@ test('corrects an ambiguous formula without moving the keypad', async ({ page })
   await getButton(sheet, '1').click();
   await expect(input).toHaveValue('13d6>=5 + 1');
 
-  await getButton(sheet, 'Use the keyboard').click();
+  await getButton(sheet, 'ABC, use the keyboard').click();
   await expect(input).toHaveAttribute('inputmode', 'text');
   await page.keyboard.type('0');
   await page.keyboard.press('Escape');
   await openFormulaSheet(page);
   await expect(input).toHaveValue('13d6>=5 + 10');
+});
+
+test('wraps a long formula above a still keypad, and asks which reading is meant', async ({
+  page,
+}) => {
+  const { input, sheet } = await openFormulaSheet(page);
+  const rulesKey = getButton(sheet, 'Rules');
+  await rulesKey.click({ trial: true });
+  const keyBounds = await rulesKey.boundingBox();
+  await input.fill('(1d8 + 4)[slashing] + 2d6[fire] / 2 + {1d8, 1d6}kh1');
+  expect(await input.evaluate((field) => field.clientHeight)).toBeGreaterThan(60);
+  expect(await rulesKey.boundingBox()).toEqual(keyBounds);
+
+  await input.fill('3d6<=12');
+  await input.press('Enter');
+  await expect(sheet.getByRole('alert')).toHaveText('Which one do you mean?');
+  await getButton(sheet, /needing at most 12/).click();
+  await expectLastRoll(page, '3d6 vs <=12');
+  expect(await readStoredRecords(page)).toHaveLength(1);
 });
 
 test('builds a rule in the group sheet and keeps it on Escape', async ({ page }) => {

@@ -121,22 +121,17 @@ export function writeExpression(
   }
 }
 
-type GroupFormatter = (group: PoolGroup, groupIndex: number) => string;
-
 class FormulaWriter implements ExpressionWriter {
   text = '';
 
-  constructor(
-    private readonly groups: readonly PoolGroup[],
-    private readonly formatTerm: GroupFormatter,
-  ) {}
+  constructor(private readonly groups: readonly PoolGroup[]) {}
 
   writeText(text: string): void {
     this.text += text;
   }
 
   writeGroup(groupIndex: number): void {
-    this.text += this.formatTerm(this.groups[groupIndex], groupIndex);
+    this.text += formatGroup(this.groups[groupIndex]);
   }
 
   writeLabel(label: string, writeLabelled: () => void): void {
@@ -149,26 +144,16 @@ class FormulaWriter implements ExpressionWriter {
   }
 }
 
-/** Returns the canonical text of a tree whose leaves index `groups`. */
-export function formatExpression(expression: Expression, groups: readonly PoolGroup[]): string {
-  const writer = new FormulaWriter(groups, formatGroup);
-  writeExpression(expression, writer);
-  return writer.text;
-}
-
-/** Returns the total of `pool`, without its repeat count, D20 mode and target. */
-export function formatSum(pool: Pool, formatTerm: GroupFormatter = formatGroup): string {
-  const writer = new FormulaWriter(pool.groups, formatTerm);
-  writeTerms(listPoolTerms(pool), writer);
-  return writer.text;
-}
-
 /** Returns the canonical text of a non-empty pool. */
 export function formatFormula(pool: Pool): string {
   const { groups, repeatCount = 1, d20Mode, target } = pool;
-  const prefix = repeatCount > 1 ? `${repeatCount}x ` : '';
-  const suffix = target
-    ? TARGET_PREFIXES[target.comparison] + formatExpression(target.expression, groups)
-    : '';
-  return prefix + formatSum(pool) + D20_MODE_SUFFIXES[d20Mode] + suffix;
+  const writer = new FormulaWriter(groups);
+  if (repeatCount > 1) writer.writeText(`${repeatCount}x `);
+  writeTerms(listPoolTerms(pool), writer);
+  writer.writeText(D20_MODE_SUFFIXES[d20Mode]);
+  if (target) {
+    writer.writeText(TARGET_PREFIXES[target.comparison]);
+    writeExpression(target.expression, writer);
+  }
+  return writer.text;
 }

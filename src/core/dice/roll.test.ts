@@ -60,8 +60,26 @@ describe('rollPool', () => {
     ['2d6!!', [6, 4, 5], '2d6!! [6+4, 5] = 15'],
     ['3dF', [1, 2, 3], '3dF [-1, 0, +1] = 0'],
     ['3d10>=8f=1', [8, 1, 9], '3d10>=8f=1 [8, 1, 9] = 1 success'],
+    ['(1d8 + 4)[cold] / 2', [5], '(1d8 [5] + 4) cold / 2 = 4'],
+    ['{1d6 + 1, 1d8}kh1', [3, 4], '{~~1d6 [3] + 1~~, 1d8 [4]}kh1 = 4'],
+    ['{2dF + 1d4}kl2', [1, 3, 1], '{2dF [-1, +1] + 1d4 [~~1~~]}kl2 = 0'],
+    ['1d100 vs <=60', [45], '1d100 [45] = 45 vs <=60'],
+    ['1d20 adv vs 1d20 + 1', [9, 3, 14], '1d20 [9, ~~3~~] (adv) = 9 vs 1d20 [14] + 1 = 15'],
   ])('breaks %s with %j down as %s', (formula, values, expectedBreakdown) => {
     expect(formatBreakdown(rollFormula(formula, values))).toBe(expectedBreakdown);
+  });
+
+  it('counts a dropped member as 0 in its subtotal, and lists the labels of the target', () => {
+    const result = rollFormula(
+      '{1d8[trait], 1d6[wild]}kh1 * 2 - 1d4[Wild] vs 1d10[foe]',
+      [2, 5, 3, 9],
+    );
+    expect(result).toMatchObject({ total: 7, targetTotal: 9, margin: -2 });
+    expect(result.subtotals).toEqual([
+      { label: 'trait', total: 0 },
+      { label: 'wild', total: 7 },
+      { label: 'foe', total: 9 },
+    ]);
   });
 
   it('always returns the total that its breakdown shows', () => {
@@ -84,6 +102,16 @@ describe('rerollSelectedDice', () => {
     const result = rerollSelectedDice(previous, [{ groupIndex: 0, dieIndex: 0 }], random);
     expect(formatBreakdown(result)).toBe('3d6kh2 [6, ~~3~~, 5] + 1d4 [2] = 13');
     expect(result.groups.map((group) => group.heldIndices)).toEqual([[1, 2], [0]]);
+  });
+
+  it('selects among the members of a set again and keeps the dice of the target', () => {
+    const previous = rollFormula('{1d6, 1d8}kh1 * 2 vs 1d10', [1, 4, 9]);
+    const result = rerollSelectedDice(
+      previous,
+      [{ groupIndex: 0, dieIndex: 0 }],
+      new ScriptedRandomSource([6]),
+    );
+    expect(result).toMatchObject({ total: 12, margin: 3 });
   });
 
   it.each(['2d6!', '2d6ro=1', '2x 2d6'])('is not supported for %s', (formula) => {

@@ -25,7 +25,8 @@ function listSuccessRewrites(
   const maxValue = getMaxDieValue(sides, rules);
   const isAlwaysMet = countMatchingValues(success, maxValue) === maxValue;
   const range = node.ruleNodes.find(({ name }) => name === 'success')?.range;
-  if (!range || (count > 1 && !isAlwaysMet)) return [];
+  const countedDieCount = rules.keepHighest ?? rules.keepLowest ?? count;
+  if (!range || (countedDieCount > 1 && !isAlwaysMet)) return [];
 
   const groups = listTotalGroups(pool);
   if (success.operator === '=') {

@@ -1,6 +1,7 @@
-import { formatFormula, parseNotation, rollPool } from '@/core';
+import { formatBreakdown, formatFormula, parseNotation, rollPool } from '@/core';
 import expressionCases from '@test/fixtures/expressions.json';
 import notationCases from '@test/fixtures/notation.json';
+import version1Rolls from '@test/fixtures/version1Rolls.json';
 import { parsePool } from '@test/parsePool';
 import { ScriptedRandomSource } from '@test/randomSources';
 
@@ -53,3 +54,13 @@ it.each(cases.filter(({ expectsError }) => expectsError))(
     expect(result.ok).toBe(false);
   },
 );
+
+// The fixture holds random pools as the version-1 app formatted and rolled them.
+it('leaves the text and the totals of version-1 pools unchanged', () => {
+  for (const { formula, values, breakdown } of version1Rolls) {
+    const pool = parsePool(formula);
+    expect(formatFormula(pool)).toBe(formula);
+    expect(pool).not.toHaveProperty('expression');
+    expect(formatBreakdown(rollPool(pool, new ScriptedRandomSource(values)))).toBe(breakdown);
+  }
+});

@@ -82,10 +82,12 @@ function describeMissingOperator({ part, before, after }: TextMatch): [string, .
   if (/^0+$/.test(part))
     return [`There is a space or a missing sign before “${part}”.`, ...joinedTexts];
   if (/^ *\d+ *$/.test(before.replace(CHAT_COMMAND, '')) && /[d(]/.test(part)) {
+    const count = Number(before.replace(/\D/g, ''));
+    // Repeating or multiplying by 1 would discard the number.
+    const multiples = count > 1 ? [`${before}x ${rest}`, `${before}*${rest}`] : [];
     return [
-      `Put x, * or + after “${before.replace(/\D/g, '')}”.`,
-      `${before}x ${rest}`,
-      `${before}*${rest}`,
+      'Put x, * or + after the first number.',
+      ...multiples,
       ...joinedTexts,
       `${before}+${rest}`,
     ];
@@ -98,6 +100,10 @@ const TOKEN_CORRECTIONS: readonly Correction[] = [
   createSpellingCorrection(
     /(?:keep|drop) +(?:the +)?(?:\d+ +)?(?:high(?:est|er)?|low(?:est|er)?|best|worst)(?: +\d+(?! *d|\d))?/y,
     (part, digits) => `${part[0]}${/high|best/.test(part) ? 'h' : 'l'}${digits || 1}`,
+  ),
+  createSpellingCorrection(
+    /(?:keep|drop) +\d+/y,
+    (part, digits) => `${part[0] === 'k' ? 'kh' : 'dl'}${digits}`,
   ),
   createSpellingCorrection(/(?:t|cs *>=) *\d+/y, (_, digits) => `>=${digits}`),
   createSpellingCorrection(/mi\d+/y, (_, digits) => `min${digits}`),
@@ -119,7 +125,7 @@ const TOKEN_CORRECTIONS: readonly Correction[] = [
     ],
   },
   {
-    pattern: /\.\d+/y,
+    pattern: /\.\d+|,\d+(?![\dd])/y,
     code: 'unsupported',
     describe: () => ["Decimals aren't supported. Use whole numbers, as in * 3 / 2."],
   },
@@ -137,6 +143,14 @@ const TOKEN_CORRECTIONS: readonly Correction[] = [
     pattern: /\[[^\]]*\]?/y,
     code: 'malformed',
     describe: () => ['A name goes once, right after its dice, as in 2d6[fire].'],
+  },
+  {
+    pattern: /(?:max|min) *\([^()]*\)/y,
+    code: 'unsupported',
+    describe: ({ part, before, after }) => [
+      'To take the highest or lowest of several rolls, use braces, as in {1d8, 1d6}kh1.',
+      `${before}{${part.slice(part.indexOf('(') + 1, -1)}}${part.startsWith('max') ? 'kh' : 'kl'}1 ${after}`,
+    ],
   },
   {
     pattern: /(?:ceil|round)(?= *\()/y,
@@ -206,11 +220,10 @@ function createUnexpectedTokenError(
   }
   const part = lexer.getText(lexer);
   const subject = part.length > MAX_QUOTED_LENGTH ? 'This part' : `“${part}”`;
-  return new ParseError(
-    'malformed',
-    `${subject} isn't understood here.`,
-    getPeekedRange(lexer, part),
-  );
+  const range = getPeekedRange(lexer, part);
+  // A word may be the name of a variable without its `@`.
+  const rewrites = /^[a-z]/.test(part) ? lexer.createRewrites(range, [`@${part}`]) : [];
+  return new ParseError('malformed', `${subject} isn't understood here.`, range, rewrites);
 }
 
 /** Describes the absence of a term after the operator or bracket at `startIndex`. */

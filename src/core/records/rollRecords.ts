@@ -1,6 +1,5 @@
 import { formatFormula } from '../dice/formatFormula';
-import { MAX_DIE_COUNT, MAX_HISTORY_LENGTH } from '../dice/limits';
-import { countDice } from '../dice/pool';
+import { MAX_HISTORY_LENGTH } from '../dice/limits';
 import { evaluatePool } from '../dice/roll';
 import type { GroupResult, Pool, RollResult } from '../dice/types';
 import { parseNotation } from '../notation';
@@ -95,8 +94,7 @@ export function isRecordReplayable(record: RollRecord): boolean {
           draws.length === getRecordDraws(record, index).length,
       );
     const matchesPool = pool.modifier === record.modifier && pool.d20Mode === record.d20Mode;
-    const isWithinDiceLimit = countDice(pool) * (pool.repeatCount ?? 1) <= MAX_DIE_COUNT;
-    return total === record.total && matchesGroups && matchesPool && isWithinDiceLimit;
+    return total === record.total && matchesGroups && matchesPool;
   } catch (error) {
     if (error instanceof RangeError) return false;
     throw error;

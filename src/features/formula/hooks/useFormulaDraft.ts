@@ -1,6 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { formatNotation, parseNotation, parseTerms, type Pool, type Variable } from '@/core';
+import {
+  formatNotation,
+  getVariableValues,
+  parseNotation,
+  parseTerms,
+  type Pool,
+  type Variable,
+} from '@/core';
 import { useCustomDice } from '@/data';
 
 import { createTextState, type TextSelection, type TextState } from '../logic/textState';
@@ -53,7 +60,7 @@ export function useFormulaDraft(
   const { text, isTyped = false, isRevealed = false } = state;
   const parseText = (formula: string) =>
     (isAddend ? parseTerms : parseNotation)(formula, {
-      variables: Object.fromEntries(variables?.map(({ name, value }) => [name, value]) ?? []),
+      variables: getVariableValues({ variables }),
       customSides: customDice.map(({ sides }) => sides),
     });
   const result = parseText(text);
