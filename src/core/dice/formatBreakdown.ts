@@ -88,7 +88,10 @@ class BreakdownWriter implements ExpressionWriter {
 
   writeGroup(groupIndex: number): void {
     const groupResult = this.result.groups[groupIndex];
-    if (this.formatTerm) return this.writeSegment('group', this.formatTerm(groupResult));
+    if (this.formatTerm) {
+      this.writeSegment('group', this.formatTerm(groupResult));
+      return;
+    }
     this.writeSegment('group', formatGroup(groupResult.group) + ' [');
     this.writeDice(groupResult);
     this.writeSegment('text', ']');

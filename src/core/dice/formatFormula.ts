@@ -93,22 +93,25 @@ export function writeExpression(
 ): void {
   switch (node.kind) {
     case 'group':
-      return writer.writeGroup(node.groupIndex);
+      writer.writeGroup(node.groupIndex);
+      break;
     case 'constant':
-      return writer.writeText(`${node.value}`);
+      writer.writeText(`${node.value}`);
+      break;
     case 'sum':
-      return writeTerms(node.terms, writer);
+      writeTerms(node.terms, writer);
+      break;
     case 'scale':
       writeOperand(node.operand, node.operand.kind === 'sum', writer);
-      return writer.writeText(` ${node.operator} ${node.factor}`);
+      writer.writeText(` ${node.operator} ${node.factor}`);
+      break;
     case 'label': {
       const { kind } = node.operand;
       // Without parentheses, the label of a constant would extend to the group before it.
       const needsParentheses =
         kind === 'sum' || kind === 'scale' || (kind === 'constant' && followsGroup);
-      return writer.writeLabel(node.label, () =>
-        writeOperand(node.operand, needsParentheses, writer),
-      );
+      writer.writeLabel(node.label, () => writeOperand(node.operand, needsParentheses, writer));
+      break;
     }
     default: {
       const separator = node.kind === 'diceSet' ? ' + ' : ', ';
@@ -116,7 +119,8 @@ export function writeExpression(
         writer.writeText(index === 0 ? '{' : separator);
         writer.writeMember(node.members[index]);
       }
-      return writer.writeText(`}${formatSelection(node.selection)}`);
+      writer.writeText(`}${formatSelection(node.selection)}`);
+      break;
     }
   }
 }

@@ -50,7 +50,10 @@ function applySetSelection(
 ): void {
   const listGroups = (node: Expression) =>
     listGroupIndices(node).map((groupIndex) => evaluation.groups[groupIndex]);
-  if (set.kind === 'diceSet') return dropDice(listGroups(set), set.selection);
+  if (set.kind === 'diceSet') {
+    dropDice(listGroups(set), set.selection);
+    return;
+  }
   const items = set.members.map((member, index) => ({ member, value: values[index] }));
   for (const { member } of listDroppedItems(items, set.selection)) {
     evaluation.droppedMembers.push(member);

@@ -211,14 +211,18 @@ function parseLabelledConstant(
   return parseLabel(state, sum.buildSum());
 }
 
+function isSign(token: string): boolean {
+  return token === '+' || token === '-';
+}
+
 export function parseSum(state: ParserState): ParsedTerm {
   const { lexer } = state;
   let operand = parseProduct(state);
-  if (lexer.token !== '+' && lexer.token !== '-') return operand;
+  if (!isSign(lexer.token)) return operand;
 
   const sum = new SumBuilder(state.groups);
   let sign: SumTerm['sign'] = 1;
-  while (lexer.token === '+' || lexer.token === '-') {
+  while (isSign(lexer.token)) {
     const { token, startIndex } = lexer;
     const isNegated = lexer.advance() === '-';
     if (isNegated) lexer.advance();

@@ -49,10 +49,10 @@ export function useGroupDraft(basePool: Pool, groupIndex: number, onChange: (poo
     );
     const errors = pools.map(findPoolError);
     const index = errors.indexOf(null);
-    if (index < 0)
-      return setErrorMessage(
-        errors[0]?.code === 'set-members' ? SET_MEMBER_MESSAGE : errors[0]?.message,
-      );
+    if (index < 0) {
+      setErrorMessage(errors[0]?.code === 'set-members' ? SET_MEMBER_MESSAGE : errors[0]?.message);
+      return;
+    }
     setEdit({ ...edit, ...patches[index] });
     setErrorMessage(undefined);
     onChange(pools[index]);
