@@ -13,13 +13,8 @@ export { normalizePool } from './normalizePool';
 export * from './pool';
 export * from './poolArithmetic';
 export * from './poolEdits';
-export {
-  POOL_ERROR_MESSAGES,
-  POOL_ERROR_MESSAGES as POOL_FAULT_MESSAGES,
-  type PoolError,
-} from './poolErrors';
+export { POOL_ERROR_MESSAGES, type PoolError } from './poolErrors';
 export * from './poolValidation';
-export { findPoolError as findPoolFault } from './poolValidation';
 export * from './roll';
 export * from './rollTiming';
 export * from './rules';

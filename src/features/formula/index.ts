@@ -1,8 +1,6 @@
 import { createLazyComponent } from '@/components';
 
-export { FormulaStrip } from './components/FormulaStrip';
 export { useFormulaDraft, type FormulaDraft } from './hooks/useFormulaDraft';
-export { describePool } from './logic/describePool';
 
 const importEditors = () => import('./editors');
 
