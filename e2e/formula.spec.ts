@@ -17,7 +17,7 @@ const KEY_NAMES_BY_FORMULA = {
   ],
   '2d20kh1 + 1d4 + 5': ['2', 'd20', 'Rules', 'Keep highest kh', 'd4', 'Plus', '5'],
   '40d6>=4': ['4', '0', 'd6', 'Rules', 'At least >=', '4'],
-  '(4dF + 2) * 5': ['4', 'dF', '2', 'Close parenthesis', 'Multiply', '5'],
+  '(4dF + 2) * 5': ['4', 'dF − 0 +', '2', 'Close parenthesis', 'Multiply', '5'],
 };
 
 async function openFormulaSheet(page: Page) {
