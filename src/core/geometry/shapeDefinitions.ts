@@ -69,7 +69,7 @@ const PRISM_CAP_AXES = PRISM_AXES.flatMap(([, y, z]) =>
 export const SHAPE_DEFINITIONS = {
   coin: {
     numberedPlanes: createPlanePairs([Z_AXIS], 0.17),
-    blankPlanes: createPlanePairs(createRing(28, Math.PI / 28, 0)),
+    blankPlanes: createPlanePairs(createRing(30, Math.PI / 30, 0)),
     hasMetalBlanks: true,
     circumradius: 0.86,
     numeralUp: 'edge',

@@ -5,6 +5,7 @@ import {
   computeDot,
   getDieShape,
   GLYPH_OUTLINES,
+  intersectPlanes,
   isOnPlane,
   layOutNumeral,
   normalizeVector,
@@ -26,7 +27,7 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  * | --------- | ---------- | -------------------- | --------------------------------------------- |
  * | shadow    | first face | second face          | end (-1, 0, 1), side (0, 1), corner rounding  |
  * | rim       | first face | second face          | end (-1, 1), side (0, 1), edge length         |
- * | ring      |            |                      | inner radius, side (0, 1), silhouette radius  |
+ * | disc      | the face   |                      | corner x, corner y, radius                    |
  * | face      | the face   | face across the edge | distance from the edge, metal tone, back sign |
  * | engraving | the face   |                      | corner x, corner y, atlas cell                |
  * | result    |            |                      | corner x, corner y, glyph slot                |
@@ -34,7 +35,7 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  * A face that points away is scaled by its back sign: -1 turns it into the opposite face, which the
  * mesh then omits, and 0 collapses it.
  */
-export const MESH_PARTS = { shadow: 0, rim: 1, ring: 2, face: 3, engraving: 4, result: 5 } as const;
+export const MESH_PARTS = { shadow: 0, rim: 1, disc: 2, face: 3, engraving: 4, result: 5 } as const;
 
 /** Attribute names and their component counts, in buffer order. */
 export const VERTEX_LAYOUT = { position: 3, normal: 3, adjacentNormal: 3, detail: 3, part: 1 };
@@ -47,7 +48,8 @@ export const ENGRAVING_SCALE = 0.8;
 const ENGRAVING_MARGIN = 0.07;
 /** A low-detail mesh omits engravings on faces whose numerals are shorter than this, in radii. */
 const MIN_LOW_DETAIL_NUMERAL_HEIGHT = 0.45;
-const RING_SEGMENT_COUNT = 20;
+/** A low-detail coin has one of this many of its side faces. */
+const COIN_SIDE_STEP = 3;
 
 const QUAD_CORNERS = [
   [-1, -1],
@@ -136,15 +138,21 @@ function addRim(builder: MeshBuilder, edges: readonly HalfEdge[]): void {
   }
 }
 
-/** Adds a circular rim, in place of one quad for each of the ball's 180 edges. */
-function addRing(builder: MeshBuilder, { faces, circumradius }: DieShape): void {
-  for (let index = 0; index < RING_SEGMENT_COUNT; index++) {
-    builder.addQuad(MESH_PARTS.ring, (x, y) => {
-      const angle = (Math.PI * (2 * index + x)) / RING_SEGMENT_COUNT;
-      const detail: Vector = [faces[0].distance, Math.max(0, y), circumradius];
-      return [[Math.cos(angle), Math.sin(angle), 0], Z_AXIS, Z_AXIS, detail];
-    });
+/** Approximates the ball by a disc for its silhouette and one inscribed in each large face. */
+function addDiscs(builder: MeshBuilder, { faces, circumradius }: DieShape): void {
+  const addDisc = (center: Vector, normal: Vector, radius: number) =>
+    builder.addQuad(MESH_PARTS.disc, (x, y) => [center, normal, normal, [x, y, radius]]);
+  addDisc(ORIGIN, Z_AXIS, circumradius + 0.02);
+  for (const [faceIndex, { normal, distance, vertices }] of faces.entries()) {
+    if (vertices.length <= 4 || findOppositeIndex(faces, normal) < faceIndex) continue;
+    const center = scaleVector(normal, distance);
+    const cornerDistance = Math.hypot(...addVectors(vertices[0], center, -1));
+    addDisc(center, normal, cornerDistance * Math.cos(Math.PI / vertices.length));
   }
+}
+
+function findOppositeIndex(faces: readonly Face[], normal: Vector): number {
+  return faces.findIndex((face) => computeDot(face.normal, normal) < -0.9999);
 }
 
 function computeApothem({ start, end, face }: HalfEdge): number {
@@ -158,7 +166,7 @@ function addFaces(
   isLowDetail: boolean,
 ): void {
   faces.forEach(({ normal, distance, vertices }, faceIndex) => {
-    const oppositeIndex = faces.findIndex((other) => computeDot(other.normal, normal) < -0.9999);
+    const oppositeIndex = findOppositeIndex(faces, normal);
     if (oppositeIndex >= 0 && oppositeIndex < faceIndex) return;
     const backSign = oppositeIndex >= 0 ? -1 : 0;
     // Metal faces alternate in brightness, as the reeding of a coin.
@@ -219,20 +227,36 @@ function addResultQuads(builder: MeshBuilder, shape: DieShape): void {
   }
 }
 
+function simplifyCoin(shape: DieShape): DieShape {
+  const { numberedPlanes, blankPlanes = [], circumradius } = shape;
+  const sidePlanes = blankPlanes.filter(({ normal: [x, y] }) => {
+    const sideIndex = Math.round((Math.atan2(y, x) * blankPlanes.length) / (2 * Math.PI));
+    return sideIndex % COIN_SIDE_STEP === 0;
+  });
+  return { ...shape, faces: intersectPlanes([...numberedPlanes, ...sidePlanes], circumradius) };
+}
+
+/** Returns the index at which the shadow's indices end. */
+function addPolyhedron(builder: MeshBuilder, shape: DieShape, isLowDetail: boolean): number {
+  const halfEdges = listHalfEdges(shape.faces);
+  const edges = halfEdges.flat().filter(({ isPrimary }) => isPrimary);
+  // Small, closely packed dice would cover their shadows.
+  if (!isLowDetail) addShadow(builder, edges, shape.circumradius);
+  const shadowEndIndex = builder.indices.length;
+  addRim(builder, edges);
+  addFaces(builder, shape, halfEdges, isLowDetail);
+  return shadowEndIndex;
+}
+
 /** The shadow's indices end at `shadowEndIndex`, and the result's start at `resultStartIndex`. */
 export function buildDieMesh(kind: DieKind, isLowDetail: boolean) {
   const shape = getDieShape(kind);
-  const halfEdges = listHalfEdges(shape.faces);
-  const edges = halfEdges.flat().filter(({ isPrimary }) => isPrimary);
   const builder = new MeshBuilder();
   const { vertexData, indices } = builder;
-
-  // Small, closely packed dice would cover their shadows.
-  if (!isLowDetail) addShadow(builder, edges, shape.circumradius);
-  const shadowEndIndex = indices.length;
-  if (isLowDetail && shape.name === 'ball') addRing(builder, shape);
-  else addRim(builder, edges);
-  addFaces(builder, shape, halfEdges, isLowDetail);
+  let shadowEndIndex = 0;
+  if (!isLowDetail) shadowEndIndex = addPolyhedron(builder, shape, false);
+  else if (shape.name === 'ball') addDiscs(builder, shape);
+  else addPolyhedron(builder, shape.name === 'coin' ? simplifyCoin(shape) : shape, true);
   addEngravings(builder, kind, isLowDetail ? MIN_LOW_DETAIL_NUMERAL_HEIGHT : 0);
   const resultStartIndex = indices.length;
   addResultQuads(builder, shape);

@@ -30,7 +30,7 @@ vec3 shadeMetal(vec3 color, vec3 direction) {
 const vertexShader = /* glsl */ `${VERTEX_PRELUDE}${LIGHTING}
 const float HALF_ADVANCES[${characters.length}] = float[${characters.length}](${HALF_ADVANCES.join(', ')});
 uniform float pixelRatio;
-// On the rim, see expandRim. On a glyph, x fades the outline.
+// On the rim, see expandRim. A disc is a capsule of length 0. On a glyph, x fades the outline.
 out vec3 vCapsule;
 // On a face, x is the distance from the edge in bevel widths. On a glyph: atlas coordinates.
 out vec2 vCoordinates;
@@ -74,11 +74,16 @@ void main() {
   float rimWidth = max(bevelWidth * pixelRadius, 0.55 * pixelRatio) + 0.5;
 
   vec4 rotation = part == RESULT_PART ? resultRotation : modelRotation;
+  bool isDisc = part == DISC_PART;
+  bool isFace = isDisc || part == FACE_PART;
+  // The disc through the centre is the silhouette, which always faces the viewer.
+  bool isSilhouette = isDisc && position == vec3(0.0);
+  if (isSilhouette) rotation = vec4(0.0, 0.0, 0.0, 1.0);
   vec3 faceNormal = rotateVector(normal, rotation);
   vec3 adjacent = rotateVector(adjacentNormal, rotation);
   vec3 modelPoint = position;
-  if (part == FACE_PART && faceNormal.z < 0.0) {
-    modelPoint *= detail.z;
+  if (isFace && faceNormal.z < 0.0) {
+    modelPoint *= isDisc ? -1.0 : detail.z;
     faceNormal = -faceNormal;
     adjacent = -adjacent;
   }
@@ -104,15 +109,7 @@ void main() {
     vMetal.a = rimWidth;
     point.xy += expandRim(faceNormal, adjacent, rimWidth / pixelRadius, outward);
     vBevelNormal = mix(crest, vec3(outward, 0.7), vCapsule.y);
-#ifdef LOW_DETAIL
-  } else if (part == RING_PART) {
-    vMetal.a = rimWidth;
-    float radius = mix(detail.x, detail.z + rimWidth / pixelRadius, detail.y);
-    point = position * radius;
-    vCapsule.y = (radius - detail.z) * pixelRadius / rimWidth;
-    crest = vec3(position.xy, 0.9);
-#endif
-  } else if (part == FACE_PART) {
+  } else if (isFace) {
     float inset = detail.x / bevelWidth;
     vec3 inward = normalize(faceNormal * dot(faceNormal, adjacent) - adjacent);
     vec3 foot = normalize(faceNormal + 0.9 * inward);
@@ -121,7 +118,13 @@ void main() {
     vCoordinates.x = inset;
     // Inner edges fade behind a numeral that covers them.
     vMetal.rgb = mix(edgeColor, bodyColor, 0.4 * overflow);
-    if (detail.y > 0.0) {
+    if (isDisc) {
+      vec3 tangent = normalize(vec3(faceNormal.z + 1e-6, 0.0, -faceNormal.x));
+      point += (tangent * detail.x + cross(faceNormal, tangent) * detail.y) * detail.z;
+      vCapsule.xy = detail.xy;
+      vCoordinates.x = detail.z * pixelRadius / (rimWidth * (isSilhouette ? 1.5 : 1.1));
+      vMetal = vec4(1.3 * (isSilhouette ? edgeColor : vMetal.rgb), detail.z * pixelRadius);
+    } else if (detail.y > 0.0) {
       vBevelNormal = point + vec3(0.0, 0.0, 0.6);
       vCoordinates.x = 0.0;
       vMetal.rgb = edgeColor * detail.y;
@@ -182,9 +185,9 @@ flat in vec4 vColor;
 flat in vec4 vMetal;
 flat in vec2 vGlyph;
 
-// 0 on the silhouette and inside it, 1 at the outer boundary of the rim.
+// 0 on a face, on the silhouette and at a disc's centre; 1 at the boundary of a rim or a disc.
 float computeRimDistance() {
-  return length(max(vec2(abs(vCapsule.x) - vCapsule.z, vCapsule.y), 0.0));
+  return length(vec2(max(abs(vCapsule.x) - vCapsule.z, 0.0), vCapsule.y));
 }
 
 #ifdef LOW_DETAIL
@@ -216,7 +219,9 @@ vec3 shadeSolid(float bodyCoverage) {
 #endif
 
 void main() {
-  float bodyCoverage = clampUnit((vCoordinates.x - 1.0) / max(fwidth(vCoordinates.x), 1e-4) + 0.5);
+  float rimDistance = computeRimDistance();
+  float inset = vCoordinates.x * (1.0 - rimDistance);
+  float bodyCoverage = clampUnit((inset - 1.0) / max(fwidth(inset), 1e-4) + 0.5);
   vec4 color;
   if (vGlyph.x > 0.0) {
     const float OUTLINE_SLOPE = ${formatFloat(distanceRange / digitHeight / OUTLINE_BLUR)};
@@ -226,7 +231,6 @@ void main() {
     outline *= min(vCapsule.x, 1.0) * vMetal.a * (1.0 - fill);
     color = vec4(vColor.rgb, 1.0) * fill + vec4(vMetal.rgb, 1.0) * outline;
   } else {
-    float rimDistance = computeRimDistance();
     vec3 rimShade = 1.0 - vec3(0.3, 0.38, 0.5) * rimDistance * rimDistance;
     float coverage = clampUnit((1.0 - rimDistance) * vMetal.a);
     color = vec4(min(shadeSolid(bodyCoverage) * rimShade, 1.0), 1.0) * coverage;
