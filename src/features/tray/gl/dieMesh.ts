@@ -33,7 +33,8 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  * | result    |            |                      | corner x, corner y, glyph slot                |
  *
  * A face that points away is scaled by its back sign: -1 turns it into the opposite face, which the
- * mesh then omits, and 0 collapses it.
+ * mesh then omits, and 0 collapses it. On a low-detail face, `adjacentNormal` holds the distances
+ * from three more edges, so that a triangle or a quadrilateral needs no fan.
  */
 export const MESH_PARTS = { shadow: 0, rim: 1, disc: 2, face: 3, engraving: 4, result: 5 } as const;
 
@@ -46,8 +47,8 @@ export const INDICES_PER_RESULT_GLYPH = 6;
 export const ENGRAVING_SCALE = 0.8;
 /** Around an engraved glyph, in digit heights. */
 const ENGRAVING_MARGIN = 0.07;
-/** A low-detail mesh omits engravings on faces whose numerals are shorter than this, in radii. */
-const MIN_LOW_DETAIL_NUMERAL_HEIGHT = 0.45;
+/** A low-detail die with more sides has no engravings, which would be too small to read. */
+const MAX_LOW_DETAIL_ENGRAVED_SIDES = 12;
 /** A low-detail coin has one of this many of its side faces. */
 const COIN_SIDE_STEP = 3;
 
@@ -155,8 +156,10 @@ function findOppositeIndex(faces: readonly Face[], normal: Vector): number {
   return faces.findIndex((face) => computeDot(face.normal, normal) < -0.9999);
 }
 
-function computeApothem({ start, end, face }: HalfEdge): number {
-  return computeDot(start, normalizeVector(computeCross(addVectors(end, start, -1), face.normal)));
+/** Returns the distance of `point`, which lies on the edge's face, from the edge. */
+function computeInset(point: Vector, { start, end, face }: HalfEdge): number {
+  const outward = normalizeVector(computeCross(addVectors(end, start, -1), face.normal));
+  return computeDot(addVectors(start, point, -1), outward);
 }
 
 function addFaces(
@@ -172,35 +175,33 @@ function addFaces(
     // Metal faces alternate in brightness, as the reeding of a coin.
     const metalTone =
       hasMetalBlanks && faceIndex >= faceRotations.length ? 1 - 0.13 * (faceIndex % 2) : 0;
-    const addFan = (boundary: readonly Vector[], adjacentNormal: Vector, apothem: number) =>
-      builder.addPolygon(
-        MESH_PARTS.face,
-        [scaleVector(normal, distance), ...boundary].map((position, index) => [
-          position,
-          normal,
-          adjacentNormal,
-          [index === 0 ? apothem : 0, metalTone, backSign],
-        ]),
-      );
-
+    const center = scaleVector(normal, distance);
     const edges = halfEdges[faceIndex];
-    if (isLowDetail) {
-      // The triangles share their vertices, so every bevel of the face has one shade.
-      const apothemSum = edges.reduce((sum, edge) => sum + computeApothem(edge), 0);
-      addFan([...vertices, vertices[0]], normal, apothemSum / edges.length);
+    if (isLowDetail && edges.length <= 4) {
+      const createVertex = (position: Vector): Vertex => {
+        const [a, b, c, d = 1] = edges.map((edge) => computeInset(position, edge));
+        return [position, normal, [b, c, d], [a, metalTone, backSign]];
+      };
+      builder.addPolygon(MESH_PARTS.face, vertices.map(createVertex));
       return;
     }
     for (const edge of edges) {
-      addFan([edge.start, edge.end], edge.adjacentFace.normal, computeApothem(edge));
+      builder.addPolygon(
+        MESH_PARTS.face,
+        [center, edge.start, edge.end].map((position) => [
+          position,
+          normal,
+          isLowDetail ? [1, 1, 1] : edge.adjacentFace.normal,
+          [computeInset(position, edge), metalTone, backSign],
+        ]),
+      );
     }
   });
 }
 
-function addEngravings(builder: MeshBuilder, kind: DieKind, minNumeralHeight: number): void {
-  const shape = getDieShape(kind);
-  const numerals = listFaceValues(kind).map((value) => layOutNumeral({ ...kind, value }, Infinity));
-  if (numerals.every(({ height }) => height < minNumeralHeight)) return;
-  numerals.forEach(({ glyphs, height }, faceIndex) => {
+function addEngravings(builder: MeshBuilder, kind: DieKind, shape: DieShape): void {
+  listFaceValues(kind).forEach((value, faceIndex) => {
+    const { glyphs, height } = layOutNumeral({ ...kind, value }, Infinity);
     const { normal } = shape.faces[faceIndex];
     const [i, j, k, w] = shape.faceRotations[faceIndex];
     const scale = height * ENGRAVING_SCALE;
@@ -257,7 +258,8 @@ export function buildDieMesh(kind: DieKind, isLowDetail: boolean) {
   if (!isLowDetail) shadowEndIndex = addPolyhedron(builder, shape, false);
   else if (shape.name === 'ball') addDiscs(builder, shape);
   else addPolyhedron(builder, shape.name === 'coin' ? simplifyCoin(shape) : shape, true);
-  addEngravings(builder, kind, isLowDetail ? MIN_LOW_DETAIL_NUMERAL_HEIGHT : 0);
+  if (!isLowDetail || kind.sides <= MAX_LOW_DETAIL_ENGRAVED_SIDES)
+    addEngravings(builder, kind, shape);
   const resultStartIndex = indices.length;
   addResultQuads(builder, shape);
   return { vertexData, indices, shadowEndIndex, resultStartIndex };

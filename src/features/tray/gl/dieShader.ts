@@ -35,6 +35,8 @@ out vec3 vCapsule;
 // On a face, x is the distance from the edge in bevel widths. On a glyph: atlas coordinates.
 out vec2 vCoordinates;
 out vec3 vBevelNormal;
+// On a low-detail face, the distances from three more edges.
+out vec3 vInsets;
 // The marbling coordinates and the reflection coordinate.
 out vec3 vSurface;
 // The lit body colour or the glyph colour, and the opacity.
@@ -81,6 +83,9 @@ void main() {
   if (isSilhouette) rotation = vec4(0.0, 0.0, 0.0, 1.0);
   vec3 faceNormal = rotateVector(normal, rotation);
   vec3 adjacent = rotateVector(adjacentNormal, rotation);
+#ifdef LOW_DETAIL
+  if (isFace) adjacent = faceNormal;
+#endif
   vec3 modelPoint = position;
   if (isFace && faceNormal.z < 0.0) {
     modelPoint *= isDisc ? -1.0 : detail.z;
@@ -99,6 +104,7 @@ void main() {
   vCapsule = vec3(0.0);
   vCoordinates = vec2(0.0);
   vBevelNormal = crest;
+  vInsets = part == FACE_PART ? adjacentNormal / bevelWidth : vec3(1e4);
   vSurface = vec3(0.0);
   vColor = vec4(bodyColor, appearance.x);
   vMetal = vec4(edgeColor, 1.0);
@@ -191,6 +197,8 @@ float computeRimDistance() {
 }
 
 #ifdef LOW_DETAIL
+in vec3 vInsets;
+
 vec3 shadeSolid(float bodyCoverage) {
   return mix(vMetal.rgb, vColor.rgb, bodyCoverage);
 }
@@ -221,6 +229,9 @@ vec3 shadeSolid(float bodyCoverage) {
 void main() {
   float rimDistance = computeRimDistance();
   float inset = vCoordinates.x * (1.0 - rimDistance);
+#ifdef LOW_DETAIL
+  inset = min(min(inset, vInsets.x), min(vInsets.y, vInsets.z));
+#endif
   float bodyCoverage = clampUnit((inset - 1.0) / max(fwidth(inset), 1e-4) + 0.5);
   vec4 color;
   if (vGlyph.x > 0.0) {
