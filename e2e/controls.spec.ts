@@ -128,7 +128,7 @@ test('each hint shows until the next roll, and not again after a reload', async 
   const hint = page.getByText(/^Tip: /);
   await expect(hint).toHaveCount(0);
   await addDice(page, [6]);
-  for (const expectedText of [/hold a die/, /keep, reroll or explode/]) {
+  for (const expectedText of [/hold a die/, /tap 1×D6 for its rules/]) {
     await expect(hint).toHaveText(expectedText);
     await getButton(page, 'Roll').click();
   }

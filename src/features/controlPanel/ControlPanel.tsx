@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components';
+import { Card, ScrollCueFrame } from '@/components';
 import { useSetting } from '@/data';
 import { getPoolEditorHeight, PoolEditor } from '@/features/pool';
 import { PresetPanel, useActiveCollection } from '@/features/presets';
@@ -18,7 +19,7 @@ function PresetView({ padding, onManage }: { padding: number; onManage: () => vo
   const editorHeight = getPoolEditorHeight(useLayoutMode());
   const height = Math.max(editorHeight, bonuses.length > 0 ? MIN_HEIGHT_WITH_BONUSES : 0);
   return (
-    <View style={[styles.presets, { height: height + 2 * padding, padding, paddingBottom: 0 }]}>
+    <View style={[styles.flexible, { height: height + 2 * padding, padding, paddingBottom: 0 }]}>
       <PresetPanel onManage={onManage} />
     </View>
   );
@@ -36,6 +37,7 @@ export function ControlPanel({
   onOpenCustomDice,
   onManagePresets,
 }: ControlPanelProps) {
+  const scrollRef = useRef<ScrollView>(null);
   const showsPresets = useSetting('panelView') === 'presets';
   const { isCompact, isSplit, isExpanded } = useLayoutMode();
   // In the expanded layout, the recent rolls take the height that the pool editor leaves.
@@ -48,20 +50,30 @@ export function ControlPanel({
       {showsPresets ? (
         <PresetView padding={padding} onManage={onManagePresets} />
       ) : (
-        <ScrollView
-          persistentScrollbar
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.editor, { padding }]}
+        <ScrollCueFrame
+          isVertical
+          style={styles.flexible}
+          onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
         >
-          <PoolEditor
-            formulaButton={<FormulaButton onPress={openFormulaSheet} style={styles.formulaTile} />}
-            onEditGroup={(groupIndex) => onOpenSheet({ kind: 'group', groupIndex })}
-            onEditFormula={openFormulaSheet}
-            onSave={() => onOpenSheet({ kind: 'save' })}
-            onOpenCustomDice={onOpenCustomDice}
-          />
-        </ScrollView>
+          {(scrollProps) => (
+            <ScrollView
+              {...scrollProps}
+              ref={scrollRef}
+              bounces={false}
+              contentContainerStyle={[styles.editor, { padding }]}
+            >
+              <PoolEditor
+                formulaButton={
+                  <FormulaButton onPress={openFormulaSheet} style={styles.formulaTile} />
+                }
+                onEditGroup={(groupIndex) => onOpenSheet({ kind: 'group', groupIndex })}
+                onEditFormula={openFormulaSheet}
+                onSave={() => onOpenSheet({ kind: 'save' })}
+                onOpenCustomDice={onOpenCustomDice}
+              />
+            </ScrollView>
+          )}
+        </ScrollCueFrame>
       )}
     </Card>
   );
@@ -70,7 +82,7 @@ export function ControlPanel({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panel: { flexShrink: 1, overflow: 'hidden', borderRadius: RADII.medium },
-  presets: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   editor: { flexGrow: 1 },
   formulaTile: { flex: 1, backgroundColor: 'transparent' },
 });

@@ -11,6 +11,7 @@ import { FormulaButton } from './FormulaButton';
 const MIN_FULL_CLEAR_LABEL_WIDTH = 400;
 /** The narrowest column in which the large "Roll again" fits beside the D20 toggles. */
 const MIN_LARGE_ROLL_LABEL_WIDTH = 388;
+const MAX_ROLL_LABEL_SCALE = 1.4;
 
 function ClearPoolButton({ isStacked }: { isStacked: boolean }) {
   const { clearPool } = useActions();
@@ -39,8 +40,9 @@ function ClearPoolButton({ isStacked }: { isStacked: boolean }) {
 
 function RollButton({ showsPresets }: { showsPresets: boolean }) {
   const { rollPanelSelection } = useActions();
-  const { isCompact, hasLargeText, controlsWidth } = useLayoutMode();
+  const { isCompact, hasLargeText, controlsWidth, fontScale } = useLayoutMode();
   const hasSmallLabel = isCompact || controlsWidth < MIN_LARGE_ROLL_LABEL_WIDTH;
+  const fontSize = (hasSmallLabel ? 16 : 18) * Math.min(1, MAX_ROLL_LABEL_SCALE / fontScale);
   const hasPool = usePoolState(({ pool }) => pool.groups.length > 0 || pool.d20Mode !== 'normal');
   const hasOtherSubject = useStageState(({ subject }) => subject.origin !== 'pool');
   const repeatsTile = useStageState(({ selectedTile }) => showsPresets && selectedTile !== null);
@@ -56,7 +58,7 @@ function RollButton({ showsPresets }: { showsPresets: boolean }) {
         !isCompact && styles.regularRollButton,
         !hasPool && !hasOtherSubject && !repeatsTile && styles.idleRollButton,
       ]}
-      labelStyle={[styles.rollLabel, hasSmallLabel && styles.smallRollLabel]}
+      labelStyle={[styles.rollLabel, { fontSize, letterSpacing: hasSmallLabel ? 1 : 2 }]}
     />
   );
 }
@@ -90,9 +92,8 @@ const styles = StyleSheet.create({
   // Both labels take the same width, so the button does not change size under a finger.
   viewButton: { minWidth: 96, paddingHorizontal: 12 },
   stackedViewButton: { minWidth: 52 },
-  rollButton: { flexGrow: 1, flexBasis: 96, paddingHorizontal: 4 },
+  rollButton: { flexGrow: 1, flexBasis: 72, paddingHorizontal: 4 },
   regularRollButton: { minHeight: 52 },
   idleRollButton: { opacity: 0.7 },
-  rollLabel: { fontSize: 18, lineHeight: 22, letterSpacing: 2, textTransform: 'uppercase' },
-  smallRollLabel: { fontSize: 16, letterSpacing: 1 },
+  rollLabel: { lineHeight: 22, textTransform: 'uppercase' },
 });

@@ -26,7 +26,13 @@ export function PoolMessage() {
         </ErrorText>
       )}
       {hintText !== undefined && (
-        <AppText variant="small" color="textSecondary" style={styles.text}>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.25}
+          style={styles.text}
+        >
           {hintText}
         </AppText>
       )}

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 
+import { formatDieName } from '@/core';
 import { useDataLayer, usePoolState, useSetting } from '@/data';
 
 /** In the order in which they are shown. The ids are stored in `Settings.seenHintIds`. */
 const HINTS = [
-  { id: 'hold-to-roll', text: 'Tip: hold a die below to roll it on its own.' },
-  { id: 'group-rules', text: 'Tip: tap a group’s name to keep, reroll or explode.' },
+  { id: 'hold-to-roll', formatText: () => 'Tip: hold a die to roll it alone.' },
+  { id: 'group-rules', formatText: (chipTitle: string) => `Tip: tap ${chipTitle} for its rules.` },
 ] as const;
 
 type HintId = (typeof HINTS)[number]['id'];
@@ -28,13 +29,13 @@ export function usePoolHint(isEnabled: boolean): string | undefined {
   const { stores } = useDataLayer();
   const dismissHint = useDismissHint();
   const seenHintIds = useSetting('seenHintIds');
-  const hasDice = usePoolState(({ pool }) => pool.groups.length > 0);
-  const hint = isEnabled && hasDice ? HINTS.find(({ id }) => !seenHintIds.includes(id)) : undefined;
+  const group = usePoolState(({ pool }) => pool.groups.at(0));
+  const hint = isEnabled && group ? HINTS.find(({ id }) => !seenHintIds.includes(id)) : undefined;
   useEffect(() => {
     if (!hint) return;
     return stores.stage.subscribe((state, previousState) => {
       if (state.roll && state.roll.id !== previousState.roll?.id) dismissHint(hint.id);
     });
   }, [hint, stores, dismissHint]);
-  return hint?.text;
+  return group && hint?.formatText(`${group.count}×${formatDieName(group)}`);
 }

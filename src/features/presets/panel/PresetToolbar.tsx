@@ -2,12 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Touchable, useSurfaceStyle } from '@/components';
 import type { Variable } from '@/core';
-import { RADII } from '@/theme';
+import { RADII, useLayoutMode } from '@/theme';
 
 import { CollectionButton } from '../collections/CollectionSelector';
 import type { PresetSheet } from './PresetSheets';
 
 const MAX_SUMMARY_LENGTH = 16;
+const MIN_SUMMARY_WIDTH = 375;
+/** In a narrower column, only the collection picker opens the variables. */
+const MIN_FOUR_BUTTON_WIDTH = 260;
 
 /** Returns the first two variables, or only the first when both would not fit. */
 function summarizeVariables(variables: readonly Variable[]): string {
@@ -17,16 +20,17 @@ function summarizeVariables(variables: readonly Variable[]): string {
 }
 
 function VariablesButton({ summary, onPress }: { summary: string; onPress: () => void }) {
+  const { controlsWidth, hasLargeText } = useLayoutMode();
+  const surfaceStyle = useSurfaceStyle('surfaceRaised');
+  const buttonProps = { 'aria-label': `Stats ${summary}`, onPress };
+  if (controlsWidth < MIN_FOUR_BUTTON_WIDTH) return null;
+  if (controlsWidth < MIN_SUMMARY_WIDTH || hasLargeText) {
+    return <Button {...buttonProps} isStacked icon="person-outline" label="Stats" />;
+  }
   return (
-    <Touchable
-      aria-label={`Stats ${summary}`}
-      onPress={onPress}
-      style={[styles.variablesButton, useSurfaceStyle('surfaceRaised')]}
-    >
-      <AppText variant="captionStrong" maxFontSizeMultiplier={1.3}>
-        Stats
-      </AppText>
-      <AppText variant="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    <Touchable {...buttonProps} style={[styles.variablesButton, surfaceStyle]}>
+      <AppText variant="captionStrong">Stats</AppText>
+      <AppText variant="small" color="textSecondary" numberOfLines={1}>
         {summary}
       </AppText>
     </Touchable>
