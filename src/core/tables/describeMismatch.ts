@@ -5,8 +5,15 @@ import { describeRow, type Evaluation } from './evaluateCandidate';
 
 const MAX_LISTED_RANGE_COUNT = 4;
 
-export function formatRanges(ranges: readonly TotalBounds[]): string {
-  return formatList(ranges.map(formatOutcomeBounds), MAX_LISTED_RANGE_COUNT);
+/** Lists `sortedRanges`, of which consecutive ones merge: `1 and 13–100`. */
+export function formatRanges(sortedRanges: readonly TotalBounds[]): string {
+  const mergedRanges: TotalBounds[] = [];
+  for (const { min, max } of sortedRanges) {
+    const lastRange = mergedRanges.at(-1);
+    if (min !== null && lastRange?.max === min - 1) lastRange.max = max;
+    else mergedRanges.push({ min, max });
+  }
+  return formatList(mergedRanges.map(formatOutcomeBounds), MAX_LISTED_RANGE_COUNT);
 }
 
 /** Names a skipped line at the first gap, or else the lines on either side of it. */
@@ -31,5 +38,5 @@ export function describeMismatch(evaluation: Evaluation): string | null {
   const { gaps, unreachableRanges } = evaluation;
   if (gaps.length > 0) return `No outcome for ${formatRanges(gaps)}. ${locateFirstGap(evaluation)}`;
   if (unreachableRanges.length === 0) return null;
-  return `The formula can't roll ${formatRanges(unreachableRanges)}, from line ${describeRow(unreachableRanges[0].entry.row)}.`;
+  return `The formula can't roll ${formatRanges(unreachableRanges)}. Look at line ${describeRow(unreachableRanges[0].entry.row)}.`;
 }

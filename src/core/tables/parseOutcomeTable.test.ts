@@ -203,7 +203,7 @@ describe('tables that need a choice', () => {
     ['', 'd6 Foe\n1 Rat\n2 Bat', 'No outcome for 3–6.', ['1: Rat / 2: Bat']],
     ['1d20', '1 Fumble\n20 Critical', 'No outcome for 2–19.', ['1: Fumble / 20: Critical']],
     ['1d4', 'Axe\nBow', 'No outcome for 3–4.', ['1: Axe / 2: Bow', '1–2: Axe / 3–4: Bow']],
-    ['1d2', '1: Axe\n2: Bow\n3: Cup', "The formula can't roll 3", ['1: Axe / 2: Bow / 3: Cup']],
+    ['1d2', '1: A\n2: B\n3: C\n4: D', "can't roll 3–4.", ['1: A / 2: B / 3: C / 4: D']],
   ])('asks about %s with the table %j', (formula, text, expectedMessage, expectedReadings) => {
     const table = parseTable(formula, text);
     expect(table).toHaveProperty('message', expect.stringContaining(expectedMessage));

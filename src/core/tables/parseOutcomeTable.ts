@@ -101,7 +101,7 @@ export function parseOutcomeTable(text: string, pool?: Pool): OutcomeTableResult
   if (isCertain) return { ok: true, ...firstResult };
   const question =
     readings.length > 1
-      ? 'This can be read in more than one way.'
+      ? 'This can be read in more than one way. Pick one.'
       : 'Check that this is how the table should be read.';
   return { ok: false, message: describeMismatch(evaluations[0]) ?? question, readings };
 }

@@ -75,7 +75,7 @@ function findHeading(rows: readonly Row[], { index, rowRanges }: RangeColumn): s
 function describeColumn(rows: readonly Row[], column: RangeColumn): string {
   const heading = findHeading(rows, column);
   return heading
-    ? `Totals under ${quoteExcerpt(cleanLabel(heading))}`
+    ? `Column ${column.index + 1}, ${quoteExcerpt(cleanLabel(heading))}`
     : `Totals in column ${column.index + 1}`;
 }
 

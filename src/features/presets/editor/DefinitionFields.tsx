@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { Button } from '@/components';
+import { Button, type ButtonProps } from '@/components';
 import { FormulaEditor } from '@/features/formula';
 import { OutcomeRulesField } from '@/features/outcomeRules';
 
@@ -21,8 +21,8 @@ interface DefinitionFieldsProps {
   onSubmit: () => void;
 }
 
-export function UnfoldButton({ label, onPress }: { label: string; onPress: () => void }) {
-  return <Button icon="add" label={label} onPress={onPress} style={styles.unfoldButton} />;
+export function UnfoldButton(props: ButtonProps) {
+  return <Button icon="add" style={styles.unfoldButton} {...props} />;
 }
 
 /** The name and formula of a roll. Its outcome table and rules unfold on request. */
@@ -47,8 +47,7 @@ export function DefinitionFields({
   const focusRefusedField = useEffectEvent((field: string) => {
     if (field === 'name') nameRef.current?.focus();
     if (field === 'formula') focusFormula();
-    // The keyboard would cover a choice of readings.
-    if (field === 'outcomes' && !draft.table.firstReading) outcomesRef.current?.focus();
+    if (field === 'outcomes') outcomesRef.current?.focus();
   });
   useEffect(() => {
     if (refusal) focusRefusedField(refusal.field);
@@ -82,7 +81,7 @@ export function DefinitionFields({
           ref={outcomesRef}
           draft={draft.table}
           formula={formula}
-          isRefused={refusal?.field === 'outcomes'}
+          isRefused={refusal?.field === 'outcomes' || refusal?.field === 'reading'}
           onFocus={hideKeypad}
         />
       )}
@@ -98,7 +97,11 @@ export function DefinitionFields({
       {children}
       <View style={styles.unfoldButtons}>
         {!showsOutcomes && (
-          <UnfoldButton label="Add outcomes" onPress={() => setShowsOutcomes(true)} />
+          <UnfoldButton
+            label="Outcomes"
+            aria-label="Add outcomes"
+            onPress={() => setShowsOutcomes(true)}
+          />
         )}
         {!showsRules && (
           <UnfoldButton
@@ -117,5 +120,5 @@ export function DefinitionFields({
 
 const styles = StyleSheet.create({
   unfoldButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  unfoldButton: { flexGrow: 1, minWidth: '40%', gap: 4, paddingLeft: 8, paddingRight: 12 },
+  unfoldButton: { flexGrow: 1, minWidth: '40%', gap: 4, paddingLeft: 4, paddingRight: 8 },
 });

@@ -46,9 +46,9 @@ export function OutcomesField({ ref, draft, formula, isRefused, onFocus }: Outco
   const isMismatched =
     firstReading && firstReading.gaps.length + firstReading.unreachableOutcomes.length > 0;
   const ownFormula = isMismatched || !formula.pool ? firstReading?.formula : null;
-  // Valid text passes through invalid states while it is typed, and a question is no error.
-  const showsError = !table.ok && !reading && (isRefused || (!isFocused && !firstReading));
-  const tableError = showsError ? table.message : null;
+  const question = table.ok || reading ? undefined : table.message;
+  // Valid text passes through invalid states while it is typed, and a choice is no error.
+  const tableError = isRefused || (!isFocused && !firstReading) ? question : null;
 
   return (
     <>
@@ -61,7 +61,7 @@ export function OutcomesField({ ref, draft, formula, isRefused, onFocus }: Outco
         label="Outcomes"
         placeholder={'For example:\n10+ Success\n7-9 Partial success\n6 or less Miss'}
         value={draft.text}
-        hint={table.ok ? describeReading(table, outcomes.length) : table.message}
+        hint={reading ? describeReading(reading, outcomes.length) : question}
         error={draft.isTextRefused ? TABLE_TEXT_LIMIT_MESSAGE : tableError}
         onChangeText={draft.changeText}
         onFocus={() => {

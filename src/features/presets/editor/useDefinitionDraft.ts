@@ -19,6 +19,7 @@ export interface NamedDefinition extends RollDefinition {
 const FIELD_ERRORS = {
   formula: 'Check the formula.',
   outcomes: 'Check the outcomes.',
+  reading: 'Choose how to read the outcomes.',
   rules: 'Check how the result is read.',
 };
 
@@ -52,7 +53,7 @@ export function useDefinitionDraft(
   function findInvalidField() {
     if (nameError) return 'name';
     if (!formula.pool) return 'formula';
-    if (!table.outcomes) return 'outcomes';
+    if (!table.outcomes) return table.firstReading ? 'reading' : 'outcomes';
     return parseOutcomeRules(rulesText, { variables: variableValues }).ok ? null : 'rules';
   }
   const invalidField = findInvalidField();
