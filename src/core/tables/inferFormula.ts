@@ -35,9 +35,7 @@ function listMatchingFormulas(min: number, max: number): string[] {
 function listNamedFormulas(heading: string): string[] {
   // German and Slavic tables write `W6` and `K6`.
   const diceText = heading.slice(0, MAX_HEADING_LENGTH).replace(/\b(\d*)[wk](\d)/gi, '$1d$2');
-  return listDiceInText(diceText).flatMap(({ text }) =>
-    /^1d([468])\1\1?$/.test(text) ? [formatDigitDice(Number(text.slice(2))), text] : [text],
-  );
+  return listDiceInText(diceText).map(({ text }) => text);
 }
 
 /**

@@ -17,12 +17,24 @@ const FORMULA = new RegExp(
   'gi',
 );
 
+/** In prose, `d66` has its usual meaning: a tens die and a units die. */
+function parseLikeliestPool(text: string): Pool | null {
+  const literal = parseNotation(text);
+  const notation =
+    literal.ok && literal.alternatives.length > 0
+      ? parseNotation(literal.alternatives[0])
+      : literal;
+  return notation.ok ? notation.pool : null;
+}
+
 /** Returns the distinct valid formulas in prose such as `2d4 wolves and 1d6 × 10 gold`. */
 export function listDiceInText(label: string): DiceMention[] {
   const poolsByText = new Map<string, Pool>();
   for (const source of new Set(label.match(FORMULA))) {
-    const notation = parseNotation(source.replace(/,/g, '').replace(/[×x]/gi, '*'));
-    if (notation.ok) poolsByText.set(formatFormula(notation.pool), notation.pool);
+    const text = source.replace(/,/g, '').replace(/[×x]/gi, '*');
+    // Past the limit for a multiplier, the dice alone are still worth offering.
+    const pool = parseLikeliestPool(text) ?? parseLikeliestPool(text.split('*')[0]);
+    if (pool) poolsByText.set(formatFormula(pool), pool);
   }
   return Array.from(poolsByText, ([text, pool]) => ({ text, pool }));
 }

@@ -125,6 +125,7 @@ describe('accepted tables', () => {
     ['1d3', '2 rats\n3 bats\n1 ogre', '1: 2 rats / 2: 3 bats / 3: 1 ogre'],
     ['', 'Item,Cost\nAxe,25\nBow,10', '1: Axe · 25 / 2: Bow · 10'],
     ['1d2', '|1|Old\tman|\n|2|A \\| B|', '1: Old man / 2: A | B'],
+    ['1d2', 'Left leg 1/5\nRight leg 1/5', '1: Left leg 1/5 / 2: Right leg 1/5'],
     ['1d3', 'Axe, Bow, Cup', '1: Axe / 2: Bow / 3: Cup'],
     ['1d2', 'Loot:\n- A long\n  rope\n- A cup', '1: A long rope / 2: A cup'],
     ['1d2 * 10 + 1d2', 'A\nB\nC\nD', '11: A / 12: B / 21: C / 22: D'],
@@ -202,6 +203,21 @@ describe('tables that need a choice', () => {
     ],
     ['', 'd6 Foe\n1 Rat\n2 Bat', 'No outcome for 3–6.', ['1: Rat / 2: Bat']],
     ['1d20', '1 Fumble\n20 Critical', 'No outcome for 2–19.', ['1: Fumble / 20: Critical']],
+    [
+      '1d3',
+      'Flees: 1, up; 2, down; 3, out\nWaits\nAttacks',
+      'more than one way',
+      [
+        '1: up / 2: down / 3: out Waits Attacks',
+        '1: Flees: 1, up; 2, down; 3, out / 2: Waits / 3: Attacks',
+      ],
+    ],
+    [
+      '',
+      '3 ft. rope\n4 ft. pole',
+      'more than one way',
+      ['3: ft. rope / 4: ft. pole', '1: 3 ft. rope / 2: 4 ft. pole'],
+    ],
     ['1d4', 'Axe\nBow', 'No outcome for 3–4.', ['1: Axe / 2: Bow', '1–2: Axe / 3–4: Bow']],
     ['1d2', '1: A\n2: B\n3: C\n4: D', "can't roll 3–4.", ['1: A / 2: B / 3: C / 4: D']],
   ])('asks about %s with the table %j', (formula, text, expectedMessage, expectedReadings) => {

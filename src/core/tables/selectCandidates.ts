@@ -1,7 +1,6 @@
-import type { TotalRange } from '../probability/types';
-import { startsInLowerCase } from './cleanLabel';
 import { evaluateCandidate, FITS, type Evaluation } from './evaluateCandidate';
 import { renumberEntries } from './layouts/list';
+import { computeEntryAdjacency, isNumbering, mayBeList, type SelectionContext } from './numbering';
 import { computeAdjacentFraction, isSingleTotal } from './rangeSyntax';
 import type { Candidate } from './types';
 
@@ -12,20 +11,10 @@ interface CandidateSelection {
   isCertain: boolean;
 }
 
-interface SelectionContext {
-  /** The totals of the formula, if there is one. */
-  runs: readonly TotalRange[] | undefined;
-  rowCount: number;
-}
-
 const MAX_CHOICE_COUNT = 6;
 
 function countEntries({ candidate }: Evaluation): number {
   return candidate.entries.length;
-}
-
-function computeEntryAdjacency({ entries }: Candidate): number {
-  return computeAdjacentFraction(entries.map(({ range }) => range));
 }
 
 function countUnlabelledEntries({ candidate }: Evaluation): number {
@@ -59,56 +48,6 @@ function rankCandidates(
     .sort(compareEvaluations);
 }
 
-/** True for `1 goblin`, `2 wolves`, `3 rats`, in which each number agrees with its noun. */
-function hasCountedNouns({ entries }: Candidate): boolean {
-  return entries.every(({ range, label }) => {
-    const isPlural = /^(?:\S+ ){0,2}\S*(?:[^s\s]s|men)\b/.test(label.slice(0, 60));
-    return startsInLowerCase(label) && isPlural === (range.min !== 1);
-  });
-}
-
-function endsWithNumber({ entries }: Candidate): boolean {
-  return entries.every(({ row, label }) => row.cells.length === 1 && row.text.startsWith(label));
-}
-
-/** False when bare numbers read better as counts or bonuses: `2 goblins`, `+1 sword`. */
-function areBareNumbersTotals(
-  evaluation: Evaluation,
-  { runs, rowCount }: SelectionContext,
-): boolean {
-  const { candidate, fit, ranges, unreachableRanges } = evaluation;
-  const { entries } = candidate;
-  if (entries.every(({ label }) => label === '') || entries.every(({ range }) => range.hasPlusSign))
-    return false;
-  const adjacency = computeEntryAdjacency(candidate);
-  const isOnMostRows = entries.length > rowCount / 2;
-  const hasLowerCaseLabels = entries.every(({ label }) => startsInLowerCase(label));
-  if (adjacency < 1 && hasLowerCaseLabels && (fit === 'exact' || hasCountedNouns(candidate)))
-    return false;
-  if (adjacency >= 0.5)
-    return isOnMostRows || !hasLowerCaseLabels || (runs !== undefined && fit === 'exact');
-  const isAscending = ranges.every(({ entry }, index) => entry === entries[index]);
-  const hasDeliberateGaps = isAscending && fit === 'gaps' && unreachableRanges.length === 0;
-  if (hasLowerCaseLabels) return isOnMostRows && hasDeliberateGaps && runs !== undefined;
-  return isOnMostRows && (hasDeliberateGaps || computeAdjacentFraction(ranges) >= 0.3);
-}
-
-/** False when the numbers that a layout found are too few or too scattered to be a table's totals. */
-function isNumbering(evaluation: Evaluation, context: SelectionContext): boolean {
-  const { candidate, fit, ranges } = evaluation;
-  const entryCount = countEntries(evaluation);
-  if (entryCount === 1) {
-    if (candidate.hasBareNumbers && endsWithNumber(candidate)) return false;
-    const isOpen = ranges[0].min === null || ranges[0].max === null;
-    return context.rowCount <= (isOpen ? 2 : 1);
-  }
-  // Markdown lets every item of a list have the number 1.
-  if (ranges.every(({ min, max }) => min === 1 && max === 1)) return false;
-  if (candidate.hasBareNumbers) return areBareNumbersTotals(evaluation, context);
-  const isSequence = computeEntryAdjacency(candidate) >= 0.5;
-  return entryCount >= context.rowCount / 2 || (isSequence && (fit !== 'gaps' || entryCount > 2));
-}
-
 /** True when ranges that cover the totals can be accepted without a question. */
 function isConclusive({ candidate, fit, unreachableRanges, ranges }: Evaluation): boolean {
   if (candidate.needsConfirmation || candidate.hasAlternatives) return false;
@@ -131,7 +70,7 @@ function listRenumberings(
 }
 
 /** True when `evaluation` is worth offering beside `best`, which needs the user's choice. */
-function isRival(evaluation: Evaluation, best: Evaluation): boolean {
+function isAlternative(evaluation: Evaluation, best: Evaluation): boolean {
   if (evaluation.fit === 'gaps' && evaluation.candidate.hasAlternatives) return true;
   return evaluation.fit === best.fit && (best.fit !== 'gaps' || countEntries(evaluation) === 1);
 }
@@ -164,29 +103,21 @@ export function selectCandidates(
     return { evaluations: [...lists, ...listRenumberings(lists[0], context)], isCertain: false };
   }
 
-  const { candidate } = best;
   const isSingleTarget = ranked.every((evaluation) => countEntries(evaluation) === 1);
   if (isSingleTarget) return { evaluations: [best], isCertain: true };
 
-  const isOrdered = computeEntryAdjacency(candidate) === 1;
-  const mayBeList =
-    candidate.hasBareNumbers &&
-    (!isOrdered || hasCountedNouns(candidate) || endsWithNumber(candidate));
-  if (isConclusive(best) && !mayBeList) return { evaluations: [best], isCertain: true };
+  const lists = mayBeList(best, context)
+    ? evaluateLists().filter(({ fit }) => fit === 'exact')
+    : [];
+  if (isConclusive(best) && lists.length === 0) return { evaluations: [best], isCertain: true };
 
-  const coversTotals = best.fit === 'exact' || best.fit === 'surplus';
-  const isSequence = candidate.hasBareNumbers
-    ? isOrdered && !mayBeList && best.ranges[0].min === 1
-    : computeEntryAdjacency(candidate) >= 0.5;
-  const lists =
-    isSequence || (coversTotals && !mayBeList)
-      ? []
-      : evaluateLists().filter(({ fit }) => fit === 'exact');
-  const rivals = ranked.filter((evaluation) => evaluation === best || isRival(evaluation, best));
+  const alternatives = ranked.filter(
+    (evaluation) => evaluation === best || isAlternative(evaluation, best),
+  );
   const evaluations = [
-    ...removeDuplicates(rivals).slice(0, MAX_CHOICE_COUNT),
+    ...removeDuplicates(alternatives).slice(0, MAX_CHOICE_COUNT),
     ...listRenumberings(best, context),
     ...lists,
   ];
-  return { evaluations, isCertain: evaluations.length === 1 && isConclusive(best) };
+  return { evaluations, isCertain: false };
 }

@@ -112,7 +112,13 @@ function readSequence(
     }
     if (sequence.length > MAX_OUTCOME_COUNT) break;
   }
-  return [{ ...collectEntries(splitRows, rowEntries), layoutName: 'Several outcomes on a line' }];
+  const candidate = collectEntries(splitRows, rowEntries);
+  // Outcomes on a few of many lines may be a sub-table in one item of a list.
+  const usedRowFraction = new Set(candidate.entries.map(({ row }) => row)).size / rows.length;
+  const needsConfirmation = sequence.at(0)?.startIndex
+    ? usedRowFraction <= 0.5
+    : usedRowFraction < 0.5;
+  return [{ ...candidate, needsConfirmation, layoutName: 'Several outcomes on a line' }];
 }
 
 /** Reads `10+ Success, 7-9 Partial, 6- Miss`: the totals run along each line. */

@@ -1,4 +1,5 @@
 /** Layouts with one outcome per line and no delimiter: `1-3 Wolves`, or `Hit 15+`. */
+import { findOverlap, sortByMinimum } from '../../presets/presetValidation';
 import { startsInLowerCase } from '../cleanLabel';
 import {
   collectEntries,
@@ -6,6 +7,7 @@ import {
   MIN_WRAPPED_LINE_LENGTH,
 } from '../collectEntries';
 import {
+  computeAdjacentFraction,
   isBareNumber,
   isSingleTotal,
   isSuccessor,
@@ -192,7 +194,10 @@ function matchTrailingRange(row: Row): (Entry & { separator: string }) | null {
 
 export function readTrailingRanges(rows: readonly Row[]): Candidate[] {
   const entries = rows.map(matchTrailingRange).filter((entry) => entry !== null);
-  if (entries.length < rows.length / 2) return [];
+  const ranges = entries.map(({ range }) => range);
+  // Numbers that repeat in no order are statistics of a list's items.
+  const isScattered = computeAdjacentFraction(ranges) < 0.5 && findOverlap(sortByMinimum(ranges));
+  if (entries.length < rows.length / 2 || isScattered) return [];
   return [
     {
       ...collectUnwrappedEntries(rows, entries),
