@@ -6,4 +6,5 @@ export * from './presets';
 export * from './probability';
 export * from './records';
 export * from './rolls';
+export { parseOutcomeTable } from './tables/parseOutcomeTable';
 export * from './text';

@@ -6,7 +6,6 @@ export type {
   PendingPrompt,
   PoolState,
   PresetRollOptions,
-  PresetReference,
   StageRoll,
   StageState,
   ToastAction,

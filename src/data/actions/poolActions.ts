@@ -137,7 +137,7 @@ export function createPoolActions(stores: Stores) {
     commitModifierDraft,
     stepGroupCount,
     /** Loads a new formula, which has no preset tag. */
-    loadPool: (pool: Pool, _preset?: unknown) => replacePool(pool, NO_IDENTITY),
+    loadPool: (pool: Pool) => replacePool(pool, NO_IDENTITY),
     /** Puts a preset into the pool with its tag, and shows the Dice view. */
     loadPreset: (presetId: string, { stepIndex }: Omit<PresetRollId, 'presetId'> = {}) => {
       const presetTag = { presetId, stepIndex };

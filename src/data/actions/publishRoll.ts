@@ -24,9 +24,6 @@ export function publishRoll(
     request,
     entries,
     previous: getPreviousRoll(subject),
-    results: entries.map(({ result }) => result),
-    isQuickRoll: subject.origin === 'quick',
-    preset: null,
   };
   stores.stage.setState((stage) => ({
     subject,

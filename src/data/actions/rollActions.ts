@@ -93,8 +93,7 @@ export function createRollActions(
     rollStageDice: () => rollSubject(stores.stage.getState().subject),
     /** The Roll button: the selected tile in the saved view, else the pool, else the stage's dice. */
     rollPanelSelection: () => rollSubject(getRollButtonSubject()),
-    rollCurrentPool: () => rollSubject(getRollButtonSubject()),
-    loadAndRollPool: (pool: Pool, _preset?: unknown) => {
+    loadAndRollPool: (pool: Pool) => {
       if (poolActions.loadPool(pool)) rollSubject(POOL_SUBJECT);
     },
     /** Loads the record's formula, tagged with its preset if that still exists, and rolls it. */
@@ -111,17 +110,14 @@ export function createRollActions(
       publishRoll(stores, services, stores.stage.getState().subject, { request, entries });
     },
     /** Ends the animation of `rollId` at its natural end. */
-    completeAnimation,
-    landRoll: completeAnimation,
+    completeAnimation: (rollId: string) => {
+      const { roll, isRolling } = stores.stage.getState();
+      if (!isRolling || roll?.id !== rollId) return;
+      stores.stage.setState({ isRolling: false });
+      if (stores.settings.getValue().haptics) effects.playHaptic('landing');
+    },
     skipAnimation: () => stores.stage.setState({ isRolling: false }),
   };
-
-  function completeAnimation(rollId: string): void {
-    const { roll, isRolling } = stores.stage.getState();
-    if (!isRolling || roll?.id !== rollId) return;
-    stores.stage.setState({ isRolling: false });
-    if (stores.settings.getValue().haptics) effects.playHaptic('landing');
-  }
 }
 
 export type RollActions = ReturnType<typeof createRollActions>;

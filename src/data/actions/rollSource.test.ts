@@ -117,3 +117,11 @@ test('a one-off change of a loaded preset survives an edit of that preset', asyn
   app.actions.savePreset({ name: 'Axe', formula: '1d20 + 9' }, 'bag', ATTACK.id);
   expect(pressRoll(app)).toEqual(['1d20 + 1d4 + 7', 'Axe']);
 });
+
+test('Roll does not repeat a tile of a collection that is no longer active', async () => {
+  const { actions, stores } = await createApp();
+  actions.rollPreset('fire');
+  actions.updateSettings({ activeCollectionId: actions.saveCollectionName('Other') });
+  actions.rollPanelSelection();
+  expect(stores.history.getValue()).toHaveLength(1);
+});

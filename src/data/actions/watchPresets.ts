@@ -1,6 +1,7 @@
 import {
   findPresetRoll,
   formatFormula,
+  resolveCollection,
   resolvePresetRequest,
   type Pool,
   type PresetCollection,
@@ -35,10 +36,7 @@ export function watchPresets(stores: Stores, poolActions: PoolActions): void {
   }
 
   function updateStage(collections: Collections, previousCollections: Collections): void {
-    const { subject, selectedTile } = stores.stage.getState();
-    if (selectedTile && !findPresetRoll(collections, selectedTile)) {
-      stores.stage.setState({ selectedTile: null });
-    }
+    const { subject } = stores.stage.getState();
     if (subject.origin !== 'preset') return;
     const savedPool = findSavedPool(collections, subject);
     if (!savedPool) poolActions.showPoolOnStage();
@@ -47,6 +45,19 @@ export function watchPresets(stores: Stores, poolActions: PoolActions): void {
     }
   }
 
+  /** The Roll button and the prompt refer only to a tile of the active collection. */
+  function releaseHiddenTiles(): void {
+    const { selectedTile, pendingPrompt } = stores.stage.getState();
+    const { activeCollectionId } = stores.settings.getValue();
+    const collection = resolveCollection(stores.presets.getValue(), activeCollectionId);
+    const isHidden = (rollId?: PresetRollId | null) =>
+      rollId && !findPresetRoll([collection], rollId);
+    if (isHidden(selectedTile)) stores.stage.setState({ selectedTile: null });
+    if (isHidden(pendingPrompt?.subject)) stores.stage.setState({ pendingPrompt: null });
+  }
+
+  stores.settings.state.subscribe(releaseHiddenTiles);
+  stores.presets.state.subscribe(releaseHiddenTiles);
   stores.presets.state.subscribe(updateTaggedPool);
   stores.presets.state.subscribe(updateStage);
 }

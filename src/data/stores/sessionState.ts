@@ -3,17 +3,13 @@ import {
   EMPTY_POOL,
   type D20Mode,
   type Pool,
-  type Preset,
   type PresetRollId,
   type PresetVariation,
   type RollEntry,
   type RollRequest,
-  type RollResult,
   type TargetChoice,
   type Variable,
 } from '@/core';
-
-export type PresetReference = Omit<Preset, 'formula'>;
 
 /** A roll clears a hint; an edit clears an error; only a new modifier clears a modifier notice. */
 export type MessageKind = 'hint' | 'error' | 'modifierNotice';
@@ -24,7 +20,6 @@ export interface PoolState {
   presetTag: PresetRollId | null;
   /** The rule text chosen with the pool's target, in place of the preset's own. */
   chosenRules: string | null;
-  preset: PresetReference | null;
   /** The uncommitted text of the modifier field; null while it is not being edited. */
   modifierDraft: string | null;
   /** The inline message under the pool strip. */
@@ -35,7 +30,6 @@ export const INITIAL_POOL_STATE: PoolState = {
   pool: EMPTY_POOL,
   presetTag: null,
   chosenRules: null,
-  preset: null,
   modifierDraft: null,
   message: null,
 };
@@ -68,9 +62,6 @@ export interface StageRoll {
   entries: readonly RollEntry[];
   /** The roll that this step continues. */
   previous: StageRoll | null;
-  results: readonly RollResult[];
-  isQuickRoll: boolean;
-  preset: PresetReference | null;
 }
 
 /** A roll that waits for the value of a prompted variable. */
