@@ -8,6 +8,7 @@ import {
   type ExpressionWriter,
 } from './formatFormula';
 import { isSameLabel } from './groupInfo';
+import { MAX_SIDES } from './limits';
 import { countsSuccesses } from './pool';
 import { applyMinimum, NO_RULES } from './rules';
 import type { DieKind, DieResult, Expression, GroupResult, PoolGroup, RollResult } from './types';
@@ -60,6 +61,9 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
   const unit = getTotalUnit(result);
   return unit ? `${result.total} ${unit}` : `${result.total}`;
 }
+
+/** `, 4` by value, which halves the concatenations for a large group. */
+const separatedValueTexts = new Array<string | undefined>(MAX_SIDES + 1);
 
 class BreakdownWriter implements ExpressionWriter {
   isTarget = false;
@@ -119,10 +123,14 @@ class BreakdownWriter implements ExpressionWriter {
     let run = '';
     for (let index = 0; index < dice.length; index++) {
       const die = dice[index];
-      const faces = isFudge || die.faces ? formatDieFaces(die, group) : `${die.value}`;
-      const text = die.isExtra ? '!' + faces : faces;
+      const isCounted = die.status === 'counted';
+      if (index > 0 && isCounted && !isFudge && !die.faces && !die.isExtra) {
+        run += separatedValueTexts[die.value] ??= `, ${die.value}`;
+        continue;
+      }
+      const text = (die.isExtra ? '!' : '') + formatDieFaces(die, group);
       if (index > 0) run += ', ';
-      if (die.status === 'counted') {
+      if (isCounted) {
         run += text;
       } else {
         if (run) this.writeSegment('die', run);
