@@ -45,3 +45,33 @@ test('a target set after the roll gives a verdict on the stage and in History', 
   await openTab(page, 'History');
   await expect(page.getByRole('button', { name: /1d20 \+ 5 vs 15/ })).toContainText('Success by 4');
 });
+
+test('the editor completes a formula for a rule set, and keeps rule text with an error', async ({
+  page,
+}) => {
+  await openApp(page, { settings: { animation: false } });
+  await addDice(page, [20]);
+  await page.getByTestId('save-preset-button').click();
+  await page.getByTestId('preset-name-input').fill('Sword');
+  const editor = page.getByRole('dialog', { name: 'Save a roll' });
+  await getButton(editor, 'Read the result as').click();
+  await page.getByTestId('outcome-rules-button').click();
+  await getButton(page, /^Attack, Hit or miss/).click();
+  await getButton(editor, 'Use 1d20 vs 15').click();
+  await expect(editor).toContainText(/Miss\s*70%/);
+
+  await getButton(editor, 'Customize').click();
+  await getButton(editor, /^note when/).click();
+  await getButton(editor, /^natural/).click();
+  await page.keyboard.type('<= 3');
+  await getButton(editor, 'Save').click();
+  await expect(editor.getByRole('alert').first()).toContainText('Line 5: Put a colon');
+  await expectNoAxeViolations(page);
+
+  const rulesField = editor.getByRole('textbox', { name: 'Rules' });
+  await rulesField.press('Control+End');
+  await page.keyboard.type(': Jammed');
+  await expect(editor).toContainText(/When the natural roll is 3 or less\s*15%/);
+  await getButton(editor, 'Save').click();
+  await expect(editor).toBeHidden();
+});

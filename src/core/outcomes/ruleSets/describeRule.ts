@@ -19,7 +19,7 @@ const OPERATOR_SYMBOLS: Record<ArithmeticOperator, string> = {
 function describeBound(operator: ComparisonOperator, valueText: string): string {
   const isNumber = /^-?\d+$/.test(valueText);
   return {
-    '=': valueText,
+    '=': isNumber ? valueText : `the same as ${valueText}`,
     '!=': `anything but ${valueText}`,
     '<': `under ${valueText}`,
     '>': `over ${valueText}`,

@@ -34,13 +34,15 @@ interface OddsExplorerProps {
 export function OddsExplorer({ request, distribution, total, isPrimary }: OddsExplorerProps) {
   const { pool } = request;
   const { range, totalStep } = distribution;
-  const [comparison, setComparison] = useState<Comparison>(
-    pool.target?.comparison === '<=' ? 'atMost' : 'atLeast',
-  );
   const [target, setTarget] = useState(() => {
     const value =
       getPoolTarget(pool)?.value ?? total ?? findQuantile(distribution, INITIAL_TARGET_QUANTILE);
     return clampNumber(value, range.min, range.max);
+  });
+  const [comparison, setComparison] = useState((): Comparison => {
+    // A certain event says nothing about the roll.
+    if (pool.target?.comparison === '<=') return target < range.max ? 'atMost' : 'exactly';
+    return target > range.min ? 'atLeast' : 'exactly';
   });
   const totals = listChartTotals(distribution, total);
   const bounds = getComparisonBounds(comparison, target);

@@ -86,7 +86,12 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
         </View>
         {recentTargets.length > 0 && (
           <View style={styles.row}>
-            <AppText aria-hidden variant="small" color="textSecondary" style={styles.recentLabel}>
+            <AppText
+              aria-hidden
+              variant="captionStrong"
+              color="textSecondary"
+              style={styles.recentLabel}
+            >
               Recent
             </AppText>
             {recentTargets.map((value) => (
@@ -142,7 +147,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   stretchedChip: { flexGrow: 1, paddingHorizontal: 8 },
-  recentLabel: { minWidth: 48, textTransform: 'uppercase' },
+  recentLabel: { minWidth: 45 },
   // Two lines, so that choosing a rule set moves no control.
   description: { minHeight: 2 * TEXT_STYLES.caption.lineHeight },
   chance: { width: '100%' },

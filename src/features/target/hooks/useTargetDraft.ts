@@ -9,6 +9,7 @@ import {
   type ConstantTarget,
   type TargetComparison,
 } from '@/core';
+import { listMissingRequirements } from '@/core/outcomes/ruleSets';
 import type { OddsRequest } from '@/core/probability';
 import { useActions, useSetting, useStageSubject, useTargetChoice } from '@/data';
 
@@ -51,10 +52,11 @@ export function useTargetDraft() {
     ? { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, createTarget(value)), outcomeRules }
     : null;
 
+  const chosenRules = rulesText === defaultRulesText ? null : rulesText;
   const applyValue = (targetValue: number | null) => {
     setTarget({
       target: choice.isOpposed && targetValue === null ? undefined : createTarget(targetValue),
-      outcomeRules: rulesText === defaultRulesText ? null : rulesText,
+      outcomeRules: chosenRules,
     });
     if (targetValue === null) return;
     const nextTargets = [...new Set([targetValue, ...recentTargets])];
@@ -88,6 +90,11 @@ export function useTargetDraft() {
         typedText !== null || comparison !== initialComparison || rulesText !== initialRulesText;
       if (isChanged && isValid) applyValue(value);
     },
-    removeTarget: () => setTarget({ target: null, outcomeRules: null }),
+    /** Keeps chosen rules that work without a target. */
+    removeTarget: () => {
+      const keepsRules =
+        pool && listMissingRequirements(setPoolTarget(pool, null), outcomeRules ?? []).length === 0;
+      setTarget({ target: null, outcomeRules: keepsRules ? chosenRules : null });
+    },
   };
 }

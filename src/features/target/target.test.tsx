@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { formatFormula } from '@/core';
+import { parsePool } from '@test/parsePool';
+import { renderWithProviders } from '@test/renderWithProviders';
+
+import { TargetButton } from '.';
+
+async function openSheetAfterRoll(formula: string, dieValues: number[]) {
+  const { actions, stores } = await renderWithProviders(<TargetButton />, { dieValues });
+  await act(() => Promise.resolve().then(() => actions.loadAndRollPool(parsePool(formula))));
+  fireEvent.press(screen.getByTestId('target-button'));
+  await screen.findByLabelText('Target number');
+  return () => {
+    const entry = stores.stage.getState().roll?.entries[0];
+    return entry && [formatFormula(entry.result.pool), entry.outcome.label];
+  };
+}
+
+function pressButton(name: string, role = 'button') {
+  return fireEvent.pressAsync(screen.getByRole(role, { name }));
+}
+
+test('a D100 rolls under its target, and closing the sheet keeps the typed number', async () => {
+  const getVerdict = await openSheetAfterRoll('1d100', [22]);
+  fireEvent.changeText(screen.getByLabelText('Target number'), '4.5');
+  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  fireEvent.changeText(screen.getByLabelText('Target number'), '45');
+  await pressButton('Percentile levels', 'radio');
+  await pressButton('Close');
+  expect(getVerdict()).toEqual(['1d100 vs <=45', 'Hard success']);
+});
+
+test('choosing rules keeps a rolled target', async () => {
+  const getVerdict = await openSheetAfterRoll('1d20 vs 1d20 + 9', [20, 19]);
+  await pressButton('Attack', 'radio');
+  await pressButton('Done');
+  expect(getVerdict()).toEqual(['1d20 vs 1d20 + 9', 'Critical hit']);
+});
+
+test('removing the target keeps rules that need none', async () => {
+  const getVerdict = await openSheetAfterRoll('2d6 vs 9', [3, 4]);
+  await pressButton('Three bands', 'radio');
+  await pressButton('No target');
+  expect(getVerdict()).toEqual(['2d6', 'Partial success']);
+});
