@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { formatFormula } from '@/core';
 import { parsePool } from '@test/parsePool';
 import { renderWithProviders } from '@test/renderWithProviders';
 
-import { TargetButton } from '.';
+import { TargetSheet } from './components/TargetSheet';
 
 async function openSheetAfterRoll(formula: string, dieValues: number[]) {
-  const { actions, stores } = await renderWithProviders(<TargetButton />, { dieValues });
+  const { actions, stores } = await renderWithProviders(<></>, { dieValues });
   await act(() => Promise.resolve().then(() => actions.loadAndRollPool(parsePool(formula))));
-  fireEvent.press(screen.getByTestId('target-button'));
-  await screen.findByLabelText('Target number');
+  await screen.rerenderAsync(<TargetSheet onClose={jest.fn()} />);
   return () => {
     const entry = stores.stage.getState().roll?.entries[0];
     return entry && [formatFormula(entry.result.pool), entry.outcome.label];
@@ -18,7 +17,7 @@ async function openSheetAfterRoll(formula: string, dieValues: number[]) {
 }
 
 function pressButton(name: string, role = 'button') {
-  return fireEvent.pressAsync(screen.getByRole(role, { name }));
+  return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 test('a D100 rolls under its target, and closing the sheet keeps the typed number', async () => {
