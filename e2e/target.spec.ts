@@ -55,7 +55,6 @@ test('the editor completes a formula for a rule set, and keeps rule text with an
   await page.getByTestId('preset-name-input').fill('Sword');
   const editor = page.getByRole('dialog', { name: 'Save a roll' });
   await getButton(editor, 'Read the result as').click();
-  await page.getByTestId('outcome-rules-button').click();
   await getButton(page, /^Attack, Hit or miss/).click();
   await getButton(editor, 'Use 1d20 vs 15').click();
   await expect(editor).toContainText(/Miss\s*70%/);

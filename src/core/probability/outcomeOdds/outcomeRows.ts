@@ -6,8 +6,8 @@ import { getProbability } from '../queries';
 import type { RollOdds } from '../rollOdds';
 import type { OutcomeOdds } from './computeOutcomeOdds';
 
-/** A label with a value in it has one row for each of this many most probable texts. */
-const MAX_ROWS_PER_RULE = 6;
+/** The less probable texts of a label with a value in it share one row. */
+const MIN_ROW_PROBABILITY = 0.01;
 
 const KIND_ORDER = [...GRADES, undefined, 'note'];
 
@@ -32,10 +32,13 @@ export function getSuccessOdds(odds: OutcomeOdds | null | undefined) {
 
 function listRuleRows({ rule, probabilities }: OutcomeOdds['labelOdds'][number]): OutcomeRow[] {
   const { kind } = rule;
-  const rows = Array.from(probabilities, ([label, probability]) => ({ kind, label, probability }));
-  const rareRows = rows
-    .sort((left, right) => right.probability - left.probability)
-    .splice(MAX_ROWS_PER_RULE);
+  const allRows = Array.from(probabilities, ([label, probability]) => ({
+    kind,
+    label,
+    probability,
+  }));
+  const rows = allRows.filter((row) => row.probability >= MIN_ROW_PROBABILITY);
+  const rareRows = allRows.filter((row) => row.probability < MIN_ROW_PROBABILITY);
   rows.sort(
     (left, right) => left.label.length - right.label.length || (left.label < right.label ? -1 : 1),
   );

@@ -11,7 +11,7 @@ import { findRuleChoice, RuleSetSheet } from './RuleSetSheet';
 import { RuleTextEditor } from './RuleTextEditor';
 
 interface OutcomeRulesFieldProps {
-  /** Empty for no rules. */
+  /** Empty for no rules. The field then mounts with its picker open. */
   text: string;
   onChangeText: (text: string) => void;
   /** The text of the formula field, which may be invalid. */
@@ -30,7 +30,7 @@ export function OutcomeRulesField({
 }: OutcomeRulesFieldProps) {
   const surfaceStyle = useSurfaceStyle('surfaceRaised');
   const choice = findRuleChoice(text);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(text === '');
   const [isCustomizing, setIsCustomizing] = useState(!choice);
   const showsText = isCustomizing || !choice;
   const parsed = parseOutcomeRules(text, { variables });
@@ -45,7 +45,6 @@ export function OutcomeRulesField({
         Read the result as
       </AppText>
       <ListRow
-        testID="outcome-rules-button"
         label={choice?.name ?? 'Your own rules'}
         caption={choice?.description}
         accessory={<Icon name="chevron-down" color="textSecondary" />}

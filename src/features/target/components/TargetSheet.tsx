@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Button, ErrorText, Sheet, ThemedTextInput } from '@/components';
 import type { TargetComparison } from '@/core';
 import { PASS_OR_FAIL_RULE_SET } from '@/core/outcomes/ruleSets';
-import { RADII, TEXT_STYLES, useTheme } from '@/theme';
+import { RADII, TEXT_STYLES, useLayoutMode, useTheme } from '@/theme';
 
 import { useTargetDraft } from '../hooks/useTargetDraft';
 import { Chip } from './Chip';
@@ -18,6 +18,7 @@ const COMPARISON_OPTIONS: readonly { comparison: TargetComparison; label: string
 /** Closing the sheet in any way applies a valid draft, so a typed number is never lost. */
 export function TargetSheet({ onClose }: { onClose: () => void }) {
   const { colors } = useTheme();
+  const { isSplit } = useLayoutMode();
   const draft = useTargetDraft();
   const { error, preview, recentTargets, ruleOptions, rulesText } = draft;
   const closeAfter = (action: () => void) => () => {
@@ -26,9 +27,27 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
   };
   const submitDraft = error ? undefined : closeAfter(draft.applyDraft);
 
+  const recentRow = recentTargets.length > 0 && (
+    <View style={styles.row}>
+      <AppText aria-hidden variant="captionStrong" color="textSecondary" style={styles.recentLabel}>
+        Recent
+      </AppText>
+      {recentTargets.map((value) => (
+        <Chip
+          key={value}
+          label={`${value}`}
+          aria-label={`Recent target ${value}`}
+          isSelected={value === draft.value}
+          onPress={closeAfter(() => draft.applyValue(value))}
+          style={styles.stretchedChip}
+        />
+      ))}
+    </View>
+  );
+
   const footer = (
     <>
-      <View style={styles.chance}>
+      <View style={isSplit ? styles.column : styles.chance}>
         {error ? <ErrorText>{error}</ErrorText> : null}
         {preview && (
           <TargetChance request={preview} isPassOrFail={rulesText === PASS_OR_FAIL_RULE_SET.text} />
@@ -51,63 +70,47 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title="Target" onClose={closeAfter(draft.applyDraft)} footer={footer}>
-      <View style={styles.section}>
-        <View style={styles.valueRow}>
-          <ThemedTextInput
-            aria-label="Target number"
-            aria-invalid={error !== null}
-            // The number pad replaces the on-screen keyboard. A hardware keyboard still types.
-            inputMode="none"
-            autoFocus={Platform.OS === 'web'}
-            selectTextOnFocus
-            placeholder={draft.keepsOpposedRoll ? 'Rolled' : '–'}
-            value={draft.text}
-            onChangeText={draft.setText}
-            onSubmitEditing={submitDraft}
-            style={[
-              styles.value,
-              { backgroundColor: colors.background, borderColor: colors.border },
-            ]}
-          />
-          <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
-        </View>
-        <View role="radiogroup" aria-label="The total must be" style={styles.row}>
-          {COMPARISON_OPTIONS.map(({ comparison, label }) => (
-            <Chip
-              key={comparison}
-              role="radio"
-              label={label}
-              isSelected={comparison === draft.comparison}
-              disabled={draft.keepsOpposedRoll}
-              onPress={() => draft.setComparison(comparison)}
-              style={styles.stretchedChip}
+      <View style={[styles.section, isSplit && styles.columns]}>
+        <View style={[styles.section, isSplit && styles.column]}>
+          <View style={styles.valueRow}>
+            <ThemedTextInput
+              aria-label="Target number"
+              aria-invalid={error !== null}
+              // The number pad replaces the on-screen keyboard. A hardware keyboard still types.
+              inputMode="none"
+              autoFocus={Platform.OS === 'web'}
+              selectTextOnFocus
+              placeholder={draft.keepsOpposedRoll ? 'Rolled' : '–'}
+              value={draft.text}
+              onChangeText={draft.setText}
+              onSubmitEditing={submitDraft}
+              style={[
+                styles.value,
+                { backgroundColor: colors.background, borderColor: colors.border },
+              ]}
             />
-          ))}
-        </View>
-        {recentTargets.length > 0 && (
-          <View style={styles.row}>
-            <AppText
-              aria-hidden
-              variant="captionStrong"
-              color="textSecondary"
-              style={styles.recentLabel}
-            >
-              Recent
-            </AppText>
-            {recentTargets.map((value) => (
+            <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
+          </View>
+          <View role="radiogroup" aria-label="The total must be" style={styles.row}>
+            {COMPARISON_OPTIONS.map(({ comparison, label }) => (
               <Chip
-                key={value}
-                label={`${value}`}
-                aria-label={`Recent target ${value}`}
-                isSelected={value === draft.value}
-                onPress={closeAfter(() => draft.applyValue(value))}
+                key={comparison}
+                role="radio"
+                label={label}
+                isSelected={comparison === draft.comparison}
+                disabled={draft.keepsOpposedRoll}
+                onPress={() => draft.setComparison(comparison)}
                 style={styles.stretchedChip}
               />
             ))}
           </View>
-        )}
-        <NumberPad onPressKey={draft.pressKey} />
+          {!isSplit && recentRow}
+        </View>
+        <View style={isSplit && styles.padColumn}>
+          <NumberPad onPressKey={draft.pressKey} />
+        </View>
       </View>
+      {isSplit && recentRow}
       <View style={styles.section}>
         <AppText aria-hidden variant="label" color="textSecondary">
           Read the result as
@@ -133,6 +136,9 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'center' },
+  padColumn: { flex: 1, justifyContent: 'center', minWidth: 284 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   value: {
