@@ -67,7 +67,7 @@ test('a list is renumbered for a new formula after a choice', async ({ page }) =
     .toMatchObject([{ formula: '2d2', outcomes: numberLabels(2) }]);
 });
 
-test('a table of 1,000 rows is previewed by the page and saved with a step', async ({ page }) => {
+test('a table of 1,000 rows outlasts a 10 MB paste and is saved with a step', async ({ page }) => {
   await openPresets(page);
   await getButton(page, 'New saved roll').click();
   await getField(page, 'Name').fill('Trinket');
@@ -75,6 +75,10 @@ test('a table of 1,000 rows is previewed by the page and saved with a step', asy
   await getField(page, 'Outcomes').fill(
     Array.from({ length: 1000 }, (_, index) => `${index + 1},Trinket ${index + 1}`).join('\n'),
   );
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(() => navigator.clipboard.writeText('1 Wolves\n'.repeat(1_111_112)));
+  await page.keyboard.press('ControlOrMeta+v');
+  await expect(page.getByText(/^That is too much text/)).toBeVisible();
   await getButton(page, 'Previous page').click();
   await expect(page.getByRole('listitem')).toHaveCount(20);
   await expect(page.getByRole('listitem').last()).toContainText('Trinket 1000');

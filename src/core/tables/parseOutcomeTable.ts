@@ -38,6 +38,14 @@ const EMPTY_READING: TableReading = {
   skippedLines: [],
 };
 
+/** A quick test for text that no table within the limits can have. */
+export function exceedsTableTextLimit(text: string): boolean {
+  return (
+    text.length > MAX_TABLE_TEXT_LENGTH ||
+    text.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT
+  );
+}
+
 function splitLines(text: string): string[] {
   // Replacing a substring is far cheaper than a pattern in an interpreter.
   const normalizedText = ['\r\n', '\r', '\u2028', '\u2029'].reduce(

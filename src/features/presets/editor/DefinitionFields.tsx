@@ -78,7 +78,7 @@ export function DefinitionFields({
       />
       {showsOutcomes && (
         <OutcomesField
-          ref={outcomesRef}
+          inputRef={outcomesRef}
           draft={draft.table}
           formula={formula}
           isRefused={refusal?.field === 'outcomes' || refusal?.field === 'reading'}

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button, TextField } from '@/components';
@@ -8,12 +8,13 @@ import type { FormulaDraft } from '@/features/formula';
 
 import { OutcomeTable } from '../OutcomeTable';
 import { TableReadingChoice } from './TableReadingChoice';
+import { usePasteLimit } from './usePasteLimit';
 import type { TableDraft } from './useTableDraft';
 
 const MAX_LISTED_LINE_COUNT = 3;
 
 interface OutcomesFieldProps {
-  ref: Ref<TextInput>;
+  inputRef: RefObject<TextInput | null>;
   draft: TableDraft;
   formula: FormulaDraft;
   /** True when the last submission was refused because of this field. */
@@ -37,9 +38,16 @@ function describeReading(
 }
 
 /** The text of an outcome table, with any question about it and a preview of each range. */
-export function OutcomesField({ ref, draft, formula, isRefused, onFocus }: OutcomesFieldProps) {
+export function OutcomesField({
+  inputRef,
+  draft,
+  formula,
+  isRefused,
+  onFocus,
+}: OutcomesFieldProps) {
   const { table, reading, firstReading } = draft;
   const [isFocused, setIsFocused] = useState(false);
+  const pasteLimitProps = usePasteLimit(inputRef, draft.refuseText);
   const readings = table.ok ? [] : table.readings;
   const previewReading = reading ?? (readings.length === 1 ? firstReading : undefined);
   const outcomes = draft.outcomes ?? previewReading?.outcomes ?? [];
@@ -53,7 +61,8 @@ export function OutcomesField({ ref, draft, formula, isRefused, onFocus }: Outco
   return (
     <>
       <TextField
-        ref={ref}
+        ref={inputRef}
+        {...pasteLimitProps}
         multiline
         autoFocus={draft.text === ''}
         autoCorrect={false}

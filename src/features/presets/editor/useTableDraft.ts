@@ -8,7 +8,7 @@ import {
   type OutcomeRange,
 } from '@/core';
 import {
-  MAX_TABLE_TEXT_LENGTH,
+  exceedsTableTextLimit,
   parseOutcomeTable,
   type OutcomeTableResult,
   type TableReading,
@@ -79,7 +79,7 @@ export function useTableDraft(
     isTextRefused,
 
     changeText: (nextText: string) => {
-      const isTooLong = nextText.length > MAX_TABLE_TEXT_LENGTH;
+      const isTooLong = exceedsTableTextLimit(nextText);
       setIsTextRefused(isTooLong);
       if (isTooLong) return;
       setText(nextText);
@@ -90,6 +90,7 @@ export function useTableDraft(
         nextTable.ok ? nextTable : (findReading(nextTable) ?? nextTable.readings.at(0)),
       );
     },
+    refuseText: () => setIsTextRefused(true),
     chooseReading: (chosenReading: TableReading | null) => {
       setChosenKey(chosenReading?.key ?? null);
       if (drivesFormula && chosenReading) fillFormula(table, chosenReading);
