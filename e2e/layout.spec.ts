@@ -77,8 +77,7 @@ for (const { width, height, insets, minTrayHeight, minTileCounts = [9, 6] } of V
     await expectVisibleAndDisjoint([
       page.getByTestId('target-button'),
       tray,
-      page.getByTestId('roll-total'),
-      page.getByTestId('roll-breakdown'),
+      getButton(page, /Details$/),
       page.getByTestId('save-preset-button'),
       page.getByText('Pool full: 100 dice max.'),
       page.getByTestId('die-palette'),
@@ -118,7 +117,11 @@ test('at 200% the controls scroll between the stage and the Roll button', async 
   await getButton(page, 'Increase modifier').click();
   await page.getByRole('radio', { name: 'Disadvantage' }).click();
   await getButton(page, 'Roll').click();
-  const pinnedParts = ['dice-tray', 'roll-total', 'roll-button'].map((id) => page.getByTestId(id));
+  const pinnedParts = [
+    page.getByTestId('dice-tray'),
+    getButton(page, /Details$/),
+    page.getByTestId('roll-button'),
+  ];
   await expectVisibleAndDisjoint(pinnedParts);
   await page.getByTestId('presets-segment').click();
   await expectVisibleAndDisjoint([...pinnedParts, ...listTiles(page, 1)]);
