@@ -39,7 +39,7 @@ export function PresetTile({ preset, onOpenMenu }: PresetTileProps) {
           borderColor: `${tileColor.hue}66`,
         },
         isSelected && { borderColor: colors.accent },
-        !isValid && { borderColor: colors.danger, borderStyle: 'dashed' },
+        !isValid && [styles.invalidTile, { borderColor: colors.danger }],
       ]}
     >
       <View style={styles.row}>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     paddingRight: 5,
     borderRadius: RADII.small,
   },
+  invalidTile: { backgroundColor: 'transparent', borderStyle: 'dashed' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   // `textAlign` keeps a right-to-left name above its formula.
   name: { flex: 1, lineHeight: 15, textAlign: 'left' },

@@ -15,6 +15,8 @@ const MIN_COLUMN_WIDTH = 118;
 const MAX_COLUMN_COUNT = 3;
 /** The number of rows that every layout shows without scrolling. */
 const MIN_VISIBLE_ROW_COUNT = 2;
+/** The part of a row that the upper scroll cue covers. */
+const CUE_ROW_FRACTION = 0.3;
 
 interface TileGridProps {
   presets: readonly Preset[];
@@ -54,10 +56,12 @@ export function TileGrid({ presets, onOpenMenu }: TileGridProps) {
           data={presets}
           numColumns={columnCount}
           rowHeight={rowHeight}
-          initialScrollIndex={selectedRowIndex >= MIN_VISIBLE_ROW_COUNT ? selectedRowIndex - 1 : 0}
+          initialScrollIndex={
+            selectedRowIndex >= MIN_VISIBLE_ROW_COUNT ? selectedRowIndex - CUE_ROW_FRACTION : 0
+          }
           initialNumToRender={4}
           maxToRenderPerBatch={3}
-          windowSize={5}
+          windowSize={3}
           ListFooterComponent={
             <AppText variant="small" color="textSecondary" style={styles.hint}>
               Hold a tile for more options.
