@@ -61,7 +61,8 @@ export function TileGrid({ presets, onOpenMenu }: TileGridProps) {
           }
           initialNumToRender={4}
           maxToRenderPerBatch={3}
-          windowSize={3}
+          // A toggle renders every mounted tile, so a tall list mounts fewer beyond its viewport.
+          windowSize={isExpanded ? 1.5 : 3}
           ListFooterComponent={
             <AppText variant="small" color="textSecondary" style={styles.hint}>
               Hold a tile for more options.

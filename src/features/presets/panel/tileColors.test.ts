@@ -3,7 +3,7 @@ import { computeContrast } from '@test/computeContrast';
 
 import { TILE_COLORS } from './tileColors';
 
-it.each(TILE_COLORS)('meets WCAG AA for the text of a $id tile', ({ fills }) => {
+it.each(TILE_COLORS)('meets WCAG AA for the text of the $id tile', ({ fills }) => {
   for (const scheme of ['light', 'dark'] as const) {
     for (const role of ['textPrimary', 'textSecondary', 'accent'] as const) {
       expect(computeContrast(THEME_COLORS[scheme][role], fills[scheme])).toBeGreaterThanOrEqual(
