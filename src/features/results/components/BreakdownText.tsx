@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
 
 import type { BreakdownSegment } from '@/core';
 import { FONT_FAMILIES } from '@/theme';
@@ -18,7 +18,7 @@ export function BreakdownText({ segments, testID }: BreakdownTextProps) {
         const { kind, isStruck } = segment;
         // A browser keeps a group together by style, so text selected there has plain spaces.
         const text = Platform.OS === 'web' ? segment.text : getUnbrokenText(segment);
-        const kindStyle = (kind === 'group' || kind === 'label') && styles[kind];
+        const kindStyle = KIND_STYLES[kind];
         if (!kindStyle && !isStruck) return text;
         return (
           <Text key={index} style={[kindStyle, isStruck && styles.struck]}>
@@ -31,7 +31,13 @@ export function BreakdownText({ segments, testID }: BreakdownTextProps) {
 }
 
 const styles = StyleSheet.create({
-  group: Platform.select<object>({ web: { whiteSpace: 'pre' }, default: {} }),
+  unbroken: Platform.select<object>({ web: { whiteSpace: 'pre' }, default: {} }),
   label: { fontFamily: FONT_FAMILIES.bold },
   struck: { textDecorationLine: 'line-through' },
 });
+
+const KIND_STYLES: Partial<Record<BreakdownSegment['kind'], TextStyle>> = {
+  group: styles.unbroken,
+  total: styles.unbroken,
+  label: styles.label,
+};

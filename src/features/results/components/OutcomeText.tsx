@@ -5,6 +5,8 @@ import type { RollEntry } from '@/core';
 
 import { buildOutcomeView, TEXT_SEPARATOR } from '../logic/outcomeView';
 
+const MAX_EMPHASIZED_LENGTH = 120;
+
 interface OutcomeTextProps {
   entry: RollEntry;
   numberOfLines?: number;
@@ -15,10 +17,16 @@ export function OutcomeText({ entry, numberOfLines }: OutcomeTextProps) {
   const view = buildOutcomeView(entry);
   if (!view) return null;
   const { headline, icon, color, margin, notes } = view;
+  const isProse = headline.length > MAX_EMPHASIZED_LENGTH;
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} size={19} color={color} />}
-      <AppText variant="button" color={color} numberOfLines={numberOfLines} style={styles.text}>
+      <AppText
+        variant={isProse ? 'body' : 'button'}
+        color={isProse ? 'textPrimary' : color}
+        numberOfLines={numberOfLines}
+        style={styles.text}
+      >
         {headline}
         <AppText color="textSecondary">
           {[margin ? ` ${margin}` : '', ...notes].join(TEXT_SEPARATOR)}

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, SegmentedControl, Sheet, type SegmentOption } from '@/components';
-import { createSuccessPool, formatCount, formatFormula, type Pool, type RollEntry } from '@/core';
+import {
+  countDice,
+  createSuccessPool,
+  formatCount,
+  formatFormula,
+  type Pool,
+  type RollEntry,
+} from '@/core';
 import { useActions, useStageState, type StageRoll } from '@/data';
 import { useTheme } from '@/theme';
 
@@ -17,6 +24,9 @@ import { EntrySection } from './EntrySection';
 import { NextTargetSheet } from './NextTargetSheet';
 import { findRerollRestriction } from './rerollOptions';
 import { SelectionShortcuts } from './SelectionShortcuts';
+
+/** More dice would push the selection shortcuts out of view. */
+const MAX_DIE_COUNT_ABOVE_SHORTCUTS = 12;
 
 const ORDER_OPTIONS: readonly SegmentOption<EntryOrder>[] = [
   { value: 'rolled', label: 'As rolled' },
@@ -82,6 +92,10 @@ export function DetailsSheet({
     rollDetachedPool(pool);
   };
 
+  const hasManyDice = countDice(firstEntry.result.pool) > MAX_DIE_COUNT_ABOVE_SHORTCUTS;
+  const shortcuts = !rerollRestriction && (
+    <SelectionShortcuts entry={firstEntry} onSelect={selectDice} onClear={() => setSelection([])} />
+  );
   const footer = (
     <>
       {!rerollRestriction && (
@@ -135,23 +149,19 @@ export function DetailsSheet({
         )}
         {sortEntries(roll.entries, order).map((entry) => (
           <EntrySection key={entry.repetition?.index ?? 0} entry={entry} onRollPool={rollNextPool}>
+            {hasManyDice && shortcuts}
             <EntryValues
               entry={entry}
               selection={selection}
               onToggle={rerollRestriction ? undefined : toggleDie}
             />
+            {!hasManyDice && shortcuts}
           </EntrySection>
         ))}
-        {rerollRestriction ? (
+        {rerollRestriction && (
           <AppText variant="caption" color="textSecondary">
             {rerollRestriction}
           </AppText>
-        ) : (
-          <SelectionShortcuts
-            entry={firstEntry}
-            onSelect={selectDice}
-            onClear={() => setSelection([])}
-          />
         )}
         {listChainRolls(roll.previous)
           .reverse()

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components';
 import type { Pool, RollEntry } from '@/core';
+import { useTheme } from '@/theme';
 
 import { OutcomeText } from '../components/OutcomeText';
 import { listMentionedDice } from '../logic/mentionedDice';
@@ -19,10 +20,16 @@ interface EntrySectionProps {
 
 /** An entry's total and its whole outcome, above `children`. */
 export function EntrySection({ entry, onRollPool, children }: EntrySectionProps) {
+  const { colors } = useTheme();
   const scaledTotals = computeScaledTotals(entry);
   const mentions = listMentionedDice(entry);
   return (
-    <View style={styles.section}>
+    <View
+      style={[
+        styles.section,
+        entry.repetition && [styles.repetition, { borderColor: colors.border }],
+      ]}
+    >
       <View accessible style={styles.totals}>
         {entry.repetition && (
           <AppText variant="button" color="textSecondary">
@@ -60,6 +67,7 @@ export function EntrySection({ entry, onRollPool, children }: EntrySectionProps)
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
+  repetition: { gap: 2, paddingBottom: 8, borderBottomWidth: 1 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   total: { flexGrow: 1 },
   mentions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

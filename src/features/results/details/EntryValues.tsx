@@ -12,6 +12,8 @@ import { ResultDice, type DieSelectionProps } from './ResultDice';
 import { Subtotal } from '../components/Subtotal';
 
 const MAX_BREAKDOWN_LENGTH = 140;
+/** The breakdown of a group this small fits beside its dice. */
+const MAX_INLINE_DIE_COUNT = 2;
 
 export function EntryBreakdown({ entry }: { entry: RollEntry }) {
   return (
@@ -29,24 +31,33 @@ export function EntryValues({
   ...selectionProps
 }: DieSelectionProps & { entry: RollEntry }) {
   const subtotals = listSubtotalViews(entry.result);
-  const tallies = buildFaceTallies(entry.result) ?? [];
+  const tallies = buildFaceTallies(entry.result);
+  const { groups } = entry.result;
+  const isInline = groups.length === 1 && groups[0].dice.length <= MAX_INLINE_DIE_COUNT;
   return (
     <View style={styles.column}>
-      {subtotals.length + tallies.length > 0 && (
-        <View style={styles.row}>
+      {subtotals.length > 0 && (
+        <View style={[styles.row, styles.spaced]}>
           {subtotals.map((subtotal) => (
             <Subtotal key={subtotal.labelIndex} {...subtotal} />
           ))}
+        </View>
+      )}
+      {tallies && (
+        <View style={styles.row}>
           <FaceTallies tallies={tallies} />
         </View>
       )}
-      <ResultDice entry={entry} {...selectionProps} />
-      <EntryBreakdown entry={entry} />
+      <View style={isInline ? [styles.row, styles.spaced] : styles.column}>
+        <ResultDice entry={entry} {...selectionProps} />
+        <EntryBreakdown entry={entry} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: 8 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 4 },
+  spaced: { columnGap: 14 },
 });

@@ -70,10 +70,10 @@ export interface DieSelectionProps {
 
 function DieGroups({
   groups,
+  size,
   selection,
   onToggle,
-}: DieSelectionProps & { groups: readonly GroupView[] }) {
-  const size = groups.every(({ dice }) => dice.length <= MAX_LARGE_DIE_COUNT) ? 60 : 44;
+}: DieSelectionProps & { groups: readonly GroupView[]; size: number }) {
   const allDice = groups.flatMap(({ dice }) => dice);
   const mountedDice = new Set(allDice.slice(0, useIncrementalCount(allDice.length, BATCH_SIZE)));
   const selectedKeys = new Set(selection?.map(({ key }) => key));
@@ -109,7 +109,10 @@ function DieGroups({
 
 /** Every die of an entry, by group. */
 export function ResultDice({ entry, ...props }: DieSelectionProps & { entry: RollEntry }) {
-  return <DieGroups groups={buildGroupViews(entry)} {...props} />;
+  const groups = buildGroupViews(entry);
+  const isLarge =
+    !entry.repetition && groups.every(({ dice }) => dice.length <= MAX_LARGE_DIE_COUNT);
+  return <DieGroups groups={groups} size={isLarge ? 60 : 44} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import {
   buildBreakdownSegments,
   countDice,
   formatCount,
+  formatFormula,
   formatGroup,
   type BreakdownSegment,
   type GroupResult,
@@ -10,6 +11,11 @@ import {
 
 export function createTextSegment(text: string): BreakdownSegment {
   return { kind: 'text', text, isStruck: false, isTarget: false, labelIndex: null };
+}
+
+/** Returns `+ 2` or `- 1` for each nonzero value. */
+export function listAddends(values: readonly number[]): string[] {
+  return values.filter(Boolean).map((value) => `${value < 0 ? '-' : '+'} ${Math.abs(value)}`);
 }
 
 /** Returns the unsigned value of a group, also in a dropped member, whose subtotal is 0. */
@@ -52,7 +58,18 @@ function buildDenseArithmetic(entry: RollEntry): BreakdownSegment[] {
     .map((segment) => ({ ...segment, text: segment.text.replaceAll(' ', '') }));
 }
 
-const FORM_BUILDERS = [buildSegments, buildGroupSubtotals, buildArithmetic, buildDenseArithmetic];
+/** `4d6 + 2` */
+function buildFormula({ result }: RollEntry): BreakdownSegment[] {
+  return [createTextSegment(formatFormula({ ...result.pool, repeatCount: 1 }))];
+}
+
+const GROUP_FORM_BUILDERS = [buildSegments, buildGroupSubtotals, buildFormula];
+const SUM_FORM_BUILDERS = [
+  buildSegments,
+  buildGroupSubtotals,
+  buildArithmetic,
+  buildDenseArithmetic,
+];
 
 /**
  * Returns the most detailed breakdown whose text passes `fitsText`, or else the number of dice.
@@ -62,14 +79,18 @@ export function fitBreakdown(
   entry: RollEntry,
   fitsText: (text: string) => boolean,
 ): BreakdownSegment[] {
-  for (const buildForm of FORM_BUILDERS) {
+  const { pool } = entry.result;
+  // The arithmetic of a lone group would only repeat the total.
+  const isLoneGroup = pool.groups.length === 1 && pool.modifier === 0 && !pool.expression;
+  for (const buildForm of isLoneGroup ? GROUP_FORM_BUILDERS : SUM_FORM_BUILDERS) {
     const segments = buildForm(entry);
     if (fitsText(segments.map(getUnbrokenText).join(''))) return segments;
   }
-  return [createTextSegment(formatCount(countDice(entry.result.pool), 'die', 'dice'))];
+  const dieCount = formatCount(countDice(pool), 'die', 'dice');
+  return [createTextSegment([dieCount, ...listAddends([pool.modifier])].join(' '))];
 }
 
-/** Joins a group to its values with no-break spaces. */
+/** Joins a group to its values, and a total to its unit, with no-break spaces. */
 export function getUnbrokenText({ kind, text }: BreakdownSegment): string {
-  return kind === 'group' ? text.replaceAll(' ', '\u00A0') : text;
+  return kind === 'group' || kind === 'total' ? text.replaceAll(' ', '\u00A0') : text;
 }

@@ -102,7 +102,10 @@ export function ResultSummary(props: ResultSummaryProps) {
   const layout = roll && computeHeadLayout(roll, { width, metrics, order, previousRolls });
   const aside = layout ? layout.aside : fitPreviousTotals(previousRolls, width, metrics);
   return (
-    <Touchable onPress={props.onPress} style={[styles.summary, { width: breakdownWidth }]}>
+    <Touchable
+      onPress={props.onPress}
+      style={[styles.summary, { width: breakdownWidth, paddingBottom: metrics.bottomPadding }]}
+    >
       <View style={[styles.head, { width: headWidth, height: metrics.headRowHeight * fontScale }]}>
         {layout && <SummaryHead layout={layout} />}
         {aside && <AsideColumn {...aside} fontSize={fontSize} />}
@@ -128,7 +131,7 @@ export function ResultSummary(props: ResultSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, paddingBottom: 7, borderRadius: RADII.small, outlineOffset: -2 },
+  summary: { flex: 1, borderRadius: RADII.small, outlineOffset: -2 },
   head: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
   aside: { marginLeft: 'auto', alignItems: 'flex-end' },
   foot: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: LINK_GAP },

@@ -10,7 +10,7 @@ import {
 } from '@/core';
 
 import { buildFaceTallies, getTallyLengths, type FaceTally } from '../logic/faceTallies';
-import { createTextSegment, fitBreakdown } from '../logic/fitBreakdown';
+import { createTextSegment, fitBreakdown, listAddends } from '../logic/fitBreakdown';
 import { TEXT_SEPARATOR } from '../logic/outcomeView';
 import { estimateTextWidth, fitsTextBox, type TextBox } from '../logic/textMetrics';
 
@@ -72,10 +72,7 @@ export function computeBreakdownLayout(
   const [entry] = entries;
   const { result, outcome } = entry;
   const tallies = buildFaceTallies(result);
-  const additions = [result.pool.modifier, outcome.total - result.total]
-    .filter(Boolean)
-    .map((value) => `${value < 0 ? '-' : '+'} ${Math.abs(value)}`)
-    .join(' ');
+  const additions = listAddends([result.pool.modifier, outcome.total - result.total]).join(' ');
   const tallyBox = [
     { ...box, lineCount: 1 },
     { ...box, fontSize: MIN_TALLY_FONT_SIZE },

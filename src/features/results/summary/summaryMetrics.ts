@@ -7,6 +7,7 @@ export const ICON_GAP = 4;
 const REGULAR_METRICS = {
   height: 94,
   padding: 16,
+  bottomPadding: 7,
   headRowHeight: 54,
   totalFontSize: 60,
   headlineFontSizes: [20, 17, 15, 13],
@@ -18,8 +19,9 @@ const REGULAR_METRICS = {
 export type SummaryMetrics = typeof REGULAR_METRICS;
 
 const COMPACT_METRICS: SummaryMetrics = {
-  height: 60,
+  height: 57,
   padding: 14,
+  bottomPadding: 5,
   headRowHeight: 38,
   totalFontSize: 40,
   headlineFontSizes: [17, 15, 13, 11],

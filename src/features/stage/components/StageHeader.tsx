@@ -13,6 +13,7 @@ import { getRollOddsSubject, type OddsSubject } from '../logic/oddsSubject';
 const EMPTY_STAGE_TITLE = { text: 'Quick roll', fontSize: 13, lineCount: 1 };
 /** Keeps the target button concentric with the stage's corner. */
 const REGULAR_MARGIN = 6;
+const COMPACT_MARGIN = 3;
 
 interface StageHeaderProps {
   width: number;
@@ -52,7 +53,7 @@ export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
       {text}
     </AppText>
   );
-  const margin = isCompact ? 0 : REGULAR_MARGIN;
+  const margin = isCompact ? COMPACT_MARGIN : REGULAR_MARGIN;
   const frameStyle = {
     height: MIN_TOUCH_SIZE * fontScale,
     marginTop: margin,
