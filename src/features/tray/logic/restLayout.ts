@@ -78,7 +78,7 @@ export function computeRestLayout(
   // A single row leaves space above it for the bounces, except in a short tray.
   const radius = Math.min(
     computeCellSize(grid, area) * (isScatter ? 0.44 : 0.485),
-    Math.max(56, area.height * 0.3),
+    Math.max(56, 30 + area.height * 0.16),
     MAX_RADIUS,
   );
   const cell = {
