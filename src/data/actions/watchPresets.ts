@@ -45,13 +45,14 @@ export function watchPresets(stores: Stores, poolActions: PoolActions): void {
     }
   }
 
-  /** The Roll button and the prompt refer only to a tile of the active collection. */
+  /** The stage, the Roll button and the prompt refer only to a tile of the active collection. */
   function releaseHiddenTiles(): void {
-    const { selectedTile, pendingPrompt } = stores.stage.getState();
+    const { subject, selectedTile, pendingPrompt } = stores.stage.getState();
     const { activeCollectionId } = stores.settings.getValue();
     const collection = resolveCollection(stores.presets.getValue(), activeCollectionId);
     const isHidden = (rollId?: PresetRollId | null) =>
       rollId && !findPresetRoll([collection], rollId);
+    if (subject.origin === 'preset' && isHidden(subject)) poolActions.showPoolOnStage();
     if (isHidden(selectedTile)) stores.stage.setState({ selectedTile: null });
     if (isHidden(pendingPrompt?.subject)) stores.stage.setState({ pendingPrompt: null });
   }
