@@ -125,7 +125,7 @@ function readSequence(
 export function readInlineSequences(rows: readonly Row[]): Candidate[] {
   const [delimited, undelimited] = MARKER_FILTERS.map((filter) => readSequence(rows, filter));
   // Between delimited outcomes, a number without punctuation belongs to a label.
-  const firstEntry = delimited[0]?.entries[0];
+  const firstEntry = delimited.at(0)?.entries.at(0);
   const hasSeparator =
     firstEntry && listMarkers(firstEntry.row).some(({ separator }) => separator !== '');
   return firstEntry && !hasSeparator ? delimited : [...delimited, ...undelimited];

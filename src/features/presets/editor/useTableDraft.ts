@@ -83,7 +83,8 @@ export function useTableDraft(
       setIsTextRefused(isTooLong);
       if (isTooLong) return;
       setText(nextText);
-      if (!drivesFormula) return setInference(null);
+      setInference(null);
+      if (!drivesFormula) return;
       const nextTable = parseOutcomeTable(nextText);
       fillFormula(
         nextTable,
