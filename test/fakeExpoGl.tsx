@@ -1,5 +1,5 @@
 /** A stand-in for expo-gl, with the context lifetime of its Android `GLView`. */
-import type { ExpoWebGLRenderingContext, GLViewProps } from 'expo-gl';
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
@@ -31,6 +31,11 @@ function createGl(context: FakeGlContext): ExpoWebGLRenderingContext {
         context.isDestroyed ? undefined : (methods[name]?.(...args) ?? {});
     },
   }) as unknown as ExpoWebGLRenderingContext;
+}
+
+interface GLViewProps {
+  testID?: string;
+  onContextCreate: (gl: ExpoWebGLRenderingContext) => void;
 }
 
 export function GLView({ testID, onContextCreate }: GLViewProps) {
