@@ -191,8 +191,8 @@ export function DetailsSheet({
 }
 
 const styles = StyleSheet.create({
-  wideAction: { flexGrow: 1, flexBasis: 170 },
-  actionPair: { flexDirection: 'row', gap: 8 },
+  wideAction: { flexGrow: 1, flexBasis: 170, paddingHorizontal: 8 },
+  actionPair: { flexDirection: 'row', gap: 8, paddingHorizontal: 0 },
   pairedAction: { flex: 1, paddingHorizontal: 8 },
   earlierRoll: { gap: 8, paddingTop: 12, borderTopWidth: 1 },
 });

@@ -47,7 +47,7 @@ describe('fitBreakdown', () => {
     ['4d6 - 4d8 + 2', 30, '4d6 (6) - 4d8 (6) + 2 = 2'],
     ['4d6 - 4d8 + 2', 15, '6 - 6 + 2 = 2'],
     ['4d6 - 4d8 + 2', 5, '6-6+2'],
-    ['4d6 - 4d8 + 2', 4, '8 dice'],
+    ['4d6 - 4d8 + 2', 4, '8 dice + 2'],
     ['(4d6 + 1) * 5', 25, '(4d6 (6) + 1) * 5 = 35'],
     ['{3d6, 4d8}kh1', 30, '{~~3d6 (4)~~, 4d8 (6)}kh1 = 6'],
   ])('fits %s into %i characters as %s', (formula, maxLength, expectedText) => {

@@ -15,7 +15,9 @@ import { listSubtotalViews, SUBTOTAL_DOT_WIDTH, type SubtotalView } from '../log
 import { estimateTextWidth, fitsTextBox, type TextBox } from '../logic/textMetrics';
 import { COLUMN_GAP, ICON_GAP, LINE_HEIGHT_RATIO, type SummaryMetrics } from './summaryMetrics';
 
-const MAX_TOTAL_WIDTH_RATIO = 0.6;
+const MIN_TOTAL_FONT_SIZE = 22;
+/** The total shrinks to leave this much of the row to an outcome or a subtotal. */
+const MIN_OUTCOME_WIDTH = 92;
 const REPEAT_FONT_SIZES = [32, 28, 24, 20, 18, 16, 13, 11];
 const MIN_SINGLE_LINE_FONT_SIZE = 16;
 /** A list of totals is not set smaller than this to leave room for the previous totals. */
@@ -62,14 +64,10 @@ function fitText(
   return { ...box, text, width: Math.min(width, estimateTextWidth(text, box.fontSize)) };
 }
 
-function fitTotal(total: number, rowWidth: number, { totalFontSize }: SummaryMetrics): FittedText {
+function fitTotal(total: number, maxWidth: number, { totalFontSize }: SummaryMetrics): FittedText {
   const text = `${total}`;
   const widthEm = estimateTextWidth(text, 1);
-  const fontSize = clampNumber(
-    Math.floor((rowWidth * MAX_TOTAL_WIDTH_RATIO) / widthEm),
-    11,
-    totalFontSize,
-  );
+  const fontSize = clampNumber(Math.floor(maxWidth / widthEm), MIN_TOTAL_FONT_SIZE, totalFontSize);
   return { text, fontSize, lineCount: 1, width: widthEm * fontSize };
 }
 
@@ -181,7 +179,7 @@ function computeRepeatHeadLayout(roll: ChainedRoll, constraints: HeadConstraints
   };
   const successes = countSuccessfulEntries(roll.entries);
   if (successes) {
-    const total = fitTotal(successes.count, width, metrics);
+    const total = fitTotal(successes.count, width - MIN_OUTCOME_WIDTH, metrics);
     const totalSuffix = fitText(
       ` ${successes.suffix}`,
       width - total.width,
@@ -214,11 +212,13 @@ export function computeHeadLayout(roll: ChainedRoll, constraints: HeadConstraint
   if (roll.entries.length > 1) return computeRepeatHeadLayout(roll, constraints);
   const { metrics } = constraints;
   const [entry] = roll.entries;
-  const total = fitTotal(entry.outcome.total, constraints.width, metrics);
+  const subtotals = listSubtotalViews(entry.result);
+  const hasText = subtotals.length > 0 || (buildOutcomeView(entry) ?? getTotalUnit(entry.result));
+  const maxTotalWidth = constraints.width - (hasText ? MIN_OUTCOME_WIDTH : 0);
+  const total = fitTotal(entry.outcome.total, maxTotalWidth, metrics);
   let width = constraints.width - total.width - COLUMN_GAP;
   const headline = fitHeadline(entry, width, metrics);
   if (headline) width -= headline.width + COLUMN_GAP;
-  const subtotals = listSubtotalViews(entry.result);
   const { columns, fontSize, remainingWidth } = fitSubtotalColumns(
     subtotals,
     width,

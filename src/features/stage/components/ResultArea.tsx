@@ -48,6 +48,7 @@ export function ResultArea({ width, order, onChangeOrder, onOpenDetails }: Resul
   const { request, isRolled } = useStageSubject();
   const { isCompact, fontScale } = useStageScale();
   const equalTotalCount = useEqualTotalCount(roll);
+  const hasDice = request !== null;
   const settledRoll = isRolling ? null : roll;
   const action = useResultAction(settledRoll, order, onChangeOrder);
 
@@ -74,7 +75,7 @@ export function ResultArea({ width, order, onChangeOrder, onOpenDetails }: Resul
           onPress={onOpenDetails}
         />
       ) : (
-        <FirstRollPrompt hasDice={request !== null} isCompact={isCompact} />
+        <FirstRollPrompt hasDice={hasDice} isCompact={isCompact} />
       )}
       {action && (
         <View
