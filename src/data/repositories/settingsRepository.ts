@@ -1,4 +1,4 @@
-import { isIntegerInRange, type Pool } from '@/core';
+import { isIntegerInRange, MAX_TOTAL, type ConstantTarget, type Pool } from '@/core';
 
 import { decodePool } from './decodePool';
 import { isId, isObject, isOneOf } from './guards';
@@ -34,7 +34,7 @@ export interface Settings extends Record<SwitchName, boolean> {
   /** Null, or an unknown id, selects the default dice set. */
   diceSetId: string | null;
   /** Newest first. */
-  recentTargets: readonly number[];
+  recentTargets: readonly ConstantTarget[];
   /** The one-time hints that have been shown. */
   seenHintIds: readonly string[];
 }
@@ -59,6 +59,14 @@ export const DEFAULT_SETTINGS: Settings = {
   seenHintIds: [],
 };
 
+function isConstantTarget(json: unknown): json is ConstantTarget {
+  return (
+    isObject(json) &&
+    isIntegerInRange(json.value, -MAX_TOTAL, MAX_TOTAL) &&
+    isOneOf(json.comparison, ['>=', '<='])
+  );
+}
+
 function decodeSettings(json: unknown): Settings | null {
   if (!isObject(json)) return null;
   const settings = { ...DEFAULT_SETTINGS, lastPool: decodePool(json.lastPool) };
@@ -68,9 +76,7 @@ function decodeSettings(json: unknown): Settings | null {
     settings.lastStepIndex = json.lastStepIndex;
   if (typeof json.lastOutcomeRules === 'string') settings.lastOutcomeRules = json.lastOutcomeRules;
   if (Array.isArray(json.recentTargets)) {
-    settings.recentTargets = json.recentTargets.filter((target) =>
-      isIntegerInRange(target, -Infinity, Infinity),
-    );
+    settings.recentTargets = json.recentTargets.filter(isConstantTarget);
   }
   for (const name of ['lastPresetId', 'activeCollectionId', 'diceSetId'] as const) {
     const value = json[name];

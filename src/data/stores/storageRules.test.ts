@@ -209,7 +209,7 @@ test('Reset settings changes only the theme, the switches and the dice set', asy
     panelView: 'presets',
     activeCollectionId: 'default',
     activeBonusIds: ['bless'],
-    recentTargets: [15],
+    recentTargets: [{ value: 45, comparison: '<=' }],
   };
   const { storage, actions } = await startApp(
     new MemoryStorage({ presets, settings: { ...settings, ...state, diceSetId: 'bone' } }),

@@ -5,6 +5,8 @@ import { AppText, createLazyComponent, Icon, Touchable, useSurfaceStyle } from '
 import { useTargetChoice } from '@/data';
 import { MAX_STAGE_FONT_SCALE, RADII } from '@/theme';
 
+import { formatTarget } from '../logic/formatTarget';
+
 const TargetSheet = createLazyComponent(() =>
   import('./TargetSheet').then((module) => module.TargetSheet),
 );
@@ -16,9 +18,7 @@ export function TargetButton() {
   const isSet = target !== null || isOpposed;
   const surfaceStyle = useSurfaceStyle(isSet ? 'surfaceSelected' : 'surfaceRaised');
   const color = isSet ? 'accent' : 'textSecondary';
-  const targetText = target
-    ? `vs ${target.comparison === '<=' ? '≤' : ''}${target.value}`
-    : 'vs roll';
+  const targetText = `vs ${target ? formatTarget(target) : 'roll'}`;
   const openSheet = () => {
     Keyboard.dismiss();
     setIsSheetOpen(true);

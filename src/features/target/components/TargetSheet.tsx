@@ -6,6 +6,7 @@ import { PASS_OR_FAIL_RULE_SET } from '@/core/outcomes/ruleSets';
 import { RADII, TEXT_STYLES, useLayoutMode, useTheme } from '@/theme';
 
 import { useTargetDraft } from '../hooks/useTargetDraft';
+import { formatTarget } from '../logic/formatTarget';
 import { Chip } from './Chip';
 import { NumberPad } from './NumberPad';
 import { NO_TARGET_HINT, TargetChance } from './TargetChance';
@@ -32,13 +33,13 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
       <AppText aria-hidden variant="captionStrong" color="textSecondary" style={styles.recentLabel}>
         Recent
       </AppText>
-      {recentTargets.map((value) => (
+      {recentTargets.map((target) => (
         <Chip
-          key={value}
-          label={`${value}`}
-          aria-label={`Recent target ${value}`}
-          isSelected={value === draft.value}
-          onPress={closeAfter(() => draft.applyValue(value))}
+          key={formatTarget(target)}
+          label={formatTarget(target)}
+          aria-label={`Recent target ${formatTarget(target)}`}
+          isSelected={target.value === draft.value && target.comparison === draft.comparison}
+          onPress={closeAfter(() => draft.applyTarget(target))}
           style={styles.stretchedChip}
         />
       ))}

@@ -9,14 +9,13 @@ import {
   type ConstantTarget,
   type TargetComparison,
 } from '@/core';
-import { listMissingRequirements } from '@/core/outcomes/ruleSets';
+import { listMissingRequirements, PASS_OR_FAIL_RULE_SET } from '@/core/outcomes/ruleSets';
 import type { OddsRequest } from '@/core/probability';
 import { useActions, useSetting, useStageSubject, useTargetChoice } from '@/data';
 
-import { getDefaultRulesText, listRuleOptions } from '../logic/ruleOptions';
+import { listRecentTargets, trimRecentTargets } from '../logic/recentTargets';
+import { listRuleOptions } from '../logic/ruleOptions';
 import { applyNumberKey, type NumberKey } from '../logic/targetText';
-
-const MAX_RECENT_TARGET_COUNT = 5;
 
 /** The state of the target sheet. Nothing reaches the stage before `applyDraft`. */
 export function useTargetDraft() {
@@ -26,20 +25,20 @@ export function useTargetDraft() {
   const recentTargets = useSetting('recentTargets');
   const pool = request?.pool;
 
-  const defaultRulesText = getDefaultRulesText(choice.savedRules);
+  const defaultRulesText = choice.savedRules ?? PASS_OR_FAIL_RULE_SET.text;
   const initialRulesText = choice.outcomeRules ?? defaultRulesText;
   // Percentile games roll under their target.
   const initialComparison =
     (choice.target ?? pool?.target)?.comparison ?? (pool?.groups[0].sides === 100 ? '<=' : '>=');
   const [typedText, setTypedText] = useState<string | null>(null);
-  const [comparison, setComparison] = useState<TargetComparison>(initialComparison);
+  const [selectedComparison, setComparison] = useState<TargetComparison | null>(null);
   const [rulesText, setRulesText] = useState(initialRulesText);
 
   const text = typedText ?? `${choice.target?.value ?? ''}`;
   const value = parseInteger(text);
   const keepsOpposedRoll = choice.isOpposed && value === null;
-  const createTarget = (targetValue: number | null): ConstantTarget | null =>
-    targetValue === null ? null : { value: targetValue, comparison };
+  const comparison = selectedComparison ?? initialComparison;
+  const draftTarget = value === null ? null : { value, comparison };
 
   const isValid =
     value === null ? /^\s*-?\s*$/.test(text) : isIntegerInRange(value, -MAX_TOTAL, MAX_TOTAL);
@@ -49,18 +48,16 @@ export function useTargetDraft() {
   const outcomeRules = parsedRules.ok ? parsedRules.rules : request?.outcomeRules;
   const hasPreview = pool && isValid && (parsedRules.ok || rulesText === initialRulesText);
   const preview: OddsRequest | null = hasPreview
-    ? { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, createTarget(value)), outcomeRules }
+    ? { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, draftTarget), outcomeRules }
     : null;
 
   const chosenRules = rulesText === defaultRulesText ? null : rulesText;
-  const applyValue = (targetValue: number | null) => {
+  const applyTarget = (target: ConstantTarget | null) => {
     setTarget({
-      target: choice.isOpposed && targetValue === null ? undefined : createTarget(targetValue),
+      target: choice.isOpposed && !target ? undefined : target,
       outcomeRules: chosenRules,
     });
-    if (targetValue === null) return;
-    const nextTargets = [...new Set([targetValue, ...recentTargets])];
-    updateSettings({ recentTargets: nextTargets.slice(0, MAX_RECENT_TARGET_COUNT) });
+    if (target) updateSettings({ recentTargets: trimRecentTargets([target, ...recentTargets]) });
   };
 
   return {
@@ -72,10 +69,7 @@ export function useTargetDraft() {
     preview,
     error: isValid ? null : `Use a whole number from ${-MAX_TOTAL} to ${MAX_TOTAL}.`,
     ruleOptions: listRuleOptions(pool, [defaultRulesText, initialRulesText]),
-    /** Ascending, so that a value keeps its position when it is used again. */
-    recentTargets: [...new Set(recentTargets)]
-      .slice(0, MAX_RECENT_TARGET_COUNT)
-      .sort((left, right) => left - right),
+    recentTargets: listRecentTargets(recentTargets, selectedComparison),
     setText: setTypedText,
     setComparison,
     setRulesText,
@@ -83,12 +77,12 @@ export function useTargetDraft() {
       setTypedText((previousText) =>
         applyNumberKey(previousText ?? text, key, previousText === null),
       ),
-    applyValue,
+    applyTarget,
     /** Does nothing while the draft is unchanged or invalid. */
     applyDraft: () => {
       const isChanged =
         typedText !== null || comparison !== initialComparison || rulesText !== initialRulesText;
-      if (isChanged && isValid) applyValue(value);
+      if (isChanged && isValid) applyTarget(draftTarget);
     },
     /** Keeps chosen rules that work without a target. */
     removeTarget: () => {

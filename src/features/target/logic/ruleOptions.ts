@@ -3,7 +3,6 @@ import {
   findRuleSetByText,
   getRuleSet,
   listSuggestedRuleSets,
-  PASS_OR_FAIL_RULE_SET,
   type OutcomeRuleSet,
   type RuleSetId,
 } from '@/core/outcomes/ruleSets';
@@ -31,9 +30,4 @@ export function listRuleOptions(
     optionsByName.set(name, { name, description, text });
   }
   return [...optionsByName.values()];
-}
-
-/** Returns the text of the rules that apply while none are chosen with the target. */
-export function getDefaultRulesText(savedRules: string | null): string {
-  return savedRules ?? PASS_OR_FAIL_RULE_SET.text;
 }
