@@ -73,12 +73,12 @@ describe('App', () => {
     await renderApp([4]);
     await pressButton('Add D6');
     await pressButton('Roll');
-    await pressButton(/Show all dice/);
+    await pressButton(/Details/);
     await pressButton('Odds');
     const eventName = Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose';
-    await fireEventAsync(screen.getByRole('heading', { name: 'Odds' }), eventName);
+    await fireEventAsync(await screen.findByRole('heading', { name: 'Odds' }), eventName);
     expect(screen.queryByRole('heading', { name: 'Odds' })).toBeNull();
-    expect(screen.getByRole('heading', { name: 'All dice' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Details' })).toBeOnTheScreen();
   });
 
   it('holds the wake lock only while the Roll tab is focused', async () => {
@@ -90,7 +90,7 @@ describe('App', () => {
     expect(wakeLock.acquireLock).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a crash and offers a way back', async () => {
+  it('reports a crash and recovers from it', async () => {
     const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
     const storage = new MemoryStorage({ settings: { keepScreenOn: true, dice3d: false } });
     const services = createTestServices({ storage });

@@ -20,8 +20,7 @@ export function AppProviders({ dataLayer, children }: AppProvidersProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DataLayerContext value={dataLayer}>
           <ThemeProvider preference={themePreference}>
-            {children}
-            <ToastHost />
+            <ToastHost>{children}</ToastHost>
           </ThemeProvider>
         </DataLayerContext>
       </SafeAreaProvider>

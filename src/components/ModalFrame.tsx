@@ -7,6 +7,7 @@ import { EnterTransition } from './EnterTransition';
 import { useFocusReturn } from './focus/useFocusReturn';
 import { Overlay, type OverlayProps } from './Overlay';
 import { useTapGuard } from './tapGuard/useTapGuard';
+import { TopLayerOutlet } from './TopLayer';
 
 interface ModalFrameProps extends OverlayProps {
   alignment: 'center' | 'flex-end';
@@ -38,6 +39,7 @@ export function ModalFrame({ label, onClose, alignment, children }: ModalFramePr
           {children}
         </View>
       </KeyboardAvoidingView>
+      <TopLayerOutlet />
     </Overlay>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Modal } from 'react-native';
 
 import type * as native from './Overlay';
@@ -9,6 +9,15 @@ function WebOverlay({ label, onClose, children }: native.OverlayProps) {
   const id = useId();
   const [isShown, setIsShown] = useState(false);
   useBrowserBack(onClose);
+  // A covered `Modal` loses its dialog role, but would stay in the accessibility tree.
+  useLayoutEffect(() => {
+    const modals = [...document.querySelectorAll<HTMLElement>('[aria-modal]:not([inert])')];
+    const coveredModals = modals.filter((modal) => modal.id !== id);
+    for (const modal of coveredModals) modal.inert = true;
+    return () => {
+      for (const modal of coveredModals) modal.inert = false;
+    };
+  }, [id]);
   // Until `onShow`, the trap of a lower sheet takes the focus back from an `autoFocus` field.
   useEffect(() => {
     if (!isShown) return;

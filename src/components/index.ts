@@ -29,6 +29,7 @@ export * from './SwitchRow';
 export * from './TextField';
 export * from './ThemedTextInput';
 export * from './Toast';
+export { TopLayer } from './TopLayer';
 export * from './Touchable';
 export * from './useAnnouncement';
 export * from './useBrowserBack';

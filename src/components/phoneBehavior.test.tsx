@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, DeviceEventEmitter, Platform, ScrollView } from 'react-native';
 
@@ -164,6 +164,16 @@ it("lifts a sheet's fields and footer above the keyboard", async () => {
   );
   await emitKeyboardEvent('Hide', 0);
   expect(frame).toHaveStyle({ paddingBottom: 0 });
+});
+
+it("shows a toast's action inside the open dialog", async () => {
+  const { actions } = await renderWithProviders(<DeleteButton onDelete={jest.fn()} />);
+  const run = jest.fn();
+  await fireEventAsync.press(getButton('Delete all'));
+  act(() => actions.showToast('Stat deleted.', { label: 'Undo', run }));
+  await fireEventAsync.press(within(screen.getByLabelText('Delete?')).getByText('Undo'));
+  expect(run).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Stat deleted.')).toBeNull();
 });
 
 it('offers to retry a lazy sheet whose load failed', async () => {

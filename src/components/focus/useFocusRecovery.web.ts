@@ -6,7 +6,7 @@ import type * as native from './useFocusRecovery';
 const CANDIDATE_SELECTOR = '[data-control-id][tabindex="0"]:not(input, textarea)';
 
 function isAvailable(element: Element): boolean {
-  return element.isConnected && !element.closest(':disabled, [aria-hidden="true"]');
+  return element.isConnected && !element.closest(':disabled, [inert], [aria-hidden="true"]');
 }
 
 function listAncestors({ parentElement }: Element): Element[] {

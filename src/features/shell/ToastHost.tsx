@@ -1,9 +1,15 @@
-import { Toast, useDismissTimer } from '@/components';
+import type { ReactNode } from 'react';
+
+import { Toast, TopLayer, useDismissTimer } from '@/components';
 import { useActions, useAppState } from '@/data';
 
-export function ToastHost() {
+export function ToastHost({ children }: { children: ReactNode }) {
   const toast = useAppState((state) => state.toast);
   const { dismissToast } = useActions();
   useDismissTimer(toast, dismissToast);
-  return toast && <Toast key={toast.message} {...toast} onDismiss={dismissToast} />;
+  return (
+    <TopLayer content={toast && <Toast key={toast.message} {...toast} onDismiss={dismissToast} />}>
+      {children}
+    </TopLayer>
+  );
 }
