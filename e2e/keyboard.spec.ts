@@ -52,8 +52,8 @@ test('the main jobs work by keyboard alone', async ({ page }) => {
 
   await activateByKeyboard(page, getButton(page, 'Save this roll'));
   await page.keyboard.type('Great axe\n');
-  await activateByKeyboard(page, page.getByRole('radio', { name: 'Dice' }), 'ArrowRight');
-  await activateByKeyboard(page, getButton(page, /^Great axe/));
+  await activateByKeyboard(page, getButton(page, 'Saved'));
+  await activateByKeyboard(page, page.getByTestId('preset-tile'));
 
   await activateByKeyboard(page, page.getByRole('tab', { name: 'Settings' }), 'Space');
   await activateByKeyboard(page, page.getByRole('switch', { name: 'Sound' }), 'Space');

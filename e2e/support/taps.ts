@@ -21,10 +21,12 @@ export async function installTapClock(page: Page) {
   await page.addInitScript(TAP_CLOCK_SCRIPT);
 }
 
-/**
- * Taps the centre of `control`, lets the app render, and taps that point again. The app sees
- * `gapMs` between the taps, however slow the machine is.
- */
+/** Waits for a frame. The app sees `gapMs` before the next tap, however slow the machine is. */
+export async function setNextTapGap(page: Page, gapMs: number) {
+  await page.evaluate(`window.nextTapGapMs = ${gapMs}; new Promise(requestAnimationFrame)`);
+}
+
+/** Taps the centre of `control`, and then that point again. */
 export async function doubleTap(control: Locator, { gapMs = 150, isTouch = false } = {}) {
   const page = control.page();
   await control.click({ trial: true });
@@ -34,6 +36,6 @@ export async function doubleTap(control: Locator, { gapMs = 150, isTouch = false
   });
   const tapPoint = () => (isTouch ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
   await tapPoint();
-  await page.evaluate(`window.nextTapGapMs = ${gapMs}; new Promise(requestAnimationFrame)`);
+  await setNextTapGap(page, gapMs);
   await tapPoint();
 }
