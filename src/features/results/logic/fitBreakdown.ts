@@ -6,8 +6,11 @@ import {
   formatGroup,
   type BreakdownSegment,
   type GroupResult,
+  type PoolGroup,
   type RollEntry,
 } from '@/core';
+
+import { listTargetDiceSets } from './outcomeView';
 
 export function createTextSegment(text: string): BreakdownSegment {
   return { kind: 'text', text, isStruck: false, isTarget: false, labelIndex: null };
@@ -25,27 +28,33 @@ function getGroupValue({ group, dice, subtotal }: GroupResult): number {
   return dice.reduce((sum, die) => sum + (die.status === 'dropped' ? die.value : 0), 0);
 }
 
+/** `formatTerm` replaces each group by a text made from its value. */
 function buildSegments(
   { result, outcome }: RollEntry,
-  formatTerm?: (group: GroupResult) => string,
-) {
-  return buildBreakdownSegments(result, { adjustedTotal: outcome.total, formatTerm });
+  formatTerm?: (value: string, group: PoolGroup) => string,
+): BreakdownSegment[] {
+  const diceSets = listTargetDiceSets(result);
+  const formatValue = (groupResult: GroupResult) =>
+    diceSets.includes(groupResult)
+      ? groupResult.dice.flatMap((die) => (die.status === 'counted' ? die.value : [])).join(', ')
+      : `${getGroupValue(groupResult)}`;
+  const segments = buildBreakdownSegments(result, {
+    adjustedTotal: outcome.total,
+    formatTerm:
+      formatTerm && ((groupResult) => formatTerm(formatValue(groupResult), groupResult.group)),
+  });
+  // The last two segments are the target's sum and its equals sign.
+  return formatTerm && diceSets.length > 0 ? segments.slice(0, -2) : segments;
 }
 
 /** `4d6 (14) + 2 = 16` */
 function buildGroupSubtotals(entry: RollEntry): BreakdownSegment[] {
-  return buildSegments(
-    entry,
-    (result) => `${formatGroup(result.group)} (${getGroupValue(result)})`,
-  );
+  return buildSegments(entry, (value, group) => `${formatGroup(group)} (${value})`);
 }
 
 /** `14 + 2 = 16` */
 function buildArithmetic(entry: RollEntry): BreakdownSegment[] {
-  return buildSegments(entry, (result) => {
-    const value = getGroupValue(result);
-    return value < 0 ? `(${value})` : `${value}`;
-  });
+  return buildSegments(entry, (value) => (value.startsWith('-') ? `(${value})` : value));
 }
 
 /** `14+2` */

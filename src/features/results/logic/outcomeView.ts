@@ -5,6 +5,7 @@ import {
   isSuccessGrade,
   listGroupInfo,
   type Grade,
+  type GroupResult,
   type RollEntry,
   type RollResult,
 } from '@/core';
@@ -47,17 +48,19 @@ export function findNatural({ pool, groups }: RollResult): 20 | 1 | undefined {
   return face === 20 || face === 1 ? face : undefined;
 }
 
-/** Rules read a target of several labelled dice one by one, so their sum has no meaning. */
-function hasTargetDiceSet({ pool }: RollResult): boolean {
-  return listGroupInfo(pool).some(
-    ({ isTarget, label }, groupIndex) => isTarget && label && pool.groups[groupIndex].count > 1,
-  );
+/** Lists the target's groups of several labelled dice. Rules read those one by one, not as a sum. */
+export function listTargetDiceSets({ pool, groups }: RollResult): GroupResult[] {
+  const groupInfos = listGroupInfo(pool);
+  return groups.filter(({ group }, groupIndex) => {
+    const { isTarget, label } = groupInfos[groupIndex];
+    return isTarget && label !== null && group.count > 1;
+  });
 }
 
 /** Returns null for a margin that contradicts the grade, as after a natural 20 below the target. */
 function formatMargin({ result, outcome }: RollEntry): string | null {
   const margin = getOutcomeMargin(result, outcome);
-  if (margin === undefined || !outcome.grade || hasTargetDiceSet(result)) return null;
+  if (margin === undefined || !outcome.grade || listTargetDiceSets(result).length > 0) return null;
   if (isSuccessGrade(outcome.grade) !== margin >= 0) return null;
   return margin === 0 ? 'exactly' : `by ${Math.abs(margin)}`;
 }
@@ -97,6 +100,8 @@ export interface SuccessCount {
 export function countSuccessfulEntries(entries: readonly RollEntry[]): SuccessCount | null {
   const outcomes = entries.map(({ outcome }) => outcome);
   if (outcomes.length < 2 || outcomes.every(({ grade }) => !grade)) return null;
+  // Without a target, rules such as a natural 20's leave the other repetitions undecided.
+  if (!entries[0].result.pool.target && outcomes.some(({ grade }) => !grade)) return null;
   const isAttack = outcomes.every(({ label }) => /\b(hit|miss)$/i.test(label ?? ''));
   return {
     count: outcomes.filter(({ grade }) => grade && isSuccessGrade(grade)).length,

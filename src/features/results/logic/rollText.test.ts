@@ -5,7 +5,7 @@ import { rollFormula } from '@test/rollFormula';
 
 import { fitBreakdown } from './fitBreakdown';
 import { findPendingMention } from './mentionedDice';
-import { findNatural } from './outcomeView';
+import { findNatural, formatSuccessCount } from './outcomeView';
 import type { ChainedRoll } from './rollNames';
 import { describeRoll, formatClipboardText } from './rollReports';
 import { fitRollTitle } from './rollTitle';
@@ -49,6 +49,7 @@ describe('fitBreakdown', () => {
     ['4d6 - 4d8 + 2', 5, '6-6+2'],
     ['4d6 - 4d8 + 2', 4, '8 dice + 2'],
     ['(4d6 + 1) * 5', 25, '(4d6 (6) + 1) * 5 = 35'],
+    ['1d6 + 2 vs 2d10[foe]', 22, '1 + 2 = 3 vs 2, 1 foe'],
     ['{3d6, 4d8}kh1', 30, '{~~3d6 (4)~~, 4d8 (6)}kh1 = 6'],
   ])('fits %s into %i characters as %s', (formula, maxLength, expectedText) => {
     const [entry] = rollEntries(formula, [1, 2, 1, 2, 1, 2, 1, 2]);
@@ -96,6 +97,11 @@ it('counts, numbers and sorts the repetitions that it copies', () => {
     '#3: 1d20 [12] = 12 vs 10, Hit by 2',
     '#1: 1d20 [4] = 4 vs 10, Miss by 6',
   ]);
+});
+
+it('counts no hits while repetitions wait for a target', () => {
+  const entries = rollEntries('3x 1d20', [20, 9, 1], { ruleText: ATTACK_RULES });
+  expect(formatSuccessCount(entries)).toBeNull();
 });
 
 describe('a chain of steps', () => {

@@ -15,6 +15,7 @@ import { TEXT_SEPARATOR } from '../logic/outcomeView';
 import { estimateTextWidth, fitsTextBox, type TextBox } from '../logic/textMetrics';
 
 const MIN_TALLY_FONT_SIZE = 11;
+const NO_LABEL = '—';
 
 export interface BreakdownLayout {
   /** When present, `segments` only hold the modifier that follows them. */
@@ -34,13 +35,13 @@ function listRepeatSummaries(entries: readonly RollEntry[]): string[] {
   const getGradeRank = (grade: Grade | null) => (grade ? GRADES.indexOf(grade) : GRADES.length);
   const labels = outcomes
     .sort((left, right) => getGradeRank(left.grade) - getGradeRank(right.grade))
-    .map(({ label }) => label ?? '—');
-  const labelCounts = [...new Set(labels)].map(
-    (label) => `${label}\u00A0×${labels.filter((other) => other === label).length}`,
-  );
+    .map(({ label }) => label ?? NO_LABEL);
+  const labelCounts = [...new Set(labels)]
+    .filter((label) => label !== NO_LABEL)
+    .map((label) => `${label}\u00A0×${labels.filter((other) => other === label).length}`);
   // The captions in the tray already give the grade of each repetition.
   const lists = outcomes.some(({ grade }) => grade) ? [labelCounts] : [labels, labelCounts];
-  return [...lists.map((list) => list.join(TEXT_SEPARATOR)), formatCount(labels.length, 'outcome')];
+  return [...lists.map((list) => list.join(TEXT_SEPARATOR)), formatCount(labels.length, 'roll')];
 }
 
 function fitsTallies(tallies: readonly FaceTally[], otherText: string, box: TextBox): boolean {
