@@ -12,7 +12,8 @@ import { PresetTile } from './PresetTile';
 const TILE_GAP = 4;
 /** The share of the controls' width that one column needs at the default text size. */
 const MIN_COLUMN_WIDTH = 118;
-const MAX_COLUMN_COUNT = 3;
+/** The expanded layout has height to spare, so its tiles are wider. */
+const MAX_COLUMN_COUNTS = { default: 3, expanded: 2 };
 /** The number of rows that every layout shows without scrolling. */
 const MIN_VISIBLE_ROW_COUNT = 2;
 /** The part of a row that the upper scroll cue covers. */
@@ -33,7 +34,7 @@ export function TileGrid({ presets, onOpenMenu }: TileGridProps) {
   const columnCount = clampNumber(
     Math.floor(controlsWidth / (MIN_COLUMN_WIDTH * fontScale)),
     1,
-    MAX_COLUMN_COUNT,
+    MAX_COLUMN_COUNTS[isExpanded ? 'expanded' : 'default'],
   );
   const rowHeight = 44 * fontScale + (isExpanded ? 20 : 4) + TILE_GAP;
   const selectedRowIndex = Math.floor(

@@ -6,10 +6,9 @@ import { useActiveCollection } from '../collections/useActiveCollection';
 /** Returns the texts that a tile or a row shows for `preset`. */
 export function usePresetCaption(preset: Preset) {
   const preview = usePresetPreview(preset);
-  const collection = useActiveCollection();
-  const promptedNames = listUsedVariables(collection, [preset])
-    .filter(({ isPrompted }) => isPrompted)
-    .map(({ name }) => name);
+  const variables = useActiveCollection().variables?.filter(({ isPrompted }) => isPrompted) ?? [];
+  const promptedNames =
+    variables.length > 0 ? listUsedVariables({ variables }, [preset]).map(({ name }) => name) : [];
   const stepNames = preset.steps?.map(({ name }) => name) ?? [];
   const notes = [
     promptedNames.length > 0 && `Asks for ${promptedNames.join(', ')}`,
