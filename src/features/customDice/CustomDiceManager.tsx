@@ -20,9 +20,6 @@ export function CustomDiceManager() {
     <>
       <FlatList
         data={newestFirstDice}
-        initialNumToRender={1}
-        maxToRenderPerBatch={3}
-        updateCellsBatchingPeriod={16}
         windowSize={3}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         renderItem={({ item }) => <CustomDieRow die={item} onDelete={setDieToDelete} />}
