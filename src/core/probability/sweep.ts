@@ -9,6 +9,7 @@ import { clampNumber } from '../numbers';
 import { getBinomialCoefficient } from './binomial';
 import { CALL_COST, type Face } from './convolution';
 import { OPERATIONS_PER_STEP, type Steps } from './slicedTask';
+import { enforceLimit, MAX_STAGE_OPERATION_COUNT } from './workLimit';
 
 /** The probabilities of the faces of one source sum to 1. */
 export interface SweepFace extends Face {
@@ -36,6 +37,8 @@ export interface SweepAccumulator<Sum, FaceType> {
   ignoresDroppedDice: boolean;
   createInitial: (probability: number) => Sum;
   createEmpty: (keptCount: number) => Sum;
+  /** The operations of `addHits` from `source`. Absent when a plan has estimated the sweep. */
+  measureSource?: (source: Sum) => number;
   /** Adds `source`, extended by `hits`, into `target`. Returns the number of operations. */
   addHits: (target: Sum, source: Sum, hits: Hits<FaceType>) => number;
 }
@@ -86,6 +89,19 @@ function listRemainingMasses(faces: readonly SweepFace[], sourceCount: number): 
     masses[faces[index].sourceIndex] += faces[index].probability;
   }
   return remainingMasses;
+}
+
+/** Counts the faces of the source of `faces[faceIndex]` from there until any source's last face. */
+function countRepeatedSteps(
+  faces: readonly SweepFace[],
+  remainingMasses: readonly number[][],
+  faceIndex: number,
+): number {
+  let stepCount = 0;
+  for (let index = faceIndex; remainingMasses[index][faces[index].sourceIndex] > 0; index++) {
+    if (faces[index].sourceIndex === faces[faceIndex].sourceIndex) stepCount++;
+  }
+  return stepCount;
 }
 
 /**
@@ -140,6 +156,15 @@ export function* runSweep<Sum, FaceType extends SweepFace>(
       (left, right) => left[1].dieCounts[sourceIndex] - right[1].dieCounts[sourceIndex],
     );
     operationCount += entries.length;
+    if (accumulator.measureSource) {
+      // No state shrinks before a last face, so each later step costs at least as much as this one.
+      let stepCost = 0;
+      for (const [, { dieCounts, sum }] of entries) {
+        stepCost += dieCounts[sourceIndex] * (accumulator.measureSource(sum) + CALL_COST);
+      }
+      const stepCount = countRepeatedSteps(faces, remainingMasses, faceIndex);
+      yield* enforceLimit(stepCost * stepCount, MAX_STAGE_OPERATION_COUNT);
+    }
     for (const [key, state] of entries) {
       const dieCount = state.dieCounts[sourceIndex];
       if (dieCount === 0) continue;

@@ -3,6 +3,12 @@ import { SlicedTask, type Steps } from './slicedTask';
 /** The work limit: a computation that needs more operations has no result. */
 const MAX_OPERATION_COUNT = 50_000_000;
 
+/**
+ * The limit for the lower bound of one stage of a computation whose total cost is not known in
+ * advance. The remainder of the work limit is left for the underestimate and the other stages.
+ */
+export const MAX_STAGE_OPERATION_COUNT = 0.4 * MAX_OPERATION_COUNT;
+
 const MAX_CACHE_SIZE = 16;
 
 /** Ends the enclosing task without a result when `amount` exceeds `limit`. */

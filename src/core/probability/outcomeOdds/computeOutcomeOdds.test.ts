@@ -112,7 +112,11 @@ test('a metric that no rule names costs nothing', async () => {
   expectCloseValues([opposed.successProbability], [0.5 + opposed.ruleProbabilities[0] / 2]);
 });
 
-test('refuses a joint distribution past the work limit before building it', () => {
-  const rules = parseRules('success when total * 2 > target: Hit');
-  expect(tryComputeOutcomeOdds(parsePool('3d1000 vs 3d1000'), rules, 1_000_000)).toBeNull();
+test.each([
+  ['3d1000 vs 3d1000', 'success when total * 2 > target: Hit'],
+  ['100d6>=5! vs 30', getRuleSet('glitchPool').text],
+  ['100d20 vs 1000', getRuleSet('doubles').text],
+  ['30d6![light] + 30d6![dark] + 30d6! vs 300', getRuleSet('lightAndDark').text],
+])('refuses %s within a fifth of the work limit', (formula, rulesText) => {
+  expect(tryComputeOutcomeOdds(parsePool(formula), parseRules(rulesText), 10_000_000)).toBeNull();
 });

@@ -1,6 +1,6 @@
 /** Sparse joint distributions over vectors of integers. */
 import type { Steps } from '../slicedTask';
-import { enforceLimit } from '../workLimit';
+import { enforceLimit, MAX_STAGE_OPERATION_COUNT } from '../workLimit';
 
 /** The cost of building, hashing and merging one vector, in operations. */
 export const STATE_COST = 40;
@@ -66,6 +66,23 @@ export function mapJoint(joint: Joint, transform: (vector: Vector) => Vector): S
   return collectJoint([...joint.values()], ({ vector }) => transform(vector));
 }
 
+/** Counts the pairs of states whose probability is at least `minProbability`. */
+function countPairs(left: Joint, right: Joint, minProbability: number): number {
+  if (minProbability === 0) return left.size * right.size;
+  const sortProbabilities = (joint: Joint) =>
+    Float64Array.from(joint.values(), (state) => state.probability).sort();
+  const rightProbabilities = sortProbabilities(right);
+  let rightIndex = right.size;
+  let pairCount = 0;
+  for (const probability of sortProbabilities(left)) {
+    while (rightIndex > 0 && probability * rightProbabilities[rightIndex - 1] >= minProbability) {
+      rightIndex--;
+    }
+    pairCount += right.size - rightIndex;
+  }
+  return pairCount;
+}
+
 /**
  * Returns the distribution of `combine` over two independent distributions, without the pairs
  * that are less probable than `minProbability`.
@@ -76,7 +93,8 @@ export function* multiplyJoints(
   combine: (left: Vector, right: Vector) => Vector,
   minProbability: number,
 ): Steps<Joint> {
-  yield* enforceLimit(left.size * right.size * (minProbability > 0 ? 1 : STATE_COST));
+  const cost = left.size * right.size + countPairs(left, right, minProbability) * STATE_COST;
+  yield* enforceLimit(cost, MAX_STAGE_OPERATION_COUNT);
   const product: Joint = new Map();
   const rightStates = [...right.values()];
   let stateCount = 0;

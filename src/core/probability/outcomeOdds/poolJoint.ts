@@ -15,6 +15,7 @@ import {
   MAX_STATE_COUNT,
   measureWork,
   multiplyJoints,
+  STATE_COST,
   type Joint,
   type Vector,
 } from './joint';
@@ -103,6 +104,7 @@ function* computeDiceJoint(set: SetExpression, context: Context): Steps<Joint> {
     ignoresDroppedDice: !groupIndices.some((groupIndex) => layout.hasStatistic(groupIndex)),
     createInitial: (probability) => createJoint(layout.identity, probability),
     createEmpty: () => new Map(),
+    measureSource: (source) => (source.size + 1) * STATE_COST,
     addHits(target, source, { face, hitCount, keptCount, weight }) {
       const hitVector = measureHits(face, hitCount, keptCount);
       for (const state of source.values()) {
