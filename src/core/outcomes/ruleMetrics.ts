@@ -6,6 +6,11 @@ export function listExpressionMetrics(expression: RuleExpression | string): Metr
   return [expression.left, expression.right].flatMap(listExpressionMetrics);
 }
 
+/** True when `rule` cannot apply to a roll without a target. */
+export function requiresTarget(rule: OutcomeRule): boolean {
+  return listRuleMetrics(rule).some(({ name }) => name === 'margin' || name === 'target');
+}
+
 /** Returns every occurrence of a metric in `rule`, those in its label included. */
 export function listRuleMetrics(rule: OutcomeRule): Metric[] {
   if (rule.kind === 'add') return listExpressionMetrics(rule.amount);

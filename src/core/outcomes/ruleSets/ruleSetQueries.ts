@@ -1,9 +1,10 @@
+import { hasD20 } from '../../dice/d20Modes';
 import { listTerms } from '../../dice/expression';
 import { isSameLabel, listLabels } from '../../dice/groupInfo';
 import { countDice, countsSuccesses } from '../../dice/pool';
 import type { Pool } from '../../dice/types';
 import { parseOutcomeRules } from '../parseOutcomeRules';
-import { listRuleMetrics } from '../ruleMetrics';
+import { listRuleMetrics, requiresTarget } from '../ruleMetrics';
 import type { OutcomeRule } from '../types';
 import { BUILT_IN_RULE_SETS } from './builtInRuleSets';
 import type { OutcomeRuleSet, RuleRequirement, RuleSetId, TotalKind } from './types';
@@ -27,7 +28,19 @@ export function parseRuleSet({ id, text }: OutcomeRuleSet): OutcomeRule[] {
   return parsed.rules;
 }
 
-/** Lists what `rules` read and `pool` lacks: each label once, and then the target. */
+/** True when `rule` compares `natural` with a constant above `maxValue`. */
+function expectsHigherNatural(rule: OutcomeRule, maxValue: number): boolean {
+  if (rule.kind === 'add') return false;
+  return rule.comparisons.some(
+    ({ left, right }) =>
+      left.kind === 'metric' &&
+      left.metric.name === 'natural' &&
+      right.kind === 'constant' &&
+      right.value > maxValue,
+  );
+}
+
+/** Lists what `rules` read and `pool` lacks: its D20 as the first group, each label, the target. */
 export function listMissingRequirements(
   pool: Pool,
   rules: readonly OutcomeRule[],
@@ -35,12 +48,18 @@ export function listMissingRequirements(
   const metrics = rules.flatMap(listRuleMetrics);
   const knownLabels = listLabels(pool);
   const requirements: RuleRequirement[] = [];
+  if (hasD20(pool) && pool.groups[0].sides !== 20) {
+    const { count, sides } = pool.groups[0];
+    if (rules.some((rule) => expectsHigherNatural(rule, count * sides))) {
+      requirements.push({ kind: 'leadingD20' });
+    }
+  }
   for (const { label } of metrics) {
     if (label === undefined || knownLabels.some((known) => isSameLabel(known, label))) continue;
     knownLabels.push(label);
     requirements.push({ kind: 'label', label });
   }
-  if (!pool.target && metrics.some(({ name }) => name === 'margin' || name === 'target')) {
+  if (!pool.target && rules.some(requiresTarget)) {
     requirements.push({ kind: 'target' });
   }
   return requirements;

@@ -30,4 +30,4 @@ export interface OutcomeRuleSet {
 }
 
 /** Something that rules read and a formula must provide. */
-export type RuleRequirement = { kind: 'target' } | { kind: 'label'; label: string };
+export type RuleRequirement = { kind: 'target' | 'leadingD20' } | { kind: 'label'; label: string };

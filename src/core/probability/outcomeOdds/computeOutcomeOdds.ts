@@ -2,7 +2,13 @@ import { compilePool } from '../../dice/expression';
 import type { Pool } from '../../dice/types';
 import { clampNumber } from '../../numbers';
 import { getMarginSign } from '../../outcomes/evaluateOutcome';
-import { appendDefaultRules, isSuccessGrade, matchRules } from '../../outcomes/matchRules';
+import {
+  appendDefaultRules,
+  hasGradedRule,
+  isSuccessGrade,
+  matchRules,
+} from '../../outcomes/matchRules';
+import { requiresTarget } from '../../outcomes/ruleMetrics';
 import type { LabelledRule, OutcomeRule } from '../../outcomes/types';
 import {
   computeTotalDistribution,
@@ -27,8 +33,10 @@ export interface OutcomeOdds {
   /** Of the total after the `add` rules. */
   distribution: PoolDistribution;
   successProbability: number;
-  isAlwaysGraded: boolean;
-  /** For each labelled rule, implicit pass or fail included, the probability of each of its texts. */
+  ungradedProbability: number;
+  /** True when a graded rule needs a target and the pool has none. */
+  lacksTarget: boolean;
+  /** The probability of each text of each applicable rule, implicit pass or fail included. */
   labelOdds: { rule: LabelledRule; probabilities: ReadonlyMap<string, number> }[];
   /** With `listsUngradedTotals`: the probability of each total together with no grade. */
   ungradedTotals: ReadonlyMap<number, number>;
@@ -107,15 +115,19 @@ function* computeOdds(
     if (hasAddition) addProbability(totals, total, probability);
   });
 
+  const inapplicableRules = pool.target ? [] : rules.filter(requiresTarget);
   return {
     ruleProbabilities: explicitRules.flatMap((rule, ruleIndex) =>
       rule.kind === 'add' ? [] : [events.getProbability(ruleIndex)],
     ),
     distribution: plainDistribution ?? (yield* summarizeTotals(totals)),
     successProbability: events.getProbability('succeeded'),
-    isAlwaysGraded: events.getProbability('ungraded') === 0,
+    ungradedProbability: events.getProbability('ungraded'),
+    lacksTarget: hasGradedRule(inapplicableRules),
     labelOdds: rules.flatMap((rule, ruleIndex) =>
-      rule.kind === 'add' ? [] : [{ rule, probabilities: labelProbabilities[ruleIndex] }],
+      rule.kind === 'add' || inapplicableRules.includes(rule)
+        ? []
+        : [{ rule, probabilities: labelProbabilities[ruleIndex] }],
     ),
     ungradedTotals,
   };

@@ -1,6 +1,11 @@
 import type { OutcomeRange } from '@/core';
 import { getRuleSet } from '@/core/outcomes/ruleSets';
-import { formatProbability, listOutcomeRows, tryComputeRollOdds } from '@/core/probability';
+import {
+  compareOutcomeRows,
+  formatProbability,
+  listOutcomeRows,
+  tryComputeRollOdds,
+} from '@/core/probability';
 import { parsePool } from '@test/parsePool';
 import { parseRules } from '@test/parseRules';
 
@@ -30,6 +35,30 @@ test('a label with a value has a row per value, and one for the rare values', ()
   expect(formatRows('1d2!', 'success: {dice} dice').slice(5)).toEqual([
     'success | 6 dice | 1.56%',
     'success | … dice | 1.56%',
+  ]);
+});
+
+test('without a target, the outcomes that need one share a row', () => {
+  expect(formatRows('1d20 + 5', getRuleSet('attack').text)).toEqual([
+    'critical | Critical hit | 5%',
+    'fumble | Miss | 5%',
+    ' | Depends on the target | 90%',
+  ]);
+});
+
+test('compared rolls have the same rows, also where a value is rare in one of them', () => {
+  const outcomeRules = parseRules(getRuleSet('degreesOfTen').text);
+  const oddsList = ['1d20 vs 10', '2d20kl1 vs 10'].map((formula) =>
+    tryComputeRollOdds({ pool: parsePool(formula), outcomeRules }, Infinity),
+  );
+  const rows = compareOutcomeRows([...oddsList, undefined]).map(({ label, probabilities }) => [
+    label,
+    ...probabilities.map((probability) => probability?.toFixed(4)),
+  ]);
+  expect(rows).toEqual([
+    ['Success, degree 1', '0.5000', '0.3000', undefined],
+    ['Success, degree 2', '0.0500', '0.0025', undefined],
+    ['Failure, degree 1', '0.4500', '0.6975', undefined],
   ]);
 });
 

@@ -7,6 +7,9 @@ type Variables = Readonly<Record<string, number>> | undefined;
 const TARGET_PATTERN = /\s*vs(?![^[]*\])(?![a-ce-z_])/i;
 /** Captures the count and the rest of each group that has no label. */
 const GROUP_PATTERN = /\b(\d*)(d\d+[\w!<>=@]*)(?![\w!<>=@]|\s*\[|[^[]*\])/gi;
+/** Captures the repeat count, the terms before an added D20 group, and that group. */
+const ADDED_D20_PATTERN =
+  /^(\s*\d+\s*[x×]\s*)?(.*?)\s*\+\s*(\d*d20(?!\d)[\w!<>=@]*(?:\[[^\]]*\])?)/i;
 
 export interface FormulaFix {
   /** What the formula lacks. Shown to the user. */
@@ -35,7 +38,8 @@ function hasSameTotals(left: Pool, right: Pool): boolean {
 }
 
 /**
- * Returns the first thing that `rules` read and `formula` lacks: its labels, or else a target.
+ * Returns the first thing that `rules` read and `formula` lacks, in the order of
+ * `listMissingRequirements`.
  *
  * @param exampleFormula That of the built-in set, if `rules` are one.
  */
@@ -59,7 +63,17 @@ export function findFormulaFix(
       ? { message: 'No formula yet.', formula: exampleFormula }
       : null;
   }
-  if (listMissingRequirements(pool, rules).length === 0) return null;
+  const requirement = listMissingRequirements(pool, rules).at(0);
+  if (!requirement) return null;
+  if (requirement.kind === 'leadingD20') {
+    const reordered = formula.replace(ADDED_D20_PATTERN, '$1$3 + $2').replace(' + -', ' - ');
+    const reorderedPool = parsePool(reordered);
+    const isReordered = reorderedPool?.groups[0].sides === 20 && hasSameTotals(reorderedPool, pool);
+    return {
+      message: 'These rules take the natural roll from the first die. Put the D20 first.',
+      formula: isReordered ? reordered : undefined,
+    };
+  }
 
   const { totalText, targetText } = splitTarget(formula);
   const examplePool = parsePool(exampleFormula ?? '');

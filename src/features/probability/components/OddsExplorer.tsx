@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, IntegerStepper, useAnnouncement } from '@/components';
 import { BarChart, splitIntoBins } from '@/components/chart';
-import { clampNumber, countsSuccesses, getPoolTarget, type RollRequest } from '@/core';
+import { clampNumber, countsSuccesses, getPoolTarget, hasD20, type RollRequest } from '@/core';
 import {
   findQuantile,
   formatProbability,
@@ -84,9 +84,9 @@ export function OddsExplorer({ request, distribution, total, isPrimary }: OddsEx
         value={comparison}
         onChange={setComparison}
       />
-      {isPrimary && (
+      {isPrimary && hasD20(pool) && (
         <D20ModeComparison
-          title={`To roll ${comparisonText}`}
+          label={`To roll ${comparisonText}`}
           request={request}
           getProbability={(odds) => getProbability(odds.distribution, bounds)}
         />

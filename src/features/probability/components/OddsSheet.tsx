@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, EmptyState, Icon, Sheet } from '@/components';
-import { formatFormula, type RollRequest } from '@/core';
+import { formatFormula, hasD20, type RollRequest } from '@/core';
 import {
   formatDecimal,
   formatProbability,
@@ -42,7 +42,7 @@ function OddsReport({ request, total, odds }: OddsSubject & { odds: RollOdds }) 
           <AppText variant="totalCompact" color="accent">
             {formatProbability(success.probability)}
           </AppText>
-          <AppText variant="button">{success.goal}</AppText>
+          <AppText variant="button">to {success.verb}</AppText>
         </View>
       ) : (
         explorer
@@ -56,16 +56,14 @@ function OddsReport({ request, total, odds }: OddsSubject & { odds: RollOdds }) 
           )}
         </OddsSection>
       )}
-      {success && (
-        <>
-          <D20ModeComparison
-            title={`Chance ${success.goal}`}
-            request={request}
-            getProbability={(modeOdds) => getSuccessOdds(modeOdds.outcomeOdds)?.probability}
-          />
-          <OddsSection title="Totals">{explorer}</OddsSection>
-        </>
+      {success && hasD20(request.pool) && (
+        <D20ModeComparison
+          label={`To ${success.verb}`}
+          request={request}
+          getProbability={(modeOdds) => getSuccessOdds(modeOdds.outcomeOdds)?.probability}
+        />
       )}
+      {success && <OddsSection title="Totals">{explorer}</OddsSection>}
       <OddsSection>
         <FigureRow>
           <Figure label="Average" value={formatDecimal(distribution.mean, 2)} />

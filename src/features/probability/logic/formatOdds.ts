@@ -47,7 +47,7 @@ export function formatOddsLine(
   const { pool } = request;
   if (odds === null) return 'Too big for odds';
   const success = getSuccessOdds(odds?.outcomeOdds);
-  if (success) return `${formatProbability(success.probability, 0)} ${success.goal}`;
+  if (success) return `${formatProbability(success.probability, 0)} to ${success.verb}`;
   if (total !== null) return odds ? formatTotalOdds(request, total, odds.distribution) : 'Odds…';
 
   const mean = (isJudged(request) ? undefined : computePlainMean(pool)) ?? odds?.distribution.mean;

@@ -27,7 +27,7 @@ function formatChance(
   }
   const percentText = formatProbability(success.probability, 0);
   const target = getPoolTarget(request.pool);
-  if (!target || !isPassOrFail) return `${percentText} ${success.goal}`;
+  if (!target || !isPassOrFail) return `${percentText} to ${success.verb}`;
   return `${target.value} or ${target.comparison === '>=' ? 'more' : 'less'} succeeds: ${percentText}`;
 }
 
