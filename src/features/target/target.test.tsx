@@ -37,6 +37,14 @@ test('choosing rules keeps a rolled target', async () => {
   expect(getVerdict()).toEqual(['1d20 vs 1d20 + 9', 'Critical hit']);
 });
 
+test('a number in place of challenge dice is pass or fail', async () => {
+  const getVerdict = await openSheetAfterRoll('1d6 vs 2d10[challenge]', [5, 9, 9]);
+  await pressButton('Challenge dice', 'radio');
+  await pressButton('4');
+  await pressButton('Done');
+  expect(getVerdict()).toEqual(['1d6 vs 4', 'Success']);
+});
+
 test('removing the target keeps rules that need none', async () => {
   const getVerdict = await openSheetAfterRoll('2d6 vs 9', [3, 4]);
   await pressButton('Three bands', 'radio');

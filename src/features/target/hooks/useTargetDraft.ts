@@ -32,7 +32,7 @@ export function useTargetDraft() {
     (choice.target ?? pool?.target)?.comparison ?? (pool?.groups[0].sides === 100 ? '<=' : '>=');
   const [typedText, setTypedText] = useState<string | null>(null);
   const [selectedComparison, setComparison] = useState<TargetComparison | null>(null);
-  const [rulesText, setRulesText] = useState(initialRulesText);
+  const [selectedRulesText, setRulesText] = useState(initialRulesText);
 
   const text = typedText ?? `${choice.target?.value ?? ''}`;
   const value = parseInteger(text);
@@ -43,19 +43,31 @@ export function useTargetDraft() {
   const isValid =
     value === null ? /^\s*-?\s*$/.test(text) : isIntegerInRange(value, -MAX_TOTAL, MAX_TOTAL);
 
-  const parsedRules = parseOutcomeRules(rulesText);
-  // Saved rules can name stats, which only the stage's request has resolved.
-  const outcomeRules = parsedRules.ok ? parsedRules.rules : request?.outcomeRules;
-  const hasPreview = pool && isValid && (parsedRules.ok || rulesText === initialRulesText);
+  const resolveRules = (source: string) => {
+    const parsed = parseOutcomeRules(source);
+    if (parsed.ok) return parsed.rules;
+    // Saved rules can name stats, which only the stage's request has resolved.
+    return source === initialRulesText ? request?.outcomeRules : undefined;
+  };
+  const targetRequirements = pool
+    ? listMissingRequirements(setPoolTarget(pool, null), resolveRules(selectedRulesText) ?? [])
+    : [];
+  // Rules that read the dice of a rolled target do not apply once that target is replaced.
+  const readsTargetDice =
+    choice.isOpposed && targetRequirements.some(({ kind }) => kind === 'label');
+  const unopposedRulesText = readsTargetDice ? PASS_OR_FAIL_RULE_SET.text : selectedRulesText;
+  const rulesText = keepsOpposedRoll ? selectedRulesText : unopposedRulesText;
+  const outcomeRules = resolveRules(rulesText);
+  const hasPreview = pool && isValid && outcomeRules;
   const preview: OddsRequest | null = hasPreview
     ? { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, draftTarget), outcomeRules }
     : null;
 
-  const chosenRules = rulesText === defaultRulesText ? null : rulesText;
+  const getChosenRules = (source: string) => (source === defaultRulesText ? null : source);
   const applyTarget = (target: ConstantTarget | null) => {
     setTarget({
       target: choice.isOpposed && !target ? undefined : target,
-      outcomeRules: chosenRules,
+      outcomeRules: getChosenRules(target ? unopposedRulesText : rulesText),
     });
     if (target) updateSettings({ recentTargets: trimRecentTargets([target, ...recentTargets]) });
   };
@@ -86,9 +98,11 @@ export function useTargetDraft() {
     },
     /** Keeps chosen rules that work without a target. */
     removeTarget: () => {
-      const keepsRules =
-        pool && listMissingRequirements(setPoolTarget(pool, null), outcomeRules ?? []).length === 0;
-      setTarget({ target: null, outcomeRules: keepsRules ? chosenRules : null });
+      const keepsRules = pool && (readsTargetDice || targetRequirements.length === 0);
+      setTarget({
+        target: null,
+        outcomeRules: keepsRules ? getChosenRules(unopposedRulesText) : null,
+      });
     },
   };
 }
