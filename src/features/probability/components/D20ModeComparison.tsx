@@ -48,7 +48,7 @@ export function D20ModeComparison({ request, label, getProbability }: D20ModeCom
     ...(isPassOrFail || outcomeRows.length > MAX_ROW_COUNT ? [] : outcomeRows),
   ];
   const activeMode = getEffectiveD20Mode(request.pool);
-  const cellStyle = hasLargeText ? styles.flexibleCell : { width: hasFullNames ? 76 : 60 };
+  const cellStyle = hasLargeText ? styles.flexibleCell : { width: hasFullNames ? 80 : 56 };
   const rowStyle = !hasLargeText && styles.row;
 
   return (
@@ -89,7 +89,7 @@ export function D20ModeComparison({ request, label, getProbability }: D20ModeCom
               {COLUMNS.map(({ d20Mode }, index) => (
                 <AppText
                   key={d20Mode}
-                  variant={rowIndex === 0 && !hasLargeText ? 'strong' : 'captionStrong'}
+                  variant={rowIndex === 0 && hasFullNames ? 'strong' : 'captionStrong'}
                   color={d20Mode === activeMode ? 'accent' : 'textPrimary'}
                   style={[styles.cell, cellStyle]}
                 >

@@ -81,7 +81,8 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
               inputMode="none"
               autoFocus={Platform.OS === 'web'}
               selectTextOnFocus
-              placeholder={draft.keepsOpposedRoll ? 'Rolled' : '–'}
+              placeholder={draft.keepsOpposedRoll ? 'Rolled' : 'None'}
+              maxFontSizeMultiplier={1}
               value={draft.text}
               onChangeText={draft.setText}
               onSubmitEditing={submitDraft}
@@ -141,10 +142,10 @@ const styles = StyleSheet.create({
   column: { flex: 1, justifyContent: 'center' },
   padColumn: { flex: 1, justifyContent: 'center', minWidth: 284 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  valueRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   value: {
     flex: 1,
-    minWidth: 0,
+    minWidth: 140,
     minHeight: 52,
     padding: 0,
     borderWidth: 1,
@@ -153,7 +154,7 @@ const styles = StyleSheet.create({
     fontSize: TEXT_STYLES.totalCompact.fontSize,
     textAlign: 'center',
   },
-  stretchedChip: { flexGrow: 1, paddingHorizontal: 8 },
+  stretchedChip: { flexGrow: 1, paddingHorizontal: 4 },
   recentLabel: { minWidth: 45 },
   // Two lines, so that choosing a rule set moves no control.
   description: { minHeight: 2 * TEXT_STYLES.caption.lineHeight },
