@@ -43,6 +43,9 @@ const TOKEN_ALIASES = new Map([
 const TOKEN_PATTERN =
   /\[[^\]]*\]|\d+(?:\.\d+)?|@?[\p{L}_][\p{L}\p{M}\d_]*|[<>!=]=|=[<>]|<>|&&|\S/gu;
 
+/** Matches space-separated tokens that are a difference of two literals and nothing more. */
+const RANGE_PATTERN = /^(\d+) - (\d+)(?: and| or| \))?$/;
+
 /** Unwinds the parser. `parseOutcomeRules` adds the line number. */
 export class RuleSyntaxError extends Error {
   constructor(
@@ -89,6 +92,7 @@ export class RuleExpressionParser {
       const left = this.parseSum();
       const operator = this.acceptToken(...COMPARISON_OPERATORS);
       if (!operator) throw this.createExpectationError('a comparison such as >= 10');
+      this.rejectRange();
       comparisons.push({ left, operator, right: this.parseSum() });
     } while (this.acceptToken('and'));
     if (this.acceptToken('or', '|')) {
@@ -109,6 +113,17 @@ export class RuleExpressionParser {
     const previousToken = this.index > 0 ? ` after “${this.tokens[this.index - 1]}”` : '';
     const location = this.isAtEnd ? previousToken : `, not “${this.tokens[this.index]}”`;
     return new RuleSyntaxError(`Expected ${expected}${location}.`, code);
+  }
+
+  /** Throws before an ascending pair of literals such as `19-20`, which would subtract. */
+  private rejectRange(): void {
+    const text = this.tokens.slice(this.index, this.index + 4).join(' ');
+    const [, min, max] = RANGE_PATTERN.exec(text) ?? [];
+    if (Number(min) < Number(max)) {
+      throw new RuleSyntaxError(
+        `“${min}-${max}” would subtract. For a range, compare with >= ${min} and with <= ${max}.`,
+      );
+    }
   }
 
   private parseSum(): RuleExpression {
@@ -154,6 +169,9 @@ export class RuleExpressionParser {
       this.index++;
       return value;
     }
+    if (this.variables.has(token)) {
+      throw new RuleSyntaxError(`Write the stat as @${token}.`, 'unknown-metric');
+    }
     if (/^\p{L}/u.test(token)) {
       const expected = `a number or one of ${METRIC_NAMES.join(', ')}`;
       throw this.createExpectationError(expected, 'unknown-metric');
@@ -188,6 +206,7 @@ export class RuleExpressionParser {
       throw new RuleSyntaxError('Say which dice to count, such as count(=1) or count(>=5).');
     }
     const operator = this.acceptToken(...COMPARISON_OPERATORS) ?? '=';
+    this.rejectRange();
     const value = evaluateRuleExpression(this.parseParenthesized(), () => null);
     if (value === null) throw new RuleSyntaxError('count( ) needs a fixed number or a stat.');
     return { name, ...scope, operator, value };

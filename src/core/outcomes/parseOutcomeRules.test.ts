@@ -34,6 +34,9 @@ test.each([
   ['success when total: Hit', 'malformed', 'a comparison'],
   ['success when total >: Hit', 'malformed', 'after “>”'],
   ['success when 7 <= total <= 9: Hit', 'malformed', '“and”'],
+  ['critical when natural = 19–20: Hit', 'malformed', '>= 19 and with <= 20'],
+  ['success when count(5-6) > 1: Hit', 'malformed', '“5-6” would subtract'],
+  ['success when total <= Str: Hit', 'unknown-metric', 'as @str'],
   ['success when total = 1 or total = 2: Hit', 'malformed', 'one line for each'],
   ['success when (total > 1: Hit', 'malformed', 'closing parenthesis'],
   ['success when total > 1.5: Hit', 'malformed', 'whole number'],
@@ -48,7 +51,9 @@ test.each([
   [`success: ${'x'.repeat(121)}`, 'length-limit', '120'],
   [`add: ${'('.repeat(100_000)}`, 'length-limit', '400'],
 ])('refuses line %# with its number and cause', (line, code, expectedText) => {
-  const parsed = parseOutcomeRules(`failure when total < 0: Miss\n\n${line}`);
+  const parsed = parseOutcomeRules(`failure when total < 0: Miss\n\n${line}`, {
+    variables: { str: 3 },
+  });
   expect(parsed).toMatchObject({ ok: false, error: { code, lineNumber: 3 } });
   const message = parsed.ok ? '' : parsed.error.message;
   expect(message).toMatch(/^Line 3: /);
