@@ -15,7 +15,7 @@ test.beforeEach(({ page }) =>
   openApp(page, { settings: { animation: false, sound: false, dice3d: false } }),
 );
 
-test('the target of the odds sheet follows a tap, a drag and the keyboard', async ({ page }) => {
+test('the total of the odds sheet follows a tap, a drag and the keyboard', async ({ page }) => {
   await addDice(page, [6, 6]);
   await getButton(page, 'Show odds: Average 7').click();
   const sheet = page.getByRole('dialog', { name: 'Odds' });
@@ -26,14 +26,14 @@ test('the target of the odds sheet follows a tap, a drag and the keyboard', asyn
   const getTick = (total: number) => chart.getByText(`${total}`, { exact: true });
   await getTick(3).click();
   await expect(headline).toHaveText(/97.22%\s*to roll at least 3/);
-  await sheet.getByRole('textbox', { name: 'Target' }).fill('4');
+  await sheet.getByRole('textbox', { name: 'Total' }).fill('4');
   await page.mouse.down();
   await getTick(5).hover();
   await getTick(12).hover();
-  await expect(sheet.getByRole('textbox', { name: 'Target' })).toHaveValue('12');
+  await expect(sheet.getByRole('textbox', { name: 'Total' })).toHaveValue('12');
   await page.mouse.up();
 
-  await getButton(sheet, 'Decrease target').press('Enter');
+  await getButton(sheet, 'Decrease total').press('Enter');
   await sheet.getByRole('radio', { name: /^Exactly/ }).press('Space');
   await expect(headline).toHaveText(/5.56%\s*to roll exactly 11/);
   await expectNoAxeViolations(page);

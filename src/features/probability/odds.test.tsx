@@ -58,12 +58,12 @@ describe('OddsSheet', () => {
     );
   }
 
-  test('starts at the last total and follows the target and the comparison', async () => {
+  test('starts at the last total and follows the stepper and the comparison', async () => {
     await renderSheet('2d6', 10);
     expect(screen.getByRole('img', { name: /You rolled 10/ })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'At least 10: 16.67%' })).toBeChecked();
     expect(screen.getByText('2 to 12')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('button', { name: 'Increase target' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Increase total' }));
     fireEvent.press(screen.getByRole('radio', { name: 'At most 11: 97.22%' }));
     expect(screen.getByText('to roll at most 11')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Exactly 11: 5.56%' })).not.toBeChecked();

@@ -25,7 +25,7 @@ export function ComparisonPicker({ distribution, target, value, onChange }: Comp
   const unselectedStyle = useSurfaceStyle('surfaceRaised');
   const selectedStyle = useSurfaceStyle('surfaceSelected');
   return (
-    <FigureRow role="radiogroup" aria-label="Compare with the target">
+    <FigureRow role="radiogroup" aria-label="Compare with the total">
       {COMPARISONS.map((comparison) => {
         const label = COMPARISON_LABELS[comparison];
         const bounds = getComparisonBounds(comparison, target);

@@ -72,7 +72,7 @@ export function OddsExplorer({ request, distribution, total, isPrimary }: OddsEx
         onSelectValue={setTarget}
       />
       <IntegerStepper
-        label={isPrimary ? 'Target' : 'Total'}
+        label="Total"
         value={target}
         {...range}
         step={totalStep}
