@@ -1,6 +1,8 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { formatFormula } from '@/core';
+import { getRuleSet } from '@/core/outcomes/ruleSets';
+import { MemoryStorage } from '@test/MemoryStorage';
 import { parsePool } from '@test/parsePool';
 import { renderWithProviders } from '@test/renderWithProviders';
 
@@ -43,6 +45,23 @@ test('a number in place of challenge dice is pass or fail', async () => {
   await pressButton('4');
   await pressButton('Done');
   expect(getVerdict()).toEqual(['1d6 vs 4', 'Success']);
+});
+
+test('removing that number from a preset does not restore rules without their dice', async () => {
+  const { exampleFormula: formula, text: outcomeRules } = getRuleSet('challengeDice');
+  const presets = [{ id: 'move', name: 'Move', formula, outcomeRules }];
+  const storage = new MemoryStorage({ presets: [{ id: 'game', name: 'Game', presets }] });
+  const { actions, stores } = await renderWithProviders(<></>, { storage });
+  await act(() =>
+    Promise.resolve().then(() => {
+      actions.rollPreset('move');
+      const target = { value: 4, comparison: '>=' } as const;
+      actions.setTarget({ target, outcomeRules: getRuleSet('passOrFail').text });
+    }),
+  );
+  await screen.rerenderAsync(<TargetSheet onClose={jest.fn()} />);
+  await pressButton('No target');
+  expect(stores.stage.getState().roll?.entries[0].outcome.grade).toBeNull();
 });
 
 test('removing the target keeps rules that need none', async () => {

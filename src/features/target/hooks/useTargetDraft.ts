@@ -49,12 +49,12 @@ export function useTargetDraft() {
     // Saved rules can name stats, which only the stage's request has resolved.
     return source === initialRulesText ? request?.outcomeRules : undefined;
   };
-  const targetRequirements = pool
-    ? listMissingRequirements(setPoolTarget(pool, null), resolveRules(selectedRulesText) ?? [])
-    : [];
+  const listUntargetedRequirements = (source: string) =>
+    pool ? listMissingRequirements(setPoolTarget(pool, null), resolveRules(source) ?? []) : [];
+  const lacksLabel = (source: string) =>
+    listUntargetedRequirements(source).some(({ kind }) => kind === 'label');
   // Rules that read the dice of a rolled target do not apply once that target is replaced.
-  const readsTargetDice =
-    choice.isOpposed && targetRequirements.some(({ kind }) => kind === 'label');
+  const readsTargetDice = choice.isOpposed && lacksLabel(selectedRulesText);
   const unopposedRulesText = readsTargetDice ? PASS_OR_FAIL_RULE_SET.text : selectedRulesText;
   const rulesText = keepsOpposedRoll ? selectedRulesText : unopposedRulesText;
   const outcomeRules = resolveRules(rulesText);
@@ -96,9 +96,12 @@ export function useTargetDraft() {
         typedText !== null || comparison !== initialComparison || rulesText !== initialRulesText;
       if (isChanged && isValid) applyTarget(draftTarget);
     },
-    /** Keeps chosen rules that work without a target. */
+    /** Keeps the chosen rules if they need no target, or if the default rules lack their dice. */
     removeTarget: () => {
-      const keepsRules = pool && (readsTargetDice || targetRequirements.length === 0);
+      const keepsRules =
+        pool &&
+        (listUntargetedRequirements(unopposedRulesText).length === 0 ||
+          lacksLabel(defaultRulesText));
       setTarget({
         target: null,
         outcomeRules: keepsRules ? getChosenRules(unopposedRulesText) : null,
