@@ -73,7 +73,11 @@ export function SuccessEditor({ group: { sides, rules = {} }, onChange }: RuleEd
             caption="Each one cancels a success"
             icon="close-circle-outline"
             onToggle={(isEnabled) =>
-              onChange({ failure: isEnabled ? { operator: '=', value: 1 } : undefined })
+              onChange({
+                failure: isEnabled
+                  ? { operator: '=', value: success.operator === '<=' ? sides : 1 }
+                  : undefined,
+              })
             }
           >
             {rules.failure && (

@@ -1,17 +1,17 @@
 /** Keys that act on the nearest group or on the whole formula, wherever the caret is. */
-import { getRuleName, type GroupRules } from '@/core';
+import { getRuleName } from '@/core';
 
-import { hasKind, type Token } from './tokens';
+import {
+  isCompleteDie,
+  isSelectionRule,
+  readRules,
+  type RuleName,
+  type RuleTokens,
+} from './groupTokens';
+import { encloseSet } from './setEdits';
+import { createNumberToken, hasKind, type Token } from './tokens';
 import { spliceTokens, type TokenState } from './tokenState';
 
-type RuleName = keyof GroupRules;
-
-const SELECTION_RULE_NAMES: readonly RuleName[] = [
-  'keepHighest',
-  'keepLowest',
-  'dropHighest',
-  'dropLowest',
-];
 const RULE_ORDER: readonly RuleName[] = [
   'success',
   'doubleSuccess',
@@ -19,48 +19,18 @@ const RULE_ORDER: readonly RuleName[] = [
   'reroll',
   'minimum',
   'explode',
-  ...SELECTION_RULE_NAMES,
+  'keepHighest',
+  'keepLowest',
+  'dropHighest',
+  'dropLowest',
 ];
 const EXPLODE_MARKS = ['!', '!!', '!o'];
 
 const EQUALS: Token = { kind: 'comparison', text: '=' };
 const VERSUS: Token = { kind: 'versus', text: 'vs' };
 
-interface RuleTokens {
-  name: RuleName;
-  tokens: readonly Token[];
-}
-
-/** Reads the rules that start at `startIndex`, and returns the index after them. */
-function readRules(tokens: readonly Token[], startIndex: number) {
-  const rules: RuleTokens[] = [];
-  let endIndex = startIndex;
-  while (hasKind(tokens[endIndex], 'rule', 'comparison')) {
-    const ruleIndex = endIndex;
-    if (hasKind(tokens[endIndex], 'rule')) endIndex++;
-    if (hasKind(tokens[endIndex], 'comparison') && !/^[kd][hl]/.test(tokens[ruleIndex].text))
-      endIndex++;
-    if (hasKind(tokens[endIndex], 'number', 'variable')) endIndex++;
-    rules.push({
-      name: getRuleName(tokens[ruleIndex].text) ?? 'success',
-      tokens: tokens.slice(ruleIndex, endIndex),
-    });
-  }
-  return { rules, endIndex };
-}
-
-/** Returns the index of the unclosed opening bracket nearest to the end of `tokens`, or -1. */
-export function findOpenBracketIndex(tokens: readonly Token[]): number {
-  let depth = 0;
-  return tokens.findLastIndex(({ kind }) => {
-    if (kind === 'close') depth++;
-    return kind === 'open' && --depth < 0;
-  });
-}
-
 function isReplacedBy(existingName: RuleName, name: RuleName): boolean {
-  const areSelections =
-    SELECTION_RULE_NAMES.includes(existingName) && SELECTION_RULE_NAMES.includes(name);
+  const areSelections = isSelectionRule(existingName) && isSelectionRule(name);
   return (
     existingName === name ||
     (areSelections && (existingName.startsWith('keep') || name.startsWith('keep')))
@@ -72,13 +42,13 @@ function createRuleTokens(
   key: Token,
   name: RuleName,
   die: Token,
-  existing: RuleTokens | undefined,
+  rules: readonly RuleTokens[],
 ): Token[] {
-  const createNumber = (text: string): Token => ({ kind: 'number', text });
   switch (name) {
     case 'success':
       return [key];
     case 'explode': {
+      const existing = rules.find((rule) => rule.name === name);
       const markIndex = existing ? EXPLODE_MARKS.indexOf(existing.tokens[0].text) + 1 : 0;
       return [
         { ...key, text: EXPLODE_MARKS[markIndex % EXPLODE_MARKS.length] },
@@ -86,36 +56,30 @@ function createRuleTokens(
       ];
     }
     case 'doubleSuccess':
-      return [key, EQUALS, createNumber(/\d+/.exec(die.text)?.[0] ?? '100')];
-    case 'failure':
+    case 'failure': {
+      const succeedsLow = rules.some((rule) => rule.tokens[0].text === '<=');
+      const isTopFace = (name === 'failure') === succeedsLow;
+      const sides = Number(/\d+/.exec(die.text)?.[0] ?? 100);
+      return [key, EQUALS, createNumberToken(isTopFace ? sides : 1)];
+    }
     case 'reroll':
-      return [key, EQUALS, createNumber('1')];
+      return [key, EQUALS, createNumberToken(1)];
     default:
-      return [key, createNumber(name === 'minimum' ? '2' : '1')];
+      return [key, createNumberToken(name === 'minimum' ? 2 : 1)];
   }
 }
 
-/**
- * Sets the rule of `key` on the group before the caret, in canonical order. A keep or drop rule after
- * a bracket with several groups applies to all of their dice.
- */
+/** Sets the rule of `key` on the group or the set before the caret, in canonical order. */
 export function insertRule(state: TokenState, key: Token): TokenState {
   const { before, after } = state;
-  const tokens = [...before, ...after];
+  const allTokens = [...before, ...after];
   const name = getRuleName(key.text) ?? 'success';
-  const isDie = ({ kind, text }: Token) => kind === 'die' && text !== 'd';
-  let ownerIndex = before.some(isDie) ? before.findLastIndex(isDie) : tokens.findIndex(isDie);
-  if (ownerIndex < 0) return state;
-
-  const closeIndex = before.findLastIndex(({ kind }) => kind === 'close');
-  const openIndex = findOpenBracketIndex(before.slice(0, closeIndex));
-  const isSet =
-    closeIndex > ownerIndex && openIndex >= 0 && before.slice(openIndex).filter(isDie).length > 1;
-  if (isSet && SELECTION_RULE_NAMES.includes(name)) {
-    tokens[openIndex] = { kind: 'open', text: '{' };
-    tokens[closeIndex] = { kind: 'close', text: '}' };
-    ownerIndex = closeIndex;
-  }
+  const dieIndex = before.some(isCompleteDie)
+    ? before.findLastIndex(isCompleteDie)
+    : allTokens.findIndex(isCompleteDie);
+  if (dieIndex < 0) return state;
+  const set = isSelectionRule(name) ? encloseSet(allTokens, before.length, dieIndex) : null;
+  const { tokens, ownerIndex } = set ?? { tokens: allTokens, ownerIndex: dieIndex };
 
   const { rules, endIndex } = readRules(tokens, ownerIndex + 1);
   const listOtherTokens = (direction: number) =>
@@ -126,12 +90,7 @@ export function insertRule(state: TokenState, key: Token): TokenState {
           Math.sign(RULE_ORDER.indexOf(rule.name) - RULE_ORDER.indexOf(name)) === direction,
       )
       .flatMap((rule) => rule.tokens);
-  const ruleTokens = createRuleTokens(
-    key,
-    name,
-    tokens[ownerIndex],
-    rules.find((rule) => rule.name === name),
-  );
+  const ruleTokens = createRuleTokens(key, name, tokens[ownerIndex], rules);
   return {
     before: [...tokens.slice(0, ownerIndex + 1), ...listOtherTokens(-1), ...ruleTokens],
     after: [...listOtherTokens(1), ...tokens.slice(endIndex)],
@@ -139,11 +98,11 @@ export function insertRule(state: TokenState, key: Token): TokenState {
   };
 }
 
-/** Starts the target, or moves the caret to its end. */
+/** Starts the target, or moves the caret to its end, where a digit replaces its number. */
 export function insertTarget({ before, after }: TokenState): TokenState {
   const tokens = [...before, ...after];
   const needsKeyword = tokens.length > 0 && !tokens.some(({ kind }) => kind === 'versus');
-  return { before: needsKeyword ? [...tokens, VERSUS] : tokens, after: [] };
+  return { before: needsKeyword ? [...tokens, VERSUS] : tokens, after: [], pending: 'default' };
 }
 
 function setTargetComparison(state: TokenState, key: Token): TokenState {
@@ -158,8 +117,8 @@ function setTargetComparison(state: TokenState, key: Token): TokenState {
 }
 
 /**
- * A comparison belongs to a rule that was just started. After a constant or a bracket it compares
- * the total, as in typed text. Otherwise it is the group's success rule.
+ * A comparison belongs to a rule that was just started. After a constant, a bracket or dice that
+ * take no rules it compares the total. Otherwise it is the group's success rule.
  */
 export function insertComparison(state: TokenState, key: Token): TokenState {
   const { before, pending } = state;
@@ -173,23 +132,9 @@ export function insertComparison(state: TokenState, key: Token): TokenState {
   }
   const dieIndex = before.findLastIndex(({ kind }) => kind === 'die');
   const isInGroup = dieIndex < 0 || readRules(before, dieIndex + 1).endIndex === before.length;
-  const comparesTotal = !isInGroup || hasKind(state.after[0], 'mode');
+  const comparesTotal =
+    !isInGroup || hasKind(state.after[0], 'mode') || before.at(-1)?.text === 'dF';
   return comparesTotal && key.text !== '='
     ? setTargetComparison(state, key)
     : insertRule(state, key);
-}
-
-/** Sets or clears the D20 mode, which precedes the target. Without dice it starts a D20. */
-export function toggleD20Mode({ before, after }: TokenState, key: Token): TokenState {
-  const wasSet = [...before, ...after].some(({ text }) => text === key.text);
-  const tokens = [...before, ...after].filter(({ kind }) => kind !== 'mode');
-  const targetIndex = tokens.findIndex(({ kind }) => kind === 'versus');
-  const target = targetIndex < 0 ? [] : tokens.splice(targetIndex);
-  if (tokens.length > 0 && !hasKind(tokens.at(-1), 'repeat'))
-    return { before: tokens, after: wasSet ? target : [key, ...target] };
-  return {
-    before: [...tokens, { kind: 'number', text: '1' }, { kind: 'die', text: 'd20' }],
-    after: [key, ...target],
-    pending: 'default',
-  };
 }

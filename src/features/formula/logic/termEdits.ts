@@ -1,28 +1,43 @@
 /** Keys that act at the caret: numbers, dice, variables, operators and Backspace. */
-import { findOpenBracketIndex } from './ruleEdits';
-import { expectsTerm, hasKind, type Token } from './tokens';
+import { readRules } from './groupTokens';
+import {
+  createNumberToken,
+  expectsTerm,
+  findOpenBracketIndex,
+  hasKind,
+  type Token,
+} from './tokens';
 import { spliceTokens, type TokenState } from './tokenState';
 
 const PLUS: Token = { kind: 'sign', text: '+' };
 const TIMES: Token = { kind: 'factor', text: '*' };
-const ONE: Token = { kind: 'number', text: '1' };
+const ONE = createNumberToken(1);
 const OPEN: Token = { kind: 'open', text: '(' };
 const CLOSE: Token = { kind: 'close', text: ')' };
 
-/** Inserts `tokens` as a new term, after a `+` if an operator is missing. */
-function insertTerm(state: TokenState, ...tokens: Token[]): TokenState {
-  return spliceTokens(state, 0, ...(expectsTerm(state.before.at(-1)) ? tokens : [PLUS, ...tokens]));
+/** Moves the caret past the remaining rules and the label of the term that it is in. */
+function skipTermSuffix(state: TokenState): TokenState {
+  const { before, after } = state;
+  if (expectsTerm(before.at(-1))) return state;
+  const { endIndex } = readRules(after, 0);
+  const tokenCount = hasKind(after[endIndex], 'label') ? endIndex + 1 : endIndex;
+  return { before: [...before, ...after.slice(0, tokenCount)], after: after.slice(tokenCount) };
 }
 
-/** True when the number or variable before the caret starts a term, so that it can be a count. */
+/** Inserts `tokens` as a new term, after a `+` if an operator is missing. */
+function insertTerm(state: TokenState, ...tokens: Token[]): TokenState {
+  return expectsTerm(state.before.at(-1))
+    ? spliceTokens(state, 0, ...tokens)
+    : spliceTokens(skipTermSuffix(state), 0, PLUS, ...tokens);
+}
+
+/** True when the number or variable before the caret can be a count: in `2 * 3`, but not `1d6 * 3`. */
 function endsWithCount(before: readonly Token[]): boolean {
-  const isRuleNumber =
-    hasKind(before.at(-2), 'rule', 'comparison') && !hasKind(before.at(-3), 'versus');
-  return (
-    hasKind(before.at(-1), 'number', 'variable') &&
-    !isRuleNumber &&
-    !hasKind(before.at(-2), 'factor')
-  );
+  const previous = before.at(-2);
+  if (!hasKind(before.at(-1), 'number', 'variable')) return false;
+  if (previous?.kind === 'factor')
+    return previous.text === '*' && endsWithCount(before.slice(0, -2));
+  return !hasKind(previous, 'rule', 'comparison') || hasKind(before.at(-3), 'versus');
 }
 
 /** Inserts a number or a variable, as the number of a rule or as a term. */
@@ -40,7 +55,7 @@ export function insertDigit(state: TokenState, key: Token): TokenState {
   const extendsNumber = last?.kind === 'number' && state.pending !== 'default';
   if (!extendsSides && !extendsNumber) return insertValue(state, key);
   return {
-    ...spliceTokens(state, 1, { ...last, text: last.text + key.text }),
+    ...spliceTokens(state, 1, { ...last, text: last.text.replace(/^(d?)0$/, '$1') + key.text }),
     pending: extendsSides ? 'sides' : undefined,
   };
 }
@@ -51,9 +66,9 @@ function stepCount(state: TokenState, delta: number): TokenState | null {
   const count = state.before.at(-2);
   if (count?.kind === 'close') return null;
   const hasCount = count?.kind === 'number';
-  const text = `${(hasCount ? Number(count.text) : 1) + delta}`;
+  const nextCount = createNumberToken((hasCount ? Number(count.text) : 1) + delta);
   return {
-    ...spliceTokens(state, hasCount ? 2 : 1, { kind: 'number', text }, die),
+    ...spliceTokens(state, hasCount ? 2 : 1, nextCount, die),
     pending: 'count',
   };
 }
@@ -62,8 +77,10 @@ function insertDieToken(state: TokenState, key: Token): TokenState {
   const { before, pending } = state;
   const last = before.at(-1);
   if (last?.kind === 'die') {
-    if (last.text === 'd' || pending === 'default') return spliceTokens(state, 1, key);
-    return (last.text === key.text ? stepCount(state, 1) : null) ?? insertTerm(state, ONE, key);
+    const isSameDie = last.text === key.text;
+    if (last.text === 'd' || (isSameDie && pending === 'default'))
+      return spliceTokens(state, 1, key);
+    return (isSameDie ? stepCount(state, 1) : null) ?? insertTerm(state, ONE, key);
   }
   if (last && endsWithCount(before)) {
     return last.kind === 'number'
@@ -90,7 +107,7 @@ export function insertDie(state: TokenState, key: Token): TokenState {
 export function insertOperator(state: TokenState, key: Token): TokenState {
   const deleteCount = hasKind(state.before.at(-1), 'sign', 'factor') ? 1 : 0;
   const lacksOperand = key.kind === 'factor' && expectsTerm(state.before.at(-1 - deleteCount));
-  return lacksOperand ? state : spliceTokens(state, deleteCount, key);
+  return lacksOperand ? state : spliceTokens(skipTermSuffix(state), deleteCount, key);
 }
 
 export function insertOpenParenthesis(state: TokenState): TokenState {
@@ -100,7 +117,8 @@ export function insertOpenParenthesis(state: TokenState): TokenState {
 }
 
 /** Without an open parenthesis, it encloses the sum before the caret. */
-export function insertCloseParenthesis(state: TokenState): TokenState {
+export function insertCloseParenthesis(initialState: TokenState): TokenState {
+  const state = skipTermSuffix(initialState);
   const { before } = state;
   if (expectsTerm(before.at(-1))) return state;
   const openIndex = findOpenBracketIndex(before);

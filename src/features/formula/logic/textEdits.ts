@@ -1,7 +1,8 @@
 /** Applies keypad keys to the text of the field. */
 import { splitRepeatPrefix } from '@/core';
 
-import { insertComparison, insertRule, insertTarget, toggleD20Mode } from './ruleEdits';
+import { expandD20ModeToken, toggleD20Mode } from './d20ModeEdits';
+import { insertComparison, insertRule, insertTarget } from './ruleEdits';
 import {
   deleteToken,
   insertCloseParenthesis,
@@ -12,7 +13,7 @@ import {
   insertValue,
 } from './termEdits';
 import { createTextState, type TextState } from './textState';
-import { hasKind, type Token, type TokenKind } from './tokens';
+import { findOpenBracketIndex, hasKind, type Token, type TokenKind } from './tokens';
 import { createTokenState, formatTokenState, type TokenState } from './tokenState';
 
 const TOKEN_EDITS = {
@@ -38,24 +39,42 @@ function getBodyStartIndex(text: string): number {
   return text.length - splitRepeatPrefix(text).body.length;
 }
 
-/** A key that can start a term replaces the selection. Any other key acts at the selection's end. */
+/** Moves the caret from a target to the end of the total. A factor `key` gets all of that sum. */
+function moveCaretToTotal({ before, after }: TokenState, key: Token): TokenState {
+  const index = before.findIndex((token) => hasKind(token, 'mode', 'versus'));
+  const total = index < 0 ? before : before.slice(0, index);
+  const state = { before: total, after: [...before.slice(total.length), ...after] };
+  const isSum = total.some(
+    ({ kind }, tokenIndex) =>
+      kind === 'sign' && findOpenBracketIndex(total.slice(0, tokenIndex)) < 0,
+  );
+  return key.kind === 'factor' && isSum ? insertCloseParenthesis(state) : state;
+}
+
+/**
+ * A key that can start a term replaces the selection. An operator or a rule extends the total of a
+ * selected formula. Any other key acts at the selection's end.
+ */
 export function insertKey(textState: TextState, key: KeyToken): TextState {
   const { text, selection } = textState;
   const replacesSelection = hasKind(key, 'number', 'die', 'variable', 'open');
   const start = replacesSelection ? selection.start : selection.end;
-  const state = createTokenState({ ...textState, selection: { ...selection, start } });
+  let state = createTokenState({ ...textState, selection: { ...selection, start } });
   if (state.joinsDigits && hasKind(key, 'rule', 'comparison', 'mode', 'versus')) {
     // These keys act elsewhere, so they must not split the number around the caret.
     return insertKey(createTextState(text, selection.end + 1), key);
   }
-  if (hasKind(state.before.at(-1), 'mode')) {
+  const isAllSelected = selection.start <= getBodyStartIndex(text) && selection.end === text.length;
+  if (isAllSelected && hasKind(key, 'sign', 'factor', 'close', 'rule')) {
+    state = moveCaretToTotal(state, key);
+  } else if (hasKind(state.before.at(-1), 'mode')) {
     state.after = [...state.before.slice(-1), ...state.after];
     state.before = state.before.slice(0, -1);
   }
   const nextState = TOKEN_EDITS[key.kind](state, key);
   if (nextState === state) return textState;
   return formatTokenState({
-    ...nextState,
+    ...expandD20ModeToken(nextState),
     joinsDigits: key.kind === 'number' && /^\d/.test(text.slice(selection.end)),
   });
 }

@@ -6,7 +6,7 @@ export interface TextSelection {
 /**
  * How the last key left the token before the caret, which decides what the next key does to it.
  *
- * - `default`: the keypad chose this number or die, so the next number or die replaces it.
+ * - `default`: the keypad chose this number or die, so the next number, or that die's key, replaces it.
  * - `sides`: digits extend the sides of this die.
  * - `count`: repeated presses of a die key set the count, so Backspace lowers it.
  */

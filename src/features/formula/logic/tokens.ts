@@ -74,6 +74,19 @@ export function hasKind(token: Token | undefined, ...kinds: TokenKind[]): boolea
   return token !== undefined && kinds.includes(token.kind);
 }
 
+export function createNumberToken(value: number): Token {
+  return { kind: 'number', text: `${value}` };
+}
+
+/** Returns the index of the unclosed opening bracket nearest to the end of `tokens`, or -1. */
+export function findOpenBracketIndex(tokens: readonly Token[]): number {
+  let depth = 0;
+  return tokens.findLastIndex(({ kind }) => {
+    if (kind === 'close') depth++;
+    return kind === 'open' && --depth < 0;
+  });
+}
+
 /** True when a term can start after `token`. */
 export function expectsTerm(token: Token | undefined): boolean {
   return (
