@@ -151,12 +151,12 @@ function writeBreakdown(
   const adjustedTotal = options?.adjustedTotal ?? total;
   const writer = new BreakdownWriter(result, options?.formatTerm, onSegment);
   writeTerms(listPoolTerms(pool), writer);
-  writer.writeText(D20_MODE_SUFFIXES[pool.d20Mode] + ' = ');
-  if (adjustedTotal !== total) {
-    writer.writeText(
-      `${total} ${adjustedTotal < total ? '-' : '+'} ${Math.abs(adjustedTotal - total)} = `,
-    );
-  }
+  const adjustment = adjustedTotal - total;
+  const suffix =
+    D20_MODE_SUFFIXES[pool.d20Mode] +
+    (adjustment === 0 ? '' : ` ${adjustment < 0 ? '-' : '+'} ${Math.abs(adjustment)}`);
+  if (suffix) writer.writeText(suffix);
+  writer.writeText(' = ');
   writer.writeSegment('total', formatTotal({ pool, total: adjustedTotal }));
   if (pool.target) {
     const { comparison, expression } = pool.target;

@@ -85,7 +85,7 @@ it('reports the adjusted total, its addition and the margin after it', () => {
   const roll = createChain(rollEntries('3d10>=6 vs 3', [10, 10, 2], { ruleText }));
   expect(describeRoll(roll)).toBe('Rolled 4 successes, Critical by 1');
   expect(formatClipboardText(roll)).toBe(
-    '3d10>=6 [10, 10, 2] = 2 + 2 = 4 successes vs 3, Critical by 1',
+    '3d10>=6 [10, 10, 2] + 2 = 4 successes vs 3, Critical by 1',
   );
 });
 
