@@ -7,6 +7,7 @@ import { useLayoutMode, useTheme } from '@/theme';
 
 import type { FormulaDraft } from '../hooks/useFormulaDraft';
 import { describePool } from '../logic/describePool';
+import { MAX_KEY_FONT_SCALE } from './fontScale';
 
 /** Code points shown before the marked range, so that the range starts within one line. */
 const MAX_CONTEXT_LENGTH = 16;
@@ -61,7 +62,11 @@ export function FormulaFeedback({ draft, hasFixedHeight }: FormulaFeedbackProps)
   return (
     <ScrollCueFrame
       isVertical
-      style={{ height: (isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT) * fontScale }}
+      style={{
+        height: isCompact
+          ? COMPACT_HEIGHT * Math.min(fontScale, MAX_KEY_FONT_SCALE)
+          : REGULAR_HEIGHT * fontScale,
+      }}
       onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
     >
       {(scrollProps) => (

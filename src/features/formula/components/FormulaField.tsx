@@ -12,6 +12,7 @@ import { AppText, Icon, ThemedTextInput, Touchable } from '@/components';
 import { FONT_FAMILIES, RADII, useLayoutMode, useTheme } from '@/theme';
 
 import type { FormulaDraft } from '../hooks/useFormulaDraft';
+import { MAX_KEY_FONT_SCALE } from './fontScale';
 
 interface FormulaFieldProps {
   draft: FormulaDraft;
@@ -46,7 +47,8 @@ export function FormulaField({
   const validBorderColor = isActive ? colors.accent : colors.borderStrong;
   const borderColor = isErrorRevealed ? colors.danger : validBorderColor;
   const maxHeight =
-    (isCompact ? 2 : 4) * LINE_HEIGHT * fontScale + 2 * (VERTICAL_PADDING + BORDER_WIDTH);
+    (isCompact ? 2 : 4) * LINE_HEIGHT * Math.min(fontScale, MAX_KEY_FONT_SCALE) +
+    2 * (VERTICAL_PADDING + BORDER_WIDTH);
 
   // On mount `autoFocus` applies instead: Android ignores a request before the view is attached.
   const [mountSelection] = useState(requestedSelection);
@@ -80,6 +82,7 @@ export function FormulaField({
         aria-invalid={isErrorRevealed}
         placeholder={placeholder}
         multiline
+        maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
         autoFocus={autoFocus}
         inputMode={usesSystemKeyboard ? 'text' : 'none'}
         autoCapitalize="none"
@@ -110,7 +113,7 @@ export function FormulaField({
         {usesSystemKeyboard ? (
           <Icon name="keypad" />
         ) : (
-          <AppText variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
             abc
           </AppText>
         )}

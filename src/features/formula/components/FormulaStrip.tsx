@@ -5,6 +5,7 @@ import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme';
 
 import { abbreviateFormulas } from '../logic/abbreviateFormulas';
+import { MAX_KEY_FONT_SCALE } from './fontScale';
 
 const VARIANTS = {
   suggestion: { namePrefix: 'Use', icon: 'arrow-forward', color: 'accent' },
@@ -52,7 +53,7 @@ export function FormulaStrip({
           style={[styles.chip, surfaceStyle]}
         >
           <Icon name={icon} size={14} color={color} />
-          <AppText variant="button" color={color}>
+          <AppText variant="button" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE} color={color}>
             {labels[index]}
           </AppText>
         </Touchable>

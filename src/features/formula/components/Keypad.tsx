@@ -28,6 +28,7 @@ import {
 } from '../logic/keypadKeys';
 import { deleteBackward, insertKey, type KeyToken } from '../logic/textEdits';
 import type { TextState } from '../logic/textState';
+import { MAX_KEY_FONT_SCALE } from './fontScale';
 
 interface KeyAppearance {
   surface: SurfaceKind;
@@ -59,7 +60,6 @@ const KEY_APPEARANCES: Partial<Record<KeyToken['kind'], KeyAppearance>> = {
 /** The gap between keys is drawn inside their touch targets, so 6 columns fit in 320 pt. */
 const KEY_INSET = 2;
 const KEY_RADIUS = 12;
-const MAX_KEY_FONT_SCALE = 1.25;
 
 function KeyCell({
   surface,
@@ -96,7 +96,8 @@ function TokenKey({ keyId, showsCaption, onPress }: TokenKeyProps) {
             <AppText
               variant={variant}
               color={color}
-              numberOfLines={1}
+              numberOfLines={!showsCaption && label.includes(' ') ? 2 : 1}
+              style={styles.label}
               maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
               adjustsFontSizeToFit
             >
@@ -194,6 +195,7 @@ const styles = StyleSheet.create({
   regularRow: { minHeight: 52 },
   keyBackground: { position: 'absolute', inset: KEY_INSET, borderRadius: KEY_RADIUS },
   key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: KEY_RADIUS },
+  label: { textAlign: 'center' },
   pageKey: { flexDirection: 'row' },
   caption: { marginTop: -2, fontFamily: FONT_FAMILIES.medium, letterSpacing: -0.2 },
 });

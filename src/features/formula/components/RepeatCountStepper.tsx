@@ -4,6 +4,8 @@ import { AppText, KEEP_FOCUS_PROPS, RepeatButton, useSurfaceStyle } from '@/comp
 import { clampNumber, MAX_REPEAT_COUNT } from '@/core';
 import { RADII } from '@/theme';
 
+import { MAX_KEY_FONT_SCALE } from './fontScale';
+
 interface RepeatCountStepperProps {
   /** As typed, so possibly outside [1, MAX_REPEAT_COUNT]. */
   repeatCount: number;
@@ -23,8 +25,10 @@ export function RepeatCountStepper({ repeatCount, onChange }: RepeatCountStepper
         style={styles.button}
       />
       <View accessible style={styles.label}>
-        <AppText variant="strong">{value}×</AppText>
-        <AppText variant="small" color="textSecondary">
+        <AppText variant="strong" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
+          {value}×
+        </AppText>
+        <AppText variant="small" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE} color="textSecondary">
           Repeat
         </AppText>
       </View>

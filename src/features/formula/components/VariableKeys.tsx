@@ -6,6 +6,7 @@ import { RADII } from '@/theme';
 
 import { insertKey } from '../logic/textEdits';
 import type { TextState } from '../logic/textState';
+import { MAX_KEY_FONT_SCALE } from './fontScale';
 
 interface VariableKeysProps {
   variables: readonly Variable[];
@@ -26,8 +27,11 @@ export function VariableKeys({ variables, onEdit }: VariableKeysProps) {
       }
       style={[styles.key, surfaceStyle]}
     >
-      <AppText variant="button" color="accent">
-        {name} <AppText color="textSecondary">{value}</AppText>
+      <AppText variant="button" color="accent" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
+        {name}{' '}
+        <AppText color="textSecondary" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
+          {value}
+        </AppText>
       </AppText>
     </Touchable>
   ));
