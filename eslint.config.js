@@ -10,9 +10,9 @@ const ALLOWED_LAYER_IMPORTS = {
   components: ['theme', 'core/numbers.ts'],
   services: ['core'],
   data: ['services', 'core'],
-  features: ['data', 'services', 'core', 'components', 'theme'],
+  features: ['data', 'services', 'core', 'components', 'theme', 'lazy'],
   screens: ['features', 'data', 'services', 'core', 'components', 'theme'],
-  navigation: ['screens', 'features', 'data', 'services', 'core', 'components', 'theme'],
+  navigation: ['screens', 'features', 'data', 'services', 'core', 'components', 'theme', 'lazy'],
 };
 
 const layerZones = Object.entries(ALLOWED_LAYER_IMPORTS).map(([layer, allowedLayers]) => ({
@@ -76,6 +76,7 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             ...featureZones,
+            { target: ['./src/features', './src/navigation'], from: './src/lazy/bundle.ts' },
             { target: ['./src', './index.ts'], from: ['./dev', './test'] },
           ],
         },

@@ -6,8 +6,10 @@ import { listFiles } from '../scripts/lib/listFiles';
 import { WEB_BUILD_DIRECTORY } from '../scripts/lib/paths';
 import { writeServiceWorker } from '../scripts/lib/serviceWorker';
 import { startStaticServer } from '../scripts/lib/staticServer';
-import { openApp, openTab, rollTypedFormula } from './support/app';
+import { getButton, openApp, openTab, rollTypedFormula } from './support/app';
 import { test as baseTest, expect } from './support/test';
+
+const LAZY_BUNDLE_URL = '**/bundle-*.js';
 
 /** Each test hosts its own copy of the build, which it may replace or delete. */
 const test = baseTest.extend<{ hostedDirectory: string }>({
@@ -46,7 +48,7 @@ test('starts offline after one visit, with fonts, sound and 3D dice', async ({
   hostedDirectory,
 }) => {
   const firstVisit = await context.newPage();
-  await openApp(firstVisit);
+  await openApp(firstVisit, { settings: null });
   await waitForInstallation(firstVisit);
   await firstVisit.close();
   rmSync(hostedDirectory, { recursive: true });
@@ -63,13 +65,56 @@ test('starts offline after one visit, with fonts, sound and 3D dice', async ({
       }
     };
   `);
-  await openApp(page);
+  await openApp(page, { settings: null });
   await expect(page.locator('canvas')).toBeVisible();
   await rollTypedFormula(page, '2d6');
 
   await expect.poll(() => playedDurations).toEqual([expect.closeTo(0.9, 1)]);
   const fontStatuses = await page.evaluate(() => [...document.fonts].map((font) => font.status));
   expect(fontStatuses).toEqual(Array(4).fill('loaded'));
+});
+
+test.describe('before the service worker is installed', () => {
+  test.beforeEach(({ page }) => page.addInitScript('delete Navigator.prototype.serviceWorker'));
+
+  test('screens and sheets open offline after the first load', async ({ page, context }) => {
+    await Promise.all([
+      page.waitForResponse(LAZY_BUNDLE_URL).then((response) => response.finished()),
+      openApp(page, { settings: { sound: false } }),
+    ]);
+    await context.setOffline(true);
+
+    await rollTypedFormula(page, '2d6');
+    for (const opener of [
+      page.getByTestId('roll-total'),
+      page.getByTestId('target-button'),
+      page.getByTestId('save-preset-button'),
+      getButton(page, /^Show odds/),
+    ]) {
+      await opener.click();
+      await getButton(page.getByRole('dialog'), 'Close').click();
+    }
+    await openTab(page, 'History');
+    await expect(getButton(page, /2d6/)).toBeVisible();
+    await openTab(page, 'Settings');
+    await expect(getButton(page, /^Export/).first()).toBeVisible();
+  });
+
+  test('a failed download leaves rolls working, and is retried', async ({
+    page,
+    expectedMessages,
+  }) => {
+    expectedMessages.push(/importBundle failed|ERR_FAILED/);
+    await page.route(LAZY_BUNDLE_URL, (route) => route.abort());
+    await openApp(page);
+    await page.getByTestId('quick-roll-die-6').click();
+    await expect(page.getByTestId('roll-total')).toHaveText(/^[1-6]$/);
+    await Promise.all([page.waitForEvent('requestfailed'), openTab(page, 'History')]);
+
+    await page.unroute(LAZY_BUNDLE_URL);
+    await getButton(page, 'Try again').click();
+    await expect(page.getByTestId('history-count')).toHaveText('1 / 500');
+  });
 });
 
 test('a new build replaces the old one at the next start', async ({ page, hostedDirectory }) => {

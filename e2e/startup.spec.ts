@@ -1,43 +1,21 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gzipSync } from 'node:zlib';
-
 import { THEME_COLORS } from '@/theme/colors';
 
-import { WEB_BUILD_DIRECTORY } from '../scripts/lib/paths';
 import { openApp } from './support/app';
+import { installStartUpMarks, measureStartUpDownload } from './support/startUp';
 import { expect, test } from './support/test';
 
-const MAX_STARTUP_GZIP_BYTE_COUNT = 630_000;
+const MAX_START_UP_GZIP_BYTE_COUNT = 603_000;
 
-test('requests at most 630 KB gzip before the Roll screen is usable', async ({ page }) => {
-  await page.addInitScript(`
-    new MutationObserver((_, observer) => {
-      if (!document.querySelector('[data-testid="roll-button"]')) return;
-      performance.mark('usable');
-      observer.disconnect();
-    }).observe(document, { childList: true, subtree: true });
-  `);
-  await openApp(page);
+test('requests at most 603 KB gzip before the Roll screen is usable', async ({ page }) => {
+  await installStartUpMarks(page);
+  await openApp(page, { settings: null });
   await expect(page.locator('canvas')).toBeVisible();
-
-  const resourcePaths = await page.evaluate(() => {
-    const [usableMark] = performance.getEntriesByName('usable');
-    const paths = performance
-      .getEntriesByType('resource')
-      .filter((entry) => entry.startTime <= usableMark.startTime)
-      .map((entry) => new URL(entry.name).pathname);
-    // A repeated path is a cache hit: expo-font rewrites its style sheet once per font.
-    return [...new Set(paths)];
-  });
-  const gzipByteCount = ['index.html', ...resourcePaths]
-    .map((filePath) => gzipSync(readFileSync(path.join(WEB_BUILD_DIRECTORY, filePath))))
-    .reduce((sum, compressed) => sum + compressed.length, 0);
+  const { urls, gzipByteCount } = await measureStartUpDownload(page);
 
   console.log(`Start-up download: ${gzipByteCount} bytes gzip`);
-  expect(resourcePaths.filter((filePath) => /\.[ot]tf$/.test(filePath))).toHaveLength(4);
-  expect(resourcePaths.filter((filePath) => filePath.endsWith('.wav'))).toEqual([]);
-  expect(gzipByteCount).toBeLessThanOrEqual(MAX_STARTUP_GZIP_BYTE_COUNT);
+  expect(urls.filter((url) => /\.[ot]tf$/.test(url))).toHaveLength(4);
+  expect(urls.filter((url) => url.endsWith('.wav'))).toEqual([]);
+  expect(gzipByteCount).toBeLessThanOrEqual(MAX_START_UP_GZIP_BYTE_COUNT);
 });
 
 for (const [storedSettings, systemScheme, expectedScheme] of [

@@ -4,7 +4,6 @@ export * from './Button';
 export * from './Card';
 export * from './ClearButton';
 export * from './ConfirmDialog';
-export * from './createLazyComponent';
 export * from './EmptyState';
 export * from './EnterTransition';
 export * from './ErrorText';

@@ -5,15 +5,7 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform, ScrollView } from 'rea
 import { renderWithProviders } from '@test/renderWithProviders';
 import { startTouch, tapAt } from '@test/touches';
 
-import {
-  AppText,
-  Button,
-  ConfirmDialog,
-  createLazyComponent,
-  FormSheet,
-  LiveText,
-  TextField,
-} from '.';
+import { Button, ConfirmDialog, FormSheet, LiveText, TextField } from '.';
 
 jest.useFakeTimers();
 beforeEach(() => {
@@ -174,18 +166,4 @@ it("shows a toast's action inside the open dialog", async () => {
   await fireEventAsync.press(within(screen.getByLabelText('Delete?')).getByText('Undo'));
   expect(run).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Stat deleted.')).toBeNull();
-});
-
-it('offers to retry a lazy sheet whose load failed', async () => {
-  const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const Content = (_props: { onClose: () => void }) => <AppText>Loaded</AppText>;
-  const importComponent = jest.fn(() => Promise.resolve(Content));
-  const LazySheet = createLazyComponent(
-    importComponent.mockRejectedValueOnce(new Error('offline')),
-  );
-  await renderWithProviders(<LazySheet onClose={jest.fn()} />);
-  expect(getButton('Close')).toBeOnTheScreen();
-  await fireEventAsync.press(getButton('Try again'));
-  expect(screen.getByText('Loaded')).toBeOnTheScreen();
-  logWarning.mockRestore();
 });

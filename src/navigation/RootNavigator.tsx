@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
-import { createLazyComponent, preloadLazyComponents } from '@/components';
+import { createLazyComponent, loadLazyBundle } from '@/lazy';
 import { RollScreen } from '@/screens/RollScreen';
 import {
   useAppNavigation,
@@ -21,40 +21,27 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Every screen draws its own header. */
 const SCREEN_OPTIONS = { headerShown: false };
 
-function createStackedScreen(importScreen: () => Promise<ComponentType<StackedScreenProps>>) {
-  const LazyScreen = createLazyComponent(importScreen);
+function createStackedScreen(Screen: ComponentType<StackedScreenProps>) {
   return function StackedScreen() {
     const navigation = useAppNavigation();
     // A screen that is sliding out still takes taps.
     const closeScreen = () => {
       if (navigation.isFocused()) navigation.goBack();
     };
-    return <LazyScreen onClose={closeScreen} />;
+    return <Screen onClose={closeScreen} />;
   };
 }
 
-const HistoryScreen = createLazyComponent(() =>
-  import('@/screens/HistoryScreen').then((module) => module.HistoryScreen),
-);
-const SettingsScreen = createLazyComponent(() =>
-  import('@/screens/SettingsScreen').then((module) => module.SettingsScreen),
-);
-const CustomDiceScreen = createStackedScreen(() =>
-  import('@/screens/CustomDiceScreen').then((module) => module.CustomDiceScreen),
-);
-const PresetsScreen = createStackedScreen(() =>
-  import('@/screens/PresetsScreen').then((module) => module.PresetsScreen),
-);
-const FairnessScreen = createStackedScreen(() =>
-  import('@/screens/FairnessScreen').then((module) => module.FairnessScreen),
-);
-const HowToScreen = createStackedScreen(() =>
-  import('@/screens/HowToScreen').then((module) => module.HowToScreen),
-);
+const HistoryScreen = createLazyComponent('HistoryScreen');
+const SettingsScreen = createLazyComponent('SettingsScreen');
+const CustomDiceScreen = createStackedScreen(createLazyComponent('CustomDiceScreen'));
+const PresetsScreen = createStackedScreen(createLazyComponent('PresetsScreen'));
+const FairnessScreen = createStackedScreen(createLazyComponent('FairnessScreen'));
+const HowToScreen = createStackedScreen(createLazyComponent('HowToScreen'));
 
 function TabNavigator() {
   useEffect(() => {
-    const timeoutId = setTimeout(preloadLazyComponents);
+    const timeoutId = setTimeout(loadLazyBundle);
     return () => clearTimeout(timeoutId);
   }, []);
   return (

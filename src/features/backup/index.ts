@@ -1,7 +1,4 @@
-import { createLazyComponent } from '@/components';
+import { createLazyComponent } from '@/lazy';
 
-/** Lazy, because the bundler loads a module that two screens share at start-up. */
-export const BackupSection = createLazyComponent(() =>
-  import('./BackupSection').then((module) => module.BackupSection),
-);
+export const BackupSection = createLazyComponent('BackupSection');
 export { useShareCollection } from './useShareCollection';

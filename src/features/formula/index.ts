@@ -1,9 +1,7 @@
-import { createLazyComponent } from '@/components';
+import { createLazyComponent } from '@/lazy';
 
 export { useFormulaDraft, type FormulaDraft } from './hooks/useFormulaDraft';
 
-const importEditors = () => import('./editors');
-
-export const FormulaEditor = createLazyComponent(async () => (await importEditors()).FormulaEditor);
-export const FormulaSheet = createLazyComponent(async () => (await importEditors()).FormulaSheet);
-export const GroupSheet = createLazyComponent(async () => (await importEditors()).GroupSheet);
+export const FormulaEditor = createLazyComponent('FormulaEditor');
+export const FormulaSheet = createLazyComponent('FormulaSheet');
+export const GroupSheet = createLazyComponent('GroupSheet');

@@ -1,11 +1,6 @@
-import { createLazyComponent } from '@/components';
+import { createLazyComponent } from '@/lazy';
 
 export { useVisibleRollRecords } from './hooks/useVisibleRollRecords';
 
-export const HistoryList = createLazyComponent(() =>
-  import('./components/HistoryList').then((module) => module.HistoryList),
-);
-export const RecentRolls = createLazyComponent(
-  () => import('./components/RecentRolls').then((module) => module.RecentRolls),
-  { showsFailure: false },
-);
+export const HistoryList = createLazyComponent('HistoryList');
+export const RecentRolls = createLazyComponent('RecentRolls', { showsFailure: false });

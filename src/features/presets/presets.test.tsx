@@ -5,7 +5,8 @@ import { formatFormula, type PresetCollection } from '@/core';
 import { MemoryStorage } from '@test/MemoryStorage';
 import { renderWithProviders } from '@test/renderWithProviders';
 
-import { PresetManager, PresetPanel } from './deferred';
+import { PresetManager } from './manager/PresetManager';
+import { PresetPanel } from './panel/PresetPanel';
 import { PresetTile } from './panel/PresetTile';
 
 const COLLECTIONS: PresetCollection[] = [

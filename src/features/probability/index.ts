@@ -1,7 +1,5 @@
-import { createLazyComponent } from '@/components';
+import { createLazyComponent } from '@/lazy';
 
 export * from './components/OddsLine';
 
-export const OddsSheet = createLazyComponent(() =>
-  import('./components/OddsSheet').then((module) => module.OddsSheet),
-);
+export const OddsSheet = createLazyComponent('OddsSheet');

@@ -1,4 +1,4 @@
-import { createLazyComponent } from '@/components';
+import { createLazyComponent } from '@/lazy';
 
 export { OutcomeText } from './components/OutcomeText';
 export { buildRolledDice, buildUnrolledDice } from './logic/dieViews';
@@ -12,9 +12,5 @@ export { estimateTextWidth } from './logic/textMetrics';
 export { ResultSummary } from './summary/ResultSummary';
 export { getSummaryMetrics } from './summary/summaryMetrics';
 
-export const DetailsSheet = createLazyComponent(() =>
-  import('./details').then((module) => module.DetailsSheet),
-);
-export const EntryValues = createLazyComponent(() =>
-  import('./details').then((module) => module.EntryValues),
-);
+export const DetailsSheet = createLazyComponent('DetailsSheet');
+export const EntryValues = createLazyComponent('EntryValues');

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createLazyComponent } from '@/components';
+import { createLazyComponent } from '@/lazy';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import type { OddsButtonProps } from './OddsButton';
 
-const OddsButton = createLazyComponent(
-  () => import('./OddsButton').then((module) => module.OddsButton),
-  { showsFailure: false },
-);
+const OddsButton = createLazyComponent('OddsButton', { showsFailure: false });
 
 /** A title, `children`, above the odds of a roll. The title stays in position while they load. */
 export function OddsLine({ children, ...props }: OddsButtonProps & { children: ReactNode }) {

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { AppText, createLazyComponent, Icon, Touchable, useSurfaceStyle } from '@/components';
+import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
 import { useTargetChoice } from '@/data';
+import { createLazyComponent } from '@/lazy';
 import { MAX_STAGE_FONT_SCALE, RADII } from '@/theme';
 
 import { formatTarget } from '../logic/formatTarget';
 
-const TargetSheet = createLazyComponent(() =>
-  import('./TargetSheet').then((module) => module.TargetSheet),
-);
+const TargetSheet = createLazyComponent('TargetSheet');
 
 /** Shows the target of the dice on the stage, and opens the sheet that sets it. */
 export function TargetButton() {
