@@ -27,7 +27,7 @@
         touch-action: manipulation;
       }
       :focus-visible {
-        outline: 2px solid var(--focus-color);
+        outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
     </style>

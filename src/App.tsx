@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useFocusRecovery } from '@/components';
+import { ICON_FONT_ASSETS, useFocusRecovery } from '@/components';
 import { createDataLayer } from '@/data';
 import { ErrorBoundary } from '@/features/shell';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -16,7 +16,7 @@ export function App({ services }: { services: Services }) {
   const [dataLayer] = useState(() => createDataLayer(services));
   const { stores, actions } = dataLayer;
   const isHydrated = useStore(stores.app, (state) => state.isHydrated);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const isReady = isHydrated && (areFontsLoaded || fontError !== null);
   useFocusRecovery();
 

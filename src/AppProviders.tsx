@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { GestureRoot } from '@/components';
 import { DataLayerContext, type DataLayer } from '@/data';
 import { ToastHost } from '@/features/shell';
 import { ThemeProvider } from '@/theme';
@@ -16,7 +16,7 @@ interface AppProvidersProps {
 export function AppProviders({ dataLayer, children }: AppProvidersProps) {
   const themePreference = useStore(dataLayer.stores.settings.state, (settings) => settings.theme);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DataLayerContext value={dataLayer}>
           <ThemeProvider preference={themePreference}>
@@ -24,6 +24,6 @@ export function AppProviders({ dataLayer, children }: AppProvidersProps) {
           </ThemeProvider>
         </DataLayerContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

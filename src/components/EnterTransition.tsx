@@ -10,7 +10,7 @@ import Animated, {
 
 import { DURATIONS_MS, useTheme } from '@/theme';
 
-interface EnterTransitionProps extends ViewProps {
+export interface EnterTransitionProps extends ViewProps {
   /** The initial vertical offset in points. Ignored under reduce-motion. */
   offsetY?: number;
 }

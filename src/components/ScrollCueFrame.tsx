@@ -32,7 +32,7 @@ interface EdgeCueProps {
 
 /** Hidden from the keyboard and screen readers, which scroll by moving the focus. */
 function EdgeCue({ edge, scrollStore, viewportSize, onScrollRequest }: EdgeCueProps) {
-  const { surface } = useTheme().colors;
+  const { surface, surfaceClear } = useTheme().colors;
   const { icon, direction, start, end } = EDGES[edge];
   const hasOverflow = useStore(
     scrollStore,
@@ -55,7 +55,7 @@ function EdgeCue({ edge, scrollStore, viewportSize, onScrollRequest }: EdgeCuePr
       style={[styles.cue, styles[edge]]}
     >
       <LinearGradient
-        colors={[surface, surface, `${surface}00`]}
+        colors={[surface, surface, surfaceClear]}
         locations={[0, 0.4, 1]}
         start={[...start]}
         end={[...end]}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { MAX_CONTENT_WIDTH, RADII, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { EnterTransition } from './EnterTransition';
+import { PanView } from './gestures';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { RevealingScrollView } from './RevealingScrollView';
@@ -39,7 +39,7 @@ export function Sheet({
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const surfaceStyle = useSurfaceStyle('surface');
-  const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const { panProps, dragStyle } = useDragToClose(onClose);
   return (
     <ModalFrame label={title} onClose={onClose} alignment="flex-end">
       <EnterTransition offsetY={48} style={styles.frame}>
@@ -51,17 +51,15 @@ export function Sheet({
             dragStyle,
           ]}
         >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false}>
-              <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
-              <View style={styles.header}>
-                <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
+          <PanView {...panProps}>
+            <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-          </GestureDetector>
+          </PanView>
           {isScrollable ? (
             <RevealingScrollView
               tabIndex={0}

@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme } from '@/theme';
+import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme, useThemeScheme } from '@/theme';
 
 import { useTapGuard } from './tapGuard/useTapGuard';
 
@@ -22,7 +22,8 @@ export function ThemedTextInput({
   style,
   ...props
 }: ThemedTextInputProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const scheme = useThemeScheme();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 

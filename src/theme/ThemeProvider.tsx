@@ -4,8 +4,9 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 
 import { applySystemAppearance } from './applySystemAppearance';
-import { THEME_COLORS, type ColorScheme } from './colors';
-import { ThemeContext } from './ThemeContext';
+import type { ColorScheme } from './colors';
+import { getThemeColors } from './getThemeColors';
+import { SchemeContext, ThemeContext } from './ThemeContext';
 
 function useIsMotionReduced(): boolean {
   const [isMotionReduced, setIsMotionReduced] = useState(false);
@@ -30,7 +31,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const followsSystem = preference === 'system';
   const scheme = followsSystem ? systemScheme : preference;
-  const colors = THEME_COLORS[scheme];
+  const colors = getThemeColors(scheme);
   const isMotionReduced = useIsMotionReduced();
 
   useLayoutEffect(() => applySystemAppearance(scheme, followsSystem), [scheme, followsSystem]);
@@ -49,10 +50,10 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   };
 
   return (
-    <ThemeContext value={{ scheme, colors, isMotionReduced }}>
+    <ThemeContext value={{ colors, isMotionReduced }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        {children}
+        <SchemeContext value={scheme}>{children}</SchemeContext>
       </NavigationContainer>
     </ThemeContext>
   );

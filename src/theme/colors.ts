@@ -3,6 +3,8 @@ export type ColorScheme = 'light' | 'dark';
 const DARK_COLORS = {
   background: '#080A14',
   surface: '#11141F',
+  /** The transparent end of a gradient from `surface`. */
+  surfaceClear: '#11141F00',
   surfaceRaised: '#1B1F2E',
   surfaceSelected: '#2B2719',
   textPrimary: '#F6F2E7',
@@ -30,6 +32,7 @@ export type ColorRole = keyof ThemeColors;
 const LIGHT_COLORS: ThemeColors = {
   background: '#F4EEE1',
   surface: '#FFFAEF',
+  surfaceClear: '#FFFAEF00',
   surfaceRaised: '#EDE3CD',
   surfaceSelected: '#F3DFAE',
   textPrimary: '#221A10',

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { clampNumber } from '@/core/numbers';
 import { useLayoutMode, useTheme } from '@/theme';
 
 import { AppText } from '../AppText';
 import { useMeasuredWidth } from '../useMeasuredWidth';
+import { Circle, Line, Path, Svg } from '../svg';
 import { createBarPath, getValueAtFraction, listTickIndices, type Bin } from './chartLayout';
 
 const PLOT_HEIGHT = 132;

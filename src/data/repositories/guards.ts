@@ -26,7 +26,9 @@ export function isTimestamp(value: unknown): value is string {
 }
 
 export function isIntegerArray(value: unknown, min: number, max: number): value is number[] {
-  return Array.isArray(value) && value.every((item) => isIntegerInRange(item, min, max));
+  // Start-up checks up to 300,000 values, and each use of an import is a call to the module loader.
+  const isValidItem = (item: number) => Number.isInteger(item) && item >= min && item <= max;
+  return Array.isArray(value) && value.every(isValidItem);
 }
 
 export function isTextArray(value: unknown, maxLength: number): value is string[] {

@@ -17,7 +17,9 @@ export interface Repository<Value> {
 export const MAX_ROW_BYTE_COUNT = 2_000_000;
 
 export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  // A history is almost all ASCII, which is much faster to skip than to encode.
+  const nonAsciiText = text.replace(/[ -~]+/g, '');
+  return text.length - nonAsciiText.length + new TextEncoder().encode(nonAsciiText).length;
 }
 
 export function exceedsRowLimit(text: string): boolean {

@@ -1,5 +1,4 @@
-import Svg, { G, Path } from 'react-native-svg';
-
+import { G, Path, Svg } from '@/components/svg';
 import { getDieShape, layOutNumeral, OUTLINE_DIGIT_HEIGHT } from '@/core/geometry';
 import type { DiceSet } from '@/theme';
 import { DIE_COLORS } from '@/theme/dieColors';

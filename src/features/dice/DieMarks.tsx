@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { Path } from 'react-native-svg';
 
+import { Path } from '@/components/svg';
 import { DIE_COLORS } from '@/theme/dieColors';
 
 import type { DieFace } from './types';

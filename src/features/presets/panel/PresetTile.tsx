@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
 import type { Preset } from '@/core';
 import { useActions, useStageState } from '@/data';
-import { RADII, useTheme } from '@/theme';
+import { RADII, useTheme, useThemeScheme } from '@/theme';
 
 import { findTileColor } from './tileColors';
 import { usePresetCaption } from './usePresetCaption';
@@ -18,7 +18,8 @@ interface PresetTileProps {
 
 export function PresetTile({ preset, onOpenMenu }: PresetTileProps) {
   const { rollPreset } = useActions();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const scheme = useThemeScheme();
   const { isValid, isPrompted, caption, note } = usePresetCaption(preset);
   const isSelected = useStageState(({ selectedTile }) => selectedTile?.presetId === preset.id);
   const surfaceStyle = useSurfaceStyle(isSelected ? 'surfaceSelected' : 'surfaceRaised');

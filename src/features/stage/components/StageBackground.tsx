@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { Defs, RadialGradient, Rect, Stop, Svg } from '@/components/svg';
 import { useTheme } from '@/theme';
 
 export function StageBackground() {

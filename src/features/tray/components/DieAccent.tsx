@@ -8,8 +8,8 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { Circle, Defs, Path, RadialGradient, Stop, Svg } from '@/components/svg';
 import { PRIMARY_GRADIENT, useTheme } from '@/theme';
 
 import type { SceneDie } from '../logic/scene';

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { Touchable } from '@/components';
+import { PanView, Touchable, type PanMotion } from '@/components';
 import { RADII } from '@/theme';
 
 /** Shared with the large quick dice, so that a second tap on one rolls it again. */
@@ -19,31 +18,33 @@ interface RollTargetProps {
 export function RollTarget({ label, onTap, onFlick }: RollTargetProps) {
   const isFlicking = useSharedValue(false);
 
-  const flick = Gesture.Pan()
-    .withTestId('tray-flick')
-    .runOnJS(true)
-    .minDistance(MIN_FLICK_DISTANCE)
-    .onStart(() => isFlicking.set(true))
-    .onEnd(({ translationX, translationY, velocityX, velocityY }, isCompleted) => {
-      // The translation decides when the finger stops before it lifts.
-      if (isCompleted) onFlick(Math.atan2(translationY + velocityY, translationX + velocityX));
-      // A browser dispatches a click directly after the mouse is released.
-      setTimeout(() => isFlicking.set(false));
-    });
+  const endFlick = (
+    { translationX, translationY, velocityX, velocityY }: PanMotion,
+    isCompleted: boolean,
+  ) => {
+    // The translation decides when the finger stops before it lifts.
+    if (isCompleted) onFlick(Math.atan2(translationY + velocityY, translationX + velocityX));
+    // A browser dispatches a click directly after the mouse is released.
+    setTimeout(() => isFlicking.set(false));
+  };
 
   return (
-    <GestureDetector gesture={flick}>
-      <View collapsable={false} style={styles.area}>
-        <Touchable
-          aria-label={label}
-          controlId={ROLL_CONTROL_ID}
-          style={styles.target}
-          onPress={() => {
-            if (!isFlicking.get()) onTap();
-          }}
-        />
-      </View>
-    </GestureDetector>
+    <PanView
+      gestureTestId="tray-flick"
+      minDistance={MIN_FLICK_DISTANCE}
+      onUpdate={() => isFlicking.set(true)}
+      onEnd={endFlick}
+      style={styles.area}
+    >
+      <Touchable
+        aria-label={label}
+        controlId={ROLL_CONTROL_ID}
+        style={styles.target}
+        onPress={() => {
+          if (!isFlicking.get()) onTap();
+        }}
+      />
+    </PanView>
   );
 }
 

@@ -2,11 +2,11 @@ import { GLView } from 'expo-gl';
 import { useEffect, useEffectEvent, useLayoutEffect, useReducer } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Svg } from '@/components/svg';
 import { DieMarks, hasMarks, useDiceSet } from '@/features/dice';
-import { useTheme } from '@/theme';
+import { useThemeScheme } from '@/theme';
 
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import type { RendererProps } from '../types';
@@ -25,7 +25,7 @@ const WEB_CONTEXT_ATTRIBUTES: WebGLContextAttributes = { antialias: false, depth
 /** The 3D renderer. An error in one of its effects reaches the enclosing error boundary. */
 export default function GlDice(props: GlDiceProps) {
   const { scene, size, origin, clock, isMoving, isActive, onReadyChange, onFailure } = props;
-  const { scheme } = useTheme();
+  const scheme = useThemeScheme();
   const diceSet = useDiceSet();
   const [layoutCount, countLayout] = useReducer((count: number) => count + 1, 0);
   const isFramePending = useSharedValue(false);
