@@ -12,7 +12,6 @@ import {
   type TabRoutes,
 } from '@/screens/routes';
 
-import { ScreenTheme } from './ScreenTheme';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -49,7 +48,6 @@ function TabNavigator() {
       // Android destroys the GL context of a detached view.
       detachInactiveScreens={Platform.OS !== 'android'}
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ children }) => <ScreenTheme>{children}</ScreenTheme>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Roll" component={RollScreen} />
