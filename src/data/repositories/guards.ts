@@ -1,4 +1,4 @@
-import { countCharacters, isIntegerInRange } from '@/core';
+import { countCharacters } from '@/core';
 
 export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
