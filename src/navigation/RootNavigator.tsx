@@ -40,8 +40,8 @@ const HowToScreen = createStackedScreen(createLazyComponent('HowToScreen'));
 
 function TabNavigator() {
   useEffect(() => {
-    const timeoutId = setTimeout(loadLazyBundle);
-    return () => clearTimeout(timeoutId);
+    const frameId = requestAnimationFrame(loadLazyBundle);
+    return () => cancelAnimationFrame(frameId);
   }, []);
   return (
     <Tab.Navigator
