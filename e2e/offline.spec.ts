@@ -77,10 +77,16 @@ test('starts offline after one visit, with fonts, sound and 3D dice', async ({
 test.describe('before the service worker is installed', () => {
   test.beforeEach(({ page }) => page.addInitScript('delete Navigator.prototype.serviceWorker'));
 
-  test('screens and sheets open offline after the first load', async ({ page, context }) => {
+  test('screens and sheets open offline after the first load', async ({
+    page,
+    context,
+    expectedMessages,
+  }) => {
+    // The sounds download at the first tap.
+    expectedMessages.push(/ERR_INTERNET_DISCONNECTED/);
     await Promise.all([
       page.waitForResponse(LAZY_BUNDLE_URL).then((response) => response.finished()),
-      openApp(page, { settings: { sound: false } }),
+      openApp(page),
     ]);
     await context.setOffline(true);
 
