@@ -2,40 +2,41 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
-import { getButton, openApp, openTab, rollTypedFormula } from '../e2e/support/app';
+import { COLLECTION_TEMPLATES } from '@/data/templates';
+
+import {
+  getButton,
+  openApp,
+  rollTypedFormula,
+  scriptDieValues,
+  setSafeAreaInsets,
+} from '../e2e/support/app';
 import { PROJECT_DIRECTORY } from './lib/paths';
 import { runWithWebBuild } from './lib/webBuild';
 
-const VIEWPORT = { width: 390, height: 844 };
+const VIEWPORT = { width: 393, height: 852 };
 const GAP = 16;
 const SETTLE_DURATION_MS = 1500;
 
-const FORMULAS_BY_NAME = {
-  'Sword attack': '1d20 + 7',
-  'Sword damage': '1d8 + 4',
-  'Fire burst': '8d6',
-  Volley: '24d6>=4',
-  'Ability scores': '6x 4d6kh3',
-  Sneak: '1d20 + 9 (adv)',
-};
+/** The check, the attack with its bonus die, then the damage. */
+const DIE_VALUES = [14, 20, 3, 6, 7, 4, 6, 5, 3];
 
 /** In order: each scene continues from the one before. */
 const SCENES: ((page: Page) => Promise<void>)[] = [
-  (page) => rollTypedFormula(page, 'd20 + d12 + 2d6 + 2'),
+  (page) => rollTypedFormula(page, '1d20 + 5 vs 15'),
   async (page) => {
     await page.emulateMedia({ colorScheme: 'light' });
     await page.getByTestId('presets-segment').click();
-    for (const name of [/^Fire burst,/, /^Sneak,/, /^Volley,/]) await getButton(page, name).click();
+    for (const name of ['Blessed', 'Smite']) await page.getByRole('switch', { name }).click();
+    await getButton(page, /^Longsword,/).click();
   },
   async (page) => {
     await page.emulateMedia({ colorScheme: 'dark' });
-    await getButton(page, /^Show odds/).click();
+    await page.getByTestId('next-step-button').click();
   },
   async (page) => {
     await page.emulateMedia({ colorScheme: 'light' });
-    await getButton(page, 'Close').click();
-    await openTab(page, 'History');
-    await getButton(page, /^Sneak/).click();
+    await getButton(page, /Show odds/i).click();
   },
 ];
 
@@ -45,12 +46,9 @@ void runWithWebBuild(async (browser, url) => {
     deviceScaleFactor: 2,
     colorScheme: 'dark',
   });
-  const presets = Object.entries(FORMULAS_BY_NAME).map(([name, formula]) => ({
-    id: name,
-    name,
-    formula,
-  }));
-  await openApp(page, { presets: [{ id: 'default', name: 'Friday game', presets }] }, url);
+  await setSafeAreaInsets(page, { top: 59, bottom: 34 });
+  await scriptDieValues(page, DIE_VALUES);
+  await openApp(page, { presets: [COLLECTION_TEMPLATES[0]], settings: { dice3d: true } }, url);
   await page.getByTestId('gl-dice').waitFor();
 
   let imageTags = '';
