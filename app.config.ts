@@ -16,20 +16,20 @@ const BLOCKED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Tumblewick',
   slug: 'tumblewick',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['android', 'ios', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: 'app.tumblewick',
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'app.tumblewick',
-    versionCode: 1,
+    versionCode: 2,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-foreground.png',
       backgroundImage: './assets/images/adaptive-background.png',
