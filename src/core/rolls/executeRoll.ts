@@ -1,5 +1,5 @@
 import { evaluatePool, rollPool, setPoolTarget, type RandomSource, type RollResult } from '../dice';
-import { evaluateOutcome, type RollOutcome } from '../outcomes';
+import { evaluateOutcome, hasGradedRule, type RollOutcome } from '../outcomes';
 import { findOutcome } from '../presets/findOutcome';
 import type { RollEntry, RollRequest, TargetChoice } from './types';
 
@@ -9,10 +9,10 @@ export function computeRollOutcome(
   { outcomes, outcomeRules = [] }: RollRequest,
 ): RollOutcome {
   const outcome = evaluateOutcome(result, outcomeRules);
-  return {
-    ...outcome,
-    label: outcome.label ?? findOutcome(outcomes, outcome.total)?.label ?? null,
-  };
+  const tableLabel = findOutcome(outcomes, outcome.total)?.label;
+  // Without a graded rule, `outcome.label` is only the pass-or-fail default.
+  const ruleLabel = hasGradedRule(outcomeRules) ? outcome.label : null;
+  return { ...outcome, label: ruleLabel ?? tableLabel ?? outcome.label };
 }
 
 /** Returns one entry per repetition. */
