@@ -38,8 +38,10 @@ function watchFocusLoss(): () => void {
     if (!lastFocus || isAvailable(lastFocus.element)) return;
     suppressesKeyRepeat = true;
     const successor = lastFocus.findSuccessor();
+    // A screen that is still loading has no control yet; its mount calls this function again.
+    if (!successor) return;
     lastFocus = undefined;
-    successor?.focus({ preventScroll: true });
+    successor.focus({ preventScroll: true });
   };
   const handleFocusIn = ({ target }: FocusEvent) => {
     const element = target as Element;
