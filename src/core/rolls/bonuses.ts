@@ -1,4 +1,4 @@
-import { appendTerms, hasD20, type Pool } from '../dice';
+import { hasD20, type Pool } from '../dice';
 import { parseNotation, parseTerms } from '../notation';
 import type { Bonus, PresetCollection, RollDefinition } from '../presets/types';
 import type { Resolution } from './types';
@@ -33,16 +33,15 @@ export function isBonusInScope({ scope }: Bonus, pool: Pool): boolean {
   return scope === 'all' || (scope === 'd20') === hasD20(pool);
 }
 
-export function applyBonuses(
-  basePool: Pool,
+export function parseBonuses(
   bonuses: readonly Bonus[],
   variables: Record<string, number>,
-): Resolution<{ pool: Pool }> {
-  let pool = basePool;
+): Resolution<{ bonusPools: Pool[] }> {
+  const bonusPools: Pool[] = [];
   for (const { name, formula } of bonuses) {
     const parsed = parseTerms(formula, { variables });
     if (!parsed.ok) return { ok: false, message: `${name}: ${parsed.error.message}` };
-    pool = appendTerms(pool, parsed.pool);
+    bonusPools.push(parsed.pool);
   }
-  return { ok: true, pool };
+  return { ok: true, bonusPools };
 }

@@ -1,11 +1,24 @@
 /** Resolves a pool or a preset roll to a `RollRequest`. */
-import { createD20Variation, findPoolError, setPoolTarget, type D20Mode, type Pool } from '../dice';
+import {
+  appendTerms,
+  countsSuccesses,
+  createD20Variation,
+  findPoolError,
+  setPoolTarget,
+  type D20Mode,
+  type Pool,
+} from '../dice';
 import { parseNotation } from '../notation';
 import { parseOutcomeRules } from '../outcomes';
 import type { Bonus, CriticalEffect } from '../presets/types';
-import { applyBonuses, isBonusInScope, isRandomTable } from './bonuses';
+import { isBonusInScope, isRandomTable, parseBonuses } from './bonuses';
 import { createPresetSource, type PresetRoll } from './presetRolls';
-import { applyCriticalEffect, combineStepPools, type StepCounts } from './steps';
+import {
+  applyCriticalEffect,
+  combineStepPools,
+  combineSuccessPools,
+  type StepCounts,
+} from './steps';
 import type { Resolution, RollRequest, TargetChoice } from './types';
 import { getVariableValues } from './variables';
 
@@ -62,17 +75,27 @@ export function resolvePoolRequest(
   return completeRequest({ pool, source, outcomes: roll?.definition.outcomes }, roll, targetChoice);
 }
 
-/** Rolls `request` `counts.count` times: as one pool where that is equivalent, else repeated. */
+/**
+ * Rolls `baseRequest` `counts.count` times with `bonusPools`: as one pool where that is equivalent,
+ * else repeated.
+ */
 function expandRequest(
-  request: RollRequest,
+  baseRequest: RollRequest,
+  bonusPools: readonly Pool[],
   counts: StepCounts,
   criticalEffect: CriticalEffect | undefined,
 ): RollRequest {
-  const { pool, source, outcomes } = request;
+  const { pool: basePool, source, outcomes } = baseRequest;
+  const pool = bonusPools.reduce(appendTerms, basePool);
+  const request = { ...baseRequest, pool };
   const { repeatCount = 1 } = pool;
   const criticalSource = criticalEffect ? { ...source, criticalEffect } : source;
   const isCombinable = counts.count > 1 && repeatCount === 1 && !outcomes && !pool.target;
-  const combinedPool = isCombinable && combineStepPools(pool, counts, criticalEffect);
+  const combinedPool =
+    isCombinable &&
+    (countsSuccesses(basePool)
+      ? combineSuccessPools(basePool, bonusPools, counts, criticalEffect)
+      : combineStepPools(pool, counts, criticalEffect));
   if (combinedPool) return { pool: combinedPool, source: criticalSource };
 
   const normal =
@@ -106,8 +129,8 @@ export function resolvePresetRequest(
     (bonus) => activeBonusIds.includes(bonus.id) && isBonusInScope(bonus, parsed.pool),
   );
   const variedPool = (d20Mode && createD20Variation(parsed.pool, d20Mode)) ?? parsed.pool;
-  const withBonuses = applyBonuses(variedPool, bonuses, variables);
-  if (!withBonuses.ok) return withBonuses;
+  const parsedBonuses = parseBonuses(bonuses, variables);
+  if (!parsedBonuses.ok) return parsedBonuses;
   const source = createPresetSource(roll);
   if (bonuses.length > 0) source.bonusNames = bonuses.map(({ name }) => name);
 
@@ -117,7 +140,8 @@ export function resolvePresetRequest(
   const criticalEffect =
     criticalCount > 0 ? (options.criticalEffect ?? definition.onCritical) : undefined;
   const request = expandRequest(
-    { pool: withBonuses.pool, source, outcomes: definition.outcomes },
+    { pool: variedPool, source, outcomes: definition.outcomes },
+    parsedBonuses.bonusPools,
     { count, criticalCount },
     criticalEffect,
   );

@@ -76,3 +76,18 @@ export function combineStepPools(
   const normalPool = multiplyPool(pool, normalCount);
   return normalPool && criticalPool && appendTerms(normalPool, criticalPool);
 }
+
+/** Like `combineStepPools` for a success count, which takes `bonusPools` once, not once per die. */
+export function combineSuccessPools(
+  pool: Pool,
+  bonusPools: readonly Pool[],
+  counts: StepCounts,
+  effect: CriticalEffect | undefined,
+): Pool | null {
+  const isAllCritical = counts.criticalCount === counts.count;
+  const criticalCount = isAllCritical ? 0 : counts.criticalCount;
+  const combinedPool = combineStepPools(pool, { ...counts, criticalCount }, effect);
+  if (!combinedPool) return null;
+  const poolWithBonuses = bonusPools.reduce(appendTerms, combinedPool);
+  return isAllCritical ? applyCriticalEffect(poolWithBonuses, effect) : poolWithBonuses;
+}

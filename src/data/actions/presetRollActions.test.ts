@@ -109,6 +109,25 @@ describe('bonuses', () => {
     expect(listRolledFormulas(app)).toEqual(['1d20', '9d6>=5', '8d6>=5']);
   });
 
+  it.each([
+    ['1d6>=4', undefined, '4d6>=4'],
+    ['1d6>=4', 'doubleDice', '8d6>=4'],
+    ['1d8', undefined, '3d8 + 3d6'],
+  ] as const)(
+    'make the step %s with onCritical %s roll %s after 3 successes',
+    async (formula, onCritical, expectedFormula) => {
+      const steps: PresetStep[] = [{ name: 'Wound', formula, per: 'success', onCritical }];
+      const outcomeRules = 'critical when total = 3: All hit';
+      const volley = { id: 'roll', name: 'Hit', formula: '3d6>=3', outcomeRules, steps };
+      const dieValues = Array<number>(11).fill(3);
+      const app = await createPresetApp({ presets: [volley], bonuses: BONUSES }, dieValues);
+      app.actions.rollPreset('roll');
+      app.actions.toggleBonus('die');
+      app.actions.rollNextStep();
+      expect(listRolledFormulas(app)).toEqual(['3d6>=3', expectedFormula]);
+    },
+  );
+
   it('include advantage, which the next D20 roll consumes', async () => {
     const app = await createPresetApp({ presets, bonuses: BONUSES });
     app.actions.togglePresetD20Mode('advantage');
