@@ -74,3 +74,18 @@ test('the editor completes a formula for a rule set, and keeps rule text with an
   await getButton(editor, 'Save').click();
   await expect(editor).toBeHidden();
 });
+
+test('a saved pool keeps the rule set that was chosen with its target', async ({ page }) => {
+  await scriptDieValues(page, [3, 4]);
+  await openApp(page);
+  await addDice(page, [6, 6]);
+  await page.getByTestId('target-button').click();
+  await page.getByRole('radio', { name: 'Three bands' }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Save\b/).click();
+  await page.getByTestId('preset-name-input').fill('Move');
+  await getButton(page.getByRole('dialog'), 'Save').click();
+  await page.getByText('Saved', { exact: true }).click();
+  await page.getByTestId('preset-tile').click();
+  await expect(page.getByTestId('roll-outcome')).toContainText('Partial success');
+});

@@ -1,4 +1,5 @@
 import { formatFormula, type Pool } from '@/core';
+import { usePoolState } from '@/data';
 
 import { PresetEditorSheet } from './PresetEditorSheet';
 
@@ -10,6 +11,8 @@ interface SavePresetSheetProps {
 }
 
 export function SavePresetSheet({ pool, ...callbacks }: SavePresetSheetProps) {
-  const formula = pool.groups.length > 0 ? formatFormula(pool) : '';
-  return <PresetEditorSheet preset={{ name: '', formula }} {...callbacks} />;
+  const outcomeRules = usePoolState((state) => state.chosenRules) ?? undefined;
+  const definition =
+    pool.groups.length > 0 ? { formula: formatFormula(pool), outcomeRules } : { formula: '' };
+  return <PresetEditorSheet preset={{ name: '', ...definition }} {...callbacks} />;
 }
