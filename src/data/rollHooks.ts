@@ -101,3 +101,13 @@ export function useTargetChoice() {
   const isOpposed = pool.target !== undefined && !target;
   return { target, outcomeRules: source.chosenRules ?? savedRules, savedRules, isOpposed };
 }
+
+/** True when a session target overrides one in the formula of the preset on the stage. */
+export function useCanResetTarget(): boolean {
+  const context = usePresetContext();
+  const subject = useStageState((state) => state.subject);
+  const choice = context.targetChoices[getTargetKey(subject)];
+  if (subject.origin !== 'preset' || choice?.target === undefined) return false;
+  const resolution = resolvePresetSubject(subject, { ...context, targetChoices: {} });
+  return Boolean(resolution?.ok && resolution.request.pool.target);
+}

@@ -116,3 +116,20 @@ test('a late target keeps the bonus dice that were rolled', async () => {
     { formula: '1d20 + 1d4 + 5 vs 16', outcomeLabel: 'Hit', bonusNames: ['Aid'] },
   ]);
 });
+
+test.each([
+  ['1d20 vs 10', '1d20 vs 10', true],
+  ['1d6 vs 2d10', '1d6 vs 4', false],
+])(
+  'resetTarget restores %s and records the last roll as %s',
+  async (formula, expectedFormula, showsRolledDice) => {
+    const app = await createPresetApp({ presets: [{ id: 'move', name: 'Move', formula }] });
+    app.actions.rollPreset('move');
+    app.actions.setTarget(createChoice(4, 'success when margin >= 0: Hit'));
+    app.actions.resetTarget();
+    expect(app.stores.stage.getState()).toMatchObject({ showsRolledDice });
+    app.actions.rollPreset('move');
+    expect(listRolledFormulas(app)).toEqual([expectedFormula, formula]);
+    expect(app.stores.history.getValue()[0].chosenRules).toBeUndefined();
+  },
+);

@@ -1,4 +1,4 @@
-import { createEntryRecord, reevaluateEntry, type TargetChoice } from '@/core';
+import { createEntryRecord, getPoolTarget, reevaluateEntry, type TargetChoice } from '@/core';
 
 import type { Stores } from '../stores/createStores';
 import { POOL_SUBJECT, type RollSubject } from '../stores/sessionState';
@@ -74,6 +74,19 @@ export function createTargetActions(stores: Stores, poolActions: PoolActions) {
       const poolState = stores.pool.getState();
       storeChoice(normalizeSubject(stage.subject, poolState), choice);
       if (isSubjectRolled(stage, poolState.pool.modifier)) reevaluateStageRoll(choice.target);
+    },
+    /** Restores the saved target and rules of the preset on the stage. */
+    resetTarget: () => {
+      const { subject, showsRolledDice } = stores.stage.getState();
+      if (subject.origin !== 'preset') return;
+      setSessionChoice(subject, undefined);
+      const resolution = resolveSubject(subject, getSubjectContext(stores));
+      if (!showsRolledDice || !resolution?.ok) return;
+      const { pool } = resolution.request;
+      const target = getPoolTarget(pool);
+      // The last roll has no dice for a rolled target, so its record stays unchanged.
+      if (pool.target && !target) stores.stage.setState({ showsRolledDice: false });
+      else reevaluateStageRoll(target);
     },
   };
 }

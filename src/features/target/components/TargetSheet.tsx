@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Button, ErrorText, Sheet, ThemedTextInput } from '@/components';
 import type { TargetComparison } from '@/core';
 import { PASS_OR_FAIL_RULE_SET } from '@/core/outcomes/ruleSets';
+import { useActions, useCanResetTarget } from '@/data';
 import { RADII, TEXT_STYLES, useLayoutMode, useTheme } from '@/theme';
 
 import { useTargetDraft } from '../hooks/useTargetDraft';
@@ -20,6 +21,8 @@ const COMPARISON_OPTIONS: readonly { comparison: TargetComparison; label: string
 export function TargetSheet({ onClose }: { onClose: () => void }) {
   const { colors } = useTheme();
   const { isSplit } = useLayoutMode();
+  const { resetTarget } = useActions();
+  const canResetTarget = useCanResetTarget();
   const draft = useTargetDraft();
   const { error, preview, recentTargets, ruleOptions, rulesText } = draft;
   const closeAfter = (action: () => void) => () => {
@@ -93,6 +96,9 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
             />
             <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
           </View>
+          {canResetTarget && (
+            <Chip label="Use the saved target" onPress={closeAfter(resetTarget)} />
+          )}
           <View role="radiogroup" aria-label="The total must be" style={styles.row}>
             {COMPARISON_OPTIONS.map(({ comparison, label }) => (
               <Chip
