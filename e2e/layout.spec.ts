@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { PresetCollection } from '@/core';
 
-import { getButton, openApp, rollTypedFormula, setSafeAreaInsets } from './support/app';
+import { getButton, openApp, openTab, rollTypedFormula, setSafeAreaInsets } from './support/app';
 import { expect, test } from './support/test';
 
 const FULL_POOL = '12d2 + 12d4 + 12d6 + 12d8 + 13d10 + 13d12 + 13d20 + 13d100 + 999';
@@ -54,6 +54,16 @@ async function expectVisibleAndDisjoint(parts: readonly Locator[]) {
     (box) => bounds.filter((other) => hasOverlap(box, other)).length,
   );
   expect(overlapCounts).toEqual(bounds.map(() => 1));
+}
+
+async function expectUntruncated(text: Locator) {
+  const overflow = await text.evaluate((element) =>
+    Math.max(
+      element.scrollWidth - element.clientWidth,
+      element.scrollHeight - element.clientHeight,
+    ),
+  );
+  expect(overflow).toBeLessThanOrEqual(1);
 }
 
 function listTiles(page: Page, count: number): Locator[] {
@@ -126,6 +136,23 @@ test('at 200% the controls scroll between the stage and the Roll button', async 
   await page.getByTestId('presets-segment').click();
   await expectVisibleAndDisjoint([...pinnedParts, ...listTiles(page, 1)]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(206);
+});
+
+test('at 200% the next step, the odds and a screen title are not truncated', async ({ page }) => {
+  const steps = [{ name: 'Damage', formula: '1d8' }];
+  const presets = [{ id: 'sword', name: 'Sword', formula: '2d6 vs 2', steps }];
+  await page.setViewportSize({ width: 206, height: 457 });
+  await openApp(page, {
+    settings: { animation: false, panelView: 'presets' },
+    presets: [createCollection('Game', { presets })],
+  });
+  await page.getByTestId('preset-tile').click();
+  const stepLabel = page.getByTestId('next-step-button').getByText('Damage');
+  await expectUntruncated(stepLabel);
+  expect((await getBounds(stepLabel)).height).toBeLessThan(24);
+  await expectUntruncated(page.getByText('100% to succeed'));
+  await openTab(page, 'History');
+  await expectUntruncated(page.getByRole('heading', { name: 'History' }));
 });
 
 test('the first launch shows 29 controls above the tabs', async ({ page }) => {

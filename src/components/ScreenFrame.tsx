@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH } from '@/theme';
@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { useFocusReturn } from './focus/useFocusReturn';
 import { IconButton } from './IconButton';
 import { useBrowserBack } from './useBrowserBack';
+
+/** In a narrower window, such as a zoomed page, a large title does not fit beside two buttons. */
+const MIN_LARGE_TITLE_WIDTH = 260;
 
 interface ScreenFrameProps {
   title: string;
@@ -28,6 +31,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const titleVariant = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'strong' : 'title';
   useBrowserBack(onBack);
   useFocusReturn(onBack !== undefined);
   const insetStyle = {
@@ -41,7 +45,7 @@ export function ScreenFrame({
       <View style={styles.header}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText role="heading" variant={titleVariant} numberOfLines={1}>
             {title}
           </AppText>
           {titleAccessory}

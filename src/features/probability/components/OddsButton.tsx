@@ -13,20 +13,22 @@ export interface OddsButtonProps {
   total: number | null;
   /** Suspends all computation, so that an animation keeps the thread. */
   isPaused: boolean;
+  /** Omits the icon and the uppercase style, and allows a second line. */
+  isNarrow?: boolean;
   onPress: () => void;
 }
 
-export function OddsButton({ request, total, isPaused, onPress }: OddsButtonProps) {
+export function OddsButton({ request, total, isPaused, isNarrow, onPress }: OddsButtonProps) {
   const text = formatOddsLine(request, total, useRollOdds(request, isPaused));
   return (
     <Touchable aria-label={`Show odds: ${text}`} onPress={onPress} style={styles.button}>
-      <Icon name="stats-chart" size={12} color="accent" />
+      {!isNarrow && <Icon name="stats-chart" size={12} color="accent" />}
       <AppText
-        numberOfLines={1}
+        numberOfLines={isNarrow ? 2 : 1}
         variant="label"
         color="accent"
         maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
-        style={styles.text}
+        style={[styles.text, isNarrow && styles.narrowText]}
       >
         {text}
       </AppText>
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: 8,
   },
   text: { flexShrink: 1 },
+  narrowText: { lineHeight: 13, letterSpacing: 0, textAlign: 'left', textTransform: 'none' },
 });

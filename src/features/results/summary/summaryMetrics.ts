@@ -5,11 +5,11 @@ export const LINE_HEIGHT_RATIO = 1.15;
 export const ICON_GAP = 4;
 
 const REGULAR_METRICS = {
-  height: 94,
+  height: 96,
   padding: 16,
-  bottomPadding: 7,
-  headRowHeight: 54,
-  totalFontSize: 60,
+  bottomPadding: 10,
+  headRowHeight: 52,
+  totalFontSize: 54,
   headlineFontSizes: [20, 17, 15, 13],
   subtotalFontSize: 15,
   captionFontSize: 13,

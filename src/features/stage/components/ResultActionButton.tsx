@@ -19,26 +19,45 @@ const LABEL_COLORS = {
   neutral: 'textPrimary',
 } as const;
 
-/** Returns the button's width in a row of `rowWidth` points. A longer label wraps. */
-export function computeActionWidth(
+/**
+ * Fits the button in a row of `rowWidth` points. A long label wraps at its spaces, and `isNarrow`
+ * is true when its longest word needs the space of the icon and the padding.
+ */
+export function computeActionLayout(
   { label, unavailableReason }: ResultAction,
   rowWidth: number,
   fontScale: number,
-): number {
-  const contentWidth = Math.max(
-    estimateTextWidth(label, TEXT_STYLES.captionStrong.fontSize * fontScale) + ICON_SIZE + 6,
-    estimateTextWidth(unavailableReason ?? '', TEXT_STYLES.small.fontSize * fontScale),
+): { width: number; isNarrow: boolean } {
+  const computeButtonWidth = (text: string) =>
+    estimateTextWidth(text, TEXT_STYLES.captionStrong.fontSize * fontScale) +
+    ICON_SIZE +
+    6 +
+    2 * PADDING;
+  const reasonWidth = estimateTextWidth(
+    unavailableReason ?? '',
+    TEXT_STYLES.small.fontSize * fontScale,
   );
-  return clampNumber(contentWidth + 2 * PADDING, MIN_WIDTH, rowWidth * MAX_WIDTH_RATIO);
+  const preferredWidth = Math.max(computeButtonWidth(label), reasonWidth + 2 * PADDING);
+  const maxWidth = rowWidth * MAX_WIDTH_RATIO;
+  return {
+    width: clampNumber(preferredWidth, MIN_WIDTH, maxWidth),
+    isNarrow: label.split(' ').some((word) => computeButtonWidth(word) > maxWidth),
+  };
+}
+
+interface ResultActionButtonProps {
+  action: ResultAction;
+  isNarrow: boolean;
 }
 
 /** An unavailable action shows its reason, and a tap repeats it in a toast. */
-export function ResultActionButton({ action }: { action: ResultAction }) {
+export function ResultActionButton({ action, isNarrow }: ResultActionButtonProps) {
   const { label, icon, unavailableReason, testID, run } = action;
   const { showToast } = useActions();
   const variant = unavailableReason ? 'neutral' : action.variant;
   const surfaceStyle = useSurfaceStyle(variant === 'accent' ? 'surfaceSelected' : 'surfaceRaised');
   const color = unavailableReason ? 'textSecondary' : LABEL_COLORS[variant];
+  const canWrap = !unavailableReason && label.includes(' ');
   const textProps = {
     color,
     maxFontSizeMultiplier: MAX_STAGE_FONT_SCALE,
@@ -48,10 +67,14 @@ export function ResultActionButton({ action }: { action: ResultAction }) {
     <Touchable
       testID={testID}
       onPress={() => (unavailableReason ? showToast(`${label}: ${unavailableReason}`) : run())}
-      style={[styles.button, variant === 'primary' ? styles.primary : surfaceStyle]}
+      style={[
+        styles.button,
+        isNarrow && styles.narrow,
+        variant === 'primary' ? styles.primary : surfaceStyle,
+      ]}
     >
       <View style={styles.lines}>
-        <AppText variant="captionStrong" numberOfLines={unavailableReason ? 1 : 2} {...textProps}>
+        <AppText variant="captionStrong" numberOfLines={canWrap ? 2 : 1} {...textProps}>
           {label}
         </AppText>
         {unavailableReason && (
@@ -60,7 +83,7 @@ export function ResultActionButton({ action }: { action: ResultAction }) {
           </AppText>
         )}
       </View>
-      {!unavailableReason && <Icon name={icon} size={ICON_SIZE} color={color} />}
+      {!unavailableReason && !isNarrow && <Icon name={icon} size={ICON_SIZE} color={color} />}
     </Touchable>
   );
 }
@@ -74,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PADDING - 2,
     borderRadius: RADII.pill,
   },
+  narrow: { paddingHorizontal: 4 },
   primary: { backgroundColor: THEME_COLORS.dark.accent },
   lines: { flexShrink: 1 },
   text: { textAlign: 'center' },

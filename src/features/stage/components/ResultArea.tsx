@@ -8,7 +8,7 @@ import { MAX_STAGE_FONT_SCALE } from '@/theme';
 import { useEqualTotalCount } from '../hooks/useEqualTotalCount';
 import { useResultAction } from '../hooks/useResultAction';
 import { useStageScale } from '../hooks/useStageScale';
-import { computeActionWidth, ResultActionButton } from './ResultActionButton';
+import { computeActionLayout, ResultActionButton } from './ResultActionButton';
 import { ResultAnnouncer } from './ResultAnnouncer';
 
 const ACTION_MARGIN = 8;
@@ -55,9 +55,9 @@ export function ResultArea({ width, order, onChangeOrder, onOpenDetails }: Resul
   const metrics = getSummaryMetrics(isCompact);
   const height = metrics.height * fontScale;
   const rowWidth = width - 2 * metrics.padding;
-  const actionWidth = action && computeActionWidth(action, rowWidth, fontScale);
-  const headWidth = actionWidth
-    ? width - metrics.padding - actionWidth - 2 * ACTION_MARGIN
+  const actionLayout = action && computeActionLayout(action, rowWidth, fontScale);
+  const headWidth = actionLayout
+    ? width - metrics.padding - actionLayout.width - 2 * ACTION_MARGIN
     : rowWidth;
   const repeatStatus = equalTotalCount > 1 ? `${equalTotalCount} in a row` : null;
   return (
@@ -77,14 +77,17 @@ export function ResultArea({ width, order, onChangeOrder, onOpenDetails }: Resul
       ) : (
         <FirstRollPrompt hasDice={hasDice} isCompact={isCompact} />
       )}
-      {action && (
+      {action && actionLayout && (
         <View
           style={[
             styles.action,
-            { width: actionWidth, height: isCompact ? height : metrics.headRowHeight * fontScale },
+            {
+              width: actionLayout.width,
+              height: isCompact ? height : metrics.headRowHeight * fontScale,
+            },
           ]}
         >
-          <ResultActionButton key={action.id} action={action} />
+          <ResultActionButton key={action.id} action={action} isNarrow={actionLayout.isNarrow} />
         </View>
       )}
       <ResultAnnouncer roll={settledRoll} />

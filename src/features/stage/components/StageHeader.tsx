@@ -14,6 +14,8 @@ const EMPTY_STAGE_TITLE = { text: 'Quick roll', fontSize: 13, lineCount: 1 };
 /** Keeps the target button concentric with the stage's corner. */
 const REGULAR_MARGIN = 6;
 const COMPACT_MARGIN = 3;
+/** The width of an uppercase odds line with its icon, at a text scale of 1. */
+const ODDS_LINE_WIDTH = 150;
 
 interface StageHeaderProps {
   width: number;
@@ -41,13 +43,15 @@ export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
       )
     : EMPTY_STAGE_TITLE;
 
+  // The header holds three lines, and a narrow odds line can take two.
+  const isNarrow = titleWidth / fontScale < ODDS_LINE_WIDTH;
   const title = (
     <AppText
       role="heading"
       variant="captionStrong"
       color="textSecondary"
       maxFontSizeMultiplier={MAX_STAGE_FONT_SCALE}
-      numberOfLines={lineCount}
+      numberOfLines={showsOdds && isNarrow ? 1 : lineCount}
       style={{ fontSize, lineHeight: fontSize + 2, textAlign: 'left' }}
     >
       {text}
@@ -69,6 +73,7 @@ export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
             request={displayedRequest}
             total={total}
             isPaused={isRolling}
+            isNarrow={isNarrow}
             onPress={() => onOpenOdds({ request: displayedRequest, total })}
           >
             {title}
