@@ -1,4 +1,4 @@
-import { hasD20, type Pool } from '../dice';
+import { appendTerms, countsSuccesses, hasD20, isSameDieKind, type Pool } from '../dice';
 import { parseNotation, parseTerms } from '../notation';
 import type { Bonus, PresetCollection, RollDefinition } from '../presets/types';
 import type { Resolution } from './types';
@@ -44,4 +44,18 @@ export function parseBonuses(
     bonusPools.push(parsed.pool);
   }
   return { ok: true, bonusPools };
+}
+
+/**
+ * Appends `bonusPool` to `pool`. In a success count, plain dice that join no group because their
+ * label differs take the success rule of the same die, so that their faces are not summed.
+ */
+export function appendBonus(pool: Pool, bonusPool: Pool): Pool {
+  const sum = appendTerms(pool, bonusPool);
+  if (!countsSuccesses(pool) || countsSuccesses(sum)) return sum;
+  const groups = bonusPool.groups.map((group) => {
+    const success = pool.groups.find((other) => isSameDieKind(other, group))?.rules?.success;
+    return success && !group.rules ? { ...group, rules: { success } } : group;
+  });
+  return appendTerms(pool, { ...bonusPool, groups });
 }

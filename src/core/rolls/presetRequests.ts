@@ -1,6 +1,5 @@
 /** Resolves a pool or a preset roll to a `RollRequest`. */
 import {
-  appendTerms,
   countsSuccesses,
   createD20Variation,
   findPoolError,
@@ -11,7 +10,7 @@ import {
 import { parseNotation } from '../notation';
 import { parseOutcomeRules } from '../outcomes';
 import type { Bonus, CriticalEffect } from '../presets/types';
-import { isBonusInScope, isRandomTable, parseBonuses } from './bonuses';
+import { appendBonus, isBonusInScope, isRandomTable, parseBonuses } from './bonuses';
 import { createPresetSource, type PresetRoll } from './presetRolls';
 import {
   applyCriticalEffect,
@@ -86,7 +85,7 @@ function expandRequest(
   criticalEffect: CriticalEffect | undefined,
 ): RollRequest {
   const { pool: basePool, source, outcomes } = baseRequest;
-  const pool = bonusPools.reduce(appendTerms, basePool);
+  const pool = bonusPools.reduce(appendBonus, basePool);
   const request = { ...baseRequest, pool };
   const { repeatCount = 1 } = pool;
   const criticalSource = criticalEffect ? { ...source, criticalEffect } : source;

@@ -10,6 +10,7 @@ import {
 } from '../dice';
 import { isSuccessGrade } from '../outcomes';
 import type { CriticalEffect, PresetStep } from '../presets/types';
+import { appendBonus } from './bonuses';
 import type { RollEntry } from './types';
 
 /** How many times a step is rolled, and how many of those follow a critical. */
@@ -88,6 +89,6 @@ export function combineSuccessPools(
   const criticalCount = isAllCritical ? 0 : counts.criticalCount;
   const combinedPool = combineStepPools(pool, { ...counts, criticalCount }, effect);
   if (!combinedPool) return null;
-  const poolWithBonuses = bonusPools.reduce(appendTerms, combinedPool);
+  const poolWithBonuses = bonusPools.reduce(appendBonus, combinedPool);
   return isAllCritical ? applyCriticalEffect(poolWithBonuses, effect) : poolWithBonuses;
 }

@@ -128,6 +128,16 @@ describe('bonuses', () => {
     },
   );
 
+  it('count successes in a pool whose only group has another label', async () => {
+    const riskPool = { id: 'roll', name: 'Test', formula: '2d6>=4[risk] vs 3' };
+    const app = await createPresetApp({ presets: [riskPool], bonuses: BONUSES }, [4, 1, 6]);
+    app.actions.toggleBonus('die');
+    app.actions.rollPreset('roll');
+    expect(app.stores.history.getValue()).toMatchObject([
+      { formula: '2d6>=4[risk] + 1d6>=4 vs 3', total: 2, grade: 'failure' },
+    ]);
+  });
+
   it('include advantage, which the next D20 roll consumes', async () => {
     const app = await createPresetApp({ presets, bonuses: BONUSES });
     app.actions.togglePresetD20Mode('advantage');
