@@ -10,7 +10,7 @@ import type { TotalBounds, TotalRange } from '../probability/types';
 import { cleanLabel } from './cleanLabel';
 import { computeCoverage } from './coverage';
 import { findTitle } from './findTitle';
-import { inferFormula } from './inferFormula';
+import { inferFormula, listAlternativeFormulas } from './inferFormula';
 import type { Candidate, Entry, Row, TableReading } from './types';
 
 export interface EntryRange extends TotalBounds {
@@ -90,6 +90,18 @@ function inferCandidateFormula(candidate: Candidate, ranges: readonly EntryRange
   return inferFormula(
     ranges,
     listHeadingRows(candidate).map(({ text }) => text),
+  );
+}
+
+/** True when the heading offers several formulas, as in `d6 or d8`, and one has the totals `runs`. */
+export function matchesHeadingFormula(
+  { candidate, ranges }: Evaluation,
+  runs: readonly TotalRange[] = [],
+): boolean {
+  const formatRuns = (totalRuns: readonly TotalRange[]) =>
+    totalRuns.map(formatOutcomeBounds).join();
+  return listAlternativeFormulas(ranges, listHeadingRows(candidate).at(-1)?.text).some(
+    (alternative) => formatRuns(alternative.runs) === formatRuns(runs),
   );
 }
 

@@ -11,6 +11,7 @@ const DECORATIONS = [
     'gi',
   ),
 ];
+const DICE_CHOICE = new RegExp(String.raw`\b${DICE}\W+or\W+(?:dice: )?${DICE}`, 'i');
 const GENERIC_HEADING =
   /^(?:[ -/:-@]*|\d.{0,4}|(?:dice |die )?rolls?|results?|die|dice|totals?|score|min|max|from|to)$/i;
 
@@ -32,7 +33,7 @@ export function findTitle(headingRows: readonly Row[]): string | null {
   const title = headingRows
     .slice(0, 8)
     .flatMap(({ cells }) => cells.slice(0, 8))
-    .filter((cell) => cell.length <= 120 && !cell.endsWith('.'))
+    .filter((cell) => cell.length <= 120 && !cell.endsWith('.') && !DICE_CHOICE.test(cell))
     .map(cleanHeading)
     .find((heading) => !GENERIC_HEADING.test(heading));
   return title ? shortenTitle(title) : null;

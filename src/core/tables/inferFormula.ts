@@ -3,7 +3,7 @@ import { STANDARD_SIDES } from '../dice/limits';
 import { parseNotation } from '../notation';
 import type { TotalBounds, TotalRange } from '../probability/types';
 import { computeCoverage, listTotalRuns } from './coverage';
-import { listDiceInText } from './listDiceInText';
+import { listDiceInText, type DiceMention } from './listDiceInText';
 
 export interface InferredFormula {
   formula: string;
@@ -32,10 +32,28 @@ function listMatchingFormulas(min: number, max: number): string[] {
   return [...formulas, `1d${max - min + 1} ${min < 1 ? '-' : '+'} ${Math.abs(min - 1)}`];
 }
 
-function listNamedFormulas(heading: string): string[] {
+function listHeadingDice(heading: string): DiceMention[] {
   // German and Slavic tables write `W6` and `K6`.
   const diceText = heading.slice(0, MAX_HEADING_LENGTH).replace(/\b(\d*)[wk](\d)/gi, '$1d$2');
-  return listDiceInText(diceText).map(({ text }) => text);
+  return listDiceInText(diceText);
+}
+
+/**
+ * Returns the formulas of a `heading` such as `d6 or d8`, if each has an outcome for all its totals
+ * and together they reach all of the sorted `ranges`.
+ */
+export function listAlternativeFormulas(
+  ranges: readonly TotalBounds[],
+  heading = '',
+): InferredFormula[] {
+  const alternatives = listHeadingDice(heading)
+    .map(({ text, pool }) => ({ formula: text, runs: listTotalRuns(pool) }))
+    .filter(({ runs }) => computeCoverage(ranges, runs).gaps.length === 0);
+  const unreachableRanges = alternatives.reduce(
+    (remainingRanges, { runs }) => computeCoverage(remainingRanges, runs).unreachableRanges,
+    ranges,
+  );
+  return unreachableRanges.length === 0 ? alternatives : [];
 }
 
 /**
@@ -60,13 +78,17 @@ export function inferFormula(
     return null;
   };
 
-  const namedFormulas = headings.slice(-MAX_HEADING_COUNT).reverse().map(listNamedFormulas);
+  const namedFormulas = headings
+    .slice(-MAX_HEADING_COUNT)
+    .reverse()
+    .map((heading) => listHeadingDice(heading).map(({ text }) => text));
   const nearestFormulas = namedFormulas[0]?.slice(0, 1) ?? [];
   // Modifiers reach rows such as `21+` that the die cannot, most of all when it heads a column.
   const headsColumn = /^\W*\d*[dwk][\d%]+\W*\t/i.test(headings.at(-1) ?? '');
   const modifierRowCount = headsColumn ? ranges.length - 1 : ranges.length / 3;
   const namedFormula =
     findFormula(namedFormulas.flat(), false) ??
+    listAlternativeFormulas(ranges, headings.at(-1)).at(0) ??
     findFormula(nearestFormulas, false, modifierRowCount) ??
     findFormula(nearestFormulas, true);
   if (namedFormula || ranges.length === 1) return namedFormula;

@@ -17,6 +17,7 @@ import { readInlineBlocks, readInlineSequences } from './layouts/inline';
 import { readLeadingRanges, readTrailingRanges } from './layouts/lines';
 import { readLists } from './layouts/list';
 import { readDigitColumns, readGrid } from './layouts/tensAndUnits';
+import { repairSequence } from './repairSequence';
 import { selectCandidates } from './selectCandidates';
 import { listSecondarySplits, splitExportedRows, splitLeadingBounds, splitRows } from './splitRows';
 import type { Candidate, OutcomeTableResult, Row, TableReading } from './types';
@@ -26,6 +27,9 @@ export const MAX_TABLE_TEXT_LENGTH = 1.25 * MAX_OUTCOME_COUNT * MAX_OUTCOME_LABE
 export const TABLE_TEXT_LIMIT_MESSAGE = `That is too much text. A table can have ${MAX_OUTCOME_COUNT} rows of ${MAX_OUTCOME_LABEL_LENGTH} characters at most.`;
 /** Leaves room for wrapped and blank lines. */
 const MAX_LINE_COUNT = 10 * MAX_OUTCOME_COUNT;
+
+/** Soft hyphen, zero-width space, directional marks and word joiner: each can hide in a range. */
+const INVISIBLE_CHARACTERS = ['\u00ad', '\u200b', '\u200e', '\u200f', '\u2060'];
 
 const EMPTY_READING: TableReading = {
   key: '',
@@ -50,7 +54,7 @@ function splitLines(text: string): string[] {
   // Replacing a substring is far cheaper than a pattern in an interpreter.
   const normalizedText = ['\r\n', '\r', '\u2028', '\u2029'].reduce(
     (result, lineBreak) => result.replaceAll(lineBreak, '\n'),
-    text,
+    INVISIBLE_CHARACTERS.reduce((result, character) => result.replaceAll(character, ''), text),
   );
   const lines = normalizedText.split('\n', MAX_LINE_COUNT + 1);
   const filledLines = lines.filter(Boolean);
@@ -94,7 +98,9 @@ export function parseOutcomeTable(text: string, pool?: Pool): OutcomeTableResult
       (readLayout) => readLayout(rows),
     ),
     ...readBoundColumns(boundRows, listRangeColumns(boundRows)),
-  ].filter(({ entries }) => entries.length > 0);
+  ]
+    .filter(({ entries }) => entries.length > 0)
+    .map(repairSequence);
   const runs = pool && listTotalRuns(pool);
   const { evaluations, isCertain } = selectCandidates(
     rangeCandidates,

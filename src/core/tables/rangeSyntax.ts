@@ -66,7 +66,10 @@ const RANGE_SYNTAXES = [
     createClosedRange,
     `${SEPARATOR}|(?=[a-z]{3})`,
   ),
-  defineSyntax(String.raw`${NUMBER} *(?:[-~…]|\.{2,3}|to|through) *${NUMBER}`, createClosedRange),
+  defineSyntax(
+    String.raw`${NUMBER} *(?:[-~…]|\.{2,3}|to|through|thru|bis|до|à) *${NUMBER}`,
+    createClosedRange,
+  ),
   defineMaximumSyntax(`${NUMBER} +\\(?(?:or|and|&) +(?:less|lower|fewer|under|below)`),
   defineMinimumSyntax(`${NUMBER} +\\(?(?:or|and|&) +(?:more|higher|greater|better|over|above|up)`),
   defineMaximumSyntax(`(?:<=|≤|up to|at most) *${NUMBER}`),

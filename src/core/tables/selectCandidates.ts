@@ -1,4 +1,9 @@
-import { evaluateCandidate, FITS, type Evaluation } from './evaluateCandidate';
+import {
+  evaluateCandidate,
+  FITS,
+  matchesHeadingFormula,
+  type Evaluation,
+} from './evaluateCandidate';
 import { renumberEntries } from './layouts/list';
 import { computeEntryAdjacency, isNumbering, mayBeList, type SelectionContext } from './numbering';
 import { computeAdjacentFraction, isSingleTotal } from './rangeSyntax';
@@ -49,8 +54,10 @@ function rankCandidates(
 }
 
 /** True when ranges that cover the totals can be accepted without a question. */
-function isConclusive({ candidate, fit, unreachableRanges, ranges }: Evaluation): boolean {
+function isConclusive(evaluation: Evaluation, { runs }: SelectionContext): boolean {
+  const { candidate, fit, unreachableRanges, ranges } = evaluation;
   if (candidate.needsConfirmation || candidate.hasAlternatives) return false;
+  if (fit === 'surplus' && matchesHeadingFormula(evaluation, runs)) return true;
   // Surplus rows with one total each are a list that was numbered for another formula.
   if (fit === 'surplus') return unreachableRanges.length === 0 || !ranges.every(isSingleTotal);
   return fit === 'exact';
@@ -99,7 +106,7 @@ export function selectCandidates(
   const best = ranked.at(0);
   if (!best) {
     const lists = evaluateLists();
-    if (isConclusive(lists[0])) return { evaluations: [lists[0]], isCertain: true };
+    if (isConclusive(lists[0], context)) return { evaluations: [lists[0]], isCertain: true };
     return { evaluations: [...lists, ...listRenumberings(lists[0], context)], isCertain: false };
   }
 
@@ -109,7 +116,8 @@ export function selectCandidates(
   const lists = mayBeList(best, context)
     ? evaluateLists().filter(({ fit }) => fit === 'exact')
     : [];
-  if (isConclusive(best) && lists.length === 0) return { evaluations: [best], isCertain: true };
+  if (isConclusive(best, context) && lists.length === 0)
+    return { evaluations: [best], isCertain: true };
 
   const alternatives = ranked.filter(
     (evaluation) => evaluation === best || isAlternative(evaluation, best),

@@ -9,8 +9,8 @@ import type { Candidate, Entry, Row } from '../types';
 
 type Item = Omit<Entry, 'range'>;
 
-/** A bullet, a letter, or the `1.` that Markdown lets every item repeat. */
-const ITEM_MARKER = new RegExp(String.raw`^(?:${BULLET}|[1a-z][.)]\s+)`);
+/** A bullet or checkbox, a letter, or the `1.` that Markdown lets every item repeat. */
+const ITEM_MARKER = new RegExp(String.raw`^(?:${BULLET}(?:\[[ x]\] )?|[1a-z][.)]\s+)`);
 const DICE_TITLE = /\(\d*d(?:\d+|%)\)$|^(?:table|roll)\b.*\d/i;
 
 /** Gives each item `totalsPerItem` consecutive totals of `runs`. */

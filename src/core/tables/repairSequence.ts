@@ -1,0 +1,112 @@
+/** Repairs for entries whose ranges are invalid as written, but have only one valid reading. */
+import { formatOutcomeBounds } from '../presets/formatOutcome';
+import { cleanLabel } from './cleanLabel';
+import { computeEntryAdjacency } from './numbering';
+import { isSuccessor } from './rangeSyntax';
+import type { Candidate, Entry } from './types';
+
+/** Counts the outermost table. Each level cleans the labels below it again. */
+const MAX_NESTING_DEPTH = 3;
+
+function skipEntries(candidate: Candidate, skippedEntries: readonly Entry[]): Candidate {
+  const skippedSet = new Set(skippedEntries);
+  return {
+    ...candidate,
+    entries: candidate.entries.filter((entry) => !skippedSet.has(entry)),
+    skippedRows: [...candidate.skippedRows, ...skippedEntries.map(({ row }) => row)].sort(
+      (left, right) => left.lineNumber - right.lineNumber,
+    ),
+  };
+}
+
+/** Right-to-left and descending tables write the maximum first in every range: `3-1`, `6-4`. */
+function swapReversedBounds(candidate: Candidate): Candidate | null {
+  const entries: Entry[] = [];
+  for (const entry of candidate.entries) {
+    const { min, max } = entry.range;
+    if (min === null || max === null || min === max) entries.push(entry);
+    else if (min > max) entries.push({ ...entry, range: { min: max, max: min } });
+    else return null;
+  }
+  return { ...candidate, entries };
+}
+
+function skipDuplicateRows(candidate: Candidate): Candidate {
+  const duplicates = candidate.entries.filter(({ row }, index, entries) => {
+    const previousRow = entries[index - 1]?.row;
+    return row !== previousRow && row.text === previousRow?.text;
+  });
+  return skipEntries(candidate, duplicates);
+}
+
+/** Under a heading that spans several columns, a row of numbers names those columns. */
+function skipNumericHeading(candidate: Candidate): Candidate | null {
+  const [first, second] = candidate.entries;
+  const { cells, lineNumber } = first.row;
+  const heading = candidate.skippedRows.find((row) => row.lineNumber === lineNumber - 1);
+  const headingCellCount = heading?.cells.filter(Boolean).length ?? 0;
+  const isHeading =
+    headingCellCount > 1 &&
+    headingCellCount < cells.length &&
+    second.range.min === 1 &&
+    cells.every((cell) => /^\d+$/.test(cell));
+  return isHeading ? skipEntries(candidate, [first]) : null;
+}
+
+/** Moves the last of `tables` into the last label of the one before it. False if it is no table. */
+function closeSubtable(tables: Entry[][]): boolean {
+  const [parentEntries, entries] = tables.slice(-2);
+  const { max, zeroValue } = entries[entries.length - 1].range;
+  if (entries.length < 2 || max === null) return false;
+  const outcomes = entries.map(
+    ({ range, label }) => `${range.zeroValue ?? formatOutcomeBounds(range)}: ${cleanLabel(label)}`,
+  );
+  const parent = parentEntries[parentEntries.length - 1];
+  const label = `${parent.label}\t1d${zeroValue ?? max} (${outcomes.join('; ')})`;
+  parentEntries[parentEntries.length - 1] = { ...parent, label };
+  tables.pop();
+  return true;
+}
+
+/** Joins each run of rows that restarts at 1 to the label of the row above it. */
+function foldSubtables(candidate: Candidate): Candidate | null {
+  const { entries } = candidate;
+  const tables = [entries.slice(0, 1)];
+  // Unless the outer table resumes, a restart may be a second table.
+  let hasResumed = false;
+  const closeSubtables = (depth: number) => {
+    while (tables.length > depth + 1) if (!closeSubtable(tables)) return false;
+    return true;
+  };
+  for (let index = 1; index < entries.length; index++) {
+    const entry = entries[index];
+    const depths = tables.flatMap((table, depth) =>
+      isSuccessor(table.at(-1)?.range, entry.range) ? [depth] : [],
+    );
+    if (depths.length === 1) {
+      hasResumed ||= depths[0] === 0 && tables.length > 1;
+      if (!closeSubtables(depths[0])) return null;
+      tables[depths[0]].push(entry);
+      continue;
+    }
+    const startsSubtable =
+      entry.range.min === 1 && entry.row.lineNumber === entries[index - 1].row.lineNumber + 1;
+    if (!startsSubtable || tables.length === MAX_NESTING_DEPTH) return null;
+    tables.push([entry]);
+  }
+  return hasResumed && closeSubtables(0) ? { ...candidate, entries: tables[0] } : null;
+}
+
+const REPAIRS = [swapReversedBounds, skipDuplicateRows, skipNumericHeading, foldSubtables];
+
+/** Returns the first repair of `candidate` whose ranges are all consecutive, or else `candidate`. */
+export function repairSequence(candidate: Candidate): Candidate {
+  // Bare numbers that break the sequence may be the counts in a list.
+  if (candidate.hasBareNumbers || candidate.entries.length < 2) return candidate;
+  if (computeEntryAdjacency(candidate) === 1) return candidate;
+  for (const repair of REPAIRS) {
+    const repaired = repair(candidate);
+    if (repaired && computeEntryAdjacency(repaired) === 1) return repaired;
+  }
+  return candidate;
+}
