@@ -79,7 +79,9 @@ function findRangesError(ranges: readonly EntryRange[]): string | null {
   const [lower, upper] = overlap;
   const max = Math.min(lower.max ?? Infinity, upper.max ?? Infinity);
   const sharedTotals = formatOutcomeBounds({ min: upper.min, max: max === Infinity ? null : max });
-  return `Lines ${describeRow(lower.entry.row)} and ${describeRow(upper.entry.row)} overlap at ${sharedTotals}.`;
+  const isRestart = lower === ranges[0] && lower.min === upper.min && ranges.length > 3;
+  const advice = isRestart ? ' If a second table starts there, save it as its own roll.' : '';
+  return `Lines ${describeRow(lower.entry.row)} and ${describeRow(upper.entry.row)} overlap at ${sharedTotals}.${advice}`;
 }
 
 function listHeadingRows({ entries, skippedRows }: Candidate): Row[] {

@@ -1,4 +1,5 @@
 /** Repairs for entries whose ranges are invalid as written, but have only one valid reading. */
+import { STANDARD_SIDES } from '../dice/limits';
 import { formatOutcomeBounds } from '../presets/formatOutcome';
 import { cleanLabel } from './cleanLabel';
 import { computeEntryAdjacency } from './numbering';
@@ -53,19 +54,29 @@ function skipNumericHeading(candidate: Candidate): Candidate | null {
   return isHeading ? skipEntries(candidate, [first]) : null;
 }
 
-/** Moves the last of `tables` into the last label of the one before it. False if it is no table. */
-function closeSubtable(tables: Entry[][]): boolean {
-  const [parentEntries, entries] = tables.slice(-2);
+function getSideCount(entries: readonly Entry[]): number {
   const { max, zeroValue } = entries[entries.length - 1].range;
-  if (entries.length < 2 || max === null) return false;
-  const outcomes = entries.map(
-    ({ range, label }) => `${range.zeroValue ?? formatOutcomeBounds(range)}: ${cleanLabel(label)}`,
-  );
-  const parent = parentEntries[parentEntries.length - 1];
-  const label = `${parent.label}\t1d${zeroValue ?? max} (${outcomes.join('; ')})`;
-  parentEntries[parentEntries.length - 1] = { ...parent, label };
-  tables.pop();
-  return true;
+  return zeroValue ?? max ?? Infinity;
+}
+
+/** True when `entries`, which start at 1, cover a standard die or have one total each. */
+function isCompleteTable(entries: readonly Entry[]): boolean {
+  return entries.length > 1 && [...STANDARD_SIDES, entries.length].includes(getSideCount(entries));
+}
+
+/** Moves each of `tables` below `depth` into the last label of the one before it. */
+function closeSubtables(tables: Entry[][], depth: number): void {
+  while (tables.length > depth + 1) {
+    const [parentEntries, entries] = tables.slice(-2);
+    const outcomes = entries.map(
+      ({ range, label }) =>
+        `${range.zeroValue ?? formatOutcomeBounds(range)}: ${cleanLabel(label)}`,
+    );
+    const parent = parentEntries[parentEntries.length - 1];
+    const label = `${parent.label}\t1d${getSideCount(entries)} (${outcomes.join('; ')})`;
+    parentEntries[parentEntries.length - 1] = { ...parent, label };
+    tables.pop();
+  }
 }
 
 /** Joins each run of rows that restarts at 1 to the label of the row above it. */
@@ -74,18 +85,15 @@ function foldSubtables(candidate: Candidate): Candidate | null {
   const tables = [entries.slice(0, 1)];
   // Unless the outer table resumes, a restart may be a second table.
   let hasResumed = false;
-  const closeSubtables = (depth: number) => {
-    while (tables.length > depth + 1) if (!closeSubtable(tables)) return false;
-    return true;
-  };
+  const canResume = (depth: number) => tables.slice(depth + 1).every(isCompleteTable);
   for (let index = 1; index < entries.length; index++) {
     const entry = entries[index];
     const depths = tables.flatMap((table, depth) =>
-      isSuccessor(table.at(-1)?.range, entry.range) ? [depth] : [],
+      isSuccessor(table.at(-1)?.range, entry.range) && canResume(depth) ? [depth] : [],
     );
     if (depths.length === 1) {
       hasResumed ||= depths[0] === 0 && tables.length > 1;
-      if (!closeSubtables(depths[0])) return null;
+      closeSubtables(tables, depths[0]);
       tables[depths[0]].push(entry);
       continue;
     }
@@ -94,7 +102,9 @@ function foldSubtables(candidate: Candidate): Candidate | null {
     if (!startsSubtable || tables.length === MAX_NESTING_DEPTH) return null;
     tables.push([entry]);
   }
-  return hasResumed && closeSubtables(0) ? { ...candidate, entries: tables[0] } : null;
+  if (!hasResumed || !canResume(0)) return null;
+  closeSubtables(tables, 0);
+  return { ...candidate, entries: tables[0] };
 }
 
 const REPAIRS = [swapReversedBounds, skipDuplicateRows, skipNumericHeading, foldSubtables];

@@ -10,6 +10,7 @@ import {
 } from '../rangeSyntax';
 import { MAX_COLUMN_COUNT } from '../splitRows';
 import type { Candidate, RangeToken, Row } from '../types';
+import { findAmountHeadings } from './amountColumns';
 
 export interface RangeColumn {
   index: number;
@@ -44,8 +45,17 @@ export function listRangeColumns(rows: readonly Row[]): RangeColumn[] {
   return columns;
 }
 
-function joinOtherCells({ cells }: Row, columns: readonly RangeColumn[]): string {
-  return cells.filter((_, index) => !columns.some((column) => column.index === index)).join('\t');
+function joinOtherCells(
+  { cells }: Row,
+  columns: readonly RangeColumn[],
+  headings?: ReadonlyMap<number, string>,
+): string {
+  return cells
+    .map((cell, index) =>
+      headings?.has(index) && !isBlankCell(cell) ? `${headings.get(index)}: ${cell}` : cell,
+    )
+    .filter((_, index) => !columns.some((column) => column.index === index))
+    .join('\t');
 }
 
 function getLastRange({ ranges }: RangeColumn): RangeToken {
@@ -90,9 +100,14 @@ export function readSingleColumns(
   return keyColumns.map((column) => {
     const alternatives = columns.filter((other) => areAlternatives(column, other));
     const rangeColumns = [column, ...alternatives];
+    const headings = findAmountHeadings(
+      rows[column.rowRanges.findIndex(Boolean) - 1],
+      rows.filter((_, index) => column.rowRanges[index]),
+      rangeColumns.map(({ index }) => index),
+    );
     const rowEntries = rows.map((row, index) => {
       const range = column.rowRanges[index];
-      return range && { row, range, label: joinOtherCells(row, rangeColumns) };
+      return range && { row, range, label: joinOtherCells(row, rangeColumns, headings) };
     });
     const isOwnRow = (_: unknown, index: number) =>
       rowEntries[index] !== null || !alternatives.some(({ rowRanges }) => rowRanges[index]);
