@@ -135,7 +135,7 @@ describe('accepted tables', () => {
     ['1d2', 'Left leg 1/5\nRight leg 1/5', '1: Left leg 1/5 / 2: Right leg 1/5'],
     ['', '- [ ] Axe\n- [x] Bow', '1: Axe / 2: Bow'],
     ['', '1 a rope\n2 a 10 foot pole', '1: a rope / 2: a 10 foot pole'],
-    ['1d4', '|Roll|Beads|\n|3|2|1|\n|1-3|Red|Blue|\n|4|Tan|-|', '1–3: Red · Blue / 4: Tan'],
+    ['1d6', 'CP\tSP\tGP\n1-4\t5\t-\t-\n5\t-\t9\t-\n6\t-\t-\t2', '1–4: 5 / 5: 9 / 6: 2'],
     ['1d2', 'd2 or d3\tFoe\n1\tRat\n2\tBat\n3\tOgre', '1: Rat / 2: Bat / 3: Ogre'],
     [
       '',

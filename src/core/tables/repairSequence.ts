@@ -9,17 +9,6 @@ import type { Candidate, Entry } from './types';
 /** Counts the outermost table. Each level cleans the labels below it again. */
 const MAX_NESTING_DEPTH = 3;
 
-function skipEntries(candidate: Candidate, skippedEntries: readonly Entry[]): Candidate {
-  const skippedSet = new Set(skippedEntries);
-  return {
-    ...candidate,
-    entries: candidate.entries.filter((entry) => !skippedSet.has(entry)),
-    skippedRows: [...candidate.skippedRows, ...skippedEntries.map(({ row }) => row)].sort(
-      (left, right) => left.lineNumber - right.lineNumber,
-    ),
-  };
-}
-
 /** Right-to-left and descending tables write the maximum first in every range: `3-1`, `6-4`. */
 function swapReversedBounds(candidate: Candidate): Candidate | null {
   const entries: Entry[] = [];
@@ -33,25 +22,16 @@ function swapReversedBounds(candidate: Candidate): Candidate | null {
 }
 
 function skipDuplicateRows(candidate: Candidate): Candidate {
-  const duplicates = candidate.entries.filter(({ row }, index, entries) => {
-    const previousRow = entries[index - 1]?.row;
-    return row !== previousRow && row.text === previousRow?.text;
-  });
-  return skipEntries(candidate, duplicates);
-}
-
-/** Under a heading that spans several columns, a row of numbers names those columns. */
-function skipNumericHeading(candidate: Candidate): Candidate | null {
-  const [first, second] = candidate.entries;
-  const { cells, lineNumber } = first.row;
-  const heading = candidate.skippedRows.find((row) => row.lineNumber === lineNumber - 1);
-  const headingCellCount = heading?.cells.filter(Boolean).length ?? 0;
-  const isHeading =
-    headingCellCount > 1 &&
-    headingCellCount < cells.length &&
-    second.range.min === 1 &&
-    cells.every((cell) => /^\d+$/.test(cell));
-  return isHeading ? skipEntries(candidate, [first]) : null;
+  const { entries, skippedRows } = candidate;
+  const isDuplicate = ({ row }: Entry, index: number) =>
+    index > 0 && row !== entries[index - 1].row && row.text === entries[index - 1].row.text;
+  return {
+    ...candidate,
+    entries: entries.filter((entry, index) => !isDuplicate(entry, index)),
+    skippedRows: [...skippedRows, ...entries.filter(isDuplicate).map(({ row }) => row)].sort(
+      (left, right) => left.lineNumber - right.lineNumber,
+    ),
+  };
 }
 
 function getSideCount(entries: readonly Entry[]): number {
@@ -107,7 +87,7 @@ function foldSubtables(candidate: Candidate): Candidate | null {
   return { ...candidate, entries: tables[0] };
 }
 
-const REPAIRS = [swapReversedBounds, skipDuplicateRows, skipNumericHeading, foldSubtables];
+const REPAIRS = [swapReversedBounds, skipDuplicateRows, foldSubtables];
 
 /** Returns the first repair of `candidate` whose ranges are all consecutive, or else `candidate`. */
 export function repairSequence(candidate: Candidate): Candidate {

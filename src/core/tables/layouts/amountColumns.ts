@@ -14,7 +14,10 @@ export function findAmountHeadings(
   rangeColumnIndices: readonly number[],
 ): Map<number, string> {
   const headings = new Map<number, string>();
-  for (const [index, headingCell] of (headingRow?.cells ?? []).entries()) {
+  // A heading row with fewer cells may be shifted against the columns.
+  if (!headingRow || bodyRows.some(({ cells }) => cells.length > headingRow.cells.length))
+    return headings;
+  for (const [index, headingCell] of headingRow.cells.entries()) {
     if (rangeColumnIndices.includes(index)) continue;
     const heading = cleanLabel(headingCell);
     const filledCells = bodyRows
