@@ -47,6 +47,7 @@ it.each([
   ['-4d6min2', ['Minimum', 'Subtract']],
   ['4d6=5f=1', ['Count successes', 'Only 5', 'Count failures']],
   ['4d6>=5ds=6', ['Count successes', 'Counts twice']],
+  ['4d6<=5f=6', ['Count successes', '5 or less', 'Count failures']],
   ['4d6!o', ['Explode', 'Explode once']],
   ['4d6 / 3', ['Multiply or divide', 'Divide', 'Increase divide by']],
   ['4d6', ['Count successes', 'Count failures', 'Count successes']],
@@ -119,6 +120,12 @@ it('names a group and keeps the best dice of the whole pool', async () => {
   fireEvent.changeText(screen.getByLabelText('Name'), 'a]b');
   expect(screen.getByRole('alert')).toHaveTextContent(/can't contain/);
   expectFormula('{2d8 + 1d6[wild]}kh2 + 1');
+});
+
+it('adds each explosion to its own die when the best die is kept', async () => {
+  const { expectFormula } = await renderSheet('1d8! + 1d6', 1);
+  pressControls('Explode', 'Keep the best or worst');
+  expectFormula('{1d8!! + 1d6!!}kh1');
 });
 
 it('closes when its group was removed before it opened', async () => {

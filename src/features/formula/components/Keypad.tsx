@@ -97,7 +97,7 @@ function TokenKey({ keyId, showsCaption, onPress }: TokenKeyProps) {
               variant={variant}
               color={color}
               numberOfLines={!showsCaption && label.includes(' ') ? 2 : 1}
-              style={styles.label}
+              style={label.includes(' ') && !showsCaption && styles.wrappedLabel}
               maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
               adjustsFontSizeToFit
             >
@@ -195,7 +195,7 @@ const styles = StyleSheet.create({
   regularRow: { minHeight: 52 },
   keyBackground: { position: 'absolute', inset: KEY_INSET, borderRadius: KEY_RADIUS },
   key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: KEY_RADIUS },
-  label: { textAlign: 'center' },
+  wrappedLabel: { textAlign: 'center', paddingHorizontal: 6 },
   pageKey: { flexDirection: 'row' },
   caption: { marginTop: -2, fontFamily: FONT_FAMILIES.medium, letterSpacing: -0.2 },
 });

@@ -2,6 +2,8 @@ import {
   applyD20Mode,
   editGroup,
   formatCount,
+  getPoolSelection,
+  listTotalGroups,
   NO_SELECTION,
   resizeGroup,
   setPoolScaling,
@@ -24,15 +26,18 @@ export interface GroupEdit {
   scaling?: Scaling | null;
 }
 
+/** Where one die is kept, an extra die would compete with the others instead of adding to its own. */
+function compoundExplosions(group: PoolGroup): PoolGroup {
+  const explode = group.rules?.explode;
+  if (explode?.mode !== 'separate') return group;
+  return { ...group, rules: { ...group.rules, explode: { ...explode, mode: 'compound' } } };
+}
+
 /** A D20 with rules cannot carry `d20Mode`, so the mode becomes a keep rule. */
 function preserveD20Mode(group: PoolGroup, d20Mode: D20Mode): PoolGroup {
   if (d20Mode === 'normal' || !group.rules || group.count > 1 || group.sign) return group;
-  const { explode } = group.rules;
-  // An extra die would compete with the pair, while a compounded one adds to its own die.
-  const pairExplode =
-    explode?.mode === 'separate' ? { ...explode, mode: 'compound' as const } : explode;
   return applyD20Mode(
-    { ...group, rules: { ...group.rules, ...NO_SELECTION, explode: pairExplode } },
+    compoundExplosions({ ...group, rules: { ...group.rules, ...NO_SELECTION } }),
     d20Mode,
   );
 }
@@ -50,6 +55,10 @@ export function applyGroupEdit(
     label,
   );
   if (selection !== undefined) pool = setPoolSelection(pool, selection);
+  if (getPoolSelection(pool)?.keepHighest === 1) {
+    const groups = listTotalGroups(pool).map(compoundExplosions);
+    pool = { ...pool, groups: [...groups, ...pool.groups.slice(groups.length)] };
+  }
   return scaling === undefined ? pool : setPoolScaling(pool, scaling);
 }
 
