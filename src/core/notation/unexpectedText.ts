@@ -106,6 +106,14 @@ const TOKEN_CORRECTIONS: readonly Correction[] = [
     (part, digits) => `${part[0] === 'k' ? 'kh' : 'dl'}${digits}`,
   ),
   createSpellingCorrection(/(?:t|cs *>=) *\d+/y, (_, digits) => `>=${digits}`),
+  {
+    pattern: /hal(?:f|ved)(?= *$)/y,
+    code: 'unsupported',
+    describe: ({ before }) => [
+      'To halve a roll, use “/ 2”.',
+      `(${before.replace(CHAT_COMMAND, '')})/2`,
+    ],
+  },
   createSpellingCorrection(/mi\d+/y, (_, digits) => `min${digits}`),
   createSpellingCorrection(/i?e\d+/y, (_, digits) => `!>=${digits}`),
   createSpellingCorrection(
