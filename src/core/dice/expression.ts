@@ -48,10 +48,12 @@ export function getLeafGroupIndex(node: Expression): number {
 
 /** Expresses the signs, modifier and D20 mode of `pool` as trees over unsigned groups. */
 export function compilePool(pool: Pool): CompiledPool {
-  const groups = pool.groups.map((group, groupIndex) => {
-    if (group.sign) return { ...group, sign: undefined };
-    return groupIndex === 0 ? applyD20Mode(group, pool.d20Mode) : group;
-  });
+  const groups = pool.groups.slice();
+  for (let index = 0; index < groups.length; index++) {
+    if (groups[index].sign) groups[index] = { ...groups[index], sign: undefined };
+    else if (index === 0 && pool.d20Mode !== 'normal')
+      groups[0] = applyD20Mode(groups[0], pool.d20Mode);
+  }
   return { groups, total: { kind: 'sum', terms: listPoolTerms(pool) }, target: pool.target };
 }
 
@@ -100,14 +102,15 @@ export function containsNode(
   expression: Expression,
   predicate: (node: Expression) => boolean,
 ): boolean {
+  if (predicate(expression)) return true;
   return (
-    predicate(expression) ||
+    expression.kind !== 'group' &&
     listChildren(expression).some((child) => containsNode(child, predicate))
   );
 }
 
 /** Calls `visitNode` with `expression` and its descendants, from left to right, parents first. */
-export function visitNodes(expression: Expression, visitNode: (node: Expression) => void): void {
+function visitNodes(expression: Expression, visitNode: (node: Expression) => void): void {
   visitNode(expression);
   if (expression.kind === 'group' || expression.kind === 'constant') return;
   const children = listChildren(expression);

@@ -43,7 +43,8 @@ function summarizeTree(
         summarizeTree(node.operand, groups, summary) * (node.operator === '*' ? node.factor : 1)
       );
     case 'sum':
-      for (const { operand } of node.terms) {
+      for (let index = 0; index < node.terms.length; index++) {
+        const { operand } = node.terms[index];
         const leaf = operand.kind === 'label' ? operand.operand : operand;
         if (leaf.kind === 'constant' && !(leaf.value <= MAX_MODIFIER))
           summary.exceedsModifierRange = true;
@@ -51,7 +52,8 @@ function summarizeTree(
       }
       return bound;
     default:
-      for (const member of node.members) bound += summarizeTree(member, groups, summary);
+      for (let index = 0; index < node.members.length; index++)
+        bound += summarizeTree(node.members[index], groups, summary);
       return bound;
   }
 }

@@ -15,7 +15,7 @@ const LABEL_SEPARATORS =
 
 /** Trims `text` and reduces each run of whitespace to one space. */
 export function normalizeLabel(text: string): string {
-  return text.replace(LABEL_SEPARATORS, ' ').trim();
+  return /[^!-~]/.test(text) ? text.replace(LABEL_SEPARATORS, ' ').trim() : text;
 }
 
 /** `label` is a result of `normalizeLabel`. */

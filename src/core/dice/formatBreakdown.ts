@@ -65,25 +65,30 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
 /** `, 4` by value, which halves the concatenations for a large group. */
 const separatedValueTexts = new Array<string | undefined>(MAX_SIDES + 1);
 
+/** Appends to `segments`, or to `text` when `segments` is null. */
 class BreakdownWriter implements ExpressionWriter {
+  text = '';
   isTarget = false;
   private isStruck = false;
+  private endsStruck = false;
   private labelIndex: number | null = null;
 
   constructor(
     private readonly result: RollResult,
     private readonly formatTerm: BreakdownOptions['formatTerm'],
-    private readonly onSegment: (segment: BreakdownSegment) => void,
+    private readonly segments: BreakdownSegment[] | null,
   ) {}
 
   writeSegment(kind: BreakdownSegment['kind'], text: string, isStruck = this.isStruck): void {
-    this.onSegment({
-      kind,
-      text,
-      isStruck,
-      isTarget: this.isTarget,
-      labelIndex: this.labelIndex,
-    });
+    if (this.segments) {
+      const { isTarget, labelIndex } = this;
+      this.segments.push({ kind, text, isStruck, isTarget, labelIndex });
+    } else if (isStruck === this.endsStruck) {
+      this.text += text;
+    } else {
+      this.text += STRIKETHROUGH_DELIMITER + text;
+      this.endsStruck = isStruck;
+    }
   }
 
   writeText(text: string): void {
@@ -124,11 +129,12 @@ class BreakdownWriter implements ExpressionWriter {
     for (let index = 0; index < dice.length; index++) {
       const die = dice[index];
       const isCounted = die.status === 'counted';
-      if (index > 0 && isCounted && !isFudge && !die.faces && !die.isExtra) {
+      const isPlain = !isFudge && !die.faces && !die.isExtra;
+      if (index > 0 && isCounted && isPlain) {
         run += separatedValueTexts[die.value] ??= `, ${die.value}`;
         continue;
       }
-      const text = (die.isExtra ? '!' : '') + formatDieFaces(die, group);
+      const text = isPlain ? `${die.value}` : (die.isExtra ? '!' : '') + formatDieFaces(die, group);
       if (index > 0) run += ', ';
       if (isCounted) {
         run += text;
@@ -145,11 +151,11 @@ class BreakdownWriter implements ExpressionWriter {
 function writeBreakdown(
   result: RollResult,
   options: BreakdownOptions | undefined,
-  onSegment: (segment: BreakdownSegment) => void,
-): void {
+  segments: BreakdownSegment[] | null,
+): BreakdownWriter {
   const { pool, total } = result;
   const adjustedTotal = options?.adjustedTotal ?? total;
-  const writer = new BreakdownWriter(result, options?.formatTerm, onSegment);
+  const writer = new BreakdownWriter(result, options?.formatTerm, segments);
   writeTerms(listPoolTerms(pool), writer);
   const adjustment = adjustedTotal - total;
   const suffix =
@@ -168,6 +174,7 @@ function writeBreakdown(
     }
     writer.writeSegment('total', `${result.targetTotal}`);
   }
+  return writer;
 }
 
 /** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
@@ -176,18 +183,12 @@ export function buildBreakdownSegments(
   options?: BreakdownOptions,
 ): BreakdownSegment[] {
   const segments: BreakdownSegment[] = [];
-  writeBreakdown(result, options, (segment) => segments.push(segment));
+  writeBreakdown(result, options, segments);
   return segments;
 }
 
 /** Returns every value: `2d6 [3, 5] + 1d8 [7] + 2 = 17`. An extra die has the prefix `!`. */
 export function formatBreakdown(result: RollResult, options?: BreakdownOptions): string {
-  let text = '';
-  let wasStruck = false;
   // The last segment is a total, which is never struck, so every struck run is closed.
-  writeBreakdown(result, options, (segment) => {
-    text += segment.isStruck === wasStruck ? segment.text : STRIKETHROUGH_DELIMITER + segment.text;
-    wasStruck = segment.isStruck;
-  });
-  return text;
+  return writeBreakdown(result, options, null).text;
 }

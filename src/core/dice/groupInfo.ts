@@ -1,5 +1,5 @@
 /** What the expression trees say about each group and label. */
-import { listChildren, visitNodes } from './expression';
+import { listChildren } from './expression';
 import type { Expression, Pool } from './types';
 
 export interface GroupInfo {
@@ -17,15 +17,24 @@ export function isSameLabel(left: string | null, right: string | null): boolean 
   return left?.length === right?.length && left?.toLowerCase() === right?.toLowerCase();
 }
 
+/** Labels do not nest, so the search ends at each one. */
+function collectLabels(node: Expression, labels: string[]): void {
+  if (node.kind === 'label') {
+    for (let index = 0; index < labels.length; index++) {
+      if (isSameLabel(labels[index], node.label)) return;
+    }
+    labels.push(node.label);
+  } else if (node.kind !== 'group' && node.kind !== 'constant') {
+    const children = listChildren(node);
+    for (let index = 0; index < children.length; index++) collectLabels(children[index], labels);
+  }
+}
+
 /** Returns the first spelling of each distinct label, from left to right, the target's included. */
 export function listLabels({ expression, target }: Pool): string[] {
   const labels: string[] = [];
-  const collectLabel = (node: Expression) => {
-    if (node.kind === 'label' && !labels.some((label) => isSameLabel(label, node.label)))
-      labels.push(node.label);
-  };
-  if (expression) visitNodes(expression, collectLabel);
-  if (target) visitNodes(target.expression, collectLabel);
+  if (expression) collectLabels(expression, labels);
+  if (target) collectLabels(target.expression, labels);
   return labels;
 }
 

@@ -2,7 +2,7 @@ import { drawGroup, type DrawProvider } from './drawGroup';
 import { applyScaling, compilePool, computeMargin, listGroupIndices } from './expression';
 import { isSameLabel, listLabels } from './groupInfo';
 import { hasSelectionRule } from './rules';
-import { drawDieValue, type RandomSource } from './sampling';
+import { createDieSampler, type RandomSource } from './sampling';
 import { listDroppedItems } from './selection';
 import type {
   DieResult,
@@ -92,7 +92,7 @@ function computeValue(
       return computeValue(
         node.operand,
         evaluation,
-        isSameLabel(label, node.label) ? null : label,
+        label === null || isSameLabel(label, node.label) ? null : label,
         selects,
       );
     default: {
@@ -101,7 +101,8 @@ function computeValue(
         applySetSelection(node, values, evaluation);
       }
       let sum = 0;
-      for (const member of node.members) {
+      for (let index = 0; index < node.members.length; index++) {
+        const member = node.members[index];
         if (!evaluation.droppedMembers.includes(member))
           sum += computeValue(member, evaluation, label, false);
       }
@@ -133,7 +134,7 @@ export function evaluatePool(pool: Pool, provideDraw: DrawProvider): RollResult 
     result.targetTotal = computeValue(target.expression, result, null, true);
     result.margin = computeMargin(result.total, result.targetTotal, target.comparison);
   }
-  if (pool.expression ?? target) {
+  if (pool.expression || (target && target.expression.kind !== 'constant')) {
     result.subtotals = listLabels(pool).map((label) => ({
       label,
       total:
@@ -152,5 +153,5 @@ export function evaluatePool(pool: Pool, provideDraw: DrawProvider): RollResult 
 
 /** Rolls one repetition of a valid pool. */
 export function rollPool(pool: Pool, random: RandomSource): RollResult {
-  return evaluatePool(pool, (sides) => drawDieValue(sides, random));
+  return evaluatePool(pool, createDieSampler(random));
 }

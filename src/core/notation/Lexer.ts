@@ -32,18 +32,22 @@ export class Lexer {
   startIndex = 0;
   endIndex = 0;
   previousEndIndex = 0;
+  /** The code unit at `endIndex`, or 0 at the end: a read past it deoptimizes `advance`. */
+  private nextCode: number;
 
   constructor(readonly text: string) {
+    this.nextCode = text ? text.charCodeAt(0) : 0;
     this.advance();
   }
 
   /** Moves to the next token and returns it. */
   advance(): string {
     const { text } = this;
+    const { length } = text;
     let index = this.endIndex;
     this.previousEndIndex = index;
-    let code = text.charCodeAt(index);
-    while (code === SPACE_CODE) code = text.charCodeAt(++index);
+    let code = this.nextCode;
+    while (code === SPACE_CODE) code = ++index < length ? text.charCodeAt(index) : 0;
     const startIndex = index;
 
     let token = END_TOKEN;
@@ -51,23 +55,25 @@ export class Lexer {
       let integer = 0;
       do {
         integer = integer * 10 + (code - ZERO_CODE);
-        code = text.charCodeAt(++index);
+        code = ++index < length ? text.charCodeAt(index) : 0;
       } while (code >= ZERO_CODE && code <= NINE_CODE);
       this.integer = integer;
       token = INTEGER_TOKEN;
-    } else if (index < text.length) {
+    } else if (index < length) {
       token = text[index];
-      code = text.charCodeAt(++index);
+      code = ++index < length ? text.charCodeAt(index) : 0;
       // A second character mostly sorts after the digits, so most tokens skip the pattern.
       if (code > NINE_CODE || token === '!' || token === '[' || token === '@') {
         NON_INTEGER_TOKEN.lastIndex = startIndex;
         NON_INTEGER_TOKEN.test(text);
         index = NON_INTEGER_TOKEN.lastIndex;
         token = text.slice(startIndex, index);
+        code = index < length ? text.charCodeAt(index) : 0;
       }
     }
     this.startIndex = startIndex;
     this.endIndex = index;
+    this.nextCode = code;
     this.token = token;
     return token;
   }
@@ -75,6 +81,7 @@ export class Lexer {
   /** Moves past `text`, which starts at the current token. */
   skipText(text: string): void {
     this.endIndex = this.startIndex + text.length;
+    this.nextCode = this.text.charCodeAt(this.endIndex) || 0;
     this.advance();
   }
 

@@ -24,9 +24,10 @@ function listSuccessRewrites(
   if (!success || failure || doubleSuccess) return [];
   const maxValue = getMaxDieValue(sides, rules);
   const isAlwaysMet = countMatchingValues(success, maxValue) === maxValue;
-  const range = node.ruleNodes.find(({ name }) => name === 'success')?.range;
   const countedDieCount = rules.keepHighest ?? rules.keepLowest ?? count;
-  if (!range || (countedDieCount > 1 && !isAlwaysMet)) return [];
+  if (countedDieCount > 1 && !isAlwaysMet) return [];
+  const range = node.ruleNodes.find(({ name }) => name === 'success')?.range;
+  if (!range) return [];
 
   const groups = listTotalGroups(pool);
   if (success.operator === '=') {
@@ -60,7 +61,7 @@ export function listAlternativeRewrites(
     const node = groupNodes[index];
     const { sides, count, rules } = node.group;
     if (rules) {
-      if (index > 0 && count === 1)
+      if (index > 0 && count === 1 && groupNodes[index - 1].group.sides === sides)
         rewrites.push(...rewriteAsOneGroup(lexer, groupNodes.slice(0, index), node));
       if (rules.success) rewrites.push(...listSuccessRewrites(syntax, pool, node, rules));
     } else if (count === 1) {
