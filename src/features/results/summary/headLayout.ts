@@ -93,11 +93,19 @@ function fitHeadline(
     lineCount,
     width: Math.min(width, captionWidth),
   };
-  const iconWidth = icon ? headlineFontSizes[0] + ICON_GAP : 0;
   const titleHeight = headRowHeight - lineCount * captionFontSize * LINE_HEIGHT_RATIO;
+  const fitsTitle = (titleWidth: number) =>
+    fitsTextBox(text, {
+      ...fitText(text, titleWidth, titleHeight, headlineFontSizes),
+      width: titleWidth,
+    });
+  const fullIconWidth = headlineFontSizes[0] + ICON_GAP;
+  // The icon is omitted only where that prevents the truncation of the title.
+  const showsIcon = icon !== null && (fitsTitle(width - fullIconWidth) || !fitsTitle(width));
+  const iconWidth = showsIcon ? fullIconWidth : 0;
   const title = fitText(text, width - iconWidth, titleHeight, headlineFontSizes);
   return {
-    icon,
+    icon: showsIcon ? icon : null,
     color,
     isJudged,
     title,
