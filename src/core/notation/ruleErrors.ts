@@ -30,22 +30,20 @@ export function createRuleOrderError(
   );
 }
 
-/** `node` repeats one of `previousNodes`. The last rewrite replaces the earlier rule, which the message names. */
+/** `node` repeats one of `previousNodes`. A rewrite keeps the numbers of both. */
 export function createRepeatedRuleError(
   lexer: Lexer,
   previousNodes: readonly RuleNode[],
   { name, range }: RuleNode,
 ): ParseError {
   const ruleText = lexer.getText(range);
-  const previousRange = previousNodes.find((node) => node.name === name)?.range ?? range;
+  const isDuplicate = previousNodes.some((node) => lexer.getText(node.range) === ruleText);
   const rewrites = [
+    ...(isDuplicate ? lexer.createRewrites(range, [' ']) : []),
     ...(name === 'success' ? [rewriteAsTarget(lexer, range)] : []),
     ...(name === 'reroll' ? [lexer.text.replace(/(r[or])=?1 *\1=?2(?!\d)/, '$1<=2')] : []),
-    ...lexer.createRewrites({ startIndex: previousRange.startIndex, endIndex: range.endIndex }, [
-      ruleText + lexer.text.slice(previousRange.endIndex, range.startIndex) + ' ',
-    ]),
   ];
-  const message = `“${ruleText}” repeats a rule that these dice already have, “${lexer.getText(previousRange)}”.`;
+  const message = `“${ruleText}” repeats a rule that these dice already have.`;
   return new ParseError('impossible-rule', message, range, rewrites);
 }
 
