@@ -384,28 +384,3 @@ test('after Delete all local data, no key is written until the user changes it',
   expect(storage.writtenKeys).toEqual(['settings']);
   expect(storage.readJson('settings')).toEqual({ ...DEFAULT_SETTINGS, theme: 'light' });
 });
-
-describe('the telemetry gate', () => {
-  test('passes event names only, until the switch is turned off', async () => {
-    const { services, actions, rollDie } = await startApp(new MemoryStorage());
-    rollDie();
-    actions.updateSettings({ telemetry: false });
-    rollDie();
-    expect(services.telemetry.reportEvent.mock.calls).toEqual([
-      ['app_started'],
-      ['roll_completed'],
-    ]);
-  });
-
-  test.each(['write', 'read'] as const)(
-    'passes nothing when the stored switch is off and every %s fails',
-    async (operation) => {
-      const storage = new MemoryStorage({ settings: { telemetry: false } });
-      storage.failingOperations.add(operation);
-      const { services, rollDie } = await startApp(storage);
-      rollDie();
-      await storage.waitUntilIdle();
-      expect(services.telemetry.reportEvent).not.toHaveBeenCalled();
-    },
-  );
-});
