@@ -277,3 +277,14 @@ describe('refused tables', () => {
     }
   });
 });
+
+test.each([
+  ['50% Nothing\n30% Wolves\n20% An ogre', 'percentages'],
+  [
+    '<table>\n<tr><td>1-3</td><td>Rain</td></tr>\n<tr><td>4</td><td>Sun</td></tr>\n</table>',
+    'HTML',
+  ],
+])('does not read %j as an evenly weighted list', (text, expectedCause) => {
+  const result = parseOutcomeTable(text);
+  expect(result.ok ? null : result.message).toContain(expectedCause);
+});

@@ -76,6 +76,20 @@ function readCellLayouts(rows: readonly Row[]): Candidate[] {
   return layouts.flatMap((readLayout) => readLayout(rows, columns));
 }
 
+/** Returns a message for text that would pass as a plain list with other odds than it means. */
+function findUnsupportedFormError(rows: readonly Row[]): string | null {
+  if (/^<(?:table|thead|tbody|tr|ol|ul)\b/i.test(rows[0].text)) {
+    return 'This is HTML code. Copy the table from the page as it is shown.';
+  }
+  const percentageSum = rows.reduce(
+    (sum, { text }) => sum + Number(/^(\d+) ?%/.exec(text)?.[1] ?? 0),
+    0,
+  );
+  return rows.length > 1 && percentageSum === 100
+    ? 'These rows start with percentages. Write each as a range of a D100, such as 1-50.'
+    : null;
+}
+
 /**
  * Reads typed or pasted `text` as a whole: it tries each layout, and accepts the one whose ranges
  * cover the totals of `pool`. Without `pool`, each layout is tested against the formula that its
@@ -112,6 +126,8 @@ export function parseOutcomeTable(text: string, pool?: Pool): OutcomeTableResult
   const [firstResult] = results;
   const readings = results.filter((result) => 'outcomes' in result);
   if ('error' in firstResult) return { ok: false, message: firstResult.error, readings };
+  const formError = findUnsupportedFormError(rows);
+  if (formError) return { ok: false, message: formError, readings };
   if (isCertain) return { ok: true, ...firstResult };
   const question =
     readings.length > 1
