@@ -37,7 +37,14 @@ function createPlatformProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      // Each read of a global calls an interceptor of Jest's VM context, which dominates hot
+      // loops. These globals are passed to each module as parameters instead.
+      sandboxInjectedGlobals: ['Array', 'Infinity', 'Math', 'Number', 'Object'],
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],
