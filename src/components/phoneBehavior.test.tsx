@@ -38,9 +38,9 @@ describe('the second-tap guard', () => {
   it.each([
     { gapMs: 60, x: 100, expectedCount: 0 },
     { gapMs: 390, x: 100, expectedCount: 0 },
-    { gapMs: 60, x: 123, expectedCount: 0 },
+    { gapMs: 60, x: 143, expectedCount: 0 },
     { gapMs: 410, x: 100, expectedCount: 1 },
-    { gapMs: 60, x: 130, expectedCount: 1 },
+    { gapMs: 60, x: 150, expectedCount: 1 },
   ])(
     'confirms $expectedCount times for a tap at x = $x, $gapMs ms after one at x = 100',
     async ({ gapMs, x, expectedCount }) => {

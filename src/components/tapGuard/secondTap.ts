@@ -1,5 +1,6 @@
 export const SECOND_TAP_WINDOW_MS = 400;
-const SECOND_TAP_RADIUS = 24;
+/** One touch target, so that a tap aimed at the adjacent control cannot hit a new one either. */
+const SECOND_TAP_RADIUS = 44;
 
 export interface Tap {
   /** The identity of the tapped control; null where there is none. */
