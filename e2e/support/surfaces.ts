@@ -134,7 +134,12 @@ export async function openSeededApp(page: Page, settings: object) {
   page.on('filechooser', (chooser) => chooser.setFiles('test/fixtures/backupVersion1.json'));
   await scriptDieValues(page, [6, 2, 5]);
   await openApp(page, {
-    settings: { animation: false, sound: false, recentTargets: [12], ...settings },
+    settings: {
+      animation: false,
+      sound: false,
+      recentTargets: [{ value: 12, comparison: '>=' }],
+      ...settings,
+    },
     dieTypes: [{ id: 'a', sides: 7, label: 'Week', isCustom: true, createdAt: '2027-01-01' }],
     presets: COLLECTIONS,
     rolls: createPlainHistory('roll', 2),
