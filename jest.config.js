@@ -19,6 +19,11 @@ function createPlatformProject(platform) {
           plugins: ['@babel/plugin-transform-dynamic-import'],
         },
       ],
+      // three's 2 MB need only their module syntax converted, not the whole React Native preset.
+      'three\\.(core|module)\\.js$': [
+        'babel-jest',
+        { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+      ],
     },
     // three is published as an ES module only.
     moduleNameMapper: {

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+// The tray imports three lazily, and its uncached transform would count against a test's timeout.
+import 'three';
 
 import { ROLL_DURATION_MS, STANDARD_SIDES } from '@/core';
 import { DieGlyph, type DieView } from '@/features/dice';
