@@ -71,6 +71,10 @@ test("a shared first bag is added beside the recipient's first bag", async ({ pa
   await openTab(page, 'Settings');
   await getButton(page, /^Share a bag/).click();
   const text = await downloadFile(page, 'Maren');
+  // Sharing stores a new id for the first bag; a write in flight would outlast the `clear` below.
+  await expect
+    .poll(async () => (await readStoredValues(page)).settings)
+    .not.toMatchObject({ activeCollectionId: 'default' });
 
   const ownCollection = { ...presets[0], id: 'default' };
   await page.evaluate(
