@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { isObject, parseJson } from '@/data/repositories/guards';
+import { isObject, parseJson } from '@/core/guards';
 
 import { createPlainRecord } from './recordFactories';
 

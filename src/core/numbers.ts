@@ -6,6 +6,10 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function computeGreatestCommonDivisor(left: number, right: number): number {
+  return right === 0 ? left : computeGreatestCommonDivisor(right, left % right);
+}
+
 /** Maps full-width forms to ASCII, and Unicode minus signs and dashes to a hyphen. */
 export function normalizeNumericText(text: string): string {
   return text.normalize('NFKC').replace(/[\u2010-\u2015\u2212]/g, '-');

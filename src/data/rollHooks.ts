@@ -86,9 +86,8 @@ export function useNextStep(): NextStep | null {
   };
 }
 
-/** Returns the target and the rule text in effect for the stage's subject. */
-export function useTargetChoice() {
-  const { request } = useStageSubject();
+/** Returns the target and the rule text in effect for the stage's `request`. */
+export function useTargetChoice(request: RollRequest | null) {
   const collections = usePresetCollections();
   const unassigned = useStageState((state) => state.targetChoices[getTargetKey(POOL_SUBJECT)]);
   if (!request) {

@@ -16,12 +16,18 @@ export function createConstant(value: number): Expression {
 
 /** The term's constant is the magnitude of `value`. */
 export function createConstantTerm(value: number): SumTerm {
-  return { sign: value < 0 ? -1 : 1, operand: { kind: 'constant', value: Math.abs(value) } };
+  const sign = value < 0 ? -1 : 1;
+  return { sign, operand: createConstant(sign * value) };
 }
 
 /** Returns the terms of a sum. Any other `expression` is one added term. */
 export function listTerms(expression: Expression): readonly SumTerm[] {
   return expression.kind === 'sum' ? expression.terms : [{ sign: 1, operand: expression }];
+}
+
+/** The inverse of `listTerms`. */
+export function joinTerms(terms: readonly SumTerm[]): Expression {
+  return terms.length === 1 && terms[0].sign > 0 ? terms[0].operand : { kind: 'sum', terms };
 }
 
 function createGroupTerm({ sign }: PoolGroup, groupIndex: number): SumTerm {
@@ -109,21 +115,20 @@ export function containsNode(
   );
 }
 
-/** Calls `visitNode` with `expression` and its descendants, from left to right, parents first. */
-function visitNodes(expression: Expression, visitNode: (node: Expression) => void): void {
-  visitNode(expression);
-  if (expression.kind === 'group' || expression.kind === 'constant') return;
-  const children = listChildren(expression);
-  for (let index = 0; index < children.length; index++) visitNodes(children[index], visitNode);
+function collectGroupIndices(expression: Expression, groupIndices: number[]): number[] {
+  if (expression.kind === 'group') {
+    groupIndices.push(expression.groupIndex);
+  } else if (expression.kind !== 'constant') {
+    const children = listChildren(expression);
+    for (let index = 0; index < children.length; index++)
+      collectGroupIndices(children[index], groupIndices);
+  }
+  return groupIndices;
 }
 
 /** Returns the indices of the groups in `expression`, from left to right. */
 export function listGroupIndices(expression: Expression): number[] {
-  const groupIndices: number[] = [];
-  visitNodes(expression, (node) => {
-    if (node.kind === 'group') groupIndices.push(node.groupIndex);
-  });
-  return groupIndices;
+  return collectGroupIndices(expression, []);
 }
 
 export function applyScaling(value: number, { operator, factor }: Scaling): number {

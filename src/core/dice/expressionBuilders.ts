@@ -2,11 +2,24 @@
  * Constructors that keep a tree canonical, given canonical operands. Null stands for an omitted
  * term, such as a group of no dice.
  */
-import { applyScaling, createConstant, createConstantTerm, getLeafGroupIndex } from './expression';
+import {
+  applyScaling,
+  createConstant,
+  createConstantTerm,
+  getLeafGroupIndex,
+  joinTerms,
+} from './expression';
 import { isSameLabel } from './groupInfo';
 import { isSameDieKind } from './pool';
 import { sumKeptValues } from './selection';
 import type { Expression, PoolGroup, Scaling, Selection, SumTerm } from './types';
+
+/** The unsigned groups that the leaves of trees under construction index. */
+export interface GroupList {
+  groups: PoolGroup[];
+  /** False while every group is added and has a leaf, in order: `groups` is then `Pool.groups`. */
+  isDirty: boolean;
+}
 
 /** Returns NaN, which the validator refuses, for a value that may have been rounded. */
 export function toExactInteger(value: number): number {
@@ -17,57 +30,63 @@ function getNodeLabel(node: Expression): string | null {
   return node.kind === 'label' ? node.label : null;
 }
 
-/** Flattens nested sums, folds the constants into a last term and merges equal groups. */
-export class SumBuilder {
-  private readonly terms: SumTerm[] = [];
-  private constant: number | null = null;
+/** Adds the dice of `term` to an equal group among `terms`. Returns false when there is none. */
+function mergeGroup(term: SumTerm, terms: readonly SumTerm[], groups: PoolGroup[]): boolean {
+  const groupIndex = getLeafGroupIndex(term.operand);
+  if (groupIndex < 0) return false;
+  const group = groups[groupIndex];
+  for (let termIndex = terms.length - 1; termIndex >= 0; termIndex--) {
+    const { sign, operand } = terms[termIndex];
+    const index = getLeafGroupIndex(operand);
+    if (index < 0 || !isSameDieKind(groups[index], group)) continue;
+    if (sign !== term.sign || group.rules || groups[index].rules) continue;
+    if (!isSameLabel(getNodeLabel(term.operand), getNodeLabel(operand))) continue;
+    groups[index] = { ...groups[index], count: groups[index].count + group.count };
+    return true;
+  }
+  return false;
+}
 
-  /** A merge replaces the earlier item of `groups`, and leaves the later one without a leaf. */
-  constructor(private readonly groups: PoolGroup[]) {}
+function negateTerm({ sign, operand }: SumTerm): SumTerm {
+  return { sign: sign < 0 ? 1 : -1, operand };
+}
 
-  addTerm(sign: SumTerm['sign'], operand: Expression | null): void {
-    if (!operand) return;
-    if (operand.kind === 'constant') {
-      this.constant = toExactInteger((this.constant ?? 0) + sign * operand.value);
-    } else if (operand.kind === 'sum') {
-      for (const term of operand.terms) this.addTerm(term.sign === sign ? 1 : -1, term.operand);
-    } else if (!this.mergeGroup(sign, operand)) {
-      this.terms.push({ sign, operand });
+/**
+ * Flattens nested sums into `terms`, folds the constants into a last term and merges equal groups.
+ * A merge replaces the earlier item of `list`, and leaves the later one without a leaf.
+ */
+export function buildSum(terms: SumTerm[], list: GroupList): Expression | null {
+  const sumTerms: SumTerm[] = [];
+  let termCount = 0;
+  let constant = 0;
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index];
+    const { sign, operand } = term;
+    const { kind } = operand;
+    if (kind === 'constant') {
+      constant = toExactInteger(constant + sign * operand.value);
+    } else if (kind === 'sum') {
+      terms.splice(index + 1, 0, ...(sign < 0 ? operand.terms.map(negateTerm) : operand.terms));
+    } else {
+      const isMerged = termCount > 0 && mergeGroup(term, sumTerms, list.groups);
+      if (!isMerged) sumTerms[termCount++] = term;
+      if (isMerged || sign < 0) list.isDirty = true;
     }
   }
-
-  buildSum(): Expression | null {
-    const { terms, constant } = this;
-    if (terms.length === 0) return constant === null ? null : createConstant(constant);
-    if (constant !== null && constant !== 0) terms.push(createConstantTerm(constant));
-    return terms.length === 1 && terms[0].sign > 0 ? terms[0].operand : { kind: 'sum', terms };
-  }
-
-  private mergeGroup(sign: SumTerm['sign'], operand: Expression): boolean {
-    const { groups, terms } = this;
-    const groupIndex = terms.length > 0 ? getLeafGroupIndex(operand) : -1;
-    if (groupIndex < 0 || groups[groupIndex].rules) return false;
-    for (let termIndex = 0; termIndex < terms.length; termIndex++) {
-      const term = terms[termIndex];
-      const index = term.sign === sign ? getLeafGroupIndex(term.operand) : -1;
-      if (index < 0 || groups[index].rules || !isSameDieKind(groups[index], groups[groupIndex]))
-        continue;
-      if (!isSameLabel(getNodeLabel(term.operand), getNodeLabel(operand))) continue;
-      groups[index] = { ...groups[index], count: groups[index].count + groups[groupIndex].count };
-      return true;
-    }
-    return false;
-  }
+  if (termCount === 0) return terms.length > 0 ? createConstant(constant) : null;
+  if (constant !== 0) sumTerms[termCount] = createConstantTerm(constant);
+  return joinTerms(sumTerms);
 }
 
 /** A sign moves out of the label, and a labelled 0 is a plain 0. */
 export function buildLabel(operand: Expression | null, label: string): Expression | null {
-  if (!operand || (operand.kind === 'constant' && operand.value === 0)) return operand;
-  let term: SumTerm = { sign: 1, operand };
-  if (operand.kind === 'constant') term = createConstantTerm(operand.value);
-  else if (operand.kind === 'sum' && operand.terms.length === 1) term = operand.terms[0];
-  const node: Expression = { kind: 'label', label, operand: term.operand };
-  return term.sign > 0 ? node : { kind: 'sum', terms: [{ sign: -1, operand: node }] };
+  if (!operand) return null;
+  const { kind } = operand;
+  if (kind === 'constant' && operand.value === 0) return operand;
+  const isSigned = kind === 'constant' || (kind === 'sum' && operand.terms.length === 1);
+  if (!isSigned) return { kind: 'label', label, operand };
+  const term = kind === 'constant' ? createConstantTerm(operand.value) : operand.terms[0];
+  return joinTerms([{ ...term, operand: { kind: 'label', label, operand: term.operand } }]);
 }
 
 export function buildScale(operand: Expression | null, scaling: Scaling): Expression | null {

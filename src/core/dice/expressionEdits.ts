@@ -2,6 +2,7 @@
 import {
   createConstant,
   getPoolExpression,
+  joinTerms,
   listGroupIndices,
   listTerms,
   mapExpression,
@@ -102,8 +103,7 @@ export function mapUnscaledExpression(
 }
 
 function omitConstant(node: Expression): Expression {
-  const terms = listTerms(node).filter((term) => term.operand.kind !== 'constant');
-  return terms.length === 1 && terms[0].sign > 0 ? terms[0].operand : { kind: 'sum', terms };
+  return joinTerms(listTerms(node).filter((term) => term.operand.kind !== 'constant'));
 }
 
 function getDiceExpression(pool: Pool): Expression {

@@ -1,5 +1,5 @@
 /** The limits that span the trees of a pool. */
-import { compilePool, getPoolExpression } from './expression';
+import { compilePool } from './expression';
 import { formatFormula } from './formatFormula';
 import {
   MAX_EXPLOSION_COUNT,
@@ -21,40 +21,47 @@ interface TreeSummary {
   exceedsModifierRange: boolean;
 }
 
-/** Adds `node` to `summary`, and returns an upper bound of the magnitude of it and its parts. */
+/**
+ * Adds `node` to `summary`, and returns an upper bound of the magnitude of it and its parts.
+ * `isTerm` is true for a term of a sum.
+ */
 function summarizeTree(
   node: Expression,
   groups: readonly PoolGroup[],
   summary: TreeSummary,
+  isTerm?: boolean,
 ): number {
   summary.nodeCount++;
-  let bound = 0;
   switch (node.kind) {
-    case 'group':
-      return (
-        groups[node.groupIndex].count * groups[node.groupIndex].sides * (MAX_EXPLOSION_COUNT + 1)
-      );
-    case 'constant':
-      return Math.abs(node.value);
+    case 'group': {
+      const { count, sides } = groups[node.groupIndex];
+      return count * sides * (MAX_EXPLOSION_COUNT + 1);
+    }
+    case 'constant': {
+      const { value } = node;
+      if (isTerm && !(value <= MAX_MODIFIER)) summary.exceedsModifierRange = true;
+      return value < 0 ? -value : value;
+    }
     case 'label':
-      return summarizeTree(node.operand, groups, summary);
+      return summarizeTree(node.operand, groups, summary, isTerm);
+    case 'sum': {
+      const { terms } = node;
+      let bound = 0;
+      for (let index = terms.length - 1; index >= 0; index--)
+        bound += summarizeTree(terms[index].operand, groups, summary, true);
+      return bound;
+    }
     case 'scale':
       return (
         summarizeTree(node.operand, groups, summary) * (node.operator === '*' ? node.factor : 1)
       );
-    case 'sum':
-      for (let index = 0; index < node.terms.length; index++) {
-        const { operand } = node.terms[index];
-        const leaf = operand.kind === 'label' ? operand.operand : operand;
-        if (leaf.kind === 'constant' && !(leaf.value <= MAX_MODIFIER))
-          summary.exceedsModifierRange = true;
-        bound += summarizeTree(operand, groups, summary);
-      }
+    default: {
+      const { members } = node;
+      let bound = 0;
+      for (let index = members.length - 1; index >= 0; index--)
+        bound += summarizeTree(members[index], groups, summary);
       return bound;
-    default:
-      for (let index = 0; index < node.members.length; index++)
-        bound += summarizeTree(node.members[index], groups, summary);
-      return bound;
+    }
   }
 }
 
@@ -81,11 +88,12 @@ function findTextLimitError(formula: string): PoolError | null {
 
 /** Each group and node must be valid. The exact range and text are needed only near a limit. */
 export function findExpressionLimitError(pool: Pool): PoolError | null {
-  const { groups, modifier, target } = pool;
-  const summary: TreeSummary = { nodeCount: 0, exceedsModifierRange: false };
+  const { groups, expression, target } = pool;
+  const nodeCount = expression ? 0 : groups.length + 1;
+  const summary: TreeSummary = { nodeCount, exceedsModifierRange: false };
+  // A plain sum of valid groups is always within MAX_TOTAL.
   const bound =
-    Math.abs(modifier) +
-    summarizeTree(getPoolExpression(pool), groups, summary) +
+    (expression ? MAX_MODIFIER + summarizeTree(expression, groups, summary) : 0) +
     (target ? summarizeTree(target.expression, groups, summary) : 0);
   if (summary.exceedsModifierRange) return createPoolError('modifier-range');
   if (!(bound <= MAX_TOTAL) && !isWithinTotalRange(pool)) return createPoolError('total-range');

@@ -15,7 +15,7 @@ const LABEL_SEPARATORS =
 
 /** Trims `text` and reduces each run of whitespace to one space. */
 export function normalizeLabel(text: string): string {
-  return /[^!-~]/.test(text) ? text.replace(LABEL_SEPARATORS, ' ').trim() : text;
+  return text.replace(LABEL_SEPARATORS, ' ').trim();
 }
 
 /** `label` is a result of `normalizeLabel`. */
@@ -38,14 +38,18 @@ function findSetError(
   { kind, members, selection }: SetExpression,
   groups: readonly PoolGroup[],
 ): PoolError | null {
-  if (kind === 'diceSet' && !members.every((member) => isDiceSetMember(member, groups)))
-    return createPoolError('set-members');
-  const countDice = () =>
-    members.reduce((count, member) => count + groups[getLeafGroupIndex(member)].count, 0);
-  const error =
-    kind === 'diceSet'
-      ? findSelectionError(countDice(), selection)
-      : findSelectionError(members.length, selection, 'roll', 'rolls');
+  let error;
+  if (kind === 'diceSet') {
+    let dieCount = 0;
+    for (let index = 0; index < members.length; index++) {
+      const member = members[index];
+      if (!isDiceSetMember(member, groups)) return createPoolError('set-members');
+      dieCount += groups[getLeafGroupIndex(member)].count;
+    }
+    error = findSelectionError(dieCount, selection, 'die', 'dice');
+  } else {
+    error = findSelectionError(members.length, selection, 'roll', 'rolls');
+  }
   return error && { code: 'impossible-rule', message: error.message };
 }
 

@@ -1,10 +1,10 @@
-import { listPoolTerms } from './expression';
 import {
-  D20_MODE_SUFFIXES,
+  formatAddend,
   formatGroup,
   TARGET_PREFIXES,
   writeExpression,
-  writeTerms,
+  writeOperand,
+  writeTotal,
   type ExpressionWriter,
 } from './formatFormula';
 import { isSameLabel } from './groupInfo';
@@ -33,7 +33,7 @@ export interface BreakdownOptions {
 }
 
 /** Encloses each struck part of a breakdown's text, as in Markdown. */
-export const STRIKETHROUGH_DELIMITER = '~~';
+const STRIKETHROUGH_DELIMITER = '~~';
 
 /** A Fudge die shows its sign, so that `+1` is distinct from a numbered face. */
 export function formatDieValue(value: number, kind: DieKind): string {
@@ -65,116 +65,160 @@ export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string 
 /** `, 4` by value, which halves the concatenations for a large group. */
 const separatedValueTexts = new Array<string | undefined>(MAX_SIDES + 1);
 
-/** Appends to `segments`, or to `text` when `segments` is null. */
-class BreakdownWriter implements ExpressionWriter {
-  text = '';
+interface BreakdownWriter extends ExpressionWriter {
+  /** True within a dropped member of a set. */
+  isStruck: boolean;
+  result: RollResult;
+  options: BreakdownOptions | undefined;
+  /** Absent when the breakdown is one text. */
+  splitter: SegmentSplitter | undefined;
+}
+
+/** Splits the text of a writer into segments while it is written. */
+class SegmentSplitter {
+  readonly segments: BreakdownSegment[] = [];
   isTarget = false;
-  private isStruck = false;
-  private endsStruck = false;
-  private labelIndex: number | null = null;
+  labelIndex: number | null = null;
 
-  constructor(
-    private readonly result: RollResult,
-    private readonly formatTerm: BreakdownOptions['formatTerm'],
-    private readonly segments: BreakdownSegment[] | null,
-  ) {}
-
-  writeSegment(kind: BreakdownSegment['kind'], text: string, isStruck = this.isStruck): void {
-    if (this.segments) {
-      const { isTarget, labelIndex } = this;
-      this.segments.push({ kind, text, isStruck, isTarget, labelIndex });
-    } else if (isStruck === this.endsStruck) {
-      this.text += text;
-    } else {
-      this.text += STRIKETHROUGH_DELIMITER + text;
-      this.endsStruck = isStruck;
-    }
+  /** Moves the text of `writer`, if it has any, into a new segment. */
+  endSegment(
+    writer: BreakdownWriter,
+    kind: BreakdownSegment['kind'],
+    isStruck = writer.isStruck,
+  ): void {
+    const { isTarget, labelIndex } = this;
+    if (writer.text)
+      this.segments.push({ kind, text: writer.text, isStruck, isTarget, labelIndex });
+    writer.text = '';
+    if (kind === 'label') this.labelIndex = null;
   }
 
-  writeText(text: string): void {
-    this.writeSegment('text', text);
-  }
-
-  writeGroup(groupIndex: number): void {
-    const groupResult = this.result.groups[groupIndex];
-    if (this.formatTerm) {
-      this.writeSegment('group', this.formatTerm(groupResult));
-      return;
-    }
-    this.writeSegment('group', formatGroup(groupResult.group) + ' [');
-    this.writeDice(groupResult);
-    this.writeSegment('text', ']');
-  }
-
-  writeLabel(label: string, writeOperand: () => void): void {
-    this.labelIndex = this.result.subtotals.findIndex((subtotal) =>
+  /** The term ends with its `label` segment. */
+  startLabelledTerm(writer: BreakdownWriter, label: string): void {
+    this.endSegment(writer, 'text');
+    this.labelIndex = writer.result.subtotals.findIndex((subtotal) =>
       isSameLabel(subtotal.label, label),
     );
-    writeOperand();
-    this.writeSegment('text', ' ');
-    this.writeSegment('label', label);
-    this.labelIndex = null;
   }
+}
 
-  writeMember(member: Expression): void {
-    const wasStruck = this.isStruck;
-    this.isStruck ||= this.result.droppedMembers.includes(member);
-    writeExpression(member, this);
-    this.isStruck = wasStruck;
-  }
-
-  private writeDice({ dice, group }: GroupResult): void {
-    const { isFudge } = group;
-    let run = '';
-    for (let index = 0; index < dice.length; index++) {
-      const die = dice[index];
-      const isCounted = die.status === 'counted';
-      const isPlain = !isFudge && !die.faces && !die.isExtra;
-      if (index > 0 && isCounted && isPlain) {
-        run += separatedValueTexts[die.value] ??= `, ${die.value}`;
-        continue;
-      }
-      const text = isPlain ? `${die.value}` : (die.isExtra ? '!' : '') + formatDieFaces(die, group);
-      if (index > 0) run += ', ';
-      if (isCounted) {
-        run += text;
-      } else {
-        if (run) this.writeSegment('die', run);
-        this.writeSegment('die', text, true);
-        run = '';
-      }
+function writeDice(writer: BreakdownWriter, { group, dice }: GroupResult): void {
+  const { isFudge, rules } = group;
+  const mayHaveMarks = isFudge || (rules && (rules.explode || rules.minimum));
+  const dieCount = dice.length;
+  const valueTexts = separatedValueTexts;
+  let { text } = writer;
+  for (let index = 0; index < dieCount; index++) {
+    const die = dice[index];
+    const hasMarks = mayHaveMarks && (isFudge || die.isExtra || die.faces);
+    if (!hasMarks && index && die.status === 'counted') {
+      text += valueTexts[die.value] ?? (valueTexts[die.value] = `, ${die.value}`);
+      continue;
     }
-    if (run) this.writeSegment('die', run);
+    if (index) text += ', ';
+    const dieText = hasMarks
+      ? (die.isExtra ? '!' : '') + formatDieFaces(die, group)
+      : `${die.value}`;
+    if (die.status === 'counted') {
+      text += dieText;
+    } else if (writer.splitter) {
+      writer.text = text;
+      writer.splitter.endSegment(writer, 'die');
+      writer.text = dieText;
+      writer.splitter.endSegment(writer, 'die', true);
+      text = '';
+    } else {
+      text += writer.isStruck
+        ? dieText
+        : STRIKETHROUGH_DELIMITER + dieText + STRIKETHROUGH_DELIMITER;
+    }
   }
+  writer.text = text;
+}
+
+function writeGroup(this: BreakdownWriter, groupIndex: number): void {
+  const { result, options, splitter } = this;
+  const groupResult = result.groups[groupIndex];
+  splitter?.endSegment(this, 'text');
+  if (options?.formatTerm) {
+    this.text += options.formatTerm(groupResult);
+    splitter?.endSegment(this, 'group');
+    return;
+  }
+  this.text += formatGroup(groupResult.group) + ' [';
+  splitter?.endSegment(this, 'group');
+  writeDice(this, groupResult);
+  splitter?.endSegment(this, 'die');
+  this.text += ']';
+}
+
+function writeLabel(
+  this: BreakdownWriter,
+  label: string,
+  operand: Expression,
+  needsParentheses: boolean,
+): void {
+  const { splitter } = this;
+  splitter?.startLabelledTerm(this, label);
+  writeOperand(operand, needsParentheses, this);
+  this.text += ' ';
+  splitter?.endSegment(this, 'text');
+  this.text += label;
+  splitter?.endSegment(this, 'label');
+}
+
+function setStruck(writer: BreakdownWriter, isStruck: boolean): void {
+  if (writer.splitter) writer.splitter.endSegment(writer, 'text');
+  else writer.text += STRIKETHROUGH_DELIMITER;
+  writer.isStruck = isStruck;
+}
+
+function writeMember(this: BreakdownWriter, member: Expression): void {
+  const startsStrike = !this.isStruck && this.result.droppedMembers.includes(member);
+  if (startsStrike) setStruck(this, true);
+  writeExpression(member, this);
+  if (startsStrike) setStruck(this, false);
+}
+
+/** Writes `prefix` and `total` as one segment each. */
+function writeResult(writer: BreakdownWriter, prefix: string, total: string): void {
+  const { splitter } = writer;
+  splitter?.endSegment(writer, 'text');
+  writer.text += prefix;
+  splitter?.endSegment(writer, 'text');
+  writer.text += total;
+  splitter?.endSegment(writer, 'total');
 }
 
 function writeBreakdown(
   result: RollResult,
   options: BreakdownOptions | undefined,
-  segments: BreakdownSegment[] | null,
-): BreakdownWriter {
+  splitter: SegmentSplitter | undefined,
+): string {
   const { pool, total } = result;
+  const writer: BreakdownWriter = {
+    text: '',
+    isStruck: false,
+    result,
+    options,
+    splitter,
+    writeGroup,
+    writeLabel,
+    writeMember,
+  };
+  writeTotal(pool, writer);
   const adjustedTotal = options?.adjustedTotal ?? total;
-  const writer = new BreakdownWriter(result, options?.formatTerm, segments);
-  writeTerms(listPoolTerms(pool), writer);
-  const adjustment = adjustedTotal - total;
-  const suffix =
-    D20_MODE_SUFFIXES[pool.d20Mode] +
-    (adjustment === 0 ? '' : ` ${adjustment < 0 ? '-' : '+'} ${Math.abs(adjustment)}`);
-  if (suffix) writer.writeText(suffix);
-  writer.writeText(' = ');
-  writer.writeSegment('total', formatTotal({ pool, total: adjustedTotal }));
+  if (adjustedTotal !== total) writer.text += formatAddend(adjustedTotal - total);
+  writeResult(writer, ' = ', formatTotal(options ? { pool, total: adjustedTotal } : result));
   if (pool.target) {
     const { comparison, expression } = pool.target;
-    writer.isTarget = true;
-    writer.writeText(TARGET_PREFIXES[comparison]);
-    if (expression.kind !== 'constant') {
-      writeExpression(expression, writer);
-      writer.writeText(' = ');
-    }
-    writer.writeSegment('total', `${result.targetTotal}`);
+    const isRolled = expression.kind !== 'constant';
+    if (splitter) splitter.isTarget = true;
+    writer.text += TARGET_PREFIXES[comparison];
+    if (isRolled) writeExpression(expression, writer);
+    writeResult(writer, isRolled ? ' = ' : '', `${result.targetTotal}`);
   }
-  return writer;
+  return writer.text;
 }
 
 /** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
@@ -182,13 +226,12 @@ export function buildBreakdownSegments(
   result: RollResult,
   options?: BreakdownOptions,
 ): BreakdownSegment[] {
-  const segments: BreakdownSegment[] = [];
-  writeBreakdown(result, options, segments);
-  return segments;
+  const splitter = new SegmentSplitter();
+  writeBreakdown(result, options, splitter);
+  return splitter.segments;
 }
 
 /** Returns every value: `2d6 [3, 5] + 1d8 [7] + 2 = 17`. An extra die has the prefix `!`. */
 export function formatBreakdown(result: RollResult, options?: BreakdownOptions): string {
-  // The last segment is a total, which is never struck, so every struck run is closed.
-  return writeBreakdown(result, options, null).text;
+  return writeBreakdown(result, options, undefined);
 }

@@ -1,22 +1,15 @@
-import { listPoolTerms } from './expression';
 import type {
   Condition,
-  D20Mode,
   DieKind,
   Expression,
   GroupRules,
   Pool,
   PoolGroup,
   Selection,
-  SumTerm,
   TargetComparison,
 } from './types';
 
-export const D20_MODE_SUFFIXES: Record<D20Mode, string> = {
-  normal: '',
-  advantage: ' (adv)',
-  disadvantage: ' (dis)',
-};
+const D20_MODE_SUFFIXES = { advantage: ' (adv)', disadvantage: ' (dis)' };
 
 export const TARGET_PREFIXES: Record<TargetComparison, string> = { '>=': ' vs ', '<=': ' vs <=' };
 
@@ -45,8 +38,8 @@ export function formatRules(rules: GroupRules, sides: number): string {
   const { success, doubleSuccess, failure, reroll, minimum, explode } = rules;
   let text = '';
   if (success) text += formatCondition(success);
-  if (doubleSuccess) text += `ds${formatCondition(doubleSuccess)}`;
-  if (failure) text += `f${formatCondition(failure)}`;
+  if (doubleSuccess) text += 'ds' + formatCondition(doubleSuccess);
+  if (failure) text += 'f' + formatCondition(failure);
   if (reroll) text += (reroll.mode === 'once' ? 'ro' : 'rr') + formatCondition(reroll.condition);
   if (minimum) text += `min${minimum}`;
   if (explode) text += EXPLODE_MARKS[explode.mode];
@@ -61,65 +54,98 @@ export function formatGroup({ count, sides, isFudge, rules }: PoolGroup): string
 
 /** Receives the parts of an expression from left to right. */
 export interface ExpressionWriter {
-  /** Receives operators, brackets and constants. */
-  writeText(text: string): void;
+  /** Operators, brackets and constants are appended here. */
+  text: string;
   writeGroup(groupIndex: number): void;
-  /** Must call `writeOperand` once. */
-  writeLabel(label: string, writeOperand: () => void): void;
-  /** Must pass `member` to `writeExpression`. */
+  /** Must pass `operand` and `needsParentheses` to `writeOperand`. */
+  writeLabel(label: string, operand: Expression, needsParentheses: boolean): void;
+  /** Receives a member of a `totalSet`, and must pass it to `writeExpression`. */
   writeMember(member: Expression): void;
 }
 
-function writeOperand(operand: Expression, needsParentheses: boolean, writer: ExpressionWriter) {
-  if (needsParentheses) writer.writeText('(');
+export function writeOperand(
+  operand: Expression,
+  needsParentheses: boolean,
+  writer: ExpressionWriter,
+): void {
+  if (needsParentheses) writer.text += '(';
   writeExpression(operand, writer);
-  if (needsParentheses) writer.writeText(')');
+  if (needsParentheses) writer.text += ')';
 }
 
-export function writeTerms(terms: readonly SumTerm[], writer: ExpressionWriter): void {
-  for (let index = 0; index < terms.length; index++) {
-    const { sign, operand } = terms[index];
-    if (index > 0) writer.writeText(sign < 0 ? ' - ' : ' + ');
-    else if (sign < 0) writer.writeText('-');
-    writeExpression(operand, writer, index > 0 && terms[index - 1].operand.kind === 'group');
+/** Returns the operator before the term at `index` of a sum. */
+function formatSign(sign: number | undefined, index: number): string {
+  if (index > 0) return sign === -1 ? ' - ' : ' + ';
+  return sign === -1 ? '-' : '';
+}
+
+/** Returns ` + 2` or ` - 1`. */
+export function formatAddend(value: number): string {
+  return value < 0 ? ` - ${-value}` : ` + ${value}`;
+}
+
+/** Writes the terms of the total of `pool`, its modifier and its D20 mode. */
+export function writeTotal(pool: Pool, writer: ExpressionWriter): void {
+  const { groups, expression, modifier, d20Mode } = pool;
+  if (expression) {
+    writeExpression(expression, writer);
+  } else {
+    for (let index = 0; index < groups.length; index++) {
+      const { sign } = groups[index];
+      if (index || sign) writer.text += formatSign(sign, index);
+      writer.writeGroup(index);
+    }
   }
+  if (modifier)
+    writer.text += expression || groups.length > 0 ? formatAddend(modifier) : `${modifier}`;
+  if (d20Mode !== 'normal') writer.text += D20_MODE_SUFFIXES[d20Mode];
 }
 
 /** `followsGroup` is true for the term after an unlabelled group. */
 export function writeExpression(
   node: Expression,
   writer: ExpressionWriter,
-  followsGroup = false,
+  followsGroup?: boolean,
 ): void {
   switch (node.kind) {
     case 'group':
       writer.writeGroup(node.groupIndex);
       break;
     case 'constant':
-      writer.writeText(`${node.value}`);
+      writer.text += `${node.value}`;
       break;
-    case 'sum':
-      writeTerms(node.terms, writer);
+    case 'sum': {
+      const { terms } = node;
+      let isAfterGroup = false;
+      for (let index = 0; index < terms.length; index++) {
+        const { sign, operand } = terms[index];
+        if (index || sign < 0) writer.text += formatSign(sign, index);
+        writeExpression(operand, writer, isAfterGroup);
+        isAfterGroup = operand.kind === 'group';
+      }
       break;
+    }
     case 'scale':
       writeOperand(node.operand, node.operand.kind === 'sum', writer);
-      writer.writeText(` ${node.operator} ${node.factor}`);
+      writer.text += ` ${node.operator} ${node.factor}`;
       break;
     case 'label': {
       const { kind } = node.operand;
       // Without parentheses, the label of a constant would extend to the group before it.
       const needsParentheses =
-        kind === 'sum' || kind === 'scale' || (kind === 'constant' && followsGroup);
-      writer.writeLabel(node.label, () => writeOperand(node.operand, needsParentheses, writer));
+        kind === 'sum' || kind === 'scale' || (kind === 'constant' && followsGroup === true);
+      writer.writeLabel(node.label, node.operand, needsParentheses);
       break;
     }
     default: {
-      const separator = node.kind === 'diceSet' ? ' + ' : ', ';
-      for (let index = 0; index < node.members.length; index++) {
-        writer.writeText(index === 0 ? '{' : separator);
-        writer.writeMember(node.members[index]);
+      const { kind, members } = node;
+      const separator = kind === 'diceSet' ? ' + ' : ', ';
+      for (let index = 0; index < members.length; index++) {
+        writer.text += index === 0 ? '{' : separator;
+        if (kind === 'diceSet') writeExpression(members[index], writer);
+        else writer.writeMember(members[index]);
       }
-      writer.writeText(`}${formatSelection(node.selection)}`);
+      writer.text += `}${formatSelection(node.selection)}`;
       break;
     }
   }
@@ -130,16 +156,12 @@ class FormulaWriter implements ExpressionWriter {
 
   constructor(private readonly groups: readonly PoolGroup[]) {}
 
-  writeText(text: string): void {
-    this.text += text;
-  }
-
   writeGroup(groupIndex: number): void {
     this.text += formatGroup(this.groups[groupIndex]);
   }
 
-  writeLabel(label: string, writeLabelled: () => void): void {
-    writeLabelled();
+  writeLabel(label: string, operand: Expression, needsParentheses: boolean): void {
+    writeOperand(operand, needsParentheses, this);
     this.text += `[${label}]`;
   }
 
@@ -150,13 +172,12 @@ class FormulaWriter implements ExpressionWriter {
 
 /** Returns the canonical text of a non-empty pool. */
 export function formatFormula(pool: Pool): string {
-  const { groups, repeatCount = 1, d20Mode, target } = pool;
+  const { groups, repeatCount = 1, target } = pool;
   const writer = new FormulaWriter(groups);
-  if (repeatCount > 1) writer.writeText(`${repeatCount}x `);
-  writeTerms(listPoolTerms(pool), writer);
-  writer.writeText(D20_MODE_SUFFIXES[d20Mode]);
+  if (repeatCount > 1) writer.text += `${repeatCount}x `;
+  writeTotal(pool, writer);
   if (target) {
-    writer.writeText(TARGET_PREFIXES[target.comparison]);
+    writer.text += TARGET_PREFIXES[target.comparison];
     writeExpression(target.expression, writer);
   }
   return writer.text;

@@ -20,13 +20,9 @@ export function isSameLabel(left: string | null, right: string | null): boolean 
 /** Labels do not nest, so the search ends at each one. */
 function collectLabels(node: Expression, labels: string[]): void {
   if (node.kind === 'label') {
-    for (let index = 0; index < labels.length; index++) {
-      if (isSameLabel(labels[index], node.label)) return;
-    }
-    labels.push(node.label);
-  } else if (node.kind !== 'group' && node.kind !== 'constant') {
-    const children = listChildren(node);
-    for (let index = 0; index < children.length; index++) collectLabels(children[index], labels);
+    if (!labels.some((label) => isSameLabel(label, node.label))) labels.push(node.label);
+  } else {
+    for (const child of listChildren(node)) collectLabels(child, labels);
   }
 }
 

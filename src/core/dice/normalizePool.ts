@@ -1,11 +1,18 @@
 import {
   createConstant,
   getLeafGroupIndex,
+  joinTerms,
   listGroupIndices,
   listPoolTerms,
   listTerms,
 } from './expression';
-import { buildLabel, buildScale, buildTotalSet, SumBuilder } from './expressionBuilders';
+import {
+  buildLabel,
+  buildScale,
+  buildSum,
+  buildTotalSet,
+  type GroupList,
+} from './expressionBuilders';
 import { supportsD20Mode } from './pool';
 import { hasSelectionRule } from './rules';
 import { fitSelection } from './selection';
@@ -66,54 +73,69 @@ function collectGroups(
   }
 }
 
-/** Creates a pool from canonical trees whose leaves index the unsigned `sourceGroups`. */
+/** Creates a pool from canonical trees whose leaves index `list`. */
 export function assemblePool(
-  sourceGroups: readonly PoolGroup[],
+  list: GroupList,
   total: Expression | null,
   target: PoolTarget | null,
 ): Pool {
-  const groups: PoolGroup[] = [];
+  const groups = list.isDirty ? [] : list.groups;
+  if (list.isDirty) {
+    total &&= collectGroups(total, 1, list.groups, groups);
+    target &&= { ...target, expression: collectGroups(target.expression, 1, list.groups, groups) };
+  }
   const pool: Pool = { groups, modifier: 0, d20Mode: 'normal' };
-  const sourceTerms = total ? listTerms(total) : [];
-  const terms: SumTerm[] = [];
-  let plainTermCount = 0;
-  for (let index = 0; index < sourceTerms.length; index++) {
-    const { sign, operand } = sourceTerms[index];
-    if (operand.kind === 'constant') pool.modifier += sign * operand.value;
-    else terms.push({ sign, operand: collectGroups(operand, sign, sourceGroups, groups) });
-    if (operand.kind === 'group') plainTermCount++;
+  if (target) pool.target = target;
+
+  let expression = total ?? createConstant(0);
+  let isPlainSum = false;
+  if (expression.kind === 'group') {
+    isPlainSum = groups.length === 1;
+  } else if (expression.kind === 'sum') {
+    const { terms } = expression;
+    const { sign, operand } = terms[terms.length - 1];
+    const termCount = operand.kind === 'constant' ? terms.length - 1 : terms.length;
+    isPlainSum = termCount === groups.length;
+    for (let index = 0; isPlainSum && index < termCount; index++)
+      isPlainSum = terms[index].operand.kind === 'group';
+    if (operand.kind === 'constant') {
+      pool.modifier = sign * operand.value;
+      if (!isPlainSum) expression = joinTerms(terms.slice(0, -1));
+    }
+  } else if (expression.kind === 'constant') {
+    pool.modifier += expression.value;
+    expression = { kind: 'sum', terms: [] };
+    isPlainSum = groups.length === 0;
   }
-  if (target) {
-    const expression = collectGroups(target.expression, 1, sourceGroups, groups);
-    pool.target = { comparison: target.comparison, expression };
-  }
-  if (plainTermCount < terms.length || plainTermCount < groups.length) {
-    pool.expression =
-      terms.length === 1 && terms[0].sign > 0 ? terms[0].operand : { kind: 'sum', terms };
-  }
+  if (!isPlainSum) pool.expression = expression;
   return pool;
 }
 
-function rebuildSum(terms: readonly SumTerm[], groups: PoolGroup[]): Expression | null {
-  const sum = new SumBuilder(groups);
-  for (const { sign, operand } of terms) sum.addTerm(sign, rebuildNode(operand, groups));
-  return sum.buildSum();
+function rebuildSum(terms: readonly SumTerm[], list: GroupList): Expression | null {
+  const rebuiltTerms = terms.flatMap((term) => {
+    const operand = rebuildNode(term.operand, list);
+    return operand ? { ...term, operand } : [];
+  });
+  return buildSum(rebuiltTerms, list);
 }
 
 /** Fits the selection to the remaining members. Without a selection they are added up. */
-function rebuildSet(set: SetExpression, groups: PoolGroup[]): Expression | null {
-  const members = set.members.flatMap((member) => rebuildNode(member, groups) ?? []);
+function rebuildSet(set: SetExpression, list: GroupList): Expression | null {
+  const members = set.members.flatMap((member) => rebuildNode(member, list) ?? []);
   const itemCount =
     set.kind === 'totalSet'
       ? members.length
-      : members.flatMap(listGroupIndices).reduce((count, index) => count + groups[index].count, 0);
+      : members
+          .flatMap(listGroupIndices)
+          .reduce((count, index) => count + list.groups[index].count, 0);
   const selection = omitUndefined(fitSelection(set.selection, itemCount));
   if (set.kind === 'totalSet' && hasSelectionRule(selection))
     return buildTotalSet(members, selection);
 
-  const builder = new SumBuilder(groups);
-  for (const member of members) builder.addTerm(1, member);
-  const sum = builder.buildSum();
+  const sum = buildSum(
+    members.map((operand) => ({ sign: 1, operand })),
+    list,
+  );
   if (!sum || !hasSelectionRule(selection)) return sum;
   const areGroups = members.every((member) => getLeafGroupIndex(member) >= 0);
   return {
@@ -124,23 +146,22 @@ function rebuildSet(set: SetExpression, groups: PoolGroup[]): Expression | null 
 }
 
 /** A part whose groups all have a count of 0 is omitted, with its constants. */
-function rebuildNode(node: Expression, groups: PoolGroup[]): Expression | null {
+function rebuildNode(node: Expression, list: GroupList): Expression | null {
   const groupIndices = listGroupIndices(node);
-  if (groupIndices.length > 0 && groupIndices.every((index) => groups[index].count === 0))
+  if (groupIndices.length > 0 && groupIndices.every((index) => list.groups[index].count === 0))
     return null;
   switch (node.kind) {
     case 'group':
-      return node;
     case 'constant':
-      return createConstant(node.value);
+      return node;
     case 'sum':
-      return rebuildSum(node.terms, groups);
+      return rebuildSum(node.terms, list);
     case 'scale':
-      return buildScale(rebuildNode(node.operand, groups), node);
+      return buildScale(rebuildNode(node.operand, list), node);
     case 'label':
-      return buildLabel(rebuildNode(node.operand, groups), node.label);
+      return buildLabel(rebuildNode(node.operand, list), node.label);
     default:
-      return rebuildSet(node, groups);
+      return rebuildSet(node, list);
   }
 }
 
@@ -151,18 +172,15 @@ function rebuildNode(node: Expression, groups: PoolGroup[]): Expression | null {
 export function normalizePool(pool: Pool): Pool {
   const { modifier, d20Mode, repeatCount = 1 } = pool;
   const groups = pool.groups.map((group) => normalizeGroup({ ...group, sign: undefined }));
-  const total = rebuildSum(listPoolTerms(pool), groups);
-  const expression = pool.target && rebuildNode(pool.target.expression, groups);
+  const list: GroupList = { groups, isDirty: true };
+  const total = rebuildSum(listPoolTerms(pool), list);
+  const expression = pool.target && rebuildNode(pool.target.expression, list);
   const target = pool.target && expression ? { ...pool.target, expression } : null;
 
   const hasDice = total !== null && listGroupIndices(total).length > 0;
   const normalized = hasDice
-    ? assemblePool(groups, total, target)
-    : assemblePool(
-        groups,
-        createConstant(modifier),
-        expression?.kind === 'constant' ? target : null,
-      );
+    ? assemblePool(list, total, target)
+    : assemblePool(list, createConstant(modifier), expression?.kind === 'constant' ? target : null);
   if (supportsD20Mode(normalized)) normalized.d20Mode = d20Mode;
   if (repeatCount !== 1 && hasDice) normalized.repeatCount = repeatCount;
   return normalized;

@@ -6,18 +6,20 @@ export const EMPTY_POOL: Pool = { groups: [], modifier: 0, d20Mode: 'normal' };
 
 export const FUDGE_DIE: DieKind = { sides: 3, isFudge: true };
 
-const STANDARD_DIE_IDS = new Map(STANDARD_SIDES.map((sides) => [sides, `std-${sides}`]));
+const STANDARD_DIE_IDS: Partial<Record<number, string>> = Object.fromEntries(
+  STANDARD_SIDES.map((sides) => [sides, `std-${sides}`]),
+);
 
 /** Creates a group without rules. A size with no saved `DieType` gets the id `sides-<n>`. */
 export function createGroup({ sides, isFudge }: DieKind, count: number, dieId?: string): PoolGroup {
   if (isFudge) return { dieId: 'std-F', sides, count, isFudge };
-  return { dieId: dieId ?? STANDARD_DIE_IDS.get(sides) ?? `sides-${sides}`, sides, count };
+  return { dieId: dieId ?? STANDARD_DIE_IDS[sides] ?? `sides-${sides}`, sides, count };
 }
 
 /** Counts the starting dice of one repetition. */
 export function countDice({ groups }: Pick<Pool, 'groups'>): number {
   let dieCount = 0;
-  for (let index = 0; index < groups.length; index++) dieCount += groups[index].count;
+  for (let index = groups.length - 1; index >= 0; index--) dieCount += groups[index].count;
   return dieCount;
 }
 
@@ -32,11 +34,12 @@ export function isSameDieKind(left: DieKind, right: DieKind): boolean {
 
 /** Returns the groups that make the total, which precede those of the target. */
 export function listTotalGroups({ groups, target }: Pool): readonly PoolGroup[] {
-  return target ? groups.slice(0, listGroupIndices(target.expression).at(0)) : groups;
+  if (!target || target.expression.kind === 'constant') return groups;
+  return groups.slice(0, listGroupIndices(target.expression).at(0));
 }
 
 /** True for exactly one added D20 without rules. */
-export function isPlainD20(group: PoolGroup): boolean {
+function isPlainD20(group: PoolGroup): boolean {
   return group.sides === 20 && group.count === 1 && !group.sign && !group.rules;
 }
 
@@ -48,5 +51,5 @@ export function supportsD20Mode(pool: Pool): boolean {
 /** True when the total is a number of successes: each of its groups has a success rule. */
 export function countsSuccesses(pool: Pool): boolean {
   if (!pool.groups[0]?.rules?.success) return false;
-  return listTotalGroups(pool).every((group) => group.rules?.success);
+  return pool.groups.length === 1 || listTotalGroups(pool).every((group) => group.rules?.success);
 }

@@ -9,7 +9,7 @@ import { fitSelection } from './selection';
 import type { DieKind, Expression, Pool, PoolGroup } from './types';
 
 /** Returns the index of the added group of `kind`, preferring one without a label or rules, or -1. */
-export function findMatchingGroupIndex(pool: Pool, kind: DieKind): number {
+function findMatchingGroupIndex(pool: Pool, kind: DieKind): number {
   const infos = listGroupInfo(pool);
   const ranks = listTotalGroups(pool).map((group, index) =>
     group.sign || !isSameDieKind(group, kind)

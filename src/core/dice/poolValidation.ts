@@ -15,29 +15,33 @@ import { findRuleError } from './ruleValidation';
 import type { Pool, PoolGroup } from './types';
 
 export function findGroupError(group: PoolGroup): PoolError | null {
-  const hasValidSides = group.isFudge
-    ? group.sides === FUDGE_DIE.sides
-    : isIntegerInRange(group.sides, MIN_SIDES, MAX_SIDES);
+  const { sides, count, isFudge, rules } = group;
+  const hasValidSides = isFudge
+    ? sides === FUDGE_DIE.sides
+    : isIntegerInRange(sides, MIN_SIDES, MAX_SIDES);
   if (!hasValidSides) return createPoolError('sides-range');
-  if (group.count > MAX_DIE_COUNT) return createPoolError('dice-limit');
-  if (!isIntegerInRange(group.count, 1, MAX_DIE_COUNT)) return createPoolError('count-range');
-  if (group.isFudge && group.rules) return createPoolError('fudge-rules');
-  const ruleError = findRuleError(group);
+  if (count > MAX_DIE_COUNT) return createPoolError('dice-limit');
+  if (!isIntegerInRange(count, 1, MAX_DIE_COUNT)) return createPoolError('count-range');
+  if (!rules) return null;
+  if (isFudge) return createPoolError('fudge-rules');
+  const ruleError = findRuleError(sides, count, rules);
   return ruleError && { code: 'impossible-rule', ...ruleError };
 }
 
 /** Checks the limits that span the groups of `pool`. Each group and node must be valid. */
 export function findAggregateError(pool: Pool): PoolError | null {
   const { groups, modifier, d20Mode, repeatCount = 1 } = pool;
-  if (groups.length > MAX_GROUP_COUNT) return createPoolError('group-limit');
-  if (!isIntegerInRange(repeatCount, 1, MAX_REPEAT_COUNT)) return createPoolError('repeat-range');
+  const groupCount = groups.length;
+  if (groupCount > MAX_GROUP_COUNT) return createPoolError('group-limit');
+  if (repeatCount !== 1 && !isIntegerInRange(repeatCount, 1, MAX_REPEAT_COUNT))
+    return createPoolError('repeat-range');
   if (countDice(pool) * repeatCount > MAX_DIE_COUNT) return createPoolError('dice-limit');
-  if (!isIntegerInRange(modifier, -MAX_MODIFIER, MAX_MODIFIER)) {
+  if (modifier !== 0 && !isIntegerInRange(modifier, -MAX_MODIFIER, MAX_MODIFIER)) {
     return createPoolError('modifier-range');
   }
   if (d20Mode !== 'normal' && !supportsD20Mode(pool)) return createPoolError('d20-mode');
   // Among plain sums, only a full pool of groups with rules can exceed the length limit.
-  const isLongSum = groups.length === MAX_GROUP_COUNT && groups.every((group) => group.rules);
+  const isLongSum = groupCount === MAX_GROUP_COUNT && groups.every((group) => group.rules);
   return pool.expression || pool.target || isLongSum ? findExpressionLimitError(pool) : null;
 }
 

@@ -131,3 +131,16 @@ describe('createSuccessPool', () => {
     expect(pool && formatFormula(pool)).toBe(expectedFormula);
   });
 });
+
+describe('label subtotals', () => {
+  it.each<[formula: string, draws: number[], total: number, subtotals: number[]]>([
+    ['-(1d6[a] + 1d8[A] - 1d4[b]) / 2', [3, 5, 1], -3, [-4, 1]],
+    ['{-1d6[a], -1d8[b] - 1, 1d4[c] - 9}kh1', [5, 2, 4], -3, [0, -2, 0]],
+    ['1d4 - {2d6ro=1[a] + 1d8[b]}kh2', [2, 1, 6, 3, 7], -11, [-6, -7]],
+    ['1d6rr=1!![a] vs 1d4[a]', [6, 1, 2, 3], 8, [11]],
+  ])('follow the signs, divisions and drops of %s', (formula, draws, total, subtotals) => {
+    const result = rollFormula(formula, draws);
+    expect(result.total).toBe(total);
+    expect(result.subtotals.map((subtotal) => subtotal.total)).toEqual(subtotals);
+  });
+});

@@ -1,111 +1,138 @@
-import { drawGroup, type DrawProvider } from './drawGroup';
-import { applyScaling, compilePool, computeMargin, listGroupIndices } from './expression';
-import { isSameLabel, listLabels } from './groupInfo';
-import { hasSelectionRule } from './rules';
+import { drawGroup, dropDice, listCountedDice, type DrawProvider } from './drawGroup';
+import { applyScaling, computeMargin, getLeafGroupIndex, listGroupIndices } from './expression';
+import { isSameLabel } from './groupInfo';
+import { applyD20Mode } from './rules';
 import { createDieSampler, type RandomSource } from './sampling';
 import { listDroppedItems } from './selection';
 import type {
   DieResult,
   Expression,
   GroupResult,
+  LabelSubtotal,
   Pool,
   RollResult,
-  Selection,
   SetExpression,
 } from './types';
 
-/** The state of one evaluation. Until it ends, each group's `subtotal` is unsigned. */
-interface Evaluation {
-  groups: GroupResult[];
+/** A result under construction. */
+interface Evaluation extends RollResult {
   droppedMembers: Expression[];
 }
 
-/** Drops the dice of `groups` that `selection` discards, or all of them without a `selection`. */
-function dropDice(groups: readonly GroupResult[], selection?: Selection): void {
+function addSubtotal(subtotals: LabelSubtotal[], label: string, value: number): void {
+  for (let index = subtotals.length - 1; index >= 0; index--) {
+    if (!isSameLabel(subtotals[index].label, label)) continue;
+    subtotals[index].total += value;
+    return;
+  }
+  // Adding 0 maps -0 to 0.
+  subtotals.push({ label, total: value + 0 });
+}
+
+/** Drops the dice that a `diceSet` discards. Its members are consecutive groups. */
+function selectDice({ members, selection }: SetExpression, groups: readonly GroupResult[]): void {
+  const startIndex = getLeafGroupIndex(members[0]);
+  const endIndex = startIndex + members.length;
   const countedDice: DieResult[] = [];
-  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
-    const { dice } = groups[groupIndex];
-    for (let index = 0; index < dice.length; index++) {
-      if (dice[index].status === 'counted') countedDice.push(dice[index]);
-    }
-  }
-  const droppedDice = selection ? listDroppedItems(countedDice, selection) : countedDice;
-  for (let index = 0; index < droppedDice.length; index++) {
-    droppedDice[index].status = 'dropped';
-    droppedDice[index].score = 0;
-  }
-  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
-    const { dice } = groups[groupIndex];
-    let subtotal = 0;
-    for (let index = 0; index < dice.length; index++) subtotal += dice[index].score;
-    groups[groupIndex].subtotal = subtotal;
+  for (let index = startIndex; index < endIndex; index++)
+    countedDice.push(...listCountedDice(groups[index]));
+  dropDice(listDroppedItems(countedDice, selection));
+  for (let groupIndex = startIndex; groupIndex < endIndex; groupIndex++) {
+    const result = groups[groupIndex];
+    const { dice } = result;
+    let sum = 0;
+    for (let index = dice.length - 1; index >= 0; index--) sum += dice[index].score;
+    result.subtotal = result.group.sign ? 0 - sum : sum;
   }
 }
 
-/** Applies the selection of `set`, whose members are already evaluated to `values`. */
-function applySetSelection(
-  set: SetExpression,
-  values: readonly number[],
+function dropMember(member: Expression, { groups, droppedMembers }: Evaluation): void {
+  droppedMembers.push(member);
+  const groupIndices = listGroupIndices(member);
+  for (let index = 0; index < groupIndices.length; index++) {
+    const result = groups[groupIndices[index]];
+    dropDice(result.dice);
+    result.subtotal = 0;
+  }
+}
+
+/** Drops the members that a `totalSet` discards, with their dice. Otherwise as `evaluateNode`. */
+function evaluateTotalSet(
+  { members, selection }: SetExpression,
   evaluation: Evaluation,
-): void {
-  const listGroups = (node: Expression) =>
-    listGroupIndices(node).map((groupIndex) => evaluation.groups[groupIndex]);
-  if (set.kind === 'diceSet') {
-    dropDice(listGroups(set), set.selection);
-    return;
+  subtotals: LabelSubtotal[],
+  sign: number,
+): number {
+  const items: { member: Expression; value: number; shares: LabelSubtotal[] }[] = [];
+  let sum = 0;
+  let hasShares = false;
+  for (let index = 0; index < members.length; index++) {
+    const member = members[index];
+    const shares: LabelSubtotal[] = [];
+    const value = evaluateNode(member, evaluation, shares, sign);
+    items[index] = { member, value, shares };
+    sum += value;
+    hasShares ||= shares.length > 0;
   }
-  const items = set.members.map((member, index) => ({ member, value: values[index] }));
-  for (const { member } of listDroppedItems(items, set.selection)) {
-    evaluation.droppedMembers.push(member);
-    dropDice(listGroups(member));
+  const droppedItems = listDroppedItems(items, selection);
+  for (let index = 0; index < droppedItems.length; index++) {
+    sum -= droppedItems[index].value;
+    dropMember(droppedItems[index].member, evaluation);
   }
+  if (!hasShares) return sum;
+  for (const item of items) {
+    for (const { label, total } of item.shares)
+      addSubtotal(subtotals, label, droppedItems.includes(item) ? 0 : total);
+  }
+  return sum;
 }
 
 /**
- * Returns the value of `node`, with each dropped member as 0.
- *
- * @param label When not null, every term without this label is 0 too.
- * @param selects True to apply the selection of each set, which must happen exactly once.
+ * Returns the value of `node` and applies the selection of each set in it. Adds `sign` times the
+ * share of each label to `subtotals`.
  */
-function computeValue(
+function evaluateNode(
   node: Expression,
   evaluation: Evaluation,
-  label: string | null,
-  selects: boolean,
+  subtotals: LabelSubtotal[],
+  sign: number,
 ): number {
   switch (node.kind) {
-    case 'group':
-      return label === null ? evaluation.groups[node.groupIndex].subtotal : 0;
+    case 'group': {
+      const { group, subtotal } = evaluation.groups[node.groupIndex];
+      return group.sign ? 0 - subtotal : subtotal;
+    }
     case 'constant':
-      return label === null ? node.value : 0;
+      return node.value;
+    case 'label': {
+      const value = evaluateNode(node.operand, evaluation, subtotals, sign);
+      addSubtotal(subtotals, node.label, sign * value);
+      return value;
+    }
     case 'sum': {
+      const { terms } = node;
       let sum = 0;
-      for (let index = 0; index < node.terms.length; index++) {
-        const { sign, operand } = node.terms[index];
-        sum += sign * computeValue(operand, evaluation, label, selects);
+      for (let index = 0; index < terms.length; index++) {
+        const { sign: termSign, operand } = terms[index];
+        sum += termSign * evaluateNode(operand, evaluation, subtotals, sign * termSign);
       }
       return sum;
     }
-    case 'scale':
-      return applyScaling(computeValue(node.operand, evaluation, label, selects), node);
-    case 'label':
-      return computeValue(
-        node.operand,
-        evaluation,
-        label === null || isSameLabel(label, node.label) ? null : label,
-        selects,
-      );
-    default: {
-      if (selects) {
-        const values = node.members.map((member) => computeValue(member, evaluation, null, true));
-        applySetSelection(node, values, evaluation);
-      }
+    case 'scale': {
+      const shares: LabelSubtotal[] = [];
+      const value = evaluateNode(node.operand, evaluation, shares, 1);
+      for (let index = 0; index < shares.length; index++)
+        addSubtotal(subtotals, shares[index].label, sign * applyScaling(shares[index].total, node));
+      return applyScaling(value, node);
+    }
+    case 'totalSet':
+      return evaluateTotalSet(node, evaluation, subtotals, sign);
+    case 'diceSet': {
+      selectDice(node, evaluation.groups);
+      const { members } = node;
       let sum = 0;
-      for (let index = 0; index < node.members.length; index++) {
-        const member = node.members[index];
-        if (!evaluation.droppedMembers.includes(member))
-          sum += computeValue(member, evaluation, label, false);
-      }
+      for (let index = 0; index < members.length; index++)
+        sum += evaluateNode(members[index], evaluation, subtotals, sign);
       return sum;
     }
   }
@@ -113,40 +140,27 @@ function computeValue(
 
 /** Evaluates one repetition of a valid pool on the draws from `provideDraw`. */
 export function evaluatePool(pool: Pool, provideDraw: DrawProvider): RollResult {
-  const { groups: compiledGroups, total, target } = compilePool(pool);
-  const groups = new Array<GroupResult>(compiledGroups.length);
-  for (let groupIndex = 0; groupIndex < compiledGroups.length; groupIndex++) {
-    const { rules } = compiledGroups[groupIndex];
-    const group = drawGroup(compiledGroups[groupIndex], groupIndex, provideDraw);
-    if (rules && hasSelectionRule(rules)) dropDice([group], rules);
-    groups[groupIndex] = group;
+  const { groups: poolGroups, modifier, d20Mode, expression, target } = pool;
+  const groupCount = poolGroups.length;
+  const groups = new Array<GroupResult>(groupCount);
+  let total = modifier;
+  for (let index = 0; index < groupCount; index++) {
+    const group = poolGroups[index];
+    const groupResult =
+      d20Mode === 'normal' || index > 0
+        ? drawGroup(group, index, provideDraw)
+        : { ...drawGroup(applyD20Mode(group, d20Mode), index, provideDraw), group };
+    groups[index] = groupResult;
+    total += groupResult.subtotal;
   }
 
-  const result: RollResult & Evaluation = {
-    pool,
-    groups,
-    total: 0,
-    subtotals: [],
-    droppedMembers: [],
-  };
-  result.total = computeValue(total, result, null, true);
+  const subtotals: LabelSubtotal[] = [];
+  const droppedMembers: Expression[] = [];
+  const result: Evaluation = { pool, groups, total, subtotals, droppedMembers };
+  if (expression) result.total = evaluateNode(expression, result, subtotals, 1) + modifier;
   if (target) {
-    result.targetTotal = computeValue(target.expression, result, null, true);
+    result.targetTotal = evaluateNode(target.expression, result, subtotals, 1);
     result.margin = computeMargin(result.total, result.targetTotal, target.comparison);
-  }
-  if (pool.expression || (target && target.expression.kind !== 'constant')) {
-    result.subtotals = listLabels(pool).map((label) => ({
-      label,
-      total:
-        computeValue(total, result, label, false) +
-        (target ? computeValue(target.expression, result, label, false) : 0),
-    }));
-  }
-
-  for (let groupIndex = 0; groupIndex < groups.length; groupIndex++) {
-    const groupResult = groups[groupIndex];
-    groupResult.group = pool.groups[groupIndex];
-    if (groupResult.group.sign) groupResult.subtotal = 0 - groupResult.subtotal;
   }
   return result;
 }

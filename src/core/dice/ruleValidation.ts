@@ -3,11 +3,10 @@ import { MAX_EXPLOSION_COUNT } from './limits';
 import {
   computeDrawWeights,
   countMatchingValues,
-  hasSelectionRule,
   meetsCondition,
   triggersExplosion,
 } from './rules';
-import type { Condition, GroupRules, PoolGroup, Selection } from './types';
+import type { Condition, GroupRules, Selection } from './types';
 
 export interface RuleError {
   ruleName: keyof GroupRules;
@@ -87,10 +86,9 @@ function findDoubleSuccessError(
 ): RuleError | null {
   const error = findConditionError('doubleSuccess', doubleSuccess, sides, maxValue);
   if (error) return error;
-  // Two intervals intersect exactly when one contains the lower bound of the other.
-  const intersects = [1, success.value, doubleSuccess.value].some(
-    (value) => meetsCondition(value, success) && meetsCondition(value, doubleSuccess),
-  );
+  // Each condition is a point or a ray, so two intersect when one contains the other's number.
+  const intersects =
+    meetsCondition(doubleSuccess.value, success) || meetsCondition(success.value, doubleSuccess);
   return intersects
     ? null
     : { ruleName: 'doubleSuccess', message: 'Only a success can count twice.' };
@@ -118,41 +116,46 @@ const SELECTION_RULE_NAMES = ['keepHighest', 'keepLowest', 'dropHighest', 'dropL
 export function findSelectionError(
   count: number,
   rules: Selection,
-  singular = 'die',
-  plural = 'dice',
+  singular: string,
+  plural: string,
 ): RuleError | null {
-  // Named reads are several times faster than `rules[ruleName]` in an interpreter.
-  const amounts = [rules.keepHighest, rules.keepLowest, rules.dropHighest, rules.dropLowest];
-  let hasKeepRule = false;
+  const { keepHighest, keepLowest, dropHighest, dropLowest } = rules;
+  const keepAmount = keepHighest ?? keepLowest;
+  if (keepAmount !== undefined) {
+    const hasOtherRule = (dropHighest ?? dropLowest ?? (keepHighest && keepLowest)) !== undefined;
+    const isInRange = isIntegerInRange(keepAmount, 1, count);
+    if (isInRange && !hasOtherRule) return null;
+    const [ruleName, otherRuleName] = SELECTION_RULE_NAMES.filter(
+      (name) => rules[name] !== undefined,
+    );
+    if (keepAmount > count)
+      return { ruleName, message: `You can't keep ${keepAmount} ${plural} out of ${count}.` };
+    if (!isInRange) return { ruleName, message: `Keep at least 1 ${singular}.` };
+    return {
+      ruleName: otherRuleName,
+      message: "A keep rule can't be combined with another keep or drop.",
+    };
+  }
+  if (dropHighest === undefined && dropLowest === undefined) return null;
+
   let dropCount = 0;
-  for (let index = 0; index < amounts.length; index++) {
-    const amount = amounts[index];
+  for (const ruleName of ['dropHighest', 'dropLowest'] as const) {
+    const amount = rules[ruleName];
     if (amount === undefined) continue;
-    const ruleName = SELECTION_RULE_NAMES[index];
-    if (hasKeepRule) {
-      return { ruleName, message: "A keep rule can't be combined with another keep or drop." };
-    }
-    hasKeepRule = ruleName === 'keepHighest' || ruleName === 'keepLowest';
-    if (!isIntegerInRange(amount, 1, Infinity)) {
-      return { ruleName, message: `${hasKeepRule ? 'Keep' : 'Drop'} at least 1 ${singular}.` };
-    }
-    if (!hasKeepRule) dropCount += amount;
-    if (dropCount >= count) {
+    if (!isIntegerInRange(amount, 1, Infinity))
+      return { ruleName, message: `Drop at least 1 ${singular}.` };
+    dropCount += amount;
+    if (dropCount >= count)
       return { ruleName, message: `Dropping ${dropCount} of ${count} leaves no ${plural}.` };
-    }
-    if (amount > count) {
-      return { ruleName, message: `You can't keep ${amount} ${plural} out of ${count}.` };
-    }
   }
   return null;
 }
 
 /** Returns the first impossible rule of a group whose `sides` and `count` are valid. */
-export function findRuleError({ sides, count, rules }: PoolGroup): RuleError | null {
-  if (!rules) return null;
+export function findRuleError(sides: number, count: number, rules: GroupRules): RuleError | null {
   return (
     findScoreRuleError(sides, rules) ??
     findDrawRuleError(sides, rules) ??
-    (hasSelectionRule(rules) ? findSelectionError(count, rules) : null)
+    findSelectionError(count, rules, 'die', 'dice')
   );
 }

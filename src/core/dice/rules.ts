@@ -5,16 +5,17 @@ import type { Condition, D20Mode, DieKind, GroupRules, PoolGroup, Selection } fr
 export const NO_RULES: GroupRules = {};
 
 export function meetsCondition(value: number, condition: Condition): boolean {
-  if (condition.operator === '>=') return value >= condition.value;
-  if (condition.operator === '<=') return value <= condition.value;
-  return value === condition.value;
+  const { operator } = condition;
+  if (operator === '>=') return value >= condition.value;
+  return operator === '<=' ? value <= condition.value : value === condition.value;
 }
 
 /** Counts the integers in [1, maxValue] that meet `condition`. */
 export function countMatchingValues({ operator, value }: Condition, maxValue: number): number {
-  const lowerBound = operator === '<=' ? 1 : Math.max(1, value);
-  const upperBound = operator === '>=' ? maxValue : Math.min(maxValue, value);
-  return Math.max(0, upperBound - lowerBound + 1);
+  if (value < 1) return operator === '>=' ? maxValue : 0;
+  if (value > maxValue) return operator === '<=' ? maxValue : 0;
+  if (operator === '>=') return maxValue - value + 1;
+  return operator === '<=' ? value : 1;
 }
 
 /** Maps a raw draw in [1, sides] to the number on that face. */
@@ -38,11 +39,12 @@ export function getExplosionLimit({ explode }: GroupRules): number {
 }
 
 /** Returns what a counted die adds to its group. A success is never also a failure. */
-export function scoreValue(value: number, { success, doubleSuccess, failure }: GroupRules): number {
+export function scoreValue(value: number, rules: GroupRules): number {
+  const { success } = rules;
   if (!success) return value;
   if (meetsCondition(value, success))
-    return doubleSuccess && meetsCondition(value, doubleSuccess) ? 2 : 1;
-  return failure && meetsCondition(value, failure) ? -1 : 0;
+    return rules.doubleSuccess && meetsCondition(value, rules.doubleSuccess) ? 2 : 1;
+  return rules.failure && meetsCondition(value, rules.failure) ? -1 : 0;
 }
 
 /** Returns how many of `dieCount` resulting dice the keep and drop rules discard at each end. */

@@ -20,20 +20,18 @@ export function listDroppedItems<Item extends { value: number }>(
   const itemCount = items.length;
   const { lowest, highest } = getDropCounts(itemCount, selection);
   // A key encodes (value, index), because a typed array sorts without a comparator callback.
-  const sortKeys = new Uint32Array(itemCount);
-  let minValue = 0;
+  const sortKeys = new Int32Array(itemCount);
   for (let index = 0; index < itemCount; index++) {
-    if (items[index].value < minValue) minValue = items[index].value;
-  }
-  for (let index = 0; index < itemCount; index++) {
-    sortKeys[index] = (items[index].value - minValue) * itemCount + index;
+    sortKeys[index] = items[index].value * itemCount + index;
   }
   sortKeys.sort();
 
-  const droppedItems: Item[] = [];
-  for (let rank = 0; rank < itemCount; rank++) {
-    if (rank < lowest || rank >= itemCount - highest)
-      droppedItems.push(items[sortKeys[rank] % itemCount]);
+  const droppedCount = lowest + highest;
+  const keptCount = itemCount - droppedCount;
+  const droppedItems = new Array<Item>(droppedCount);
+  for (let index = 0; index < droppedCount; index++) {
+    const remainder = sortKeys[index < lowest ? index : index + keptCount] % itemCount;
+    droppedItems[index] = items[remainder < 0 ? remainder + itemCount : remainder];
   }
   return droppedItems;
 }

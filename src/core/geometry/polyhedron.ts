@@ -34,8 +34,8 @@ export function isOnPlane(point: Vector, plane: Plane): boolean {
 
 /** Returns the part of a convex `polygon` inside `plane` (Sutherland-Hodgman). */
 export function clipPolygon(polygon: readonly Vector[], plane: Plane): readonly Vector[] {
+  if (polygon.every((point) => computeElevation(point, plane) < EPSILON)) return polygon;
   const elevations = polygon.map((point) => computeElevation(point, plane));
-  if (Math.max(...elevations) < EPSILON) return polygon;
   const clipped: Vector[] = [];
   polygon.forEach((point, index) => {
     const nextIndex = (index + 1) % polygon.length;

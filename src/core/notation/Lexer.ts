@@ -9,19 +9,36 @@ export const NAME_CHARACTER = '[a-z0-9_\\u00c0-\\u1fff\\u3040-\\ud7ff]';
 export const VARIABLE_SOURCE = `@${NAME_CHARACTER}+(?!${NAME_CHARACTER})`;
 export const COMPARISON_TOKENS: readonly string[] = ['>=', '<=', '=', '>', '<', '=>', '=<'];
 
-const SPACE_CODE = ' '.charCodeAt(0);
-const ZERO_CODE = '0'.charCodeAt(0);
-const NINE_CODE = '9'.charCodeAt(0);
+/** Returns two-character `tokens` by a key that packs their code units. */
+function indexPairs(tokens: readonly string[]): Map<number, string> {
+  return new Map(tokens.map((token) => [(token.charCodeAt(0) << 16) | token.charCodeAt(1), token]));
+}
 
-/**
- * In order: a keyword that a letter may follow, a comparison, an explode mark, a chat command, a
- * variable, a label, a word in any script, any other character.
- */
-const NON_INTEGER_TOKEN = new RegExp(
-  '[kd][hl]|d[fs]|(?:x|vs)(?=d)|[<>]=?|=[<>]?|![!o]?|/r(?:oll)?(?![a-ce-z])|' +
-    `${VARIABLE_SOURCE}|\\[[^\\]]*\\]?|[a-z\\u0080-\\uffff]+|[^]`,
+/** Any character may follow these. */
+const PAIR_TOKENS = indexPairs('kh kl dh dl df ds >= <= => =< !! !o'.split(' '));
+/** Frequent matches of WORD_TOKEN, which are faster to look up. */
+const PAIR_WORDS = indexPairs(['ro', 'rr', 'vs']);
+/** In order: a keyword before a die, a word in any script, a chat command, a variable. */
+const WORD_TOKEN = new RegExp(
+  `(?:x|vs)(?=d)|[a-z\\u0080-\\uffff]+|/r(?:oll)?(?![a-ce-z])|${VARIABLE_SOURCE}`,
   'y',
 );
+
+/** Returns the label or word that starts with `character` at `startIndex`, or else `character`. */
+function readOtherToken(
+  text: string,
+  startIndex: number,
+  character: string,
+  pairKey: number,
+): string {
+  if (character === '[')
+    return text.slice(startIndex, text.indexOf(']', startIndex) + 1 || text.length);
+  const word = PAIR_WORDS.get(pairKey);
+  if (word && text.charCodeAt(startIndex + 2) < 0x61 /* a */) return word;
+  if ('+-*(){},!'.includes(character)) return character;
+  WORD_TOKEN.lastIndex = startIndex;
+  return WORD_TOKEN.test(text) ? text.slice(startIndex, WORD_TOKEN.lastIndex) : character;
+}
 
 /** Reads normalized text one token at a time. Spaces separate tokens and are skipped. */
 export class Lexer {
@@ -32,56 +49,50 @@ export class Lexer {
   startIndex = 0;
   endIndex = 0;
   previousEndIndex = 0;
-  /** The code unit at `endIndex`, or 0 at the end: a read past it deoptimizes `advance`. */
-  private nextCode: number;
 
   constructor(readonly text: string) {
-    this.nextCode = text ? text.charCodeAt(0) : 0;
     this.advance();
   }
 
-  /** Moves to the next token and returns it. */
+  /**
+   * Moves to the next token and returns it. The code units are literals, which an interpreter reads
+   * faster than constants: 0x20 is a space, and 0x30 to 0x39 are the digits.
+   */
   advance(): string {
     const { text } = this;
-    const { length } = text;
     let index = this.endIndex;
     this.previousEndIndex = index;
-    let code = this.nextCode;
-    while (code === SPACE_CODE) code = ++index < length ? text.charCodeAt(index) : 0;
-    const startIndex = index;
+    let code = text.charCodeAt(index);
+    while (code === 0x20) code = text.charCodeAt(++index);
+    this.startIndex = index;
 
-    let token = END_TOKEN;
-    if (code >= ZERO_CODE && code <= NINE_CODE) {
-      let integer = 0;
-      do {
-        integer = integer * 10 + (code - ZERO_CODE);
-        code = ++index < length ? text.charCodeAt(index) : 0;
-      } while (code >= ZERO_CODE && code <= NINE_CODE);
+    if (code <= 0x39 && code >= 0x30) {
+      let integer = code - 0x30;
+      while ((code = text.charCodeAt(++index)) <= 0x39 && code >= 0x30)
+        integer = integer * 10 + (code - 0x30);
       this.integer = integer;
-      token = INTEGER_TOKEN;
-    } else if (index < length) {
-      token = text[index];
-      code = ++index < length ? text.charCodeAt(index) : 0;
-      // A second character mostly sorts after the digits, so most tokens skip the pattern.
-      if (code > NINE_CODE || token === '!' || token === '[' || token === '@') {
-        NON_INTEGER_TOKEN.lastIndex = startIndex;
-        NON_INTEGER_TOKEN.test(text);
-        index = NON_INTEGER_TOKEN.lastIndex;
-        token = text.slice(startIndex, index);
-        code = index < length ? text.charCodeAt(index) : 0;
-      }
+      this.endIndex = index;
+      return (this.token = INTEGER_TOKEN);
     }
-    this.startIndex = startIndex;
+    let token = text[index];
+    if (!token) {
+      this.endIndex = index;
+      return (this.token = END_TOKEN);
+    }
+    const nextCode = text.charCodeAt(++index);
+    // A second character mostly sorts after the digits, so most tokens need no further reading.
+    if (nextCode > 0x39 || token === '!' || token === '[' || token === '@') {
+      const pairKey = (code << 16) | nextCode;
+      token = PAIR_TOKENS.get(pairKey) ?? readOtherToken(text, index - 1, token, pairKey);
+      index += token.length - 1;
+    }
     this.endIndex = index;
-    this.nextCode = code;
-    this.token = token;
-    return token;
+    return (this.token = token);
   }
 
   /** Moves past `text`, which starts at the current token. */
   skipText(text: string): void {
     this.endIndex = this.startIndex + text.length;
-    this.nextCode = this.text.charCodeAt(this.endIndex) || 0;
     this.advance();
   }
 

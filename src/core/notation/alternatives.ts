@@ -2,7 +2,7 @@
 import { listTotalGroups } from '../dice/pool';
 import { countMatchingValues } from '../dice/rules';
 import { getMaxDieValue } from '../dice/ruleValidation';
-import type { GroupRules, Pool } from '../dice/types';
+import type { Condition, GroupRules, Pool } from '../dice/types';
 import type { FormulaSyntax } from './parseFormula';
 import type { GroupNode } from './parserState';
 import { rewriteAsOneGroup, rewriteAsTarget } from './rewrites';
@@ -18,15 +18,14 @@ function listSuccessRewrites(
   pool: Pool,
   node: GroupNode,
   rules: GroupRules,
+  success: Condition,
 ): string[] {
   const { sides, count } = node.group;
-  const { success, failure, doubleSuccess } = rules;
-  if (!success || failure || doubleSuccess) return [];
   const maxValue = getMaxDieValue(sides, rules);
   const isAlwaysMet = countMatchingValues(success, maxValue) === maxValue;
   const countedDieCount = rules.keepHighest ?? rules.keepLowest ?? count;
   if (countedDieCount > 1 && !isAlwaysMet) return [];
-  const range = node.ruleNodes.find(({ name }) => name === 'success')?.range;
+  const range = node.ruleNodes.find(({ name }) => name === 'success');
   if (!range) return [];
 
   const groups = listTotalGroups(pool);
@@ -63,7 +62,8 @@ export function listAlternativeRewrites(
     if (rules) {
       if (index > 0 && count === 1 && groupNodes[index - 1].group.sides === sides)
         rewrites.push(...rewriteAsOneGroup(lexer, groupNodes.slice(0, index), node));
-      if (rules.success) rewrites.push(...listSuccessRewrites(syntax, pool, node, rules));
+      if (rules.success && !rules.doubleSuccess && !rules.failure)
+        rewrites.push(...listSuccessRewrites(syntax, pool, node, rules, rules.success));
     } else if (count === 1) {
       const formula = DIGIT_DICE_FORMULAS.get(sides);
       if (formula && !customSides?.includes(sides))

@@ -57,8 +57,8 @@ function createD20ModeRewrites(
 
 /** Returns the valid, normalized pool of `syntax`, with or without dice, or throws a `ParseError`. */
 export function buildPool(syntax: FormulaSyntax): Pool {
-  const { groups, total, target, repeatCount, d20Mode } = syntax;
-  const pool = assemblePool(groups, total, target);
+  const { total, target, repeatCount, d20Mode } = syntax;
+  const pool = assemblePool(syntax, total, target);
   if (d20Mode) pool.d20Mode = d20Mode.value;
   if (repeatCount && repeatCount.value !== 1) pool.repeatCount = repeatCount.value;
 

@@ -1,7 +1,7 @@
 export { COMPARISON_TOKENS, END_TOKEN, INTEGER_TOKEN, Lexer } from './Lexer';
 export { normalizeText } from './normalizeText';
-export * from './parseNotation';
+export { parseNotation, parseTerms } from './parseNotation';
 export { getRuleName } from './parseRules';
-export * from './splitRepeatPrefix';
+export { splitRepeatPrefix } from './splitRepeatPrefix';
 export type * from './types';
-export * from './variables';
+export { formatNotation, isVariableName, listVariableNames, renameVariable } from './variables';

@@ -2,6 +2,8 @@
 import { normalizeNumericText } from '../numbers';
 import type { TextRange } from './types';
 
+const CANONICAL_TEXT = /^[ -@[-~]*$/;
+
 /** A label, which may be unclosed, or one character outside lower-case ASCII. */
 const NON_CANONICAL_PARTS = /[[［][^\]］]*[\]］]?|[^ -@[-~]/g;
 
@@ -10,10 +12,10 @@ const INVISIBLE_CHARACTER =
   /[\ufe00-\ufe0f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
 
 /**
- * Capitals, dashes, `‼`, and small and full-width forms. NFKC is limited to these because it also
+ * Dashes, `‼`, and small and full-width forms. NFKC is limited to these because it also
  * maps superscripts to digits, which would turn `1d6²` into `1d62`.
  */
-const FOLDABLE_CHARACTER = /[A-Z\u2010-\u2015\u203c\u2212\ufe58-\ufe6a\uff01-\uff5e]/;
+const FOLDABLE_CHARACTER = /[\u2010-\u2015\u203c\u2212\ufe58-\ufe6a\uff01-\uff5e]/;
 
 const SYMBOL_REPLACEMENTS: Partial<Record<string, string>> = {
   '≥': '>=',
@@ -36,6 +38,7 @@ const SYMBOL_REPLACEMENTS: Partial<Record<string, string>> = {
 
 function normalizePart(part: string): string {
   if (part[0] === '[' || part[0] === '［') return `[${part.slice(1).replace('］', ']')}`;
+  if (part >= 'A' && part <= 'Z') return part.toLowerCase();
   if (INVISIBLE_CHARACTER.test(part)) return '';
   if (/\s/.test(part)) return ' ';
   if (FOLDABLE_CHARACTER.test(part)) return normalizeNumericText(part).toLowerCase();
@@ -44,7 +47,7 @@ function normalizePart(part: string): string {
 
 /** Outside labels, ASCII letters become lower case and the only whitespace is U+0020. */
 export function normalizeText(source: string): string {
-  return /[^ -@[-~]/.test(source) ? source.replace(NON_CANONICAL_PARTS, normalizePart) : source;
+  return CANONICAL_TEXT.test(source) ? source : source.replace(NON_CANONICAL_PARTS, normalizePart);
 }
 
 /** Converts a `range` of `normalizeText(source)` to the corresponding range of `source`. */

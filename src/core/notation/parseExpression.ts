@@ -9,16 +9,16 @@
  *
  * A parse function returns null for an omitted term, and undefined when no term starts there.
  */
-import { createConstant, listTerms } from '../dice/expression';
+import { createConstant } from '../dice/expression';
 import {
   buildLabel,
   buildScale,
+  buildSum,
   buildTotalSet,
-  SumBuilder,
   toExactInteger,
 } from '../dice/expressionBuilders';
 import { findNodeError, normalizeLabel } from '../dice/expressionValidation';
-import { MAX_NESTING_DEPTH } from '../dice/limits';
+import { MAX_NESTING_DEPTH, MAX_TERM_LABEL_LENGTH } from '../dice/limits';
 import { POOL_ERROR_MESSAGES } from '../dice/poolErrors';
 import { NO_SELECTION } from '../dice/selection';
 import type { Expression, Scaling, SetExpression, SumTerm } from '../dice/types';
@@ -26,7 +26,7 @@ import { END_TOKEN, INTEGER_TOKEN, VARIABLE_SOURCE } from './Lexer';
 import { ParseError } from './ParseError';
 import { isDieMarker, parseGroup } from './parseGroup';
 import { parseRules } from './parseRules';
-import { readVariable, type ParserState } from './parserState';
+import { readVariable, type ParserState, type RuleNode } from './parserState';
 import { createSetRuleError } from './ruleErrors';
 import { createMissingPartError, createUnclosedBracketError } from './syntaxErrors';
 import { createMissingTermError, createTrailingTextError } from './unexpectedText';
@@ -34,6 +34,11 @@ import { createMissingTermError, createTrailingTextError } from './unexpectedTex
 type ParsedTerm = Expression | null | undefined;
 
 const LABELLED_CONSTANT = new RegExp(`(?:\\d+|${VARIABLE_SOURCE}) *\\[[^\\]]*\\](?! *[*/])`, 'y');
+/** Normalized and valid as it is. */
+const PLAIN_LABEL = new RegExp(`^[a-zA-Z]{1,${MAX_TERM_LABEL_LENGTH}}$`);
+
+/** A set has no die size, and `dN` after it is always a drop rule. */
+const SET_DICE = { sides: 0, count: Infinity };
 
 /** Throws the error of `node`, which spans the text from `startIndex` to the current token. */
 function assertValidNode(
@@ -56,15 +61,18 @@ function parseBracketedSums(state: ParserState, closingToken: ')' | '}'): (Expre
     });
   }
   const sums: (Expression | null)[] = [];
+  let token: string;
   do {
     const separatorIndex = lexer.startIndex;
     lexer.advance();
     const sum = parseSum(state);
     if (sum === undefined) throw createMissingTermError(state, separatorIndex);
     sums.push(sum);
-  } while (closingToken === '}' && lexer.token === ',');
-  if (lexer.token === END_TOKEN) throw createUnclosedBracketError(lexer, startIndex, closingToken);
-  if (lexer.token !== closingToken) throw createTrailingTextError(state);
+    token = lexer.token;
+    // In `1,000` the comma is a thousands separator.
+  } while (token === ',' && closingToken === '}' && !lexer.text.startsWith('000', lexer.endIndex));
+  if (token === END_TOKEN) throw createUnclosedBracketError(lexer, startIndex, closingToken);
+  if (token !== closingToken) throw createTrailingTextError(state);
   lexer.advance();
   state.depth--;
   return sums;
@@ -78,30 +86,36 @@ function parseSet(state: ParserState): Expression | null {
   const { lexer } = state;
   const { startIndex } = lexer;
   const sums = parseBracketedSums(state, '}');
-  const parsedRules = parseRules(state, 0, Infinity);
-  if (!parsedRules) {
+  const ruleNodes: RuleNode[] = [];
+  const selection = parseRules(state, SET_DICE, ruleNodes);
+  if (!selection) {
     throw createMissingPartError(lexer, lexer.previousEndIndex - 1, 'a keep or drop rule', [
       '}kh1',
       '}kl1',
     ]);
   }
-  const otherRule = parsedRules.nodes.find(({ name }) => !(name in NO_SELECTION));
-  if (otherRule) throw createSetRuleError(lexer, otherRule);
+  for (let index = 0; index < ruleNodes.length; index++) {
+    if (!(ruleNodes[index].name in NO_SELECTION)) throw createSetRuleError(lexer, ruleNodes[index]);
+  }
 
-  const members = sums.filter((sum) => sum !== null);
+  const isDiceSet = sums.length === 1;
+  const members = isDiceSet ? listSetMembers(sums[0]) : sums.filter((sum) => sum !== null);
   if (members.length === 0) return null;
-  const set: SetExpression =
-    sums.length === 1
-      ? { kind: 'diceSet', members: listSetMembers(members[0]), selection: parsedRules.rules }
-      : { kind: 'totalSet', members, selection: parsedRules.rules };
+  const set: SetExpression = { kind: isDiceSet ? 'diceSet' : 'totalSet', members, selection };
   assertValidNode(state, set, startIndex);
-  return set.kind === 'diceSet' ? set : buildTotalSet(members, set.selection);
+  return isDiceSet ? set : buildTotalSet(members, selection);
 }
 
 /** A sum with a subtracted term stays one member, which the validator refuses. */
-function listSetMembers(sum: Expression): Expression[] {
-  const terms = listTerms(sum);
-  return terms.every(({ sign }) => sign > 0) ? terms.map(({ operand }) => operand) : [sum];
+function listSetMembers(sum: Expression | null): Expression[] {
+  if (sum?.kind !== 'sum') return sum ? [sum] : [];
+  const { terms } = sum;
+  const members: Expression[] = [];
+  for (let index = 0; index < terms.length; index++) {
+    if (terms[index].sign < 0) return [sum];
+    members[index] = terms[index].operand;
+  }
+  return members;
 }
 
 /** Parses a parenthesized sum, which is a count when a die follows it. */
@@ -118,22 +132,12 @@ function parseParenthesizedTerm(state: ParserState, startIndex: number): Express
   );
 }
 
-function parseUnlabelledTerm(state: ParserState): ParsedTerm {
-  const { lexer } = state;
-  const { token, startIndex, integer } = lexer;
-  if (token === INTEGER_TOKEN && isDieMarker(lexer.advance()))
-    return parseGroup(state, startIndex, integer, false);
-  if (token === INTEGER_TOKEN || token[0] === '@') {
-    const value = token === INTEGER_TOKEN ? toExactInteger(integer) : readVariable(state);
-    state.constantsRange = lexer.getRangeFrom(state.constantsRange?.startIndex ?? startIndex);
-    return createConstant(value);
-  }
-  if (isDieMarker(token)) return parseGroup(state, startIndex, 1, false);
-  if (token === '{') return parseSet(state);
-  // Every division already rounds down, so `floor` has no effect.
-  if (token === 'floor' && lexer.advance() !== '(')
-    throw createMissingPartError(lexer, startIndex, '“(”');
-  return lexer.token === '(' ? parseParenthesizedTerm(state, startIndex) : undefined;
+/** Returns the constant that ends before the current token, and adds it to `constantsRange`. */
+function recordConstant(state: ParserState, value: number, startIndex: number): Expression {
+  const endIndex = state.lexer.previousEndIndex;
+  if (state.constantsRange) state.constantsRange.endIndex = endIndex;
+  else state.constantsRange = { startIndex, endIndex };
+  return createConstant(toExactInteger(value));
 }
 
 /** The current token is the label of `operand`. */
@@ -142,7 +146,10 @@ function parseLabel(state: ParserState, operand: Expression | null): Expression 
   const { token, startIndex } = lexer;
   if (!token.endsWith(']')) throw createUnclosedBracketError(lexer, startIndex, ']');
   lexer.advance();
-  const label = normalizeLabel(token.slice(1, -1));
+  const text = token.slice(1, -1);
+  if (operand?.kind === 'group' && PLAIN_LABEL.test(text))
+    return { kind: 'label', label: text, operand };
+  const label = normalizeLabel(text);
   assertValidNode(
     state,
     { kind: 'label', label, operand: operand ?? createConstant(0) },
@@ -151,9 +158,37 @@ function parseLabel(state: ParserState, operand: Expression | null): Expression 
   return buildLabel(operand, label);
 }
 
-function parseTerm(state: ParserState): ParsedTerm {
-  const term = parseUnlabelledTerm(state);
-  return term !== undefined && state.lexer.token[0] === '[' ? parseLabel(state, term) : term;
+/** Parses a term and, unless it `isFactor` of a product, the product that it starts. */
+function parseTerm(state: ParserState, isFactor?: boolean): ParsedTerm {
+  const { lexer } = state;
+  const { token, startIndex, integer } = lexer;
+  let term: Expression | null;
+  if (token === INTEGER_TOKEN) {
+    term = isDieMarker(lexer.advance())
+      ? parseGroup(state, startIndex, integer, false)
+      : recordConstant(state, integer, startIndex);
+  } else if (token === '{') {
+    term = parseSet(state);
+  } else if (token === '(' || token === 'floor') {
+    // Every division already rounds down, so `floor` has no effect.
+    if (token === 'floor' && lexer.advance() !== '(')
+      throw createMissingPartError(lexer, startIndex, '“(”');
+    term = parseParenthesizedTerm(state, startIndex);
+  } else if (isDieMarker(token)) {
+    term = parseGroup(state, startIndex, 1, false);
+  } else if (token[0] === '@') {
+    term = recordConstant(state, readVariable(state), startIndex);
+  } else {
+    return undefined;
+  }
+  let nextToken = lexer.token;
+  if (nextToken[0] === '[') {
+    term = parseLabel(state, term);
+    nextToken = lexer.token;
+  }
+  return (nextToken === '*' || nextToken === '/') && !isFactor
+    ? parseProduct(state, term, startIndex)
+    : term;
 }
 
 function getFactor(node: Expression | null): number | null {
@@ -185,14 +220,18 @@ function buildProduct(
   return buildLabel(product, factorNode.label);
 }
 
-function parseProduct(state: ParserState): ParsedTerm {
+/** Applies the multiplications and divisions after `term`, which starts at `startIndex`. */
+function parseProduct(
+  state: ParserState,
+  term: Expression | null,
+  startIndex: number,
+): Expression | null {
   const { lexer } = state;
-  const { startIndex } = lexer;
-  let product = parseTerm(state);
-  while (product !== undefined && (lexer.token === '*' || lexer.token === '/')) {
+  let product = term;
+  while (lexer.token === '*' || lexer.token === '/') {
     const { token: operator, startIndex: operatorIndex } = lexer;
     lexer.advance();
-    const right = parseTerm(state);
+    const right = parseTerm(state, true);
     if (right === undefined) throw createMissingTermError(state, operatorIndex);
     product = buildProduct(state, startIndex, product, operator, right);
   }
@@ -205,42 +244,44 @@ function parseLabelledConstant(
   groupTerm: SumTerm,
   sign: SumTerm['sign'],
 ): Expression | null {
-  const sum = new SumBuilder(state.groups);
-  sum.addTerm(groupTerm.sign, groupTerm.operand);
-  sum.addTerm(sign, parseUnlabelledTerm(state) ?? null);
-  return parseLabel(state, sum.buildSum());
-}
-
-function isSign(token: string): boolean {
-  return token === '+' || token === '-';
+  const { token, startIndex, integer } = state.lexer;
+  if (token === INTEGER_TOKEN) state.lexer.advance();
+  const operand = recordConstant(
+    state,
+    token === INTEGER_TOKEN ? integer : readVariable(state),
+    startIndex,
+  );
+  return parseLabel(state, buildSum([groupTerm, { sign, operand }], state));
 }
 
 export function parseSum(state: ParserState): ParsedTerm {
+  let operand = parseTerm(state);
   const { lexer } = state;
-  let operand = parseProduct(state);
-  if (!isSign(lexer.token)) return operand;
+  let { token } = lexer;
+  if (token !== '+' && token !== '-') return operand;
 
-  const sum = new SumBuilder(state.groups);
+  const terms: SumTerm[] = [];
   let sign: SumTerm['sign'] = 1;
-  while (isSign(lexer.token)) {
-    const { token, startIndex } = lexer;
-    const isNegated = lexer.advance() === '-';
-    if (isNegated) lexer.advance();
-    const nextSign = (token === '-') === isNegated ? 1 : -1;
-    if (
-      operand?.kind === 'group' &&
-      lexer.text.includes('[') &&
-      lexer.peekPattern(LABELLED_CONSTANT)
-    ) {
+  do {
+    const { startIndex } = lexer;
+    let nextSign: SumTerm['sign'] = token === '+' ? 1 : -1;
+    if (lexer.advance() === '-') {
+      lexer.advance();
+      nextSign = token === '+' ? -1 : 1;
+    }
+    const { text } = lexer;
+    const mayHaveLabel = text[lexer.endIndex] !== 'd' && text.includes('[');
+    if (mayHaveLabel && operand?.kind === 'group' && lexer.peekPattern(LABELLED_CONSTANT)) {
       operand = parseLabelledConstant(state, { sign, operand }, nextSign);
       sign = 1;
     } else {
-      sum.addTerm(sign, operand ?? null);
-      operand = parseProduct(state);
+      if (operand) terms.push({ sign, operand });
+      operand = parseTerm(state);
       sign = nextSign;
       if (operand === undefined) throw createMissingTermError(state, startIndex);
     }
-  }
-  sum.addTerm(sign, operand ?? null);
-  return sum.buildSum();
+    token = lexer.token;
+  } while (token === '+' || token === '-');
+  if (operand) terms.push({ sign, operand });
+  return buildSum(terms, state);
 }

@@ -4,10 +4,12 @@
  *     formula = [command] [count "x"] sum [d20 mode] [("vs" [comparison] | comparison) sum]
  */
 import { createConstant } from '../dice/expression';
-import type { D20Mode, Expression, PoolTarget } from '../dice/types';
+import type { D20Mode, Expression, PoolGroup, PoolTarget } from '../dice/types';
+import { findCorrectionError } from './correction';
 import { COMPARISON_TOKENS, END_TOKEN, INTEGER_TOKEN, Lexer, VARIABLE_SOURCE } from './Lexer';
+import { NUMBER_CORRECTIONS } from './numberCorrections';
 import { parseParenthesizedSum, parseSum } from './parseExpression';
-import { readVariable, type ParserState } from './parserState';
+import { readVariable, type GroupNode, type ParserState } from './parserState';
 import { createTargetComparisonError, createUnclosedBracketError } from './syntaxErrors';
 import type { ParseOptions, TextRange } from './types';
 import { createMissingTermError, createTrailingTextError } from './unexpectedText';
@@ -69,7 +71,7 @@ function parseTarget(state: ParserState): PoolTarget | null {
   const hasKeyword = lexer.token === 'vs';
   if (hasKeyword) lexer.advance();
   const { token, startIndex: comparisonIndex } = lexer;
-  const hasComparison = COMPARISON_TOKENS.includes(token);
+  const hasComparison = token !== INTEGER_TOKEN && COMPARISON_TOKENS.includes(token);
   if (!hasKeyword && (!hasComparison || lexer.text[lexer.previousEndIndex - 1] === ']'))
     return null;
   if (hasComparison) lexer.advance();
@@ -85,11 +87,15 @@ function parseTarget(state: ParserState): PoolTarget | null {
 /** Parses all of the normalized `text`, or throws a `ParseError`. */
 export function parseFormula(text: string, variables: ParseOptions['variables']): FormulaSyntax {
   const lexer = new Lexer(text);
+  // V8's interpreter creates a nested literal several times slower than its parts.
+  const groups: PoolGroup[] = [];
+  const groupNodes: GroupNode[] = [];
   const syntax: FormulaSyntax = {
     lexer,
     variables,
-    groups: [],
-    groupNodes: [],
+    groups,
+    isDirty: false,
+    groupNodes,
     constantsRange: null,
     depth: 0,
     repeatCount: null,
@@ -97,13 +103,20 @@ export function parseFormula(text: string, variables: ParseOptions['variables'])
     d20Mode: null,
     target: null,
   };
-  if (lexer.token === '/r' || lexer.token === '/roll') lexer.advance();
-  if (text.includes('x') && lexer.peekPattern(REPEAT_PREFIX))
-    syntax.repeatCount = parseRepeatCount(syntax);
-  syntax.total = parseSum(syntax) ?? null;
-  if (lexer.token !== END_TOKEN) {
-    syntax.d20Mode = parseD20Mode(lexer);
+  try {
+    const { token } = lexer;
+    if (token === '/r' || token === '/roll') lexer.advance();
+    if (text.includes('x') && lexer.peekPattern(REPEAT_PREFIX))
+      syntax.repeatCount = parseRepeatCount(syntax);
+    syntax.total = parseSum(syntax) ?? null;
+    if (lexer.token === END_TOKEN) return syntax;
+    if (lexer.token !== 'vs') syntax.d20Mode = parseD20Mode(lexer);
     syntax.target = parseTarget(syntax);
+  } catch (error) {
+    const isAtSetComma = lexer.token === ',' && syntax.depth > 0;
+    if (isAtSetComma) throw error;
+    // In `8d6 * 0.5` the cause is the decimal, not the factor of 0 that was read before its point.
+    throw findCorrectionError(syntax, NUMBER_CORRECTIONS) ?? error;
   }
   if (lexer.token !== END_TOKEN) throw createTrailingTextError(syntax);
   return syntax;

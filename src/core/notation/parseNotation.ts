@@ -17,7 +17,7 @@ type PoolBuilder = (syntax: FormulaSyntax) => Pool;
 
 function buildRollPool(syntax: FormulaSyntax): Pool {
   const pool = syntax.groups.length > 0 ? buildPool(syntax) : null;
-  if (pool && listTotalGroups(pool).length > 0) return pool;
+  if (pool && (!syntax.target || listTotalGroups(pool).length > 0)) return pool;
   const message = /\) *d/.test(syntax.lexer.text)
     ? 'This comes to 0 dice. Roll at least one die.'
     : 'Add at least one die, such as d20 or 2d6.';

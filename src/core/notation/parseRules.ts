@@ -1,6 +1,6 @@
 import { MIN_SIDES } from '../dice/limits';
 import { MAX_CONDITION_VALUE } from '../dice/ruleValidation';
-import type { Condition, GroupRules } from '../dice/types';
+import type { Condition, GroupRules, PoolGroup } from '../dice/types';
 import { COMPARISON_TOKENS, INTEGER_TOKEN, type Lexer } from './Lexer';
 import { ParseError } from './ParseError';
 import { readVariable, type ParserState, type RuleNode } from './parserState';
@@ -8,23 +8,20 @@ import { createRepeatedRuleError, createRuleOrderError } from './ruleErrors';
 import { createMissingPartError } from './syntaxErrors';
 
 type RuleName = keyof GroupRules;
-
-/** The rule being parsed. Its `keyword` is the token before the lexer's current one. */
-interface RuleContext {
-  state: ParserState;
-  lexer: Lexer;
-  keyword: string;
-  startIndex: number;
-  sides: number;
-  count: number;
-}
+type RuleDice = Pick<PoolGroup, 'sides' | 'count'>;
 
 type RuleSyntax = {
   [Name in RuleName]: {
     name: Name;
     /** A `draw` rule applies to each draw, a `selection` rule to the resulting dice. */
     phase: 'draw' | 'selection' | 'score';
-    parseValue: (context: RuleContext) => GroupRules[Name];
+    /** The rule's `keyword`, at `startIndex`, is the token before the lexer's current one. */
+    parseValue: (
+      state: ParserState,
+      startIndex: number,
+      keyword: string,
+      dice: RuleDice,
+    ) => GroupRules[Name];
   };
 }[RuleName];
 
@@ -33,7 +30,8 @@ const GROUP_START = /\d+ *d *[\d%f]/y;
 
 /** `readings` replace the rule's text. */
 function createAmbiguityError(
-  { lexer, startIndex }: RuleContext,
+  lexer: Lexer,
+  startIndex: number,
   message: string,
   readings: readonly string[],
 ): ParseError {
@@ -41,14 +39,17 @@ function createAmbiguityError(
   return new ParseError('ambiguous', message, range, lexer.createRewrites(range, readings));
 }
 
-function isNumberToken({ token }: Lexer): boolean {
+function isNumberToken(token: string): boolean {
   return token === INTEGER_TOKEN || token[0] === '@';
 }
 
-function parseNumber({ state, lexer, startIndex }: RuleContext): number {
+function parseNumber(state: ParserState, startIndex: number): number {
+  const { lexer } = state;
   const { token, integer } = lexer;
-  if (token[0] === '@') return readVariable(state);
-  if (token !== INTEGER_TOKEN) throw createMissingPartError(lexer, startIndex, 'a number');
+  if (token !== INTEGER_TOKEN) {
+    if (token[0] === '@') return readVariable(state);
+    throw createMissingPartError(lexer, startIndex, 'a number');
+  }
   lexer.advance();
   if (integer <= MAX_CONDITION_VALUE) return integer;
   const range = lexer.getRangeFrom(startIndex);
@@ -56,10 +57,10 @@ function parseNumber({ state, lexer, startIndex }: RuleContext): number {
 }
 
 /** The keyword is one of COMPARISON_TOKENS. */
-function parseComparison(context: RuleContext): Condition {
-  const { keyword, lexer } = context;
+function parseComparison(state: ParserState, startIndex: number, keyword: string): Condition {
+  const { lexer } = state;
   const { token } = lexer;
-  const value = parseNumber(context);
+  const value = parseNumber(state, startIndex);
   if (keyword === '>=' || keyword === '<=' || keyword === '=') return { operator: keyword, value };
 
   const isVariable = token[0] === '@';
@@ -67,35 +68,42 @@ function parseComparison(context: RuleContext): Condition {
   if (keyword.startsWith('=')) {
     const operator = `${keyword[1]}=`;
     const message = `Write “${keyword}” as “${operator}”.`;
-    throw createAmbiguityError(context, message, [operator + valueText]);
+    throw createAmbiguityError(lexer, startIndex, message, [operator + valueText]);
   }
   const [direction, strictValue] = keyword === '>' ? ['more', value + 1] : ['less', value - 1];
   throw createAmbiguityError(
-    context,
+    lexer,
+    startIndex,
     `“${keyword}${valueText}” can mean ${value} or ${direction}, or ${direction} than ${value}.`,
     [`${keyword}=${valueText}`, ...(isVariable ? [] : [`${keyword}=${strictValue}`])],
   );
 }
 
 /** A number without an operator is an equality. */
-function parseCondition(context: RuleContext): Condition {
-  const { lexer } = context;
-  const { token: keyword, startIndex } = lexer;
-  if (!COMPARISON_TOKENS.includes(keyword)) return { operator: '=', value: parseNumber(context) };
+function parseCondition(state: ParserState, startIndex: number): Condition {
+  const { lexer } = state;
+  const { token, startIndex: comparisonIndex } = lexer;
+  if (!COMPARISON_TOKENS.includes(token))
+    return { operator: '=', value: parseNumber(state, startIndex) };
   lexer.advance();
-  return parseComparison({ ...context, keyword, startIndex });
+  return parseComparison(state, comparisonIndex, token);
 }
 
-function parseReroll(context: RuleContext): GroupRules['reroll'] {
-  const { keyword, lexer } = context;
-  const { token, startIndex } = lexer;
-  const condition = parseCondition(context);
+function parseReroll(
+  state: ParserState,
+  startIndex: number,
+  keyword: string,
+): GroupRules['reroll'] {
+  const { lexer } = state;
+  const { token, startIndex: conditionStartIndex } = lexer;
+  const condition = parseCondition(state, startIndex);
   if (keyword !== 'r') return { mode: keyword === 'ro' ? 'once' : 'repeat', condition };
-  const conditionText = lexer.getText(lexer.getRangeFrom(startIndex));
+  const conditionText = lexer.getText(lexer.getRangeFrom(conditionStartIndex));
   const mayBeUpperBound = token === INTEGER_TOKEN && condition.value > 1;
   const conditionTexts = mayBeUpperBound ? [`<=${conditionText}`, conditionText] : [conditionText];
   throw createAmbiguityError(
-    context,
+    lexer,
+    startIndex,
     '“r” can mean reroll once (ro) or keep rerolling (rr).',
     conditionTexts.flatMap((text) => [`ro${text}`, `rr${text}`]),
   );
@@ -106,20 +114,29 @@ function getExplodeMode(keyword: string) {
   return keyword === '!!' ? 'compound' : 'once';
 }
 
-function parseExplode(context: RuleContext): GroupRules['explode'] {
-  const { lexer, keyword, startIndex, sides } = context;
+function parseExplode(
+  state: ParserState,
+  startIndex: number,
+  keyword: string,
+  { sides }: RuleDice,
+): GroupRules['explode'] {
+  const { lexer } = state;
+  const { token } = lexer;
   const mode = getExplodeMode(keyword);
-  const hasSpace = lexer.hasLeadingSpace();
-  const hasCondition = isNumberToken(lexer) ? !hasSpace : COMPARISON_TOKENS.includes(lexer.token);
+  const hasCondition = isNumberToken(token)
+    ? !lexer.hasLeadingSpace()
+    : COMPARISON_TOKENS.includes(token);
   if (!hasCondition) return { mode, threshold: sides };
 
+  const hasSpace = lexer.hasLeadingSpace();
   const conditionStartIndex = lexer.startIndex;
-  const { operator, value } = parseCondition(context);
+  const { operator, value } = parseCondition(state, startIndex);
   if (!hasSpace && operator === '>=') return { mode, threshold: value };
   const conditionText = lexer.getText(lexer.getRangeFrom(conditionStartIndex));
   if (hasSpace) {
     throw createAmbiguityError(
-      context,
+      lexer,
+      startIndex,
       `“${conditionText}” can say which dice explode, or which count as successes.`,
       [keyword + conditionText, conditionText + keyword],
     );
@@ -138,22 +155,32 @@ function parseExplode(context: RuleContext): GroupRules['explode'] {
 }
 
 /** Parses the amount of `kh`, `kl`, `dh` or `dl`, which defaults to 1. */
-function parseOptionalAmount(context: RuleContext): number {
-  const { lexer } = context;
-  if (!isNumberToken(lexer)) return 1;
-  return lexer.hasLeadingSpace() && lexer.peekPattern(GROUP_START) ? 1 : parseNumber(context);
+function parseOptionalAmount(state: ParserState, startIndex: number): number {
+  const { lexer } = state;
+  if (!isNumberToken(lexer.token)) return 1;
+  return lexer.hasLeadingSpace() && lexer.peekPattern(GROUP_START)
+    ? 1
+    : parseNumber(state, startIndex);
 }
 
 /** Parses the amount of `d`. `dN` is a die if it would drop every die, and may be one after a space. */
-function parseShortDropAmount(context: RuleContext): number {
-  const amount = parseNumber(context);
-  const { lexer, startIndex, count } = context;
+function parseShortDropAmount(
+  state: ParserState,
+  startIndex: number,
+  _keyword: string,
+  { count }: RuleDice,
+): number {
+  const amount = parseNumber(state, startIndex);
+  const { lexer } = state;
   if (amount >= MIN_SIDES && amount >= count && count > 0) {
-    throw createAmbiguityError(context, `Put + or - before “d${amount}”.`, [`+d${amount}`]);
+    throw createAmbiguityError(lexer, startIndex, `Put + or - before “d${amount}”.`, [
+      `+d${amount}`,
+    ]);
   }
   if (lexer.text[startIndex - 1] !== ' ' || amount < MIN_SIDES) return amount;
   throw createAmbiguityError(
-    context,
+    lexer,
+    startIndex,
     `“d${amount}” can mean drop the lowest ${amount}, or add a D${amount}.`,
     [`dl${amount}`, `+d${amount}`],
   );
@@ -185,37 +212,34 @@ export function getRuleName(keyword: string): RuleName | undefined {
   return SYNTAX_BY_KEYWORD.get(keyword)?.name;
 }
 
-function setRule<Name extends RuleName>(rules: GroupRules, name: Name, value: GroupRules[Name]) {
-  rules[name] = value;
-}
-
-/** Parses the rules of `count` dice without validating their values. Returns null for no rules. */
+/**
+ * Parses the rules of `dice` without validating their values, and appends each to `nodes`. Returns
+ * undefined for no rules.
+ */
 export function parseRules(
   state: ParserState,
-  sides: number,
-  count: number,
-): { rules: GroupRules; nodes: RuleNode[] } | null {
+  dice: RuleDice,
+  nodes: RuleNode[],
+): GroupRules | undefined {
   const { lexer } = state;
-  let syntax = SYNTAX_BY_KEYWORD.get(lexer.token);
-  if (!syntax) return null;
-
-  const rules: GroupRules = {};
-  const nodes: RuleNode[] = [];
+  let rules: Partial<Record<RuleName, unknown>> | undefined;
   let selectionStartIndex: number | undefined;
-  for (; syntax; syntax = SYNTAX_BY_KEYWORD.get(lexer.token)) {
+  for (;;) {
+    const keyword = lexer.token;
+    const syntax = SYNTAX_BY_KEYWORD.get(keyword);
+    if (!syntax || (keyword === 'd' && lexer.peekPattern(NON_NUMERIC_DIE)))
+      return rules as GroupRules | undefined;
+
     const { name, phase, parseValue } = syntax;
-    const { token: keyword, startIndex } = lexer;
-    if (keyword === 'd' && lexer.peekPattern(NON_NUMERIC_DIE)) break;
+    const { startIndex } = lexer;
     lexer.advance();
-    const value = parseValue({ state, lexer, keyword, startIndex, sides, count });
-    const range = lexer.getRangeFrom(startIndex);
-    if (name in rules) throw createRepeatedRuleError(lexer, nodes, { name, range });
+    const value = parseValue(state, startIndex, keyword, dice);
+    const node = { name, startIndex, endIndex: lexer.previousEndIndex };
+    if (rules && name in rules) throw createRepeatedRuleError(lexer, nodes, node);
     if (phase === 'selection') selectionStartIndex ??= startIndex;
-    if (phase === 'draw' && selectionStartIndex !== undefined) {
-      throw createRuleOrderError(lexer, selectionStartIndex, range);
-    }
-    setRule(rules, name, value);
-    nodes.push({ name, range });
+    else if (selectionStartIndex !== undefined && phase === 'draw')
+      throw createRuleOrderError(lexer, selectionStartIndex, node);
+    (rules ??= {})[name] = value;
+    nodes.push(node);
   }
-  return nodes.length > 0 ? { rules, nodes } : null;
 }

@@ -1,13 +1,12 @@
-import { toExactInteger } from '../dice/expressionBuilders';
+import { toExactInteger, type GroupList } from '../dice/expressionBuilders';
 import type { GroupRules, PoolGroup } from '../dice/types';
 import type { Lexer } from './Lexer';
 import { ParseError } from './ParseError';
 import { createMissingPartError } from './syntaxErrors';
 import type { ParseOptions, TextRange } from './types';
 
-export interface RuleNode {
+export interface RuleNode extends TextRange {
   name: keyof GroupRules;
-  range: TextRange;
 }
 
 /** A group as it is written, before any merge. */
@@ -18,11 +17,9 @@ export interface GroupNode extends TextRange {
   ruleNodes: readonly RuleNode[];
 }
 
-export interface ParserState {
+export interface ParserState extends GroupList {
   lexer: Lexer;
   variables: ParseOptions['variables'];
-  /** The leaves of the parsed trees index this list. */
-  groups: PoolGroup[];
   /** Parallel to `groups`. */
   groupNodes: GroupNode[];
   /** From the first constant to the last. */

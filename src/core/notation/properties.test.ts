@@ -25,7 +25,7 @@ const FRAGMENTS = [
     ' ',
   ),
   ...'r ro rr min ! !! f = < > <= >= ≥ adv dis /r * / . ６ 🎲 \u200b \u00a0 constructor'.split(' '),
-  ...'{ } , [ ] [fire] vs ds !o ÷ floor @ @str'.split(' '),
+  ...'{ } , [ ] [fire] vs ds !o ÷ floor @ @str -L h % .5 ,000'.split(' '),
   ' ',
 ];
 const OPTIONS = { variables: { str: 2 } };

@@ -34,10 +34,10 @@ export function createRuleOrderError(
 export function createRepeatedRuleError(
   lexer: Lexer,
   previousNodes: readonly RuleNode[],
-  { name, range }: RuleNode,
+  { name, ...range }: RuleNode,
 ): ParseError {
   const ruleText = lexer.getText(range);
-  const isDuplicate = previousNodes.some((node) => lexer.getText(node.range) === ruleText);
+  const isDuplicate = previousNodes.some((node) => lexer.getText(node) === ruleText);
   const rewrites = [
     ...(isDuplicate ? lexer.createRewrites(range, [' ']) : []),
     ...(name === 'success' ? [rewriteAsTarget(lexer, range)] : []),
@@ -54,7 +54,7 @@ export function createGroupError(
   { code, message, ruleName }: PoolError,
 ): ParseError {
   const findRuleRange = (name: PoolError['ruleName']) =>
-    node.ruleNodes.find((rule) => rule.name === name)?.range;
+    node.ruleNodes.find((rule) => rule.name === name);
   const successRange = findRuleRange('success');
   const explodeRange = findRuleRange('explode');
   const rewrites = node.group.rules ? rewriteAsOneGroup(lexer, groupNodes, node) : [];
@@ -75,7 +75,7 @@ export function createGroupError(
   return new ParseError(code, message + advice, findRuleRange(ruleName) ?? node, rewrites);
 }
 
-export function createSetRuleError(lexer: Lexer, { name, range }: RuleNode): ParseError {
+export function createSetRuleError(lexer: Lexer, { name, ...range }: RuleNode): ParseError {
   const rewrites = name === 'success' ? [rewriteAsTarget(lexer, range)] : [];
   return new ParseError('unsupported', 'Only a keep or drop rule can follow “}”.', range, rewrites);
 }

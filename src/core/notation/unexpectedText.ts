@@ -1,32 +1,29 @@
 /** Errors for text outside the grammar, each with what the text may have meant. */
 import { STANDARD_SIDES } from '../dice/limits';
 import { POOL_ERROR_MESSAGES } from '../dice/poolErrors';
+import { findCorrectionError, type Correction, type TextMatch } from './correction';
 import { END_TOKEN, VARIABLE_SOURCE, type Lexer } from './Lexer';
+import { NUMBER_CORRECTIONS } from './numberCorrections';
 import { ParseError } from './ParseError';
 import type { ParserState } from './parserState';
 import { createMissingPartError, getMissingPartCode } from './syntaxErrors';
-import type { NotationErrorCode, TextRange } from './types';
-
-/** The text that a `Correction` matches, and the text on each side of it. */
-interface TextMatch {
-  part: string;
-  before: string;
-  after: string;
-  state: ParserState;
-}
-
-interface Correction {
-  /** Sticky. */
-  pattern: RegExp;
-  code: NotationErrorCode;
-  describe: (match: TextMatch) => [message: string, ...rewrites: string[]];
-}
+import type { TextRange } from './types';
 
 const CHAT_COMMAND = /^ *\/r(?:oll)?/;
 const TRAILING_LOWER_BOUND = /((?:>=|vs) *(\d+)) *\+$/;
 const MAX_QUOTED_LENGTH = 16;
 const RULE_SOURCE =
   '(?:[kd][hl]\\d*|k\\d+|![!o]?|min\\d+|(?:r[or]|ds|f)(?:[<>]?=)?\\d+|[<>=]+ *\\d+)';
+/** The highest or lowest dice: `l`, `h2`, `the 2 lowest dice`. */
+const EXTREME_SOURCE =
+  '(?:the +)?(?:\\d+ *)?(?:high(?:est|er)?|low(?:est|er)?|best|worst|[hl])(?![a-z])' +
+  '(?: *\\d+(?! *d[\\d%f]|\\d))?(?: +(?:dic?e|rolls?))?';
+const EXTREME = new RegExp(EXTREME_SOURCE, 'y');
+
+/** Returns the end of a keep or drop rule, such as `h1`, for text with a match of EXTREME_SOURCE. */
+function translateExtreme(part: string): string {
+  return (/h(?!e)|best/.test(part) ? 'h' : 'l') + (part.replace(/\D/g, '') || '1');
+}
 
 /** Corrects the spelling of another dice tool, or plain words. */
 function createSpellingCorrection(
@@ -58,10 +55,13 @@ function describeMisplacedRule({ part, before, after, state }: TextMatch): [stri
 function describeMisplacedRepeat({ part, before, after }: TextMatch): [string, ...string[]] {
   const count = part.replace(/^x *| *x$/, '');
   const sum = before.replace(CHAT_COMMAND, '');
-  const message = `To multiply, use “* ${count}”. To roll several times, start with “${count}x”.`;
+  const isInteger = !/[.,%]/.test(count);
+  const repeatAdvice = isInteger ? ` To roll several times, start with “${count}x”.` : '';
+  const message = `To multiply, use “*${isInteger ? ` ${count}` : ''}”.${repeatAdvice}`;
   const products = part.startsWith('x') ? [`${sum}*${count}${after}`] : [];
   if (after.trim() !== '') return [message, ...products];
-  return [message, ...products.map(() => `(${sum})*${count}`), `${count} x ${sum}`];
+  const repeats = isInteger ? [`${count} x ${sum}`] : [];
+  return [message, ...products.map(() => `(${sum})*${count}`), ...repeats];
 }
 
 function describeMissingOperator({ part, before, after }: TextMatch): [string, ...string[]] {
@@ -98,9 +98,18 @@ function describeMissingOperator({ part, before, after }: TextMatch): [string, .
 /** These apply to any unexpected token. */
 const TOKEN_CORRECTIONS: readonly Correction[] = [
   createSpellingCorrection(
-    /(?:keep|drop) +(?:the +)?(?:\d+ +)?(?:high(?:est|er)?|low(?:est|er)?|best|worst)(?: +\d+(?! *d|\d))?/y,
-    (part, digits) => `${part[0]}${/high|best/.test(part) ? 'h' : 'l'}${digits || 1}`,
+    new RegExp(`(?:keep|drop|minus) +${EXTREME_SOURCE}`, 'y'),
+    (part) => (part[0] === 'k' ? 'k' : 'd') + translateExtreme(part),
   ),
+  {
+    pattern: EXTREME,
+    prefix: /- *\d* *$/,
+    code: 'unsupported',
+    describe: ({ part, before, after }) => [
+      `To drop dice, write this as “d${translateExtreme(part)}”.`,
+      `${before} d${translateExtreme(part)}${after}`,
+    ],
+  },
   createSpellingCorrection(
     /(?:keep|drop) +\d+/y,
     (part, digits) => `${part[0] === 'k' ? 'kh' : 'dl'}${digits}`,
@@ -132,11 +141,7 @@ const TOKEN_CORRECTIONS: readonly Correction[] = [
       ),
     ],
   },
-  {
-    pattern: /\.\d+|,\d+(?![\dd])/y,
-    code: 'unsupported',
-    describe: () => ["Decimals aren't supported. Use whole numbers, as in * 3 / 2."],
-  },
+  ...NUMBER_CORRECTIONS,
   {
     pattern: new RegExp(`${RULE_SOURCE}+(?![a-z\\d])`, 'y'),
     code: 'unsupported',
@@ -171,6 +176,14 @@ const TOKEN_CORRECTIONS: readonly Correction[] = [
 const TRAILING_CORRECTIONS: readonly Correction[] = [
   ...TOKEN_CORRECTIONS,
   {
+    pattern: EXTREME,
+    code: 'ambiguous',
+    describe: ({ part, before, after }) => [
+      'To keep or drop dice, put a rule after them, as in 4d6kh3 or 4d6dl1.',
+      ...['k', 'd'].map((verb) => `${before} ${verb}${translateExtreme(part)}${after}`),
+    ],
+  },
+  {
     // `4+` for "4 or more": no term follows the plus sign.
     pattern: /\d+ *\+(?! *(?:[\d({@-]|d *(?:[\d%f]|$)))/y,
     code: 'malformed',
@@ -183,7 +196,10 @@ const TRAILING_CORRECTIONS: readonly Correction[] = [
     },
   },
   {
-    pattern: new RegExp(`x *(?:\\d+(?! *d|\\d)|${VARIABLE_SOURCE})|\\d+ *x(?= *$)`, 'y'),
+    pattern: new RegExp(
+      `x *(?:[\\d.]*\\d(?:,\\d+)*%?(?! *d|\\d)|${VARIABLE_SOURCE})|\\d+ *x(?= *$)`,
+      'y',
+    ),
     code: 'unsupported',
     describe: describeMisplacedRepeat,
   },
@@ -193,7 +209,7 @@ const TRAILING_CORRECTIONS: readonly Correction[] = [
     describe: describeMissingOperator,
   },
   {
-    pattern: /[a-z]{3,16}(?= *(?:$|[+-]))/y,
+    pattern: /(?:[a-z]{3,16}|[csegp]p)(?= *(?:$|[+-]))/y,
     code: 'malformed',
     describe: ({ part, before, after }) => [
       `“${part}” isn't understood here. A name goes in square brackets.`,
@@ -213,25 +229,15 @@ function createUnexpectedTokenError(
   corrections: readonly Correction[],
 ): ParseError {
   const { lexer } = state;
-  for (const { pattern, code, describe } of corrections) {
-    const part = lexer.peekPattern(pattern);
-    if (!part) continue;
-    const range = getPeekedRange(lexer, part);
-    const before = lexer.text.slice(0, range.startIndex);
-    const [message, ...rewrites] = describe({
-      part,
-      before,
-      after: lexer.text.slice(range.endIndex),
-      state,
-    });
-    return new ParseError(code, message, range, rewrites);
-  }
   const part = lexer.getText(lexer);
   const subject = part.length > MAX_QUOTED_LENGTH ? 'This part' : `“${part}”`;
   const range = getPeekedRange(lexer, part);
   // A word may be the name of a variable without its `@`.
   const rewrites = /^[a-z]/.test(part) ? lexer.createRewrites(range, [`@${part}`]) : [];
-  return new ParseError('malformed', `${subject} isn't understood here.`, range, rewrites);
+  return (
+    findCorrectionError(state, corrections, rewrites) ??
+    new ParseError('malformed', `${subject} isn't understood here.`, range, rewrites)
+  );
 }
 
 /** Describes the absence of a term after the operator or bracket at `startIndex`. */

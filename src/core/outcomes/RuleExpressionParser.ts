@@ -39,9 +39,24 @@ const TOKEN_ALIASES = new Map([
   ['&&', 'and'],
 ]);
 
-/** A label, a number, a word or variable, a two-character operator, or any other character. */
-const TOKEN_PATTERN =
-  /\[[^\]]*\]|\d+(?:\.\d+)?|@?[\p{L}_][\p{L}\p{M}\d_]*|[<>!=]=|=[<>]|<>|&&|\S/gu;
+/** Matches a label, a number, a word or variable, a two-character operator, or any other character. */
+function createTokenPattern(wordSource: string): RegExp {
+  return new RegExp(
+    String.raw`\[[^\]]*\]|\d+(?:\.\d+)?|@?${wordSource}|[<>!=]=|=[<>]|<>|&&|\S`,
+    'gu',
+  );
+}
+
+const ASCII_TOKEN_PATTERN = createTokenPattern(String.raw`[A-Za-z_]\w*`);
+
+/** A pattern with Unicode properties takes milliseconds to compile, so ASCII text avoids them. */
+function splitTokens(text: string): string[] {
+  if (/^[ -~]*$/.test(text)) return text.match(ASCII_TOKEN_PATTERN) ?? [];
+  const normalizedText = text.replace(/\[[^\]]*\]|[^[]+/g, (part) =>
+    part.startsWith('[') ? part : normalizeNumericText(part).replace(/\p{Cf}/gu, ''),
+  );
+  return normalizedText.match(createTokenPattern(String.raw`[\p{L}_][\p{L}\p{M}\d_]*`)) ?? [];
+}
 
 /** Matches space-separated tokens that are a difference of two literals and nothing more. */
 const RANGE_PATTERN = /^(\d+) - (\d+)(?: and| or| \))?$/;
@@ -66,10 +81,7 @@ export class RuleExpressionParser {
     text: string,
     private readonly variables: ReadonlyMap<string, number>,
   ) {
-    const normalizedText = text.replace(/\[[^\]]*\]|[^[]+/g, (part) =>
-      part.startsWith('[') ? part : normalizeNumericText(part).replace(/\p{Cf}/gu, ''),
-    );
-    this.tokens = (normalizedText.match(TOKEN_PATTERN) ?? []).map((token) =>
+    this.tokens = splitTokens(text).map((token) =>
       token.startsWith('[') ? token : (TOKEN_ALIASES.get(token) ?? token.toLowerCase()),
     );
   }

@@ -1,5 +1,6 @@
 import { compilePool } from '../dice/expression';
 import type { Pool } from '../dice/types';
+import { computeGreatestCommonDivisor } from '../numbers';
 import { addRanges } from './distribution';
 import { computeExpressionDistribution } from './expressionPlan';
 import { OPERATIONS_PER_STEP, type Steps } from './slicedTask';
@@ -12,10 +13,6 @@ export interface ComputationOptions {
 }
 
 const cache = new TaskCache<PoolDistribution>();
-
-function computeGreatestCommonDivisor(left: number, right: number): number {
-  return right === 0 ? left : computeGreatestCommonDivisor(right, left % right);
-}
 
 export function* summarizeDistribution(
   { minTotal, probabilities }: Distribution,

@@ -110,27 +110,46 @@ function addWindowSums(target: Distribution, source: Distribution, run: Run): vo
 }
 
 /**
- * Returns the distribution of the sum of `source` and `kernel`, as a view into `buffers`.
- * `isSymmetric` asserts that both are symmetric; the upper half is then mirrored, not computed.
+ * As `convolveKernel` with the one `run`, for a `source` that is symmetric and rises to its middle.
+ * Up to there a sliding sum only grows, so its subtraction is safe; the other half is a mirror image.
  */
+export function* convolveSymmetric(
+  { minTotal, probabilities: input }: Distribution,
+  run: Run,
+  buffers: DoubleBuffer,
+): Steps<Distribution> {
+  const { probability } = run;
+  const width = countTotals(run);
+  const inputLength = input.length;
+  const output = buffers.acquireView(inputLength + width - 1);
+  const halfLength = Math.ceil(output.length / 2);
+  let sum = 0;
+  for (let index = 0; index < halfLength; index++) {
+    if (index < inputLength) sum += input[index];
+    if (index >= width) sum -= input[index - width];
+    output[index] = probability * sum;
+  }
+  output.copyWithin(halfLength, 0).subarray(halfLength).reverse();
+  yield output.length + CALL_COST;
+  return { minTotal: minTotal + run.min, probabilities: output };
+}
+
+/** Returns the distribution of the sum of `source` and `kernel`, as a view into `buffers`. */
 export function* convolveKernel(
   source: Distribution,
   kernel: Kernel,
   buffers: DoubleBuffer,
-  isSymmetric = false,
 ): Steps<Distribution> {
-  const output = buffers.acquireView(source.probabilities.length + countTotals(kernel) - 1);
-  const computedLength = isSymmetric ? Math.ceil(output.length / 2) : output.length;
-  const input = source.probabilities.subarray(0, computedLength);
-  const operand = { minTotal: source.minTotal, probabilities: input };
+  const input = source.probabilities;
+  const output = buffers.acquireView(input.length + countTotals(kernel) - 1);
   const target = { minTotal: source.minTotal + kernel.min, probabilities: output };
   let operationCount = CALL_COST;
   for (const run of kernel.runs) {
     if (run.min === run.max) {
-      addScaled(target, operand, run.probability, run.min);
+      addScaled(target, source, run.probability, run.min);
       operationCount += input.length;
     } else {
-      addWindowSums(target, operand, run);
+      addWindowSums(target, source, run);
       operationCount += 2 * input.length + countTotals(run);
     }
     if (operationCount >= OPERATIONS_PER_STEP) {
@@ -138,7 +157,6 @@ export function* convolveKernel(
       operationCount = 0;
     }
   }
-  if (isSymmetric) output.copyWithin(computedLength, 0).subarray(computedLength).reverse();
   yield operationCount;
   return target;
 }

@@ -1,6 +1,13 @@
 import { applyScaling } from '../dice/expression';
 import type { Scaling } from '../dice/types';
-import { CALL_COST, convolveKernel, createKernel, DoubleBuffer, listFaces } from './convolution';
+import {
+  CALL_COST,
+  convolveKernel,
+  convolveSymmetric,
+  createKernel,
+  DoubleBuffer,
+  listFaces,
+} from './convolution';
 import type { DieModel } from './dieModel';
 import {
   addRanges,
@@ -31,7 +38,7 @@ export interface Plan {
   supportSize?: number;
   /** The estimated number of operations. One operation is about one multiply-add. */
   cost: number;
-  /** True when the result is known to equal its own mirror image. */
+  /** True when the result is known to equal its own mirror image and to rise to its middle. */
   isSymmetric?: boolean;
   execute: () => Steps<Distribution>;
 }
@@ -70,7 +77,9 @@ export function planDiceSum(base: Plan, { kernel, variance }: DieModel, dieCount
       const buffers = new DoubleBuffer();
       let sum = yield* base.execute();
       for (let dieIndex = 0; dieIndex < dieCount; dieIndex++) {
-        sum = yield* convolveKernel(trimTails(sum), kernel, buffers, isSymmetric);
+        sum = yield* isSymmetric
+          ? convolveSymmetric(trimTails(sum), kernel.runs[0], buffers)
+          : convolveKernel(trimTails(sum), kernel, buffers);
       }
       return sum;
     },

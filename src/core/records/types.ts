@@ -1,6 +1,6 @@
 import type { D20Mode } from '../dice/types';
 import type { Grade } from '../outcomes/types';
-import type { RollSource } from '../rolls/types';
+import type { RollSource } from '../rolls/rollSource';
 
 export interface RecordGroup {
   sides: number;

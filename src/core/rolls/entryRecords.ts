@@ -1,8 +1,10 @@
 /** Converts between an entry and its stored record. */
+import { pickValidFields } from '../guards';
 import { findOutcome } from '../presets/findOutcome';
 import type { PresetCollection } from '../presets/types';
 import { createRollRecord, replayRecord, type RollRecord } from '../records';
 import { findPresetRoll } from './presetRolls';
+import { ROLL_SOURCE_GUARDS, type RollSource } from './rollSource';
 import type { RollEntry } from './types';
 
 /** These limits, in code points, keep a full history within its storage key. */
@@ -50,8 +52,6 @@ export function getRecordEntry(
   record: RollRecord,
   collections: readonly PresetCollection[] = [],
 ): RollEntry {
-  const { presetId, presetName, stepIndex, stepName, previousRecordId } = record;
-  const { criticalEffect, bonusNames, chosenRules } = record;
   return {
     result: replayRecord(record),
     outcome: {
@@ -60,16 +60,7 @@ export function getRecordEntry(
       label: expandOutcomeLabel(record, collections),
       notes: [...(record.notes ?? [])],
     },
-    source: {
-      presetId,
-      presetName,
-      stepIndex,
-      stepName,
-      previousRecordId,
-      criticalEffect,
-      bonusNames,
-      chosenRules,
-    },
+    source: pickValidFields<RollSource>(record, ROLL_SOURCE_GUARDS),
     repetition: record.repetition,
   };
 }

@@ -30,7 +30,7 @@ export function executeRoll(request: RollRequest, random: RandomSource): RollEnt
 export function reevaluateEntry(
   entry: RollEntry,
   request: RollRequest,
-  target: TargetChoice['target'],
+  target?: TargetChoice['target'],
 ): RollEntry {
   const { pool, groups } = entry.result;
   const replayed = evaluatePool(

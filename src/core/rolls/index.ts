@@ -1,8 +1,10 @@
 export * from './bonuses';
 export * from './entryRecords';
 export * from './executeRoll';
+export * from './lateBonuses';
 export * from './presetRequests';
 export * from './presetRolls';
+export * from './rollSource';
 export * from './steps';
 export type * from './types';
 export * from './variables';

@@ -7,9 +7,10 @@ import {
   type D20Mode,
   type Pool,
 } from '../dice';
-import { parseNotation } from '../notation';
+import { parseNotation, type NotationError } from '../notation';
 import { parseOutcomeRules } from '../outcomes';
 import type { Bonus, CriticalEffect } from '../presets/types';
+import { formatList } from '../text';
 import { appendBonus, isBonusInScope, isRandomTable, parseBonuses } from './bonuses';
 import { createPresetSource, type PresetRoll } from './presetRolls';
 import {
@@ -19,7 +20,7 @@ import {
   type StepCounts,
 } from './steps';
 import type { Resolution, RollRequest, TargetChoice } from './types';
-import { getVariableValues } from './variables';
+import { getVariableValues, listUsedVariables } from './variables';
 
 /** A one-off change that leaves the preset as it is saved. */
 export interface PresetVariation {
@@ -114,6 +115,20 @@ function expandRequest(
   return { ...normal, repetitions };
 }
 
+/** Adds the values of the variables in the refused part of the formula to the parser's message. */
+function describeFormulaError(
+  { collection, definition }: PresetRoll,
+  error: NotationError,
+): string {
+  const formula = definition.formula.slice(error.startIndex, error.endIndex);
+  const values = listUsedVariables(collection, [{ formula }]).map(
+    ({ name, value }) => `${name} is ${value}`,
+  );
+  return values.length > 0
+    ? `${error.message} In ${formula}, ${formatList(values)}.`
+    : error.message;
+}
+
 export function resolvePresetRequest(
   roll: PresetRoll,
   options: PresetRequestOptions = {},
@@ -122,7 +137,7 @@ export function resolvePresetRequest(
   const { d20Mode, activeBonusIds = [], stepCounts = { count: 1, criticalCount: 0 } } = options;
   const variables = getVariableValues(collection);
   const parsed = parseNotation(definition.formula, { variables });
-  if (!parsed.ok) return { ok: false, message: parsed.error.message };
+  if (!parsed.ok) return { ok: false, message: describeFormulaError(roll, parsed.error) };
 
   const bonuses = (isRandomTable(definition) ? [] : (collection.bonuses ?? [])).filter(
     (bonus) => activeBonusIds.includes(bonus.id) && isBonusInScope(bonus, parsed.pool),

@@ -1,6 +1,6 @@
 import { locatePreset } from '../presets/collectionEdits';
 import type { Preset, PresetCollection, PresetStep } from '../presets/types';
-import type { RollSource } from './types';
+import type { RollSource } from './rollSource';
 
 /** Identifies the first roll of a preset, or with `stepIndex` one of its steps. */
 export interface PresetRollId {

@@ -1,22 +1,7 @@
 import type { ConstantTarget, Pool, RollResult } from '../dice';
 import type { OutcomeRule, RollOutcome } from '../outcomes/types';
-import type { CriticalEffect, OutcomeRange } from '../presets/types';
-
-/** What a roll came from. Every field is absent on a hand-built roll. A record stores them all. */
-export interface RollSource {
-  presetId?: string;
-  presetName?: string;
-  /** Present on a step: its index in `Preset.steps`. */
-  stepIndex?: number;
-  stepName?: string;
-  /** Present on a step that continues a roll: the id of that roll's first record. */
-  previousRecordId?: string;
-  /** Present when the roll was doubled. */
-  criticalEffect?: CriticalEffect;
-  bonusNames?: readonly string[];
-  /** The rule text chosen with a target, in place of the preset's own. */
-  chosenRules?: string;
-}
+import type { OutcomeRange } from '../presets/types';
+import type { RollSource } from './rollSource';
 
 /** A roll with every variable, bonus and target resolved. */
 export interface RollRequest {

@@ -38,6 +38,10 @@ function removeEnclosingQuotes(text: string): string {
   return parts.some((part) => part.includes('"')) ? text : parts.join('"');
 }
 
+/** Text that cleaning leaves as it is. A longer label is faster to search for each trigger. */
+const PLAIN_LABEL = /^[a-z\d]+(?:,? [a-z\d]+)*$/i;
+const MAX_PLAIN_LABEL_LENGTH = 40;
+
 function cleanCell(cell: string): string {
   let text = cell.includes('&')
     ? cell.replace(/&([a-z]{2,5});/g, (entity, name: string) => ENTITIES[name] ?? entity)
@@ -55,6 +59,7 @@ export function isBlankCell(cell = ''): boolean {
 
 /** Removes Markdown, link and quote marks from tab-separated `source`, and joins its cells. */
 export function cleanLabel(source: string): string {
+  if (source.length <= MAX_PLAIN_LABEL_LENGTH && PLAIN_LABEL.test(source)) return source;
   const cells = source.split('\t').map(cleanCell);
   const filledCells = cells.filter((cell) => !isBlankCell(cell));
   // A dash on its own is a result: nothing happens.

@@ -92,7 +92,7 @@ export function collectEntries(
 }
 
 /** Returns the rows of `rows` that no entry starts on. */
-function listUnusedRows(rows: readonly Row[], entries: readonly Entry[]): Row[] {
+export function listUnusedRows(rows: readonly Row[], entries: readonly Entry[]): Row[] {
   const usedRows = new Set(entries.map(({ row }) => row));
   return rows.filter((row) => !usedRows.has(row));
 }

@@ -29,6 +29,12 @@ describe('accepted tables', () => {
     expect(outcomes.map(({ min, max, label }) => [min, max, label])).toEqual(expectedOutcomes);
   });
 
+  test('reads a row that was typed without a tab below pasted cells', () => {
+    const { formula, outcomes } = readTable('', '1\tAxe\n2\tBow\n3\tCup\n4\tDrum\n5 Egg');
+    expect(formula).toBe('1d5');
+    expect(outcomes.at(-1)).toEqual({ min: 5, max: 5, label: 'Egg' });
+  });
+
   test.each<[string, number | null, number | null, string]>([
     ['1-3 Wolves', 1, 3, 'Wolves'],
     ['04–10: Bandits', 4, 10, 'Bandits'],

@@ -4,6 +4,8 @@ import {
   MAX_OUTCOME_LABEL_LENGTH,
   OUTCOME_LIMIT_MESSAGE,
 } from '../presets/limits';
+import type { TotalRange } from '../probability/types';
+import { listUnusedRows } from './collectEntries';
 import { listTotalRuns } from './coverage';
 import { describeMismatch } from './describeMismatch';
 import { buildReading } from './evaluateCandidate';
@@ -14,11 +16,11 @@ import {
   readSingleColumns,
 } from './layouts/columns';
 import { readInlineBlocks, readInlineSequences } from './layouts/inline';
-import { readLeadingRanges, readTrailingRanges } from './layouts/lines';
+import { hasLeadingOrTrailingRange, readLeadingRanges, readTrailingRanges } from './layouts/lines';
 import { readLists } from './layouts/list';
 import { readDigitColumns, readGrid } from './layouts/tensAndUnits';
 import { repairSequence } from './repairSequence';
-import { selectCandidates } from './selectCandidates';
+import { isFlawless, selectCandidates, type CandidateSelection } from './selectCandidates';
 import { listSecondarySplits, splitExportedRows, splitLeadingBounds, splitRows } from './splitRows';
 import type { Candidate, OutcomeTableResult, Row, TableReading } from './types';
 
@@ -76,6 +78,51 @@ function readCellLayouts(rows: readonly Row[]): Candidate[] {
   return layouts.flatMap((readLayout) => readLayout(rows, columns));
 }
 
+function repairCandidates(candidates: readonly Candidate[]): Candidate[] {
+  return candidates.filter(({ entries }) => entries.length > 0).map(repairSequence);
+}
+
+/** Reads `rows`, which are split from `lines`, in each layout that can change the selection. */
+function selectLayouts(
+  lines: readonly string[],
+  rows: readonly Row[],
+  runs: readonly TotalRange[] | undefined,
+): CandidateSelection {
+  const isDelimited = rows.filter(({ cells }) => cells.length > 1).length > rows.length / 2;
+  const selectAmong = (candidates: readonly Candidate[]) =>
+    selectCandidates(
+      candidates,
+      () => readLists((isDelimited ? null : splitExportedRows(lines)) ?? rows, runs),
+      { runs, rowCount: rows.length },
+    );
+  const cellCandidates = repairCandidates(
+    [rows, ...(isDelimited ? [] : listSecondarySplits(lines))].flatMap(readCellLayouts),
+  );
+  const inlineCandidates = [...readInlineBlocks(rows), ...readInlineSequences(rows)];
+
+  if (cellCandidates.length > 0 && inlineCandidates.every(({ entries }) => entries.length === 0)) {
+    const selection = selectAmong(cellCandidates);
+    const [best] = selection.evaluations;
+    const { entries } = best.candidate;
+    // The other layouts find one entry per row at most, and lose a tie to a layout of cells.
+    const isFinal =
+      selection.isCertain &&
+      cellCandidates.includes(best.candidate) &&
+      isFlawless(best) &&
+      !listUnusedRows(rows, entries).some(hasLeadingOrTrailingRange);
+    if (isFinal) return selection;
+  }
+
+  const boundRows = splitLeadingBounds(rows);
+  const otherCandidates = repairCandidates([
+    ...readLeadingRanges(rows),
+    ...inlineCandidates,
+    ...readTrailingRanges(rows),
+    ...readBoundColumns(boundRows, listRangeColumns(boundRows)),
+  ]);
+  return selectAmong([...cellCandidates, ...otherCandidates]);
+}
+
 /** Returns a message for text that would pass as a plain list with other odds than it means. */
 function findUnsupportedFormError(rows: readonly Row[]): string | null {
   if (/^<(?:table|thead|tbody|tr|ol|ul)\b/i.test(rows[0].text)) {
@@ -104,24 +151,7 @@ export function parseOutcomeTable(text: string, pool?: Pool): OutcomeTableResult
   const rows = splitRows(lines);
   if (rows.length === 0) return { ok: true, ...EMPTY_READING };
 
-  const isDelimited = rows.filter(({ cells }) => cells.length > 1).length > rows.length / 2;
-  const boundRows = splitLeadingBounds(rows);
-  const rangeCandidates = [
-    ...[rows, ...(isDelimited ? [] : listSecondarySplits(lines))].flatMap(readCellLayouts),
-    ...[readLeadingRanges, readInlineBlocks, readInlineSequences, readTrailingRanges].flatMap(
-      (readLayout) => readLayout(rows),
-    ),
-    ...readBoundColumns(boundRows, listRangeColumns(boundRows)),
-  ]
-    .filter(({ entries }) => entries.length > 0)
-    .map(repairSequence);
-  const runs = pool && listTotalRuns(pool);
-  const { evaluations, isCertain } = selectCandidates(
-    rangeCandidates,
-    () => readLists((isDelimited ? null : splitExportedRows(lines)) ?? rows, runs),
-    { runs, rowCount: rows.length },
-  );
-
+  const { evaluations, isCertain } = selectLayouts(lines, rows, pool && listTotalRuns(pool));
   const results = evaluations.map(buildReading);
   const [firstResult] = results;
   const readings = results.filter((result) => 'outcomes' in result);

@@ -28,7 +28,8 @@ function parseBound(text: string): number {
 }
 
 function createClosedRange(minText: string, maxText = minText): RangeToken {
-  const [min, max] = [parseBound(minText), parseBound(maxText)];
+  const min = parseBound(minText);
+  const max = parseBound(maxText);
   if (minText === '00' || minText === '000') return { min, max, zeroValue: 10 ** minText.length };
   if (minText.startsWith('+')) return { min, max, hasPlusSign: true };
   if (max !== 0 || min <= 0) return { min, max };
@@ -48,7 +49,7 @@ function defineSyntax(
   createRange: (...numberTexts: string[]) => RangeToken | null,
   separator = SEPARATOR,
 ) {
-  return { pattern: new RegExp(`${PREFIX}${source}(${separator})`, 'i'), createRange };
+  return { source, pattern: new RegExp(`${PREFIX}${source}(${separator})`, 'i'), createRange };
 }
 
 function defineMaximumSyntax(source: string, offset = 0) {
@@ -80,10 +81,19 @@ const RANGE_SYNTAXES = [
   defineMaximumSyntax(`${NUMBER}-`),
   defineSyntax(String.raw`(\d{1,2}(?:(?: ?[,/&] ?|,? (?:or|and) )\d{1,2})+)`, createEnumeration),
 ];
+/** One test that spares most rows the compilation and the run of every pattern above. */
+const RANGE_START = new RegExp(
+  `${PREFIX}(?:${RANGE_SYNTAXES.map(({ source }) => source).join('|')})`,
+  'i',
+);
 const TOTAL_SYNTAX = defineSyntax(NUMBER, createClosedRange, String.raw`${SEPARATOR}|-(?=\d)`);
+
+/** Covers each digit that `normalizeRangeText` maps, and is far cheaper than `\p{Nd}`. */
+const POSSIBLE_DIGIT = /[\d\u0660-\u09ef\uff10-\uff19]/;
 
 /** Normalizes dashes, spaces, digits and full-width forms, and keeps every index valid for `text`. */
 function normalizeRangeText(text: string): string {
+  if (/^[\t -~]*$/.test(text)) return text;
   return text
     .replace(
       /[\u00a0\u2002-\u200a\u2010-\u2015\u202f\u2212\u3000\uff01-\uff5e]/g,
@@ -112,7 +122,9 @@ export function matchLeadingRanges(text: string): RangeMatch[] {
   const start = normalizeRangeText(text.slice(0, MAX_RANGE_LENGTH));
   if (!/^\D{0,16}\d/.test(start)) return [];
   let rangeMatch: RangeMatch | null = null;
-  for (const syntax of RANGE_SYNTAXES) rangeMatch ??= matchSyntax(syntax, start);
+  if (RANGE_START.test(start)) {
+    for (const syntax of RANGE_SYNTAXES) rangeMatch ??= matchSyntax(syntax, start);
+  }
   // A range with a word in it, such as `6 or less`, has no other reading.
   if (rangeMatch && /\d +\(?[a-z&]/i.test(start.slice(0, rangeMatch.endIndex))) return [rangeMatch];
   return [rangeMatch, matchSyntax(TOTAL_SYNTAX, start)].filter((match) => match !== null);
@@ -129,7 +141,7 @@ function restoreDateRange(text: string): string {
 
 /** Returns null unless all of the trimmed `cell` is one range. */
 export function parseRangeCell(cell = ''): RangeToken | null {
-  if (cell.length > MAX_RANGE_LENGTH || !/\p{Nd}/u.test(cell)) return null;
+  if (cell.length > MAX_RANGE_LENGTH || !POSSIBLE_DIGIT.test(cell)) return null;
   if (/^\d+$/.test(cell)) return createClosedRange(cell);
   const text = restoreDateRange(cell.replace(/^'|^="|"$|\\/g, '').replace(/&[nm]dash;/, '-'));
   return matchLeadingRanges(text).find(({ endIndex }) => endIndex === text.length)?.range ?? null;
@@ -161,8 +173,8 @@ export function areAdjacent(left: RangeToken | undefined, right: RangeToken | un
 
 /** Returns the fraction of neighbouring pairs that are adjacent, or 0 without a pair. */
 export function computeAdjacentFraction(ranges: readonly RangeToken[]): number {
-  const adjacentCount = ranges.filter((range, index) =>
-    areAdjacent(ranges[index - 1], range),
+  const adjacentCount = ranges.filter(
+    (range, index) => index > 0 && areAdjacent(ranges[index - 1], range),
   ).length;
   return adjacentCount / Math.max(1, ranges.length - 1);
 }

@@ -9,7 +9,7 @@ import { computeEntryAdjacency, isNumbering, mayBeList, type SelectionContext } 
 import { computeAdjacentFraction, isSingleTotal } from './rangeSyntax';
 import type { Candidate } from './types';
 
-interface CandidateSelection {
+export interface CandidateSelection {
   /** Best first, and never empty. */
   evaluations: Evaluation[];
   /** False when the user must pick or confirm one of `evaluations`. */
@@ -34,6 +34,12 @@ function compareEvaluations(left: Evaluation, right: Evaluation): number {
     countUnlabelledEntries(left) - countUnlabelledEntries(right) ||
     (left.candidate.penalty ?? 0) - (right.candidate.penalty ?? 0)
   );
+}
+
+/** True when only a candidate with more entries could rank above `evaluation`. */
+export function isFlawless(evaluation: Evaluation): boolean {
+  const { fit, candidate } = evaluation;
+  return fit === 'exact' && !candidate.penalty && countUnlabelledEntries(evaluation) === 0;
 }
 
 function rankCandidates(

@@ -55,6 +55,21 @@ test('a preset saved into a collection that another tab deleted goes to the firs
   expect(await readStoredNames(storage)).toEqual(['Fighter: Attack, Damage, Fire']);
 });
 
+test("a mutation runs once, and again only on another tab's change", async () => {
+  const { actions, storage } = await createFixture();
+  const clearPresets = jest.fn((collection: PresetCollection) => ({ ...collection, presets: [] }));
+  actions.deletePreset(ATTACK.id);
+  actions.updateCollection(FIGHTER.id, clearPresets);
+  await storage.waitUntilIdle();
+  expect(clearPresets).toHaveBeenCalledTimes(1);
+
+  const otherTab = await createTestDataLayer({ storage });
+  otherTab.actions.savePreset(FIRE, FIGHTER.id);
+  otherTab.actions.savePreset(FIRE, WIZARD.id);
+  actions.updateCollection(FIGHTER.id, clearPresets);
+  expect(await readStoredNames(storage)).toEqual(['Fighter: ', 'Wizard: Fire']);
+});
+
 test('a duplicated collection is independent, and its name stays within the limit', async () => {
   const original = { ...FIGHTER, name: '🎲'.repeat(32) };
   const { actions, storage } = await createFixture([original]);

@@ -35,16 +35,24 @@ function findLimitError(collections: Collections): string | null {
 
 /** An action that can grow the stored value reports a refusal with a toast and changes nothing. */
 export function createPresetActions(stores: Stores, { createId }: Services) {
-  function applyMutation(mutation: Mutation<Collections>): void {
-    void stores.presets.updateValue(mutation, "Couldn't store the change to your saved rolls.");
+  /** Runs `mutation` once, and again only on other collections, such as another tab's. */
+  function applyMutation(mutation: Mutation<Collections>, findError?: typeof findLimitError) {
+    const collections = stores.presets.getValue();
+    const changedCollections = mutation(collections);
+    const error = findError?.(changedCollections);
+    if (error) {
+      stores.showToast(error);
+      return false;
+    }
+    void stores.presets.updateValue(
+      (current) => (current === collections ? changedCollections : mutation(current)),
+      "Couldn't store the change to your saved rolls.",
+    );
+    return true;
   }
 
-  function applyWithinLimit(mutation: Mutation<Collections>): boolean {
-    const error = findLimitError(mutation(stores.presets.getValue()));
-    if (error) stores.showToast(error);
-    else applyMutation(mutation);
-    return !error;
-  }
+  const applyWithinLimit = (mutation: Mutation<Collections>) =>
+    applyMutation(mutation, findLimitError);
 
   /**
    * Stores the preset that `getPreset` returns, with the variables that it names and its new

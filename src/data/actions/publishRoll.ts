@@ -54,3 +54,17 @@ export function publishRoll(
   if (haptics) effects.playHaptic(animation ? 'throw' : 'landing');
   stores.reportEvent('roll_completed');
 }
+
+/** Replaces the stage's roll, and its records, with a new evaluation of the same dice. */
+export function amendRoll(stores: Stores, roll: StageRoll): void {
+  stores.stage.setState({ roll });
+  void stores.history.updateValue(
+    (records) =>
+      records.map((record) => {
+        const { id, createdAt } = record;
+        const index = roll.recordIds.indexOf(id);
+        return index < 0 ? record : createEntryRecord(roll.entries[index], { id, createdAt });
+      }),
+    "Couldn't save to history.",
+  );
+}

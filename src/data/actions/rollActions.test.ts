@@ -49,6 +49,14 @@ describe('roll actions', () => {
     expect(stores.pool.getState().pool.groups).toEqual([]);
   });
 
+  it("rolls the pool from a stage's quick die that is tapped after dice were added", async () => {
+    const { actions, stores } = await createTestDataLayer();
+    actions.rollStageQuickDie(10);
+    actions.loadPool(parsePool('2d6'));
+    actions.rollStageQuickDie(10);
+    expect(stores.history.getValue().map((record) => record.formula)).toEqual(['2d6', '1d10']);
+  });
+
   it('rolls the quick die from the stage and the pool from the Roll button', async () => {
     const { actions, stores } = await createTestDataLayer();
     actions.loadPool(parsePool('2d6 + 1'));

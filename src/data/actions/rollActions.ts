@@ -4,9 +4,11 @@ import {
   findPresetRoll,
   getEffectiveD20Mode,
   getRecordPool,
+  reevaluateEntry,
   rerollSelectedDice,
   type Bonus,
   type DieAddress,
+  type LateBonus,
   type Pool,
   type RollRecord,
   type RollRequest,
@@ -22,7 +24,7 @@ import {
 } from '../stores/sessionState';
 import { getPreviousRoll, getSubjectContext, normalizeSubject, resolveSubject } from '../subjects';
 import type { PoolActions } from './poolActions';
-import { publishRoll } from './publishRoll';
+import { amendRoll, publishRoll } from './publishRoll';
 import type { TargetActions } from './targetActions';
 
 export function createRollActions(
@@ -33,17 +35,18 @@ export function createRollActions(
 ) {
   const { effects, random } = services;
   const showsPresets = () => stores.settings.getValue().panelView === 'presets';
+  const hasPoolDice = () => stores.pool.getState().pool.groups.length > 0;
 
-  /** Switches off the one-shot toggles that a roll has used. */
-  function consumeToggles(
-    subject: PresetSubject,
-    { pool }: RollRequest,
-    bonuses: readonly Bonus[],
-  ) {
+  /** Switches off the advantage or disadvantage toggle if the roll has used it. */
+  function consumeD20Mode(subject: PresetSubject, { pool }: RollRequest): void {
     const { presetD20Mode } = stores.stage.getState();
     if (!subject.d20Mode && getEffectiveD20Mode(pool) === presetD20Mode) {
       stores.stage.setState({ presetD20Mode: null });
     }
+  }
+
+  /** Switches off those of `bonuses` that last for one roll. */
+  function consumeBonuses(bonuses: readonly Bonus[]): void {
     const consumedIds = bonuses.filter((bonus) => !bonus.isPersistent).map(({ id }) => id);
     if (consumedIds.length === 0) return;
     void stores.settings.updateValue((settings) => ({
@@ -64,7 +67,8 @@ export function createRollActions(
         previousRecordId ? { ...entry, source: { ...entry.source, previousRecordId } } : entry,
       );
       publishRoll(stores, services, subject, { request, entries });
-      if (subject.origin === 'preset') consumeToggles(subject, request, bonuses);
+      if (subject.origin === 'preset') consumeD20Mode(subject, request);
+      consumeBonuses(bonuses);
     } else if (resolution || showsPresets()) {
       stores.showToast(resolution?.message ?? 'Tap a saved roll to roll it.');
     } else {
@@ -75,13 +79,16 @@ export function createRollActions(
   function getRollButtonSubject(): RollSubject {
     const { subject, selectedTile } = stores.stage.getState();
     if (showsPresets() && selectedTile) return selectedTile;
-    return stores.pool.getState().pool.groups.length > 0 ? POOL_SUBJECT : subject;
+    return hasPoolDice() ? POOL_SUBJECT : subject;
   }
 
   return {
     rollSubject,
     /** Rolls one die with the pool's modifier, and leaves the pool unchanged. */
     rollQuickDie: (sides: number) => rollSubject({ origin: 'quick', sides }),
+    /** The stage's quick dice outlast an empty pool by a render. A tap in that time means the pool. */
+    rollStageQuickDie: (sides: number) =>
+      rollSubject(hasPoolDice() ? POOL_SUBJECT : { origin: 'quick', sides }),
     /** Rolls `pool` as a continuation of the stage's roll, and leaves the hand-built pool unchanged. */
     rollDetachedPool: (pool: Pool) =>
       rollSubject({
@@ -108,6 +115,18 @@ export function createRollActions(
       const result = rerollSelectedDice(entry.result, selection, random);
       const entries = [{ ...entry, result, outcome: computeRollOutcome(result, request) }];
       publishRoll(stores, services, stores.stage.getState().subject, { request, entries });
+    },
+    addLateBonus: (roll: StageRoll, { bonus, pool }: LateBonus) => {
+      const [entry] = roll.entries;
+      const source = {
+        ...entry.source,
+        bonusNames: [...(entry.source.bonusNames ?? []), bonus.name],
+      };
+      const request = { ...roll.request, pool, source };
+      const result = { ...entry.result, pool };
+      const entries = [reevaluateEntry({ ...entry, result, source }, request)];
+      amendRoll(stores, { ...roll, request, entries });
+      consumeBonuses([bonus]);
     },
     /** Ends the animation of `rollId` at its natural end. */
     completeAnimation: (rollId: string) => {

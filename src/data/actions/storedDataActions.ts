@@ -6,9 +6,9 @@ import {
   type DieType,
   type RollRecord,
 } from '@/core';
+import { isSameJson } from '@/core/guards';
 import type { Services } from '@/services/types';
 
-import { isSameJson } from '../repositories/guards';
 import {
   DEFAULT_PREFERENCES,
   DEFAULT_SETTINGS,

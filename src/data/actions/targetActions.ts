@@ -1,4 +1,4 @@
-import { createEntryRecord, getPoolTarget, reevaluateEntry, type TargetChoice } from '@/core';
+import { getPoolTarget, reevaluateEntry, type TargetChoice } from '@/core';
 
 import type { Stores } from '../stores/createStores';
 import { POOL_SUBJECT, type RollSubject } from '../stores/sessionState';
@@ -10,6 +10,7 @@ import {
   resolveSubject,
 } from '../subjects';
 import type { PoolActions } from './poolActions';
+import { amendRoll } from './publishRoll';
 
 export function createTargetActions(stores: Stores, poolActions: PoolActions) {
   const hasPoolDice = () => stores.pool.getState().pool.groups.length > 0;
@@ -48,16 +49,7 @@ export function createTargetActions(stores: Stores, poolActions: PoolActions) {
     // The last entry, because doubled repetitions come first. Its pool includes the spent bonuses.
     const { result, source } = entries[entries.length - 1];
     const request = { ...resolution.request, pool: result.pool, source };
-    stores.stage.setState({ roll: { ...roll, request, entries } });
-    void stores.history.updateValue(
-      (records) =>
-        records.map((record) => {
-          const { id, createdAt } = record;
-          const index = roll.recordIds.indexOf(id);
-          return index < 0 ? record : createEntryRecord(entries[index], { id, createdAt });
-        }),
-      "Couldn't save to history.",
-    );
+    amendRoll(stores, { ...roll, request, entries });
   }
 
   stores.pool.subscribe(({ pool }, previousState) => {

@@ -8,8 +8,8 @@ import {
   type PresetCollection,
   type Variable,
 } from '@/core';
+import { getUniqueKey, listChangedFields } from '@/core/guards';
 
-import { getUniqueKey, listChangedFields } from '../repositories/guards';
 import { INITIAL_COLLECTION_NAME } from '../repositories/presetRepository';
 
 export type CollectionItem = Preset | Variable | Bonus;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { isObject } from '@/core/guards';
 import { createBackupText, STORED_VALUES } from '@test/backupActions';
 import backupFixture from '@test/fixtures/backupVersion1.json';
 import { PROPERTY_OPTIONS } from '@test/poolArbitraries';
 
-import { isObject } from '../repositories/guards';
 import { BackupError, serializeBackup } from './backupFormat';
 import { parseBackup } from './parseBackup';
 

@@ -1,7 +1,5 @@
 /** Unlike the repositories, which omit an invalid item, an import refuses the file and names it. */
 import { isIntegerInRange, type DieType, type PresetCollection, type RollRecord } from '@/core';
-
-import { decodeDieType } from '../repositories/dieTypeRepository';
 import {
   getUniqueKey,
   hasInvalidField,
@@ -11,7 +9,9 @@ import {
   isText,
   isTimestamp,
   parseJson,
-} from '../repositories/guards';
+} from '@/core/guards';
+
+import { decodeDieType } from '../repositories/dieTypeRepository';
 import {
   decodeBonus,
   decodePreset,

@@ -6,9 +6,9 @@ import {
   type DieType,
   type PresetCollection,
 } from '@/core';
+import { listChangedFields } from '@/core/guards';
 
 import type { DataLayer } from '../createDataLayer';
-import { listChangedFields } from '../repositories/guards';
 import { exceedsPresetStorageLimit } from '../repositories/presetRepository';
 import { exceedsRowLimit } from '../repositories/repository';
 import { DEFAULT_PREFERENCES, type Settings } from '../repositories/settingsRepository';

@@ -16,8 +16,7 @@ import {
   type PoolTarget,
   type SumTerm,
 } from '@/core';
-
-import { decodeEveryItem, isId, isObject, isOneOf } from './guards';
+import { decodeEveryItem, isId, isObject, isOneOf } from '@/core/guards';
 
 export function isD20Mode(value: unknown): value is D20Mode {
   return isOneOf(value, ['normal', 'advantage', 'disadvantage']);

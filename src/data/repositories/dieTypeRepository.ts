@@ -1,6 +1,6 @@
 import { appendCustomDice, findSidesError, MAX_DIE_LABEL_LENGTH, type DieType } from '@/core';
+import { decodeItems, isId, isObject, isText, isTimestamp } from '@/core/guards';
 
-import { decodeItems, isId, isObject, isText, isTimestamp } from './guards';
 import type { Repository } from './repository';
 
 export function decodeDieType(json: unknown): DieType | null {

@@ -1,3 +1,5 @@
+import { MAX_PRESET_BYTE_COUNT } from '@/core';
+
 import { decodePreset, exceedsPresetStorageLimit, presetRepository } from './presetRepository';
 
 const HIT = { min: 15, max: null, label: 'Hit' };
@@ -40,4 +42,26 @@ test('the storage limit counts UTF-8 bytes', () => {
   ];
   expect(exceedsPresetStorageLimit(createCollections('é'))).toBe(false);
   expect(exceedsPresetStorageLimit(createCollections('狼'))).toBe(true);
+});
+
+test('the storage limit is exact to the byte', () => {
+  const createCollections = (paddingLength: number) => [
+    { id: 'a', name: '狼', presets: [ATTACK, ATTACK], variables: [{ name: 'str', value: 3 }] },
+    { id: 'b', name: 'x'.repeat(paddingLength), presets: [], bonuses: undefined },
+  ];
+  const freeByteCount =
+    MAX_PRESET_BYTE_COUNT - Buffer.byteLength(JSON.stringify(createCollections(0)));
+  expect(exceedsPresetStorageLimit(createCollections(freeByteCount))).toBe(false);
+  expect(exceedsPresetStorageLimit(createCollections(freeByteCount + 1))).toBe(true);
+});
+
+test('the storage limit serializes no preset again after a variable changes', () => {
+  const toJSON = jest.fn(() => ATTACK);
+  const presets = [{ ...ATTACK, toJSON }];
+  for (const value of [1, 2, 3]) {
+    exceedsPresetStorageLimit([
+      { id: 'a', name: 'Bag', presets, variables: [{ name: 'str', value }] },
+    ]);
+  }
+  expect(toJSON).toHaveBeenCalledTimes(1);
 });

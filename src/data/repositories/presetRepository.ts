@@ -2,6 +2,7 @@ import {
   findNameError,
   findOutcomeError,
   findOutcomeTableError,
+  isCriticalEffect,
   isIntegerInRange,
   listVariableNames,
   MAX_PRESET_BYTE_COUNT,
@@ -9,7 +10,6 @@ import {
   MAX_VARIABLE_VALUE,
   parseNotation,
   type Bonus,
-  type CriticalEffect,
   type OutcomeRange,
   type Preset,
   type PresetCollection,
@@ -17,7 +17,6 @@ import {
   type RollDefinition,
   type Variable,
 } from '@/core';
-
 import {
   decodeEveryItem,
   decodeItems,
@@ -29,7 +28,8 @@ import {
   isText,
   pickValidFields,
   type FieldGuards,
-} from './guards';
+} from '@/core/guards';
+
 import { countUtf8Bytes, type Repository } from './repository';
 
 export const INITIAL_COLLECTION_NAME = 'My rolls';
@@ -48,10 +48,6 @@ function decodeOutcome(json: unknown): OutcomeRange | null {
   if (!isBound(min) || !isBound(max) || typeof label !== 'string') return null;
   const outcome = { min, max, label };
   return findOutcomeError(outcome) ? null : outcome;
-}
-
-export function isCriticalEffect(value: unknown): value is CriticalEffect {
-  return isOneOf(value, ['doubleDice', 'doubleTotal']);
 }
 
 /**
@@ -138,9 +134,33 @@ export function decodePresetCollection(json: unknown): PresetCollection | null {
   };
 }
 
-/** True when the stored JSON of `collections` is larger than 1.5 MB in UTF-8. */
+function memoizeByIdentity<Value extends object>(countBytes: (value: Value) => number) {
+  const byteCounts = new WeakMap<Value, number>();
+  return (value: Value) => {
+    const byteCount = byteCounts.get(value) ?? countBytes(value);
+    byteCounts.set(value, byteCount);
+    return byteCount;
+  };
+}
+
+const countJsonBytes = (value: object) => countUtf8Bytes(JSON.stringify(value));
+const countPresetListBytes = memoizeByIdentity(countJsonBytes);
+const countCollectionBytes = memoizeByIdentity(
+  ({ presets, ...otherFields }: PresetCollection) =>
+    countJsonBytes(otherFields) + ',"presets":'.length + countPresetListBytes(presets),
+);
+
+/**
+ * True when the stored JSON of `collections` is larger than 1.5 MB in UTF-8. Only the collections
+ * and preset lists that are new since an earlier call are serialized.
+ */
 export function exceedsPresetStorageLimit(collections: readonly PresetCollection[]): boolean {
-  return countUtf8Bytes(JSON.stringify(collections)) > MAX_PRESET_BYTE_COUNT;
+  // Each collection is followed by a comma or the closing bracket.
+  const byteCount = collections.reduce(
+    (sum, collection) => sum + countCollectionBytes(collection) + 1,
+    '['.length,
+  );
+  return byteCount > MAX_PRESET_BYTE_COUNT;
 }
 
 /** The value always holds at least one collection. */

@@ -1,14 +1,15 @@
 import {
   isIntegerInRange,
   isRecordReplayable,
+  isRecordText,
+  isRecordTextArray,
   MAX_DIE_COUNT,
   MAX_HISTORY_LENGTH,
   MAX_REPEAT_COUNT,
+  ROLL_SOURCE_GUARDS,
   type RecordGroup,
   type RollRecord,
 } from '@/core';
-
-import { isD20Mode } from './decodePool';
 import {
   decodeEveryItem,
   decodeItems,
@@ -17,17 +18,14 @@ import {
   isIntegerArray,
   isObject,
   isOneOf,
-  isText,
-  isTextArray,
   isTimestamp,
   pickValidFields,
   type FieldGuards,
-} from './guards';
-import { isCriticalEffect } from './presetRepository';
+} from '@/core/guards';
+
+import { isD20Mode } from './decodePool';
 import type { Repository } from './repository';
 
-const MAX_TEXT_LENGTH = 500;
-const MAX_RULES_LENGTH = 1000;
 /** The oldest records that one attempt to fit the row limit removes. */
 const EVICTED_RECORD_COUNT = 10;
 
@@ -43,21 +41,11 @@ function isRepetition(json: unknown): json is RollRecord['repetition'] {
   );
 }
 
-const isRecordText = (value: unknown) => isText(value, MAX_TEXT_LENGTH);
-const isRecordTextArray = (value: unknown) => isTextArray(value, MAX_TEXT_LENGTH);
-
 /** An invalid value in one of these fields is omitted, and the rest of its record is kept. */
 export const OPTIONAL_RECORD_GUARDS: FieldGuards<OptionalFields> = {
   repetition: isRepetition,
   isPartial: isBoolean,
-  presetId: isId,
-  presetName: isRecordText,
-  stepIndex: (value) => isIntegerInRange(value, 0, Infinity),
-  stepName: isRecordText,
-  previousRecordId: isId,
-  criticalEffect: isCriticalEffect,
-  bonusNames: isRecordTextArray,
-  chosenRules: (value) => isText(value, MAX_RULES_LENGTH),
+  ...ROLL_SOURCE_GUARDS,
   grade: (value) => isOneOf(value, ['critical', 'success', 'partial', 'failure', 'fumble']),
   outcomeLabel: isRecordText,
   notes: isRecordTextArray,
@@ -80,7 +68,7 @@ export function decodeRollRecord(json: unknown): RollRecord | null {
   if (!isObject(json)) return null;
   const { id, createdAt, formula, modifier, d20Mode, total } = json;
   const groups = decodeEveryItem(json.groups, decodeRecordGroup);
-  if (!isId(id) || !isTimestamp(createdAt) || !isText(formula, MAX_TEXT_LENGTH)) return null;
+  if (!isId(id) || !isTimestamp(createdAt) || !isRecordText(formula)) return null;
   if (!groups?.length || typeof modifier !== 'number' || !isD20Mode(d20Mode)) return null;
   if (!isIntegerInRange(total, -Infinity, Infinity)) return null;
 

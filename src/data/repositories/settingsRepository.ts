@@ -1,7 +1,7 @@
 import { isIntegerInRange, MAX_TOTAL, type ConstantTarget, type Pool } from '@/core';
+import { isId, isObject, isOneOf } from '@/core/guards';
 
 import { decodePool } from './decodePool';
-import { isId, isObject, isOneOf } from './guards';
 import type { Repository } from './repository';
 
 const DEFAULT_SWITCHES = {

@@ -5,7 +5,7 @@
  * An owner is the root or an object in a list. Its path starts at its nearest id, so that a preset
  * keeps its fragments when it moves to another collection. Any other object is one indivisible value.
  */
-import { isObject, isSameJson } from './guards';
+import { isObject, isSameJson } from '@/core/guards';
 
 interface FragmentLocation {
   /** The path of the owner. */

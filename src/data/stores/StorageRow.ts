@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { parseJson } from '@/core/guards';
 import type { KeyValueStorage } from '@/services/types';
 
-import { parseJson } from '../repositories/guards';
 import { exceedsRowLimit, MAX_ROW_BYTE_COUNT, type Repository } from '../repositories/repository';
 import {
   findUnreadFragments,

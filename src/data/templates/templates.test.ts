@@ -2,6 +2,7 @@ import { computeOutcomeOdds, findNameError, type RollRequest } from '@/core';
 import { createPresetApp, restartApp } from '@test/presetApp';
 
 import { COLLECTION_TEMPLATES } from '.';
+import { RISK_DICE_TEMPLATE } from './poolTemplates';
 
 describe.each(COLLECTION_TEMPLATES)('the template $name', (template) => {
   async function createApp() {
@@ -46,5 +47,15 @@ describe.each(COLLECTION_TEMPLATES)('the template $name', (template) => {
         );
       }
     },
+  );
+});
+
+test('a pool that is smaller than its risk dice is refused with both values', async () => {
+  const { actions, stores } = await createPresetApp(RISK_DICE_TEMPLATE);
+  actions.saveVariable('bag', { name: 'risk', value: 3 }, 'risk');
+  actions.rollPreset(RISK_DICE_TEMPLATE.presets[0].id);
+  actions.submitPrompt(2);
+  expect(stores.stage.getState().pendingPrompt?.error).toBe(
+    'A group needs at least 1 die. In (@dice - @risk)d10>=6, dice is 2 and risk is 3.',
   );
 });

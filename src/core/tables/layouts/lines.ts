@@ -192,6 +192,10 @@ function matchTrailingRange(row: Row): (Entry & { separator: string }) | null {
   return null;
 }
 
+export function hasLeadingOrTrailingRange(row: Row): boolean {
+  return matchLeadingRanges(row.text).length > 0 || matchTrailingRange(row) !== null;
+}
+
 export function readTrailingRanges(rows: readonly Row[]): Candidate[] {
   const entries = rows.map(matchTrailingRange).filter((entry) => entry !== null);
   const ranges = entries.map(({ range }) => range);

@@ -6,7 +6,7 @@ import { MAX_VARIABLE_VALUE } from '@/core';
 import { useActions, type PendingPrompt } from '@/data';
 import { RADII } from '@/theme';
 
-import { listPromptValues } from './listPromptValues';
+import { listAdjacentValues, listPromptValues } from './listPromptValues';
 
 const COLUMN_COUNT = 6;
 
@@ -15,6 +15,8 @@ export function PromptSheet({ prompt, onClose }: { prompt: PendingPrompt; onClos
   const { submitPrompt } = useActions();
   const { presetName, variable, remainingVariables, error } = prompt;
   const [typedValue, setTypedValue] = useState(variable.value);
+  const [values, setValues] = useState(() => listPromptValues(variable.value));
+  const showPage = (direction: 1 | -1) => setValues(listAdjacentValues(values[0], direction));
   const footer = (
     <>
       {error !== null && <ErrorText style={styles.error}>{error}</ErrorText>}
@@ -29,7 +31,7 @@ export function PromptSheet({ prompt, onClose }: { prompt: PendingPrompt; onClos
   return (
     <Sheet title={`${presetName}: choose ${variable.name}`} footer={footer} onClose={onClose}>
       <View style={styles.grid}>
-        {listPromptValues(variable.value).map((value) => (
+        {values.map((value) => (
           <View key={value} style={styles.cell}>
             <Button
               variant={value === variable.value ? 'accent' : 'neutral'}
@@ -39,6 +41,20 @@ export function PromptSheet({ prompt, onClose }: { prompt: PendingPrompt; onClos
             />
           </View>
         ))}
+      </View>
+      <View style={styles.pager}>
+        <Button
+          icon="chevron-down"
+          label="Lower"
+          onPress={() => showPage(-1)}
+          style={styles.pageButton}
+        />
+        <Button
+          icon="chevron-up"
+          label="Higher"
+          onPress={() => showPage(1)}
+          style={styles.pageButton}
+        />
       </View>
       <IntegerStepper
         label="Another number"
@@ -56,6 +72,8 @@ const styles = StyleSheet.create({
   // Rounded down, so that a full row never exceeds the grid's width.
   cell: { flexGrow: 1, minWidth: `${Math.floor(100 / COLUMN_COUNT)}%`, padding: 2 },
   key: { paddingHorizontal: 0, borderRadius: RADII.small },
+  pager: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  pageButton: { flexGrow: 1 },
   error: { width: '100%' },
   submit: { flexGrow: 1, minHeight: 48 },
 });

@@ -21,6 +21,7 @@ import { formatSourceName, listChainRolls, listSourceEffects } from '../logic/ro
 import { formatClipboardText, formatEntryTotal } from '../logic/rollReports';
 import { CopyButton } from './CopyButton';
 import { EntrySection } from './EntrySection';
+import { LateBonusButtons } from './LateBonusButtons';
 import { NextTargetSheet } from './NextTargetSheet';
 import { findRerollRestriction } from './rerollOptions';
 import { SelectionShortcuts } from './SelectionShortcuts';
@@ -162,6 +163,9 @@ export function DetailsSheet({
           <AppText variant="caption" color="textSecondary">
             {rerollRestriction}
           </AppText>
+        )}
+        {isOnStage && roll.origin === 'preset' && (
+          <LateBonusButtons roll={roll} onAdded={onClose} />
         )}
         {listChainRolls(roll.previous)
           .reverse()

@@ -14,7 +14,7 @@ import {
 } from '../logic/dieViews';
 
 const MAX_LARGE_DIE_COUNT = 4;
-const BATCH_SIZE = 40;
+const BATCH_SIZE = 24;
 
 interface DieCellProps {
   die: RolledDieView;

@@ -1,4 +1,4 @@
-import { countCharacters } from '@/core';
+import { countCharacters } from './text';
 
 export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -44,9 +44,16 @@ export type FieldGuards<Fields> = {
   [Name in keyof Fields]-?: (value: unknown) => value is Fields[Name];
 };
 
+/** The optional fields that `Guards` accept. */
+export type GuardedFields<Guards> = {
+  [Name in keyof Guards]?: Guards[Name] extends (value: unknown) => value is infer Value
+    ? Value
+    : never;
+};
+
 /** Returns the fields of `json` that their guard accepts. */
 export function pickValidFields<Fields>(
-  json: Record<string, unknown>,
+  json: Partial<Record<NoInfer<keyof Fields>, unknown>>,
   guards: FieldGuards<Fields>,
 ): Partial<Fields> {
   const fields: Partial<Fields> = {};
