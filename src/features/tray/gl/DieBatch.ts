@@ -15,7 +15,7 @@ import type { DiceSet } from '@/theme';
 
 import { computeOrientation, getResultRotation } from '../logic/orientation';
 import { getTumblingFace, MAX_DRAWN_DIE_COUNT, type SceneDie } from '../logic/scene';
-import { LIFT_PER_HEIGHT, samplePose } from '../logic/trajectory';
+import { samplePose } from '../logic/trajectory';
 import {
   buildDieMesh,
   INDICES_PER_RESULT_GLYPH,
@@ -23,6 +23,7 @@ import {
   VERTEX_LAYOUT,
 } from './dieMesh';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
+import { computeDrawnCircle } from './motionBounds';
 import { GLYPH_CENTER_RANGE, INSTANCE_LAYOUT } from './shaderChunks';
 
 type AttributeLayout = Record<string, number>;
@@ -115,6 +116,7 @@ export class DieBatch {
 
   /** Writes every die's attributes at `progress`, in the order of `INSTANCE_LAYOUT`. */
   updateInstances(progress: number): void {
+    if (!this.mesh.visible) return;
     const { array } = this.instanceBuffer;
     let offset = 0;
     const writeValues = (values: readonly number[]) => {
@@ -125,8 +127,8 @@ export class DieBatch {
       const { die, tumblingColors, restColors } = instance;
       const pose = samplePose(die.trajectory, progress);
       const orientation = computeOrientation(die, pose);
-      const y = die.y + pose.offsetY - pose.height * LIFT_PER_HEIGHT * die.radius;
-      writeValues([die.x + pose.offsetX, y, die.radius * pose.scale, pose.height]);
+      const { x, y, radius } = computeDrawnCircle(die, pose);
+      writeValues([x, y, radius, pose.height]);
       writeValues(multiplyRotations(orientation, instance.resultRotation));
       writeValues(orientation);
       writeValues([pose.opacity, pose.emphasis, instance.bevelWidth, instance.overflow]);
@@ -136,7 +138,8 @@ export class DieBatch {
       }
       writeValues(instance.numeralData);
     }
-    // The whole buffer is uploaded: native expo-gl ignores the range of `bufferSubData`.
+    // The range must start at 0: native expo-gl uploads the whole array at the range's offset.
+    this.instanceBuffer.addUpdateRange(0, offset);
     this.instanceBuffer.needsUpdate = true;
   }
 }

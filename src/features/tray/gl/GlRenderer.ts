@@ -27,6 +27,7 @@ import type { RendererProps } from '../types';
 import { DieBatch } from './DieBatch';
 import { DIE_SHADER } from './dieShader';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
+import { fitCanvas, type FitOptions } from './fitCanvas';
 import { SHADOW_SHADER } from './shadowShader';
 
 interface SceneOptions extends Omit<RendererProps, 'clock'> {
@@ -77,8 +78,7 @@ export class GlRenderer {
   private readonly camera = new Camera();
   private readonly batches = new Map<string, DieBatch>();
   private readonly uniforms = {
-    layerSize: { value: [1, 1] },
-    sceneOrigin: { value: [0, 0] },
+    bufferFrame: { value: [0, 0, 1, 1] },
     pixelRatio: { value: 1 },
     shadowColor: { value: [0, 0, 0, 0] },
     digitAtlas: { value: createAtlasTexture() },
@@ -104,12 +104,15 @@ export class GlRenderer {
   private startTime = 0;
   private drawnTime = 0;
   private skipsNextTick = false;
+  /** Fitting a whole motion can reallocate the buffer, which would delay its first frame. */
+  private pendingFit: FitOptions | null = null;
 
   constructor(private readonly gl: ExpoWebGLRenderingContext) {
     // three rejects a WebGL 1 context on the web; native reports OpenGL ES 2 by this property.
     if ('supportsWebGL2' in gl && !gl.supportsWebGL2) throw new Error('gl.supportsWebGL2 is false');
     this.renderer = new WebGLRenderer({ canvas: createCanvasShim(gl), context: gl });
     this.renderer.sortObjects = false;
+    this.root.matrixWorldAutoUpdate = this.camera.matrixWorldAutoUpdate = false;
     this.renderer.debug.onShaderError = (_, program, ...shaders) => {
       const logs = [
         gl.getProgramInfoLog(program),
@@ -179,28 +182,39 @@ export class GlRenderer {
     }
     const { color, opacity } = DIE_SHADOWS[scheme];
     this.uniforms.shadowColor.value = [...scaleVector(parseColor(color), opacity), opacity];
-    this.uniforms.sceneOrigin.value = [origin.x, origin.y];
-    this.uniforms.layerSize.value = [size.width, size.height];
     this.startTime = scene.motion.startTime;
     this.skipsNextTick = isMoving;
-    this.drawFrame(isMoving ? Math.max(this.startTime, this.drawnTime) : this.startTime + 1);
+    const time = isMoving ? Math.max(this.startTime, this.drawnTime) : this.startTime + 1;
+    this.pendingFit = { gl: this.gl, scene, layer: { ...size, x: -origin.x, y: -origin.y } };
+    this.fitBuffer({ ...this.pendingFit, progress: time - this.startTime });
+    this.drawFrame(time);
   }
 
-  /** The clock never runs backwards, so a late frame of an ended motion is ignored. */
+  /**
+   * `showScene` draws the display frames of a motion's first and last ticks. `time` precedes the
+   * drawn time in a late tick of an ended motion, and in a first tick whose frame began earlier.
+   */
   advanceClock(time: number): void {
-    if (time <= this.drawnTime) return;
-    // `showScene` draws the display frames of a motion's first and last ticks.
-    if (!this.skipsNextTick && time < this.startTime + 1) this.drawFrame(time);
+    const isSkipped = this.skipsNextTick || time <= this.drawnTime || time >= this.startTime + 1;
     this.skipsNextTick = false;
+    if (isSkipped) return;
+    if (this.pendingFit) this.fitBuffer(this.pendingFit);
+    this.pendingFit = null;
+    this.drawFrame(time);
+  }
+
+  private fitBuffer(options: FitOptions): void {
+    const { x, y, width, height } = fitCanvas(options);
+    const { drawingBufferWidth, drawingBufferHeight } = this.gl;
+    this.uniforms.bufferFrame.value = [x, y, width, height];
+    this.uniforms.pixelRatio.value = drawingBufferWidth / width;
+    this.renderer.setViewport(0, 0, drawingBufferWidth, drawingBufferHeight);
   }
 
   private drawFrame(time: number): void {
-    const { drawingBufferWidth, drawingBufferHeight } = this.gl;
     this.drawnTime = time;
     const progress = time - this.startTime;
     for (const batch of this.batches.values()) batch.updateInstances(progress);
-    this.uniforms.pixelRatio.value = drawingBufferWidth / this.uniforms.layerSize.value[0];
-    this.renderer.setViewport(0, 0, drawingBufferWidth, drawingBufferHeight);
     this.renderer.render(this.root, this.camera);
     this.gl.endFrameEXP();
   }

@@ -25,7 +25,7 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  *
  * | Part      | `normal`   | `adjacentNormal`     | `detail`                                      |
  * | --------- | ---------- | -------------------- | --------------------------------------------- |
- * | shadow    | first face | second face          | end (-1, 0, 1), side (0, 1), corner rounding  |
+ * | shadow    | first face | second face          | end (-1, 1), inradius or 0 outside, rounding  |
  * | rim       | first face | second face          | end (-1, 1), side (0, 1), edge length         |
  * | disc      | the face   |                      | corner x, corner y, radius                    |
  * | face      | the face   | face across the edge | distance from the edge, metal tone, back sign |
@@ -111,20 +111,18 @@ function listHalfEdges(faces: readonly Face[]): HalfEdge[][] {
   );
 }
 
-function addShadow(builder: MeshBuilder, edges: readonly HalfEdge[], circumradius: number): void {
+function addShadow(builder: MeshBuilder, edges: readonly HalfEdge[], shape: DieShape): void {
+  const inradius = Math.min(...shape.faces.map((face) => face.distance));
   // The factor at which the falloff has no crease at the ends of an edge of mean length.
   const meanLength = edges.reduce((sum, edge) => sum + edge.length, 0) / edges.length;
-  const cornerRounding = 1 / (((4 * circumradius) / meanLength) ** 2 - 1);
+  const cornerRounding = 1 / (((4 * shape.circumradius) / meanLength) ** 2 - 1);
   for (const { start, end, face, adjacentFace } of edges) {
-    builder.addPolygon(
-      MESH_PARTS.shadow,
-      [start, ORIGIN, end].map((position, index) => [
-        position,
-        face.normal,
-        adjacentFace.normal,
-        [index - 1, Math.abs(index - 1), cornerRounding],
-      ]),
-    );
+    builder.addQuad(MESH_PARTS.shadow, (x, y) => [
+      x < 0 ? start : end,
+      face.normal,
+      adjacentFace.normal,
+      [x, y < 0 ? inradius : 0, cornerRounding],
+    ]);
   }
 }
 
@@ -242,7 +240,7 @@ function addPolyhedron(builder: MeshBuilder, shape: DieShape, isLowDetail: boole
   const halfEdges = listHalfEdges(shape.faces);
   const edges = halfEdges.flat().filter(({ isPrimary }) => isPrimary);
   // Small, closely packed dice would cover their shadows.
-  if (!isLowDetail) addShadow(builder, edges, shape.circumradius);
+  if (!isLowDetail) addShadow(builder, edges, shape);
   const shadowEndIndex = builder.indices.length;
   addRim(builder, edges);
   addFaces(builder, shape, halfEdges, isLowDetail);

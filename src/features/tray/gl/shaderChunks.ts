@@ -45,9 +45,8 @@ float clampUnit(float value) {
 export const VERTEX_PRELUDE = /* glsl */ `${SHARED_PRELUDE}
 ${ATTRIBUTE_DECLARATIONS}
 ${PART_DECLARATIONS}
-// The drawing layer's size and the scene's position in it, in points.
-uniform vec2 layerSize;
-uniform vec2 sceneOrigin;
+// The scene position of the drawing buffer's top left corner, and its signed size, in points.
+uniform vec4 bufferFrame;
 
 vec3 rotateVector(vec3 vector, vec4 rotation) {
   return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
@@ -55,9 +54,8 @@ vec3 rotateVector(vec3 vector, vec4 rotation) {
 
 // Projects an offset from the die's centre, in radii with y up, orthographically.
 vec4 projectOffset(vec2 offset) {
-  vec2 center = sceneOrigin + placement.xy;
-  vec2 point = vec2(center.x, layerSize.y - center.y) + offset * placement.z;
-  return vec4(2.0 * point / layerSize - 1.0, 0.0, 1.0);
+  vec2 point = (placement.xy + vec2(offset.x, -offset.y) * placement.z - bufferFrame.xy) / bufferFrame.zw;
+  return vec4(2.0 * point.x - 1.0, 1.0 - 2.0 * point.y, 0.0, 1.0);
 }
 `;
 
