@@ -6,6 +6,8 @@ const DARK_BACKGROUND = '#080A14';
 const BLOCKED_PERMISSIONS = [
   // From media3, whose network observer catches the SecurityException.
   'ACCESS_NETWORK_STATE',
+  // Without it, Android ignores expo-audio's reset of the call mode and its speakerphone request.
+  'MODIFY_AUDIO_SETTINGS',
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
@@ -16,20 +18,20 @@ const BLOCKED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Tumblewick',
   slug: 'tumblewick',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['android', 'ios', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: 'app.tumblewick',
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'app.tumblewick',
-    versionCode: 2,
+    versionCode: 3,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-foreground.png',
       backgroundImage: './assets/images/adaptive-background.png',

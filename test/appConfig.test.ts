@@ -37,18 +37,15 @@ describe('release config', () => {
   const release = introspectConfig(undefined);
   const application = release.android.manifest.manifest.application?.[0];
 
-  it('requests only vibration, audio settings and the player wake lock on Android', () => {
-    expect(getAndroidPermissions(release)).toEqual([
-      'MODIFY_AUDIO_SETTINGS',
-      'VIBRATE',
-      'WAKE_LOCK',
-    ]);
+  it('requests only vibration and the player wake lock on Android', () => {
+    expect(getAndroidPermissions(release)).toEqual(['VIBRATE', 'WAKE_LOCK']);
   });
 
   it('removes the permissions that library manifests would merge in', () => {
     expect(getAndroidPermissions(release, 'remove')).toEqual([
       'ACCESS_NETWORK_STATE',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
@@ -81,7 +78,6 @@ describe('debug config', () => {
   it('adds only network access, for Metro', () => {
     expect(getAndroidPermissions(introspectConfig('debug'))).toEqual([
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'VIBRATE',
       'WAKE_LOCK',
     ]);

@@ -13,7 +13,10 @@ export function createAudioOutput(_assets: readonly number[]): AudioOutput {
   let audioModeChange: Promise<void> | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** On Android each call also resets the call mode and switches the speakerphone on. */
+  /**
+   * On Android each call also resets the call mode and switches the speakerphone on, if the app has
+   * MODIFY_AUDIO_SETTINGS. app.config.ts blocks that permission, which has no effect in Expo Go.
+   */
   function setAudioModeOnce(): Promise<void> {
     audioModeChange ??= setAudioModeAsync({
       interruptionMode: 'mixWithOthers',
