@@ -1,4 +1,4 @@
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createTestServices } from '@test/createTestDataLayer';
@@ -42,6 +42,19 @@ describe('App', () => {
     await pressButton('Roll');
     expect(screen.getByTestId('roll-total')).toHaveTextContent('-8');
     expect(screen.queryByRole('button', { name: 'Change sign' })).toBeNull();
+  });
+
+  it('rolls a typed formula once when Enter repeats before the sheet has closed', async () => {
+    const { effects } = await renderApp([4, 2], { sound: true });
+    await fireEventAsync.press(screen.getByTestId('formula-button'));
+    const input = await screen.findByTestId('formula-input');
+    await fireEventAsync.changeText(input, '1d6');
+    await fireEventAsync(input, 'submitEditing');
+    await fireEventAsync(input, 'submitEditing');
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    expect(effects.soundCalls).toHaveLength(1);
+    expect(screen.getByTestId('roll-breakdown')).toHaveTextContent('1d6 [4] = 4');
+    expect(screen.queryByTestId('formula-input')).toBeNull();
   });
 
   it('announces each result once, also when the total repeats', async () => {

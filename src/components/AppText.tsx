@@ -21,11 +21,11 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const { textColorStyles } = useTheme();
   return (
     <Text
       maxFontSizeMultiplier={DISPLAY_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
-      style={[styles.text, TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[styles.text, TEXT_STYLES[variant], textColorStyles[color], style]}
       {...props}
     />
   );

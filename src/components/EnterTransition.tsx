@@ -13,15 +13,18 @@ import { DURATIONS_MS, useTheme } from '@/theme';
 export interface EnterTransitionProps extends ViewProps {
   /** The initial vertical offset in points. Ignored under reduce-motion. */
   offsetY?: number;
+  /** Keeps the children transparent, and starts the transition once false. */
+  isPaused?: boolean;
 }
 
 /** Fades and slides its children in once, on mount. */
-export function EnterTransition({ offsetY = 0, style, ...props }: EnterTransitionProps) {
+export function EnterTransition({ offsetY = 0, isPaused, style, ...props }: EnterTransitionProps) {
   const { isMotionReduced } = useTheme();
   const progress = useSharedValue(0);
   const distance = isMotionReduced ? 0 : offsetY;
 
   useEffect(() => {
+    if (isPaused) return;
     progress.set(
       withTiming(1, {
         duration: isMotionReduced ? DURATIONS_MS.short : DURATIONS_MS.medium,
@@ -29,7 +32,7 @@ export function EnterTransition({ offsetY = 0, style, ...props }: EnterTransitio
         reduceMotion: ReduceMotion.Never,
       }),
     );
-  }, [progress, isMotionReduced]);
+  }, [progress, isMotionReduced, isPaused]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

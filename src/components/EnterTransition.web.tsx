@@ -5,11 +5,17 @@ import { DURATIONS_MS, useTheme } from '@/theme';
 import type * as native from './EnterTransition';
 
 /** A CSS animation runs on the compositor, so it adds no work to the task that opens a sheet. */
-function WebEnterTransition({ offsetY = 0, style, ...props }: native.EnterTransitionProps) {
+function WebEnterTransition({
+  offsetY = 0,
+  isPaused,
+  style,
+  ...props
+}: native.EnterTransitionProps) {
   const { isMotionReduced } = useTheme();
   const motionStyle: object = {
     '--enter-offset': `${isMotionReduced ? 0 : offsetY}px`,
     animationDuration: `${isMotionReduced ? DURATIONS_MS.short : DURATIONS_MS.medium}ms`,
+    animationPlayState: isPaused ? 'paused' : 'running',
   };
   return <View style={[style, styles.animation, motionStyle]} {...props} />;
 }

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
+import { useUnloadWarning } from './useUnloadWarning';
 
 interface FormSheetProps {
   title: string;
@@ -28,6 +29,7 @@ export function FormSheet({
   children,
 }: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
+  useUnloadWarning(isDirty);
   const confirmDiscard = () => {
     // On iOS the keyboard would stay up, over the dialog.
     if (Platform.OS === 'ios') Keyboard.dismiss();
@@ -36,6 +38,7 @@ export function FormSheet({
   return (
     <>
       <Sheet
+        hasAutoFocus
         title={title}
         onClose={isDirty ? confirmDiscard : onClose}
         footer={

@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useOpenerTracking } from './focus/useFocusReturn';
 import { useTapGuard } from './tapGuard/useTapGuard';
@@ -18,16 +19,18 @@ export function GuardedPressable({
 }: GuardedPressableProps) {
   const { viewProps, isIgnored, acceptPress } = useTapGuard(controlId);
   const { viewRef, markAsOpener } = useOpenerTracking();
+  // `Pressable` is memoized, so a new `onPress` alone renders no view.
+  const handlePress = useLatestCallback((event: GestureResponderEvent) => {
+    if (!acceptPress(event)) return;
+    markAsOpener?.();
+    onPress?.(event);
+  });
   return (
     <Pressable
       ref={viewRef}
       {...viewProps}
       {...props}
-      onPress={(event) => {
-        if (!acceptPress(event)) return;
-        markAsOpener?.();
-        onPress?.(event);
-      }}
+      onPress={handlePress}
       onLongPress={
         onLongPress &&
         ((event) => {

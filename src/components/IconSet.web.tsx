@@ -1,9 +1,7 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
-
 import glyphMap from '../../assets/fonts/icons.generated.json';
 import ionicons from '../../assets/fonts/icons.otf';
 
-interface IconSetProps extends TextProps {
+interface IconSetProps {
   name: keyof typeof glyphMap;
   size: number;
   color: string;
@@ -11,13 +9,15 @@ interface IconSetProps extends TextProps {
 
 /** A subset of Ionicons: the full font would take a third of the start-up download budget. */
 export function IconSet({ name, size, color, ...props }: IconSetProps) {
+  // `position` paints the glyph above an absolute sibling before it, as for any view.
   return (
-    <Text style={[styles.glyph, { fontSize: size, color }]} {...props}>
+    <span
+      style={{ position: 'relative', font: `${size}px ionicons`, color, userSelect: 'none' }}
+      {...props}
+    >
       {String.fromCodePoint(glyphMap[name])}
-    </Text>
+    </span>
   );
 }
 
 export const ICON_FONT_ASSETS = { ionicons };
-
-const styles = StyleSheet.create({ glyph: { fontFamily: 'ionicons', userSelect: 'none' } });

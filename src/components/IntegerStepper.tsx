@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   container: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 4 },
   label: { flexGrow: 1 },
-  stepper: { minWidth: 148 },
+  // Keeps its column when it wraps under a long label.
+  stepper: { minWidth: 148, marginLeft: 'auto' },
 });

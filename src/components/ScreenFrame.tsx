@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '@/theme';
 
 import { AppText } from './AppText';
+import { DeferredMount } from './DeferredMount';
 import { useFocusReturn } from './focus/useFocusReturn';
 import { IconButton } from './IconButton';
 import { useBrowserBack } from './useBrowserBack';
@@ -52,7 +53,7 @@ export function ScreenFrame({
         </View>
         {actions}
       </View>
-      {children}
+      <DeferredMount>{children}</DeferredMount>
     </View>
   );
 }

@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import { createContext, memo, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { MAX_CONTENT_WIDTH, RADII, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { DeferredMount } from './DeferredMount';
 import { EnterTransition } from './EnterTransition';
 import { PanView } from './gestures';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { RevealingScrollView } from './RevealingScrollView';
-import { useDragToClose } from './useDragToClose';
+import { hasOpenModal } from './TopLayer';
+import { useDragToDismiss } from './useDragToDismiss';
 import { useSurfaceStyle } from './useSurfaceStyle';
 
 interface SheetProps {
@@ -25,24 +28,33 @@ interface SheetProps {
   height?: number;
   /** False for content that has its own list. Requires `height`. */
   isScrollable?: boolean;
+  /** Mounts within the opening event, so that no keystroke is lost and Safari shows its keyboard. */
+  hasAutoFocus?: boolean;
 }
 
-/** A bottom sheet, open while mounted. */
-export function Sheet({
+const ContentContext = createContext<Pick<SheetProps, 'children' | 'footer'>>({ children: null });
+
+function ContentOutlet({ name }: { name: 'children' | 'footer' }) {
+  return use(ContentContext)[name];
+}
+
+function SheetFrame({
   title,
   onClose,
-  children,
-  footer,
+  hasFooter,
   height,
   isScrollable = true,
-}: SheetProps) {
+}: Omit<SheetProps, 'children' | 'footer'> & { hasFooter: boolean }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const surfaceStyle = useSurfaceStyle('surface');
-  const { panProps, dragStyle } = useDragToClose(onClose);
+  const { panProps, dragStyle } = useDragToDismiss('down', onClose);
+  // Turns false in the render that completes each `DeferredMount` of the content.
+  const isIncomplete = useDeferredValue(false, true);
+  const children = <ContentOutlet name="children" />;
   return (
     <ModalFrame label={title} onClose={onClose} alignment="flex-end">
-      <EnterTransition offsetY={48} style={styles.frame}>
+      <EnterTransition isPaused={isIncomplete} offsetY={48} style={styles.frame}>
         <Animated.View
           style={[
             surfaceStyle,
@@ -71,11 +83,30 @@ export function Sheet({
           ) : (
             <View style={[styles.content, styles.fixedContent]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {hasFooter && !isIncomplete && (
+            <View style={styles.footer}>
+              <ContentOutlet name="footer" />
+            </View>
+          )}
         </Animated.View>
       </EnterTransition>
     </ModalFrame>
   );
+}
+
+const MemoizedSheetFrame = memo(SheetFrame);
+
+/** A bottom sheet, open while mounted. A change of its content does not render its frame. */
+export function Sheet({ children, footer, hasAutoFocus, onClose, ...props }: SheetProps) {
+  const handleClose = useLatestCallback(onClose);
+  // A sheet that replaces another must not uncover the screen in between.
+  const [followsModal] = useState(hasOpenModal);
+  const sheet = (
+    <ContentContext value={{ children, footer }}>
+      <MemoizedSheetFrame {...props} hasFooter={Boolean(footer)} onClose={handleClose} />
+    </ContentContext>
+  );
+  return hasAutoFocus || followsModal ? sheet : <DeferredMount>{sheet}</DeferredMount>;
 }
 
 const styles = StyleSheet.create({

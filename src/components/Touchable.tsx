@@ -37,16 +37,23 @@ function useLongPressProps(action: LongPressAction | undefined): PressableProps 
 }
 
 /** The base of every control: it carries the role, the minimum size and the press feedback. */
-export function Touchable({ style, longPressAction, role = 'button', ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  longPressAction,
+  role = 'button',
+  disabled,
+  ...props
+}: TouchableProps) {
   const longPressProps = useLongPressProps(longPressAction);
   return (
     <GuardedPressable
       role={role}
+      disabled={disabled}
       style={({ pressed }) => [
         styles.base,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
       {...props}
       {...(role !== 'button' && SELECTION_KEY_PROPS)}

@@ -1,15 +1,8 @@
-import type { ViewStyle } from 'react-native';
+import { useTheme, type Theme } from '@/theme';
 
-import { useTheme } from '@/theme';
-
-export type SurfaceKind = 'surface' | 'surfaceRaised' | 'surfaceSelected';
+export type SurfaceKind = keyof Theme['surfaceStyles'];
 
 /** Returns the fill and the 1-pt border of a card, a control or a selected control. */
 export function useSurfaceStyle(kind: SurfaceKind) {
-  const { colors } = useTheme();
-  return {
-    backgroundColor: colors[kind],
-    borderColor: kind === 'surfaceSelected' ? colors.borderAccent : colors.border,
-    borderWidth: 1,
-  } satisfies ViewStyle;
+  return useTheme().surfaceStyles[kind];
 }

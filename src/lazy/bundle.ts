@@ -2,6 +2,7 @@
  * Every component that loads after start-up. They form one bundle, because Expo downloads a module
  * at start-up if two lazy bundles share it.
  */
+export { FormSheet } from '@/components/FormSheet';
 export { BackupSection } from '@/features/backup/BackupSection';
 export { FormulaEditor } from '@/features/formula/FormulaEditor';
 export { FormulaSheet } from '@/features/formula/FormulaSheet';

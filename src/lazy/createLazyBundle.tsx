@@ -21,17 +21,28 @@ function LoadFailure({ onRetry, onClose }: { onRetry: () => void; onClose?: () =
   );
 }
 
+/** Reading an export evaluates its modules. Each takes its own task, ahead of the tap that needs it. */
+async function evaluateExports(bundle: object): Promise<void> {
+  for (const name of Object.keys(bundle)) {
+    await new Promise((resolve) => setTimeout(resolve));
+    Reflect.get(bundle, name);
+  }
+}
+
 /**
  * Keeps a module of components out of the start-up bundle. Unlike with `React.lazy`, a preloaded
  * component renders without suspending, and a failed load can be retried.
  */
-export function createLazyBundle<Bundle>(importBundle: () => Promise<Bundle>) {
+export function createLazyBundle<Bundle extends object>(importBundle: () => Promise<Bundle>) {
   const store = createStore(() => ({ bundle: null as Bundle | null, hasFailed: false }));
 
   function loadBundle(): void {
     if (store.getState().bundle) return;
     importBundle().then(
-      (bundle) => store.setState({ bundle }),
+      (bundle) => {
+        store.setState({ bundle });
+        void evaluateExports(bundle);
+      },
       (error: unknown) => {
         console.warn('importBundle failed', error);
         store.setState({ hasFailed: true });

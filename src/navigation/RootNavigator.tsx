@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createLazyComponent, loadLazyBundle } from '@/lazy';
 import { RollScreen } from '@/screens/RollScreen';
@@ -13,6 +14,9 @@ import {
 } from '@/screens/routes';
 
 import { TabBar } from './TabBar';
+
+// Off by default in a browser, where a hidden tab would be styled and take the keyboard focus.
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();

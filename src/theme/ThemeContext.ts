@@ -1,17 +1,15 @@
 import { createContext, use } from 'react';
 
-import { THEME_COLORS, type ColorScheme, type ThemeColors } from './colors';
+import type { ColorScheme, ThemeColors } from './colors';
+import type { createColorStyles } from './colorStyles';
 
-export interface Theme {
+export interface Theme extends ReturnType<typeof createColorStyles> {
   colors: ThemeColors;
   /** The system's reduce-motion setting. */
   isMotionReduced: boolean;
 }
 
-export const ThemeContext = createContext<Theme>({
-  colors: THEME_COLORS.dark,
-  isMotionReduced: false,
-});
+export const ThemeContext = createContext<Theme | null>(null);
 
 /** Apart from `ThemeContext`, whose value in a browser is the same for both schemes. */
 export const SchemeContext = createContext<ColorScheme>('dark');
@@ -21,5 +19,7 @@ export function useThemeScheme(): ColorScheme {
 }
 
 export function useTheme(): Theme {
-  return use(ThemeContext);
+  const theme = use(ThemeContext);
+  if (!theme) throw new Error('useTheme requires an enclosing ThemeProvider');
+  return theme;
 }

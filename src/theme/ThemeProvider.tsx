@@ -4,7 +4,8 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 
 import { applySystemAppearance } from './applySystemAppearance';
-import type { ColorScheme } from './colors';
+import { THEME_COLORS, type ColorScheme, type ThemeColors } from './colors';
+import { createColorStyles } from './colorStyles';
 import { getThemeColors } from './getThemeColors';
 import { SchemeContext, ThemeContext } from './ThemeContext';
 
@@ -21,6 +22,30 @@ function useIsMotionReduced(): boolean {
   return isMotionReduced;
 }
 
+/** Takes no scheme: in a browser `colors` is constant, so a theme change renders no navigator. */
+function ColorProvider({ colors, children }: { colors: ThemeColors; children: ReactNode }) {
+  const isMotionReduced = useIsMotionReduced();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colors === THEME_COLORS.dark,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+  return (
+    <ThemeContext value={{ colors, isMotionReduced, ...createColorStyles(colors) }}>
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        {children}
+      </NavigationContainer>
+    </ThemeContext>
+  );
+}
+
 interface ThemeProviderProps {
   preference: ColorScheme | 'system';
   children: ReactNode;
@@ -31,30 +56,13 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const followsSystem = preference === 'system';
   const scheme = followsSystem ? systemScheme : preference;
-  const colors = getThemeColors(scheme);
-  const isMotionReduced = useIsMotionReduced();
 
   useLayoutEffect(() => applySystemAppearance(scheme, followsSystem), [scheme, followsSystem]);
 
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: {
-      primary: colors.accent,
-      background: colors.background,
-      card: colors.surface,
-      text: colors.textPrimary,
-      border: colors.border,
-      notification: colors.danger,
-    },
-  };
-
   return (
-    <ThemeContext value={{ colors, isMotionReduced }}>
+    <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <SchemeContext value={scheme}>{children}</SchemeContext>
-      </NavigationContainer>
-    </ThemeContext>
+      <ColorProvider colors={getThemeColors(scheme)}>{children}</ColorProvider>
+    </SchemeContext>
   );
 }

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clampNumber } from '@/core/numbers';
 import { useLayoutMode, useTheme } from '@/theme';
 
 import { AppText } from '../AppText';
+import { PanView } from '../gestures';
 import { useMeasuredWidth } from '../useMeasuredWidth';
 import { Circle, Line, Path, Svg } from '../svg';
 import { createBarPath, getValueAtFraction, listTickIndices, type Bin } from './chartLayout';
@@ -84,19 +84,9 @@ export function BarChart({
       })
       .join('');
 
-  const selectValue = ({ x }: { x: number }) =>
-    onSelectValue?.(getValueAtFraction(values, x / width));
-  const isInteractive = onSelectValue !== undefined && width > 0;
-  const gesture = Gesture.Race(
-    // A vertical drag fails the pan, and so scrolls the enclosing view.
-    Gesture.Pan()
-      .enabled(isInteractive)
-      .activeOffsetX([-4, 4])
-      .failOffsetY([-12, 12])
-      .runOnJS(true)
-      .onUpdate(selectValue),
-    Gesture.Tap().enabled(isInteractive).maxDistance(12).runOnJS(true).onStart(selectValue),
-  );
+  const selectValue = ({ x }: { x: number }) => {
+    if (width > 0) onSelectValue?.(getValueAtFraction(values, x / width));
+  };
 
   const markedBar = marker && bars.find((bar) => marker.value <= bar.max);
   const markerFraction = marker ? (values.indexOf(marker.value) + 0.5) / values.length : 0;
@@ -112,38 +102,46 @@ export function BarChart({
   const referencePath = `M0 ${referenceY}H${width}`;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View accessible role="img" aria-label={label} onLayout={handleLayout}>
-        {marker && (
-          <AppText variant="small" style={[styles.markerLabel, markerLabelStyle]}>
-            {marker.label}
-          </AppText>
+    <PanView
+      gestureTestId="chart-drag"
+      minDistance={4}
+      isHorizontal
+      onUpdate={selectValue}
+      onTap={selectValue}
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={handleLayout}
+    >
+      {marker && (
+        <AppText variant="small" style={[styles.markerLabel, markerLabelStyle]}>
+          {marker.label}
+        </AppText>
+      )}
+      <Svg width={width} height={PLOT_HEIGHT}>
+        <Path d={`M0 ${PLOT_HEIGHT - 0.5}H${width}`} stroke={colors.border} />
+        <Path d={createPath(false)} fill={colors.borderStrong} fillOpacity={0.65} />
+        <Path d={createPath(true)} fill={colors.accent} />
+        {referenceMagnitude !== undefined && (
+          <>
+            <Path d={referencePath} stroke={colors.surface} strokeWidth={3} />
+            <Path
+              d={referencePath}
+              stroke={colors.textPrimary}
+              strokeWidth={1.5}
+              strokeDasharray="4 4"
+            />
+          </>
         )}
-        <Svg width={width} height={PLOT_HEIGHT}>
-          <Path d={`M0 ${PLOT_HEIGHT - 0.5}H${width}`} stroke={colors.border} />
-          <Path d={createPath(false)} fill={colors.borderStrong} fillOpacity={0.65} />
-          <Path d={createPath(true)} fill={colors.accent} />
-          {referenceMagnitude !== undefined && (
-            <>
-              <Path d={referencePath} stroke={colors.surface} strokeWidth={3} />
-              <Path
-                d={referencePath}
-                stroke={colors.textPrimary}
-                strokeWidth={1.5}
-                strokeDasharray="4 4"
-              />
-            </>
-          )}
-          {marker && (
-            <>
-              <Line x1={markerX} x2={markerX} y2={markerY} stroke={colors.textPrimary} />
-              <Circle cx={markerX} cy={markerY} r={PIN_RADIUS} fill={colors.textPrimary} />
-            </>
-          )}
-        </Svg>
-        <ChartAxis values={values} width={width} />
-      </View>
-    </GestureDetector>
+        {marker && (
+          <>
+            <Line x1={markerX} x2={markerX} y2={markerY} stroke={colors.textPrimary} />
+            <Circle cx={markerX} cy={markerY} r={PIN_RADIUS} fill={colors.textPrimary} />
+          </>
+        )}
+      </Svg>
+      <ChartAxis values={values} width={width} />
+    </PanView>
   );
 }
 

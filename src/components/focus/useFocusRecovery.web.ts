@@ -17,13 +17,12 @@ function listCandidates(ancestor: Element): HTMLElement[] {
   return [...ancestor.querySelectorAll<HTMLElement>(CANDIDATE_SELECTOR)].filter(isAvailable);
 }
 
-/** Returns a function that finds the control nearest in tab order to where `element` is now. */
+/** Returns a function that finds the control nearest in tab order to the focused `element`. */
 function createSuccessorFinder(element: Element): () => HTMLElement | undefined {
   const ancestors = listAncestors(element);
-  const precedingControls = [...document.querySelectorAll(CANDIDATE_SELECTOR)].filter(
-    (control) => element.compareDocumentPosition(control) & Node.DOCUMENT_POSITION_PRECEDING,
-  );
+  const controls = document.querySelectorAll(`${CANDIDATE_SELECTOR}, :focus`);
   return () => {
+    const precedingControls = [...controls].slice(0, [...controls].indexOf(element));
     const container = ancestors.find((ancestor) => listCandidates(ancestor).length > 0);
     const candidates = container ? listCandidates(container) : [];
     return candidates.find((control) => !precedingControls.includes(control)) ?? candidates.at(-1);

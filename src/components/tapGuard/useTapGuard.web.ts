@@ -1,4 +1,6 @@
 /** A browser lets one capturing listener stop a tap before it presses, focuses or selects. */
+import { useState } from 'react';
+
 import { isMisdirectedTap, type CompletedTap } from './secondTap';
 import type * as native from './useTapGuard';
 
@@ -9,12 +11,22 @@ let previousTap: CompletedTap | null = null;
 let currentTap: CompletedTap | null = null;
 let elementsAtPreviousTap = new WeakSet<Element>();
 let isMisdirected = false;
+/** True from the start of a touch until its click. */
+let isTouchPending = false;
+
+function findControl({ target }: Event) {
+  const element = (target as Element).closest<HTMLElement>(CONTROL_SELECTOR);
+  return {
+    element,
+    control: element?.dataset.controlId || element,
+    isControlNew: element !== null && !elementsAtPreviousTap.has(element),
+  };
+}
 
 function handlePointerDown(event: PointerEvent): void {
-  const element = (event.target as Element).closest<HTMLElement>(CONTROL_SELECTOR);
-  const control = element?.dataset.controlId || element;
+  const { element, control, isControlNew } = findControl(event);
   const tap = { control, x: event.clientX, y: event.clientY, timestamp: event.timeStamp };
-  const isControlNew = element !== null && !elementsAtPreviousTap.has(element);
+  isTouchPending = event.pointerType === 'touch';
   isMisdirected = isMisdirectedTap(tap, previousTap, isControlNew);
   if (isMisdirected) {
     event.stopPropagation();
@@ -30,7 +42,14 @@ function handlePointerUp(event: PointerEvent): void {
 
 function handleFollowingEvent(event: TouchEvent | MouseEvent): void {
   // A click from the keyboard or a screen reader has a `detail` of 0.
-  if (!isMisdirected || (event.type === 'click' && event.detail === 0)) return;
+  if (event.type === 'click' && event.detail === 0) return;
+  if (isTouchPending) {
+    // A touch clicks whatever is under it on release, which can have appeared since its start.
+    const { control, isControlNew } = findControl(event);
+    isMisdirected ||= isControlNew && control !== currentTap?.control;
+    isTouchPending = event.type !== 'click';
+  }
+  if (!isMisdirected) return;
   event.stopPropagation();
   if (event instanceof MouseEvent) event.preventDefault();
   if (event.type === 'click') isMisdirected = false;
@@ -40,8 +59,12 @@ addEventListener('pointerdown', handlePointerDown, true);
 addEventListener('pointerup', handlePointerUp, true);
 for (const type of FOLLOWING_EVENT_TYPES) addEventListener(type, handleFollowingEvent, true);
 
-export const useTapGuard = ((controlId = '') => ({
-  viewProps: { dataSet: { controlId } },
-  isIgnored: () => false,
-  acceptPress: () => true,
-})) satisfies typeof native.useTapGuard;
+function useWebTapGuard(controlId = ''): native.TapGuard {
+  return useState(() => ({
+    viewProps: { dataSet: { controlId } },
+    isIgnored: () => false,
+    acceptPress: () => true,
+  }))[0];
+}
+
+export const useTapGuard = useWebTapGuard satisfies typeof native.useTapGuard;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { listRecentFormulas, type Pool } from '@/core';
 import { useActions, usePoolState, useRollRecords } from '@/data';
@@ -16,6 +16,7 @@ export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () =
   const records = useRollRecords();
   const { variables } = useActiveCollection();
   const [typedFormula, setTypedFormula] = useState<string | null>(null);
+  const isClosing = useRef(false);
 
   if (sheet.kind === 'group') {
     return (
@@ -27,8 +28,11 @@ export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () =
   }
 
   const closeAfter = (applyPool: (newPool: Pool) => void) => (newPool: Pool) => {
+    if (isClosing.current) return;
+    isClosing.current = true;
     applyPool(newPool);
-    onClose();
+    // The keypad unmounts in the next task. A transition would wait for the roll's frames.
+    setTimeout(onClose);
   };
   return (
     <>

@@ -30,6 +30,7 @@ export function AddDieSheet({ draft, onChangeDraft, onClose }: AddDieSheetProps)
 
   return (
     <Sheet
+      hasAutoFocus
       title="New custom die"
       onClose={onClose}
       footer={

@@ -1,20 +1,9 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
 
-import { AppText, Card, Icon, IconButton } from '@/components';
+import { AppText, Card, Icon, IconButton, PanView, useDragToDismiss } from '@/components';
 import { formatDieName, type DieType } from '@/core';
 import { DieGlyph } from '@/features/dice';
-
-function renderDeleteCue() {
-  return (
-    <View style={styles.deleteCue}>
-      <Icon name="trash-outline" size={24} color="danger" />
-    </View>
-  );
-}
 
 interface CustomDieRowProps {
   die: DieType;
@@ -22,33 +11,29 @@ interface CustomDieRowProps {
 }
 
 export function CustomDieRow({ die, onDelete }: CustomDieRowProps) {
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const name = formatDieName(die);
-  const handleSwipe = () => {
-    swipeableRef.current?.close();
-    onDelete(die);
-  };
+  const { panProps, dragStyle } = useDragToDismiss('left', () => onDelete(die));
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      renderRightActions={renderDeleteCue}
-      onSwipeableWillOpen={handleSwipe}
-      containerStyle={styles.container}
-    >
-      <Card style={styles.row}>
-        <DieGlyph die={{ sides: die.sides, value: die.sides }} size={48} />
-        <View style={styles.text}>
-          <AppText variant="heading">{name}</AppText>
-          {die.label !== null && <AppText color="textSecondary">{die.label}</AppText>}
-        </View>
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          label={`Delete ${name}`}
-          onPress={() => onDelete(die)}
-        />
-      </Card>
-    </ReanimatedSwipeable>
+    <PanView {...panProps} style={styles.container}>
+      <View style={styles.deleteCue}>
+        <Icon name="trash-outline" size={24} color="danger" />
+      </View>
+      <Animated.View style={dragStyle}>
+        <Card style={styles.row}>
+          <DieGlyph die={{ sides: die.sides, value: die.sides }} size={48} />
+          <View style={styles.text}>
+            <AppText variant="heading">{name}</AppText>
+            {die.label !== null && <AppText color="textSecondary">{die.label}</AppText>}
+          </View>
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={`Delete ${name}`}
+            onPress={() => onDelete(die)}
+          />
+        </Card>
+      </Animated.View>
+    </PanView>
   );
 }
 
@@ -56,5 +41,5 @@ const styles = StyleSheet.create({
   container: { marginBottom: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   text: { flex: 1, alignItems: 'flex-start' },
-  deleteCue: { width: 96, alignItems: 'center', justifyContent: 'center' },
+  deleteCue: { position: 'absolute', top: 0, right: 36, bottom: 0, justifyContent: 'center' },
 });

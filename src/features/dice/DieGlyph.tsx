@@ -32,50 +32,59 @@ export function DieGlyph({ die, size, diceSet }: DieGlyphProps) {
   const numeralScale = (numeral.height * GLYPH_RADIUS) / OUTLINE_DIGIT_HEIGHT;
   const hasNumeral = numeralPath !== '';
 
+  const numeralTransform = `translate(${numeralCenter.x} ${numeralCenter.y}) scale(${numeralScale})`;
+  const extent = GLYPH_RADIUS + edgeWidth;
+  const unitsPerPoint = extent / radius;
+  const viewSize = Math.ceil(size);
+  const viewBoxSize = viewSize * unitsPerPoint;
   return (
-    <Svg width={Math.ceil(size)} height={Math.ceil(size)} aria-hidden>
-      <G
-        transform={`translate(${radius} ${radius}) scale(${radius / (GLYPH_RADIUS + edgeWidth)})`}
-        strokeLinejoin="round"
-      >
+    <Svg
+      width={viewSize}
+      height={viewSize}
+      viewBox={`${-extent} ${-extent} ${viewBoxSize} ${viewBoxSize}`}
+      strokeLinejoin="round"
+      aria-hidden
+    >
+      <Path
+        d={body}
+        fill={mixColors(style.edge, DIE_COLORS.ink, 0.2)}
+        stroke={style.contour}
+        strokeWidth={edgeWidth * 1.8}
+      />
+      <Path d={panels} fill={style.body} />
+      {shades.map(({ path, level }) => (
         <Path
-          d={body}
-          fill={mixColors(style.edge, DIE_COLORS.ink, 0.2)}
-          stroke={style.contour}
-          strokeWidth={edgeWidth * 1.8}
+          key={level}
+          d={path}
+          fill={mixColors(style.body, style.isPale ? style.edge : DIE_COLORS.ink, level)}
         />
-        <Path d={panels} fill={style.body} />
-        {shades.map(({ path, level }) => (
+      ))}
+      <Path
+        d={gloss}
+        fill={mixColors(style.body, DIE_COLORS.highlight, style.isPale ? 0.5 : 0.1)}
+      />
+      <Path
+        d={panels}
+        fill="none"
+        stroke={style.edge}
+        strokeWidth={edgeWidth}
+        strokeOpacity={hasNumeral ? 1 - 0.4 * numeral.overflow : 1}
+      />
+      {hasNumeral && (
+        <>
           <Path
-            key={level}
-            d={path}
-            fill={mixColors(style.body, style.isPale ? style.edge : DIE_COLORS.ink, level)}
+            d={numeralPath}
+            transform={numeralTransform}
+            stroke={style.isPale ? style.body : mixColors(style.body, DIE_COLORS.ink, 0.65)}
+            strokeWidth={OUTLINE_DIGIT_HEIGHT * (0.12 + 0.18 * numeral.overflow)}
           />
-        ))}
-        <Path
-          d={gloss}
-          fill={mixColors(style.body, DIE_COLORS.highlight, style.isPale ? 0.5 : 0.1)}
-        />
-        <Path
-          d={panels}
-          fill="none"
-          stroke={style.edge}
-          strokeWidth={edgeWidth}
-          strokeOpacity={hasNumeral ? 1 - 0.4 * numeral.overflow : 1}
-        />
-        {hasNumeral && (
-          <G transform={`translate(${numeralCenter.x} ${numeralCenter.y}) scale(${numeralScale})`}>
-            <Path
-              d={numeralPath}
-              stroke={style.isPale ? style.body : mixColors(style.body, DIE_COLORS.ink, 0.65)}
-              strokeWidth={OUTLINE_DIGIT_HEIGHT * (0.12 + 0.18 * numeral.overflow)}
-            />
-            <Path d={numeralPath} fill={style.numeral} />
-          </G>
-        )}
-      </G>
+          <Path d={numeralPath} transform={numeralTransform} fill={style.numeral} />
+        </>
+      )}
       {hasMarks(die) && (
-        <DieMarks placements={[{ view: die, x: radius, y: radius }]} radius={radius} />
+        <G transform={`scale(${unitsPerPoint})`}>
+          <DieMarks placements={[{ view: die, x: 0, y: 0 }]} radius={radius} />
+        </G>
       )}
     </Svg>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, useRevealOnLayout } from '@/components';
+import { AppText, DeferredMount, useRevealOnLayout } from '@/components';
 import { useLayoutMode } from '@/theme';
 
 import { DraftStrip } from './components/DraftStrip';
@@ -95,14 +95,16 @@ export function FormulaEditor({
         </View>
         {!isChoiceRevealed && (
           <View style={isLandscapePhone && styles.column}>
-            <FormulaFeedback draft={draft} hasFixedHeight={isKeypadVisible} />
+            <DeferredMount>
+              <FormulaFeedback draft={draft} hasFixedHeight={isKeypadVisible} />
+            </DeferredMount>
           </View>
         )}
       </View>
       {isChoiceRevealed ? (
         <ReadingChoice draft={draft} onSelect={handleReadingSelect} />
       ) : (
-        <>
+        <DeferredMount>
           {!isStripHidden && (
             <DraftStrip
               draft={draft}
@@ -114,7 +116,7 @@ export function FormulaEditor({
           {isKeypadVisible && !usesSystemKeyboard && (
             <Keypad layout={isLandscapePhone ? 'landscape' : 'portrait'} onEdit={applyEdit} />
           )}
-        </>
+        </DeferredMount>
       )}
     </View>
   );

@@ -92,7 +92,7 @@ export function FormulaSheet({
   );
 
   return (
-    <Sheet title="Type a formula" onClose={handleClose} footer={footer}>
+    <Sheet hasAutoFocus title="Type a formula" onClose={handleClose} footer={footer}>
       <FormulaEditor
         draft={draft}
         label="Formula"

@@ -9,6 +9,7 @@ import {
   Touchable,
   useSurfaceStyle,
   type SurfaceKind,
+  type TouchableProps,
 } from '@/components';
 import {
   FONT_FAMILIES,
@@ -61,20 +62,29 @@ const KEY_APPEARANCES: Partial<Record<KeyToken['kind'], KeyAppearance>> = {
 const KEY_INSET = 2;
 const KEY_RADIUS = 12;
 
-function KeyCell({
-  surface,
-  columnCount = 1,
-  children,
-}: {
+interface KeyProps extends Omit<TouchableProps, 'children'> {
   surface: SurfaceKind;
-  columnCount?: number;
   children: ReactNode;
-}) {
+}
+
+function Key({ surface, style, children, ...props }: KeyProps) {
+  const { colors } = useTheme();
+  const surfaceStyle = useSurfaceStyle(surface);
   return (
-    <View style={{ flex: columnCount }}>
-      <View style={[styles.keyBackground, useSurfaceStyle(surface)]} />
-      {children}
-    </View>
+    <Touchable {...props} style={[styles.key, style]}>
+      {({ pressed }) => (
+        <>
+          <View
+            style={[
+              styles.keyBackground,
+              surfaceStyle,
+              pressed && { backgroundColor: colors.glow },
+            ]}
+          />
+          {children}
+        </>
+      )}
+    </Touchable>
   );
 }
 
@@ -88,36 +98,24 @@ function TokenKey({ keyId, showsCaption, onPress }: TokenKeyProps) {
   const { token, label, caption, accessibleName } = getKeypadKey(keyId);
   const { surface, variant, color } = KEY_APPEARANCES[token.kind] ?? WORD_APPEARANCE;
   return (
-    <KeyCell surface={surface}>
-      <Touchable aria-label={accessibleName} onPress={() => onPress(keyId)} style={styles.key}>
-        {({ pressed }) => (
-          <>
-            {pressed && <PressHighlight />}
-            <AppText
-              variant={variant}
-              color={color}
-              numberOfLines={!showsCaption && label.includes(' ') ? 2 : 1}
-              style={label.includes(' ') && !showsCaption && styles.wrappedLabel}
-              maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
-              adjustsFontSizeToFit
-            >
-              {label}
-            </AppText>
-            {caption && showsCaption ? (
-              <AppText variant="small" color="textSecondary" style={styles.caption}>
-                {caption}
-              </AppText>
-            ) : null}
-          </>
-        )}
-      </Touchable>
-    </KeyCell>
+    <Key surface={surface} aria-label={accessibleName} onPress={() => onPress(keyId)}>
+      <AppText
+        variant={variant}
+        color={color}
+        numberOfLines={!showsCaption && label.includes(' ') ? 2 : 1}
+        style={label.includes(' ') && !showsCaption && styles.wrappedLabel}
+        maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </AppText>
+      {caption && showsCaption ? (
+        <AppText variant="small" color="textSecondary" style={styles.caption}>
+          {caption}
+        </AppText>
+      ) : null}
+    </Key>
   );
-}
-
-function PressHighlight() {
-  const { colors } = useTheme();
-  return <View style={[styles.keyBackground, { backgroundColor: colors.glow }]} />;
 }
 
 interface KeypadProps {
@@ -128,6 +126,7 @@ interface KeypadProps {
 /** Numbers, dice and operators are on the first page, and rules on the second. */
 export function Keypad({ layout, onEdit }: KeypadProps) {
   const { isCompact, hasLargeText } = useLayoutMode();
+  const backspaceStyle = useSurfaceStyle('surfaceRaised');
   const [showsRules, setShowsRules] = useState(false);
 
   const handleKeyPress = (keyId: string) => {
@@ -138,7 +137,8 @@ export function Keypad({ layout, onEdit }: KeypadProps) {
   const renderKey = (keyId: string) => {
     if (keyId === BACKSPACE_KEY_ID) {
       return (
-        <KeyCell key={keyId} surface="surfaceRaised">
+        <View key={keyId} style={styles.cell}>
+          <View style={[styles.keyBackground, backspaceStyle]} />
           <RepeatButton
             icon="backspace-outline"
             label="Backspace"
@@ -146,31 +146,27 @@ export function Keypad({ layout, onEdit }: KeypadProps) {
             onStep={() => onEdit(deleteBackward)}
             style={styles.key}
           />
-        </KeyCell>
+        </View>
       );
     }
     if (keyId === PAGE_KEY_ID) {
       return (
-        <KeyCell
+        <Key
           key={keyId}
           surface="surface"
-          columnCount={layout === 'portrait' && !showsRules ? 2 : 1}
+          {...KEEP_FOCUS_PROPS}
+          aria-label={showsRules ? 'Numbers' : 'Rules'}
+          onPress={() => setShowsRules(!showsRules)}
+          style={[styles.pageKey, layout === 'portrait' && !showsRules && styles.wideKey]}
         >
-          <Touchable
-            {...KEEP_FOCUS_PROPS}
-            aria-label={showsRules ? 'Numbers' : 'Rules'}
-            onPress={() => setShowsRules(!showsRules)}
-            style={[styles.key, styles.pageKey]}
-          >
-            {showsRules && <Icon name="chevron-back" size={14} color="accent" />}
-            <AppText variant="button" color="accent" maxFontSizeMultiplier={1}>
-              {showsRules ? 'Numbers' : 'Rules'}
-            </AppText>
-            {!showsRules && layout === 'portrait' && (
-              <Icon name="chevron-forward" size={14} color="accent" />
-            )}
-          </Touchable>
-        </KeyCell>
+          {showsRules && <Icon name="chevron-back" size={14} color="accent" />}
+          <AppText variant="button" color="accent" maxFontSizeMultiplier={1}>
+            {showsRules ? 'Numbers' : 'Rules'}
+          </AppText>
+          {!showsRules && layout === 'portrait' && (
+            <Icon name="chevron-forward" size={14} color="accent" />
+          )}
+        </Key>
       );
     }
     return (
@@ -194,7 +190,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
   regularRow: { minHeight: 52 },
   keyBackground: { position: 'absolute', inset: KEY_INSET, borderRadius: KEY_RADIUS },
-  key: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: KEY_RADIUS },
+  cell: { flex: 1 },
+  wideKey: { flex: 2 },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: KEY_RADIUS },
   wrappedLabel: { textAlign: 'center', paddingHorizontal: 6 },
   pageKey: { flexDirection: 'row' },
   caption: { marginTop: -2, fontFamily: FONT_FAMILIES.medium, letterSpacing: -0.2 },

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import {
   formatNotation,
@@ -22,7 +23,7 @@ export interface DraftText {
 }
 
 interface DraftState extends TextState, DraftText {
-  /** Set by an edit from outside the field, and cleared once the field reports its selection. */
+  /** Set by an edit from outside the field, and cleared once the field reports another selection. */
   requestedSelection?: TextSelection;
   /** True when `requestedSelection` must not take the focus from another control. */
   preservesFocus?: boolean;
@@ -97,7 +98,11 @@ export function useFormulaDraft(
     setTypedText: (nextText: string) =>
       setState(({ selection }) => ({ text: nextText, selection, isTyped: nextText !== '' })),
     setSelection: (selection: TextSelection) =>
-      setState((current) => ({ ...current, selection, requestedSelection: undefined })),
+      setState((current) =>
+        shallow(current.selection, selection)
+          ? current
+          : { ...current, selection, requestedSelection: undefined },
+      ),
     /** Applies `edit`, then focuses the field at the resulting selection unless `preservesFocus`. */
     applyEdit: (edit: (current: TextState) => TextState & DraftText, preservesFocus?: boolean) =>
       setState((current) => {

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { AppText, Button, ScrollCueFrame } from '@/components';
-import { isPoolFull, listGroupInfo } from '@/core';
+import { isPoolFull, listGroupInfo, type Pool } from '@/core';
 import { useActions, usePoolState } from '@/data';
 import { useLayoutMode } from '@/theme';
 
@@ -27,6 +27,13 @@ function useRemovalDebounce(groupCount: number): boolean {
   return isPending;
 }
 
+/** A new chip mounts in the interruptible render that adds its dice to the stage. */
+function useDisplayedPool(): Pool {
+  const pool = usePoolState((state) => state.pool);
+  const deferredPool = useDeferredValue(pool);
+  return pool.groups.length > deferredPool.groups.length ? deferredPool : pool;
+}
+
 interface PoolStripProps {
   onEditGroup: (groupIndex: number) => void;
   onEditFormula: () => void;
@@ -41,7 +48,7 @@ interface ChipListProps extends PoolStripProps {
 function ChipList({ onEditGroup, onEditFormula, scrollProps, width, scrollRef }: ChipListProps) {
   const { stepGroupCount } = useActions();
   const { fontScale } = useLayoutMode();
-  const pool = usePoolState((state) => state.pool);
+  const pool = useDisplayedPool();
   const { groups, repeatCount } = pool;
   const groupInfos = listGroupInfo(pool);
   const isInputPaused = useRemovalDebounce(groups.length);

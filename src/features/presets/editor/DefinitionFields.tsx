@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components';
+import { Button, DeferredMount, type ButtonProps } from '@/components';
 import { FormulaEditor } from '@/features/formula';
 import { OutcomeRulesField } from '@/features/outcomeRules';
 
@@ -68,6 +68,7 @@ export function DefinitionFields({
         onChangeText={draft.setName}
         onSubmitEditing={formula.text ? onSubmit : focusFormula}
       />
+
       <FormulaEditor
         draft={formula}
         label="Formula"
@@ -76,44 +77,46 @@ export function DefinitionFields({
         onActivate={() => setIsKeypadVisible(true)}
         onSubmit={onSubmit}
       />
-      {showsOutcomes && (
-        <OutcomesField
-          inputRef={outcomesRef}
-          draft={draft.table}
-          formula={formula}
-          isRefused={refusal?.field === 'outcomes' || refusal?.field === 'reading'}
-          onFocus={hideKeypad}
-        />
-      )}
-      {showsRules && (
-        <OutcomeRulesField
-          text={draft.rulesText}
-          formula={formula.text}
-          variables={draft.variableValues}
-          onChangeText={draft.setRulesText}
-          onChangeFormula={formula.replaceText}
-        />
-      )}
-      {children}
-      <View style={styles.unfoldButtons}>
-        {!showsOutcomes && (
-          <UnfoldButton
-            label="Outcomes"
-            aria-label="Add outcomes"
-            onPress={() => setShowsOutcomes(true)}
+      <DeferredMount>
+        {showsOutcomes && (
+          <OutcomesField
+            inputRef={outcomesRef}
+            draft={draft.table}
+            formula={formula}
+            isRefused={refusal?.field === 'outcomes' || refusal?.field === 'reading'}
+            onFocus={hideKeypad}
           />
         )}
-        {!showsRules && (
-          <UnfoldButton
-            label="Read the result as"
-            onPress={() => {
-              hideKeypad();
-              setShowsRules(true);
-            }}
+        {showsRules && (
+          <OutcomeRulesField
+            text={draft.rulesText}
+            formula={formula.text}
+            variables={draft.variableValues}
+            onChangeText={draft.setRulesText}
+            onChangeFormula={formula.replaceText}
           />
         )}
-        {unfoldButtons}
-      </View>
+        {children}
+        <View style={styles.unfoldButtons}>
+          {!showsOutcomes && (
+            <UnfoldButton
+              label="Outcomes"
+              aria-label="Add outcomes"
+              onPress={() => setShowsOutcomes(true)}
+            />
+          )}
+          {!showsRules && (
+            <UnfoldButton
+              label="Read the result as"
+              onPress={() => {
+                hideKeypad();
+                setShowsRules(true);
+              }}
+            />
+          )}
+          {unfoldButtons}
+        </View>
+      </DeferredMount>
     </>
   );
 }

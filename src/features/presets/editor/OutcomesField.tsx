@@ -1,7 +1,7 @@
 import { useState, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { Button, TextField } from '@/components';
+import { Button, DeferredMount, TextField } from '@/components';
 import { formatCount, formatList, quoteExcerpt } from '@/core';
 import { formatRanges, TABLE_TEXT_LIMIT_MESSAGE, type TableReading } from '@/core/tables';
 import type { FormulaDraft } from '@/features/formula';
@@ -97,10 +97,12 @@ export function OutcomesField({
         />
       )}
       {outcomes.length > 0 && (
-        <OutcomeTable
-          outcomes={outcomes}
-          gaps={outcomes.length > 1 ? previewReading?.gaps : undefined}
-        />
+        <DeferredMount>
+          <OutcomeTable
+            outcomes={outcomes}
+            gaps={outcomes.length > 1 ? previewReading?.gaps : undefined}
+          />
+        </DeferredMount>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, IconButton, ListRow, Sheet } from '@/components';
@@ -52,6 +52,7 @@ export function PresetSearchSheet({ collection, onOpenMenu, onClose }: PresetSea
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const matches = searchPresets(collection.presets, query);
+  const listedMatches = useDeferredValue(matches);
   const closeAndRoll = ({ id }: Preset) => {
     onClose();
     rollPreset(id);
@@ -71,7 +72,8 @@ export function PresetSearchSheet({ collection, onOpenMenu, onClose }: PresetSea
         }}
       />
       <FlatList
-        data={matches}
+        data={listedMatches}
+        windowSize={2}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText color="textSecondary">No roll in this bag matches. Try fewer letters.</AppText>

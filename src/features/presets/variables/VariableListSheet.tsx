@@ -71,6 +71,6 @@ export function VariableListSheet({ collection, onClose }: VariableListSheetProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -8 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', marginRight: -8 },
   stepper: { flex: 1 },
 });

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components';
-import { useStageState, useStageSubject } from '@/data';
 import { getSummaryMetrics, ResultSummary, type EntryOrder } from '@/features/results';
 import { MAX_STAGE_FONT_SCALE } from '@/theme';
 
 import { useEqualTotalCount } from '../hooks/useEqualTotalCount';
 import { useResultAction } from '../hooks/useResultAction';
 import { useStageScale } from '../hooks/useStageScale';
+import type { StageView } from '../hooks/useStageView';
 import { computeActionLayout, ResultActionButton } from './ResultActionButton';
 import { ResultAnnouncer } from './ResultAnnouncer';
 
@@ -34,6 +34,7 @@ function FirstRollPrompt({ hasDice, isCompact }: { hasDice: boolean; isCompact: 
 }
 
 interface ResultAreaProps {
+  view: StageView;
   width: number;
   order: EntryOrder;
   onChangeOrder: (order: EntryOrder) => void;
@@ -41,11 +42,8 @@ interface ResultAreaProps {
 }
 
 /** The bottom of the stage. Its height is fixed, so a result never resizes the tray. */
-export function ResultArea({ width, order, onChangeOrder, onOpenDetails }: ResultAreaProps) {
-  const roll = useStageState((state) => state.roll);
-  const previousRolls = useStageState((state) => state.previousRolls);
-  const isRolling = useStageState((state) => state.isRolling);
-  const { request, isRolled } = useStageSubject();
+export function ResultArea({ view, width, order, onChangeOrder, onOpenDetails }: ResultAreaProps) {
+  const { roll, previousRolls, isRolling, request, isRolled } = view;
   const { isCompact, fontScale } = useStageScale();
   const equalTotalCount = useEqualTotalCount(roll);
   const hasDice = request !== null;

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useMeasuredWidth } from '@/components';
-import { useActions, useStageState } from '@/data';
+import { useActions } from '@/data';
 import { OddsSheet } from '@/features/probability';
 import { DetailsSheet } from '@/features/results';
 import { RADII, useLayoutMode, useTheme } from '@/theme';
 
 import { useEntryOrder } from '../hooks/useEntryOrder';
+import { useStageView } from '../hooks/useStageView';
 import { getRollOddsSubject, type OddsSubject } from '../logic/oddsSubject';
 import { ResultArea } from './ResultArea';
 import { StageBackground } from './StageBackground';
@@ -16,7 +17,6 @@ import { StageTray } from './StageTray';
 
 const BORDER_WIDTH = 1;
 
-/** Only its parts subscribe to the roll, so a roll does not render the stage itself. */
 export function Stage() {
   const { colors } = useTheme();
   const { skipAnimation } = useActions();
@@ -24,7 +24,8 @@ export function Stage() {
   const [order, setOrder] = useEntryOrder();
   const [isDetailsSheetOpen, setIsDetailsSheetOpen] = useState(false);
   const [oddsSubject, setOddsSubject] = useState<OddsSubject | null>(null);
-  const detailedRoll = useStageState((state) => (isDetailsSheetOpen ? state.roll : null));
+  const { view, deferredView } = useStageView();
+  const detailedRoll = isDetailsSheetOpen ? view.roll : null;
   const width = outerWidth - 2 * BORDER_WIDTH;
 
   // An overlay avoids only a keyboard that appears after it.
@@ -45,9 +46,10 @@ export function Stage() {
       style={[styles.stage, { borderColor: colors.borderAccent }]}
     >
       <StageBackground />
-      <StageHeader width={width} onOpenOdds={openOdds} />
-      <StageTray order={order} />
+      <StageHeader view={deferredView} width={width} onOpenOdds={openOdds} />
+      <StageTray view={view} order={order} />
       <ResultArea
+        view={view}
         width={width}
         order={order}
         onChangeOrder={setOrder}

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, useMeasuredWidth } from '@/components';
-import { useCustomDice, useSetting, useStageState, useStageSubject } from '@/data';
+import { useCustomDice, useSetting } from '@/data';
 import { OddsLine } from '@/features/probability';
 import { fitRollTitle, getSummaryMetrics, isPartialReroll } from '@/features/results';
 import { TargetButton } from '@/features/target';
 import { MAX_STAGE_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
 
 import { useStageScale } from '../hooks/useStageScale';
+import type { StageView } from '../hooks/useStageView';
 import { getRollOddsSubject, type OddsSubject } from '../logic/oddsSubject';
 
 const EMPTY_STAGE_TITLE = { text: 'Quick roll', fontSize: 13, lineCount: 1 };
@@ -18,15 +19,14 @@ const COMPACT_MARGIN = 3;
 const ODDS_LINE_WIDTH = 150;
 
 interface StageHeaderProps {
+  view: StageView;
   width: number;
   onOpenOdds: (subject: OddsSubject) => void;
 }
 
 /** The title over the odds line, and the target button. */
-export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
-  const { request, isRolled } = useStageSubject();
-  const lastRoll = useStageState((state) => state.roll);
-  const isRolling = useStageState((state) => state.isRolling);
+export function StageHeader({ view, width, onOpenOdds }: StageHeaderProps) {
+  const { request, isRolled, roll: lastRoll, isRolling } = view;
   const showsOdds = useSetting('showOdds');
   const customDice = useCustomDice();
   const { isCompact, fontScale } = useStageScale();
@@ -82,7 +82,7 @@ export function StageHeader({ width, onOpenOdds }: StageHeaderProps) {
           title
         )}
       </View>
-      <TargetButton />
+      <TargetButton request={request} />
     </View>
   );
 }

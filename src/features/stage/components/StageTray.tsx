@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { formatFormula, type RollEntry } from '@/core';
-import { useActions, usePoolState, useSetting, useStageState, useStageSubject } from '@/data';
+import { useActions, useSetting } from '@/data';
 import {
   buildRolledDice,
   buildUnrolledDice,
@@ -11,6 +11,8 @@ import {
 } from '@/features/results';
 import { DiceTray, type ClusterCaption } from '@/features/tray';
 import { useTheme } from '@/theme';
+
+import type { StageView } from '../hooks/useStageView';
 
 const NO_DICE = [] as const;
 
@@ -24,12 +26,10 @@ function buildCaptions(entries: readonly RollEntry[]): ClusterCaption[] | undefi
 }
 
 /** Connects the dice tray to the stores. */
-export function StageTray({ order }: { order: EntryOrder }) {
+export function StageTray({ view, order }: { view: StageView; order: EntryOrder }) {
   const actions = useActions();
-  const { request, origin } = useStageSubject();
-  const isPoolEmpty = usePoolState((state) => state.pool.groups.length === 0);
-  const roll = useStageState((state) => (state.showsRolledDice ? state.roll : null));
-  const isRolling = useStageState((state) => state.isRolling);
+  const { request, origin, isPoolEmpty, isRolling } = view;
+  const roll = view.showsRolledDice ? view.roll : null;
   const prefers3d = useSetting('dice3d');
   const isAnimationEnabled = useSetting('animation');
   const isFocused = useIsFocused();
@@ -54,7 +54,7 @@ export function StageTray({ order }: { order: EntryOrder }) {
       isVisible={isFocused}
       rollLabel={pool ? `Throw ${formatFormula(pool)}` : 'Throw'}
       onRoll={actions.rollStageDice}
-      onQuickRoll={actions.rollQuickDie}
+      onQuickRoll={actions.rollStageQuickDie}
       onAnimationEnd={actions.completeAnimation}
     />
   );

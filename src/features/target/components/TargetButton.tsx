@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable, useSurfaceStyle } from '@/components';
+import type { RollRequest } from '@/core';
 import { useTargetChoice } from '@/data';
 import { createLazyComponent } from '@/lazy';
 import { MAX_STAGE_FONT_SCALE, RADII } from '@/theme';
@@ -11,8 +12,8 @@ import { formatTarget } from '../logic/formatTarget';
 const TargetSheet = createLazyComponent('TargetSheet');
 
 /** Shows the target of the dice on the stage, and opens the sheet that sets it. */
-export function TargetButton() {
-  const { target, isOpposed } = useTargetChoice();
+export function TargetButton({ request }: { request: RollRequest | null }) {
+  const { target, isOpposed } = useTargetChoice(request);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isSet = target !== null || isOpposed;
   const surfaceStyle = useSurfaceStyle(isSet ? 'surfaceSelected' : 'surfaceRaised');

@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { AppText, Button, ErrorText, Sheet, ThemedTextInput } from '@/components';
+import { AppText, Button, DeferredMount, ErrorText, Sheet, ThemedTextInput } from '@/components';
 import type { TargetComparison } from '@/core';
 import { PASS_OR_FAIL_RULE_SET } from '@/core/outcomes/ruleSets';
 import { useActions, useCanResetTarget } from '@/data';
@@ -8,6 +8,7 @@ import { RADII, TEXT_STYLES, useLayoutMode, useTheme } from '@/theme';
 
 import { useTargetDraft } from '../hooks/useTargetDraft';
 import { formatTarget } from '../logic/formatTarget';
+import { listRuleOptions } from '../logic/ruleOptions';
 import { Chip } from './Chip';
 import { NumberPad } from './NumberPad';
 import { NO_TARGET_HINT, TargetChance } from './TargetChance';
@@ -17,6 +18,32 @@ const COMPARISON_OPTIONS: readonly { comparison: TargetComparison; label: string
   { comparison: '<=', label: 'At most' },
 ];
 
+function RuleChoice({ draft }: { draft: ReturnType<typeof useTargetDraft> }) {
+  const { pool, defaultRulesText, initialRulesText, rulesText } = draft;
+  const ruleOptions = listRuleOptions(pool, [defaultRulesText, initialRulesText]);
+  return (
+    <View style={styles.section}>
+      <AppText aria-hidden variant="label" color="textSecondary">
+        Read the result as
+      </AppText>
+      <View role="radiogroup" aria-label="Read the result as" style={styles.row}>
+        {ruleOptions.map(({ name, text }) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            isSelected={text === rulesText}
+            onPress={() => draft.setRulesText(text)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="textSecondary" style={styles.description}>
+        {ruleOptions.find(({ text }) => text === rulesText)?.description}
+      </AppText>
+    </View>
+  );
+}
+
 /** Closing the sheet in any way applies a valid draft, so a typed number is never lost. */
 export function TargetSheet({ onClose }: { onClose: () => void }) {
   const { colors } = useTheme();
@@ -24,7 +51,7 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
   const { resetTarget } = useActions();
   const canResetTarget = useCanResetTarget();
   const draft = useTargetDraft();
-  const { error, preview, recentTargets, ruleOptions, rulesText } = draft;
+  const { error, preview, recentTargets, rulesText } = draft;
   const closeAfter = (action: () => void) => () => {
     action();
     onClose();
@@ -73,7 +100,7 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet title="Target" onClose={closeAfter(draft.applyDraft)} footer={footer}>
+    <Sheet hasAutoFocus title="Target" onClose={closeAfter(draft.applyDraft)} footer={footer}>
       <View style={[styles.section, isSplit && styles.columns]}>
         <View style={[styles.section, isSplit && styles.column]}>
           <View style={styles.valueRow}>
@@ -96,48 +123,36 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
             />
             <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
           </View>
-          {canResetTarget && (
-            <Chip label="Use the saved target" onPress={closeAfter(resetTarget)} />
-          )}
-          <View role="radiogroup" aria-label="The total must be" style={styles.row}>
-            {COMPARISON_OPTIONS.map(({ comparison, label }) => (
-              <Chip
-                key={comparison}
-                role="radio"
-                label={label}
-                isSelected={comparison === draft.comparison}
-                disabled={draft.keepsOpposedRoll}
-                onPress={() => draft.setComparison(comparison)}
-                style={styles.stretchedChip}
-              />
-            ))}
-          </View>
-          {!isSplit && recentRow}
+          <DeferredMount>
+            {canResetTarget && (
+              <Chip label="Use the saved target" onPress={closeAfter(resetTarget)} />
+            )}
+            <View role="radiogroup" aria-label="The total must be" style={styles.row}>
+              {COMPARISON_OPTIONS.map(({ comparison, label }) => (
+                <Chip
+                  key={comparison}
+                  role="radio"
+                  label={label}
+                  isSelected={comparison === draft.comparison}
+                  disabled={draft.keepsOpposedRoll}
+                  onPress={() => draft.setComparison(comparison)}
+                  style={styles.stretchedChip}
+                />
+              ))}
+            </View>
+            {!isSplit && recentRow}
+          </DeferredMount>
         </View>
         <View style={isSplit && styles.padColumn}>
-          <NumberPad onPressKey={draft.pressKey} />
+          <DeferredMount>
+            <NumberPad onPressKey={draft.pressKey} />
+          </DeferredMount>
         </View>
       </View>
-      {isSplit && recentRow}
-      <View style={styles.section}>
-        <AppText aria-hidden variant="label" color="textSecondary">
-          Read the result as
-        </AppText>
-        <View role="radiogroup" aria-label="Read the result as" style={styles.row}>
-          {ruleOptions.map(({ name, text }) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={name}
-              isSelected={text === rulesText}
-              onPress={() => draft.setRulesText(text)}
-            />
-          ))}
-        </View>
-        <AppText variant="caption" color="textSecondary" style={styles.description}>
-          {ruleOptions.find(({ text }) => text === rulesText)?.description}
-        </AppText>
-      </View>
+      <DeferredMount>
+        {isSplit && recentRow}
+        <RuleChoice draft={draft} />
+      </DeferredMount>
     </Sheet>
   );
 }

@@ -14,14 +14,13 @@ import type { OddsRequest } from '@/core/probability';
 import { useActions, useSetting, useStageSubject, useTargetChoice } from '@/data';
 
 import { listRecentTargets, trimRecentTargets } from '../logic/recentTargets';
-import { listRuleOptions } from '../logic/ruleOptions';
 import { applyNumberKey, type NumberKey } from '../logic/targetText';
 
 /** The state of the target sheet. Nothing reaches the stage before `applyDraft`. */
 export function useTargetDraft() {
   const { setTarget, updateSettings } = useActions();
   const { request } = useStageSubject();
-  const choice = useTargetChoice();
+  const choice = useTargetChoice(request);
   const recentTargets = useSetting('recentTargets');
   const pool = request?.pool;
 
@@ -80,7 +79,9 @@ export function useTargetDraft() {
     keepsOpposedRoll,
     preview,
     error: isValid ? null : `Use a whole number from ${-MAX_TOTAL} to ${MAX_TOTAL}.`,
-    ruleOptions: listRuleOptions(pool, [defaultRulesText, initialRulesText]),
+    pool,
+    defaultRulesText,
+    initialRulesText,
     recentTargets: listRecentTargets(recentTargets, selectedComparison),
     setText: setTypedText,
     setComparison,

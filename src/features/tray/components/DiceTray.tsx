@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components';
+import { AppText, DeferredMount } from '@/components';
 import { resolveColorConflicts, useDiceSet } from '@/features/dice';
 import { useTheme } from '@/theme';
 
@@ -73,7 +73,9 @@ export function DiceTray(props: DiceTrayProps) {
         )}
         {showsQuickSet && <QuickDiceTargets scene={scene} onQuickRoll={onQuickRoll} />}
         {showsQuickDice && !showsQuickSet && (
-          <QuickDiceRow width={trayFrame.width} onQuickRoll={onQuickRoll} />
+          <DeferredMount>
+            <QuickDiceRow width={trayFrame.width} onQuickRoll={onQuickRoll} />
+          </DeferredMount>
         )}
       </View>
       <View

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -82,4 +82,12 @@ export function DieAccent({ die }: { die: SceneDie }) {
   );
 }
 
-const styles = StyleSheet.create({ accent: { position: 'absolute', pointerEvents: 'none' } });
+/** Without its own compositor layer, the page under the accent is rasterized in every frame. */
+const WEB_LAYER_STYLE: object = { willChange: 'transform, opacity' };
+const styles = StyleSheet.create({
+  accent: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    ...Platform.select({ web: WEB_LAYER_STYLE }),
+  },
+});

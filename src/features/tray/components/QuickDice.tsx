@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Touchable, WHEEL_SCROLL_PROPS } from '@/components';
@@ -74,8 +74,6 @@ interface QuickDiceRowProps extends QuickRollProps {
 /** The small quick-roll set along the tray's bottom edge. If it overflows, it starts centred. */
 export function QuickDiceRow({ width, onQuickRoll }: QuickDiceRowProps) {
   const scrollRef = useRef<ScrollView>(null);
-  // The drawings mount after the task that starts the first quick roll.
-  const areGlyphsMounted = useDeferredValue(true, false);
   const hasOverflow = width < QUICK_DICE.length * MIN_TOUCH_SIZE;
   const visibleCount = hasOverflow ? OVERFLOWING_VISIBLE_COUNT : QUICK_DICE.length;
   const itemWidth = clampNumber(width / visibleCount, MIN_TOUCH_SIZE, MAX_ROW_ITEM_WIDTH);
@@ -100,7 +98,7 @@ export function QuickDiceRow({ width, onQuickRoll }: QuickDiceRowProps) {
           style={{ width: itemWidth }}
           onQuickRoll={onQuickRoll}
         >
-          {areGlyphsMounted && <DieGlyph die={die} size={ROW_GLYPH_SIZE} />}
+          <DieGlyph die={die} size={ROW_GLYPH_SIZE} />
         </QuickDieButton>
       ))}
     </ScrollView>

@@ -1,0 +1,2 @@
+/** A phone app cannot ask before it is closed. */
+export const useUnloadWarning: (isEnabled: boolean) => void = () => undefined;
