@@ -125,19 +125,23 @@ test('9. History cap', async ({ page }) => {
     .toEqual(['record-1']);
 });
 
-test('10. Offline', async ({ page, context }) => {
-  await openApp(page);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  await context.setOffline(true);
-  await getButton(page, 'Roll a D20').click();
-  await expect(page.getByTestId('roll-total')).toHaveText(/^\d+$/);
-  await addCustomDie(page, '7');
-  await expect(getButton(page, 'Delete D7')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Settings');
-  await page.getByRole('radio', { name: 'Dark' }).check();
-  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
-  await expect(page.getByRole('alert')).toHaveCount(0);
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('10. Offline', async ({ page, context }) => {
+    await openApp(page);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await context.setOffline(true);
+    await getButton(page, 'Roll a D20').click();
+    await expect(page.getByTestId('roll-total')).toHaveText(/^\d+$/);
+    await addCustomDie(page, '7');
+    await expect(getButton(page, 'Delete D7')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await openTab(page, 'Settings');
+    await page.getByRole('radio', { name: 'Dark' }).check();
+    await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+    await expect(page.getByRole('alert')).toHaveCount(0);
+  });
 });
 
 test('11. Effect switches', async ({ page }) => {

@@ -44,6 +44,14 @@ test('a swipe deletes a custom die after confirmation, also from the pool', asyn
   await openApp(page, { dieTypes: [die] });
   await addDice(page, [7, 6]);
   await getButton(page, 'Custom dice').click();
+
+  // A drag that starts on the bin does not press it.
+  await getButton(page, 'Delete D7').hover();
+  await page.mouse.down();
+  await getButton(page, 'Delete D7').hover({ position: { x: 38, y: 22 }, force: true });
+  await page.mouse.up();
+  await expect(getButton(page, 'Cancel')).toHaveCount(0);
+
   await page.getByText(die.label).filter({ visible: true }).hover();
   await page.mouse.down();
   await page.mouse.move(0, 110, { steps: 8 });

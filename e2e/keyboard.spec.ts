@@ -115,3 +115,18 @@ test('the first field of a sheet over another sheet takes the focus', async ({ p
   const stepSheet = page.getByRole('dialog', { name: 'Then roll' });
   await expect(stepSheet.getByRole('textbox').first()).toBeFocused();
 });
+
+test('Tab reaches no control of a hidden tab', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await expect(getButton(page, /^Delete all local data/)).toBeAttached();
+  await openTab(page, 'History');
+  await getButton(page, 'Fairness').focus();
+  const focusedNames = new Set<string | null | undefined>();
+  for (let tabCount = 0; tabCount < 12; tabCount++) {
+    await page.keyboard.press('Tab');
+    focusedNames.add(await page.evaluate(() => document.activeElement?.ariaLabel));
+  }
+  focusedNames.delete(null);
+  expect(focusedNames).toEqual(new Set(['Fairness', 'Roll', 'History', 'Settings']));
+});

@@ -28,8 +28,12 @@ test('the total of the odds sheet follows a tap, a drag and the keyboard', async
   await expect(headline).toHaveText(/97.22%\s*to roll at least 3/);
   await sheet.getByRole('textbox', { name: 'Total' }).fill('4');
   await page.mouse.down();
+  // A mostly vertical drag is the start of a scroll.
+  await chart.hover({ position: { x: 10, y: 2 } });
+  await expect(headline).toHaveText(/to roll at least 4/);
   await getTick(5).hover();
-  await getTick(12).hover();
+  // The chart has captured the pointer.
+  await getTick(12).hover({ force: true });
   await expect(sheet.getByRole('textbox', { name: 'Total' })).toHaveValue('12');
   await page.mouse.up();
 

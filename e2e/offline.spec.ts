@@ -26,6 +26,8 @@ const test = baseTest.extend<{ hostedDirectory: string }>({
   },
 });
 
+test.use({ serviceWorkers: 'allow' });
+
 async function waitForInstallation(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }

@@ -138,6 +138,25 @@ test('a rotation keeps the drafts of a new roll and a new bag', async ({ page })
   await expect(getButton(page, /^Longsword/)).toBeVisible();
 });
 
+test('a reload asks first while a form has unsaved text', async ({ page }) => {
+  const dialogTypes: string[] = [];
+  page.on('dialog', async (dialog) => {
+    await dialog.dismiss();
+    dialogTypes.push(dialog.type());
+  });
+  await openPresets(page, createPresets(['Axe']));
+  await getButton(page, 'New saved roll').click();
+  await page.getByTestId('preset-name-input').fill('Draft');
+  await page.evaluate(() => location.reload());
+  await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
+  await expect(page.getByTestId('preset-name-input')).toHaveValue('Draft');
+
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Discard').click();
+  await page.reload();
+  expect(dialogTypes).toHaveLength(1);
+});
+
 test('the scroll cue of the tiles rolls nothing, and All finds and rolls a hidden one', async ({
   page,
 }) => {

@@ -52,3 +52,17 @@ for (const isTouch of [true, false]) {
     });
   });
 }
+
+test.describe('a touch', () => {
+  test.use({ hasTouch: true, reducedMotion: 'reduce' });
+
+  test('does not press a control that appears before it ends', async ({ page }) => {
+    await openApp(page);
+    await page.getByTestId('palette-die-6').dispatchEvent('pointerdown', { pointerType: 'touch' });
+    await page.keyboard.press('/');
+    const key = page.getByRole('button', { name: '7', exact: true });
+    await key.dispatchEvent('click', { detail: 1 });
+    await page.getByRole('button', { name: '8', exact: true }).tap();
+    await expect(page.getByTestId('formula-input')).toHaveValue('8');
+  });
+});

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { parsePool } from '@test/parsePool';
 
-import { getButton, openApp, openTab, readStoredRecords } from './support/app';
+import { addDice, getButton, openApp, openTab, readStoredRecords } from './support/app';
 import { expect, test } from './support/test';
 
 const SETTINGS = { lastPool: parsePool('2d6 + 1d8'), dice3d: true };
@@ -35,13 +35,60 @@ function readBounds(locator: Locator): Promise<DOMRect[]> {
   );
 }
 
-test("the 3D canvas reaches the stage's border and draws no frame at rest", async ({ page }) => {
+/** Counts the frames drawn on a reduced canvas, and those cut by an edge inside the stage. */
+function observeCanvasEdges(page: Page) {
+  return page.getByTestId('stage').evaluateHandle((stage) => {
+    const counts = { reducedFrameCount: 0, clippedFrameCount: 0 };
+    const gl = stage.querySelector('canvas')?.getContext('webgl2');
+    if (!gl) throw new Error('the stage has no WebGL 2 context');
+    const inspectFrame = () => {
+      const { drawingBufferWidth: width, drawingBufferHeight: height } = gl;
+      const stageBounds = stage.getBoundingClientRect();
+      const bounds = (gl.canvas as HTMLCanvasElement).getBoundingClientRect();
+      // The canvas is shown upside down, so row 0 is its top.
+      const edges = [
+        ['top', 0, 0, width, 1],
+        ['bottom', 0, height - 1, width, 1],
+        ['left', 0, 0, 1, height],
+        ['right', width - 1, 0, 1, height],
+      ] as const;
+      const innerEdges = edges.filter(([side]) => Math.abs(stageBounds[side] - bounds[side]) >= 2);
+      const isClipped = innerEdges.some(([, x, y, edgeWidth, edgeHeight]) => {
+        const pixels = new Uint8Array(4 * edgeWidth * edgeHeight);
+        gl.readPixels(x, y, edgeWidth, edgeHeight, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
+        return pixels.some((channel) => channel > 1);
+      });
+      if (innerEdges.length > 0) counts.reducedFrameCount++;
+      if (isClipped) counts.clippedFrameCount++;
+    };
+    Object.assign(gl, { endFrameEXP: inspectFrame });
+    return counts;
+  });
+}
+
+test("only the stage's border clips dice that are thrown, flicked or added", async ({ page }) => {
+  await openApp(page, { settings: { ...SETTINGS, lastPool: parsePool('1d6') } });
+  await page.getByTestId('gl-dice').waitFor();
+  const counts = await observeCanvasEdges(page);
+  await rollDice(page);
+
+  const [tray] = await readBounds(page.getByTestId('dice-tray'));
+  await page.mouse.down();
+  await page.mouse.move(tray.x + tray.width / 2, tray.top, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(() => readStoredRecords(page)).toHaveLength(2);
+  await page.getByTestId('roll-total').waitFor();
+
+  await addDice(page, [20, 20, 20]);
+  await expectDiceOnCanvas(page);
+  const { reducedFrameCount, clippedFrameCount } = await counts.jsonValue();
+  expect(reducedFrameCount).toBeGreaterThan(0);
+  expect(clippedFrameCount).toBe(0);
+});
+
+test('the 3D stage draws no frame at rest', async ({ page }) => {
   await openRolledStage(page);
   await expectDiceOnCanvas(page);
-  const [stage, canvas] = await readBounds(page.getByTestId('stage').or(page.locator('canvas')));
-  for (const side of ['top', 'bottom', 'left', 'right'] as const) {
-    expect(Math.abs(stage[side] - canvas[side])).toBeLessThan(2);
-  }
   const counter = await page.evaluateHandle(() => {
     const state = { drawCallCount: 0 };
     WebGL2RenderingContext.prototype.drawElementsInstanced = () => state.drawCallCount++;

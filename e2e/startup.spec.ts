@@ -6,6 +6,8 @@ import { expect, test } from './support/test';
 
 const MAX_START_UP_GZIP_BYTE_COUNT = 603_000;
 
+test.use({ serviceWorkers: 'allow' });
+
 test('requests at most 603 KB gzip before the Roll screen is usable', async ({ page }) => {
   await installStartUpMarks(page);
   await openApp(page, { settings: null });

@@ -1,22 +1,17 @@
-/** Exports the phone bundles, then checks their size and, with the web build, their modules. */
+/** Checks the size of the phone bundles and, with the web build, their modules. */
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpoCli } from './lib/expoCli';
 import { listFiles } from './lib/listFiles';
-import { PROJECT_DIRECTORY, WEB_BUILD_DIRECTORY } from './lib/paths';
+import { WEB_BUILD_DIRECTORY } from './lib/paths';
+import { HAS_HERMES_COMPILER, PHONE_BUILD_DIRECTORY, PHONE_PLATFORMS } from './lib/phoneBuild';
 
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/bundles');
-const PHONE_PLATFORMS = ['android', 'ios'];
 const MAX_BYTECODE_BYTE_COUNT = 5_500_000;
 const DEVELOPMENT_MODULE_PATH = /^\/(dev|test|e2e|bench|scripts)\/|^\/src\/.*\.test\.tsx?$/;
 
-/** On Linux, hermes-compiler ships an x64 binary only. */
-const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
-
 function listBundleFiles(platform: string, pathPattern: RegExp): string[] {
-  const buildDirectory = platform === 'web' ? WEB_BUILD_DIRECTORY : OUTPUT_DIRECTORY;
+  const buildDirectory = platform === 'web' ? WEB_BUILD_DIRECTORY : PHONE_BUILD_DIRECTORY;
   const directory = path.join(buildDirectory, '_expo/static/js', platform);
   return listFiles(directory, pathPattern).map((fileName) => path.join(directory, fileName));
 }
@@ -44,19 +39,6 @@ function checkBytecodeSize(platform: string): void {
   console.log(summary);
 }
 
-async function checkBundles(): Promise<void> {
-  const bytecodeArguments = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
-  await runExpoCli([
-    'export',
-    ...PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    '--source-maps',
-    '--output-dir',
-    OUTPUT_DIRECTORY,
-    ...bytecodeArguments,
-  ]);
-  [...PHONE_PLATFORMS, 'web'].forEach(checkModules);
-  if (HAS_HERMES_COMPILER) PHONE_PLATFORMS.forEach(checkBytecodeSize);
-  else console.log(`Bytecode size not checked: no Hermes compiler for linux-${process.arch}`);
-}
-
-void checkBundles();
+[...PHONE_PLATFORMS, 'web'].forEach(checkModules);
+if (HAS_HERMES_COMPILER) PHONE_PLATFORMS.forEach(checkBytecodeSize);
+else console.log(`Bytecode size not checked: no Hermes compiler for linux-${process.arch}`);

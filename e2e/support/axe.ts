@@ -1,5 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
+
+declare const axe: typeof Axe;
 
 /** Runs every default rule, or only `ruleIds`. */
 export async function expectNoAxeViolations(page: Page, ruleIds?: string[]) {
@@ -7,10 +9,13 @@ export async function expectNoAxeViolations(page: Page, ruleIds?: string[]) {
   await page.waitForFunction(
     () => !document.querySelector(':is([aria-modal] *, [role="alert"])[style*="opacity: 0"]'),
   );
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], runOnly: ruleIds })
-    .analyze();
+  if (await page.evaluate(() => typeof axe === 'undefined')) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(
+    async (runOnly) => (await axe.run({ resultTypes: ['violations'], runOnly })).violations,
+    ruleIds,
+  );
   const findings = violations.flatMap(({ id, nodes }) =>
     nodes
       .slice(0, 5)

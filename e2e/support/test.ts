@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 /** Chromium's software WebGL driver reports its own frame read-backs as warnings. */
 const SOFTWARE_WEBGL_WARNING = /GL Driver Message .*GPU stall due to ReadPixels/;
+const BLOCKED_SERVICE_WORKER_WARNING = /Service Worker registration blocked by Playwright/;
 
 interface Fixtures {
   /**
@@ -29,7 +30,7 @@ export const test = baseTest.extend<Fixtures>({
           messages.push(`cross-origin request: ${href}`);
       });
 
-      const patterns = [SOFTWARE_WEBGL_WARNING];
+      const patterns = [SOFTWARE_WEBGL_WARNING, BLOCKED_SERVICE_WORKER_WARNING];
       await runTest(patterns);
 
       const unexpectedMessages = messages.filter(

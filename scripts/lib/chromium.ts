@@ -27,22 +27,24 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
-function findChromium(): string {
+function findChromium(executableNames: readonly string[]): string {
   const environment: NodeJS.Dict<string> = process.env;
+  const directories = environment.PATH?.split(path.delimiter) ?? [];
   const executablePath =
     environment.CHROMIUM_PATH ??
-    environment.PATH?.split(path.delimiter)
-      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    executableNames
+      .flatMap((name) => directories.map((directory) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
   if (!executablePath) {
-    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}; set CHROMIUM_PATH`);
+    throw new Error(`PATH has none of ${executableNames.join(', ')}; set CHROMIUM_PATH`);
   }
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+/** `preferredNames` are searched on `PATH` before the usual names of the executable. */
+export function getLaunchOptions(preferredNames: readonly string[] = []): LaunchOptions {
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium([...preferredNames, ...EXECUTABLE_NAMES]),
     args: [
       // Software WebGL renders the same on machines with and without a GPU.
       '--use-angle=swiftshader-webgl',

@@ -1,41 +1,14 @@
-/** Double-taps every control: the second tap has no effect, or presses that same control. */
-import type { Locator, Page } from '@playwright/test';
+/** Double-taps a control: the second tap must have no effect, or press that same control. */
+import { errors, type Locator, type Page } from '@playwright/test';
 
-import {
-  createNamePattern,
-  followPath,
-  getControls,
-  openSeededApp,
-  resetApp,
-  SURFACE_GROUPS,
-  type Path,
-} from './support/surfaces';
-import { setNextTapGap } from './support/taps';
-import { expect, test } from './support/test';
+import { createNamePattern, isTextEntry, type Path } from '@test/surfaces';
+
+import { followPath, listControls, resetApp, waitForControls } from './surfaces';
+import { setNextTapGap } from './taps';
 
 /** Each of these controls has two names, and a second tap undoes or repeats the first. */
-const TOGGLE_NAME = /^(Saved|Dice|Copy|Reorder|Done|Rules|Numbers|ABC|Use the dice keypad)\b/;
-
-async function listControls(page: Page) {
-  const controls = await getControls(page);
-  const descriptions = await controls.evaluateAll((elements) =>
-    elements.map((element) => {
-      const title = element.closest('[aria-modal]')?.ariaLabel ?? '';
-      const name = element.ariaLabel ?? element.textContent;
-      return { name, id: `${title.replace(/\d+/, '')} › ${name}` };
-    }),
-  );
-  return descriptions.map((description, index) => ({
-    ...description,
-    locator: controls.nth(index),
-  }));
-}
-
-async function waitForControls(page: Page, matchesId: (id: string) => boolean) {
-  const listMatches = async () => (await listControls(page)).filter(({ id }) => matchesId(id));
-  await expect.poll(async () => (await listMatches()).length).toBeGreaterThan(0);
-  return listMatches();
-}
+const TOGGLE_NAME =
+  /^(Saved|Dice|Copy|Reorder|Done|Rules|Numbers|ABC|Use the dice keypad|Test this die)\b/;
 
 /**
  * Earlier taps may have covered the control, closed its sheet or removed it. Escape and the steps
@@ -48,7 +21,7 @@ async function reachControl(page: Page, path: Path, id: string): Promise<Locator
     const control = controls.find((candidate) => candidate.id === id);
     if (control) return control.locator;
     const stepControls = remainingPath.map((step) =>
-      controls.findLast(({ name }) => createNamePattern(step).test(name)),
+      controls.findLast(({ name }) => !isTextEntry(step) && createNamePattern(step).test(name)),
     );
     const stepIndex = stepControls.findLastIndex(Boolean);
     remainingPath = remainingPath.slice(stepIndex + 1);
@@ -57,9 +30,8 @@ async function reachControl(page: Page, path: Path, id: string): Promise<Locator
   }
   await resetApp(page);
   await followPath(page, path);
-  return waitForControls(page, (candidateId) => candidateId === id).then(
-    ([{ locator }]) => locator,
-  );
+  const [control] = await waitForControls(page, (candidate) => candidate.id === id, id);
+  return control.locator;
 }
 
 /** Runs in the page. `prepareCheck` is called between the taps, and its result after them. */
@@ -132,26 +104,13 @@ async function findDoubleTapFault(control: Locator): Promise<string | null> {
   return fault?.startsWith('became') && TOGGLE_NAME.test(name) ? null : fault;
 }
 
-test.use({ hasTouch: true, reducedMotion: 'reduce', serviceWorkers: 'block' });
-
-for (const [groupName, { settings, paths }] of Object.entries(SURFACE_GROUPS)) {
-  test(`a double tap does no harm: ${groupName}`, async ({ page, expectedMessages }) => {
-    test.slow();
-    expectedMessages.push(/Service Worker registration blocked/);
-    await openSeededApp(page, settings);
-    const faults = new Map<string, string | null>();
-    for (const [surfaceName, path] of Object.entries(paths)) {
-      await test.step(surfaceName, async () => {
-        if (faults.size > 0) await resetApp(page);
-        await followPath(page, path);
-        for (const { id } of await waitForControls(page, (controlId) => !faults.has(controlId))) {
-          const checkControl = async () => findDoubleTapFault(await reachControl(page, path, id));
-          const fault = await checkControl();
-          // A sheet that the previous control opened asynchronously can intercept the first tap.
-          faults.set(id, fault === 'the first tap missed' ? await checkControl() : fault);
-        }
-      });
-    }
-    expect([...faults].filter(([, fault]) => fault)).toEqual([]);
+/** Returns a description of the fault, or null. `path` opens the surface of the control `id`. */
+export async function checkDoubleTap(page: Page, path: Path, id: string) {
+  const checkControl = async () => findDoubleTapFault(await reachControl(page, path, id));
+  // A sheet that the previous control opened asynchronously can cover this one before its tap.
+  const fault = await checkControl().catch((error: unknown) => {
+    if (error instanceof errors.TimeoutError) return 'the first tap missed';
+    throw error;
   });
+  return fault === 'the first tap missed' ? checkControl() : fault;
 }
