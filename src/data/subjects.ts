@@ -44,6 +44,10 @@ export function getSubjectContext(stores: Stores): SubjectContext {
   };
 }
 
+export function hasPoolDice(stores: Stores): boolean {
+  return stores.pool.getState().pool.groups.length > 0;
+}
+
 /** An empty pool with advantage or disadvantage stands for the quick D20. */
 export function normalizeSubject(
   subject: RollSubject,

@@ -22,7 +22,13 @@ import {
   type RollSubject,
   type StageRoll,
 } from '../stores/sessionState';
-import { getPreviousRoll, getSubjectContext, normalizeSubject, resolveSubject } from '../subjects';
+import {
+  getPreviousRoll,
+  getSubjectContext,
+  hasPoolDice,
+  normalizeSubject,
+  resolveSubject,
+} from '../subjects';
 import type { PoolActions } from './poolActions';
 import { amendRoll, publishRoll } from './publishRoll';
 import type { TargetActions } from './targetActions';
@@ -35,7 +41,6 @@ export function createRollActions(
 ) {
   const { effects, random } = services;
   const showsPresets = () => stores.settings.getValue().panelView === 'presets';
-  const hasPoolDice = () => stores.pool.getState().pool.groups.length > 0;
 
   /** Switches off the advantage or disadvantage toggle if the roll has used it. */
   function consumeD20Mode(subject: PresetSubject, { pool }: RollRequest): void {
@@ -79,7 +84,7 @@ export function createRollActions(
   function getRollButtonSubject(): RollSubject {
     const { subject, selectedTile } = stores.stage.getState();
     if (showsPresets() && selectedTile) return selectedTile;
-    return hasPoolDice() ? POOL_SUBJECT : subject;
+    return hasPoolDice(stores) ? POOL_SUBJECT : subject;
   }
 
   return {
@@ -88,7 +93,7 @@ export function createRollActions(
     rollQuickDie: (sides: number) => rollSubject({ origin: 'quick', sides }),
     /** The stage's quick dice outlast an empty pool by a render. A tap in that time means the pool. */
     rollStageQuickDie: (sides: number) =>
-      rollSubject(hasPoolDice() ? POOL_SUBJECT : { origin: 'quick', sides }),
+      rollSubject(hasPoolDice(stores) ? POOL_SUBJECT : { origin: 'quick', sides }),
     /** Rolls `pool` as a continuation of the stage's roll, and leaves the hand-built pool unchanged. */
     rollDetachedPool: (pool: Pool) =>
       rollSubject({

@@ -5,6 +5,7 @@ import { POOL_SUBJECT, type RollSubject } from '../stores/sessionState';
 import {
   getSubjectContext,
   getTargetKey,
+  hasPoolDice,
   isSubjectRolled,
   normalizeSubject,
   resolveSubject,
@@ -13,8 +14,6 @@ import type { PoolActions } from './poolActions';
 import { amendRoll } from './publishRoll';
 
 export function createTargetActions(stores: Stores, poolActions: PoolActions) {
-  const hasPoolDice = () => stores.pool.getState().pool.groups.length > 0;
-
   function setSessionChoice(subject: RollSubject, choice: TargetChoice | undefined): void {
     const key = getTargetKey(subject);
     stores.stage.setState(({ targetChoices }) => ({
@@ -24,7 +23,7 @@ export function createTargetActions(stores: Stores, poolActions: PoolActions) {
 
   /** The pool's target is part of its formula. Every other target lasts for the session. */
   function storeChoice(subject: RollSubject, choice: TargetChoice): void {
-    if (subject.origin === 'pool' && hasPoolDice()) {
+    if (subject.origin === 'pool' && hasPoolDice(stores)) {
       poolActions.applyPoolTargetChoice(choice);
       return;
     }
