@@ -5,7 +5,6 @@ import {
   hasSelectionRule,
   meetsCondition,
   scoreValue,
-  triggersExplosion,
 } from './rules';
 import { listDroppedItems } from './selection';
 import type { DieResult, GroupResult, GroupRules, PoolGroup } from './types';
@@ -30,82 +29,35 @@ export function dropDice(dice: readonly DieResult[]): number {
   return scoreSum;
 }
 
-/** Draws a group in which each die is one draw. */
-function drawPlainDice(
-  group: PoolGroup,
-  groupIndex: number,
-  provideDraw: DrawProvider,
-): GroupResult {
-  const { count, sides, isFudge, rules } = group;
-  const scoresByValue = rules?.success && new Array<number | undefined>(sides + 1);
-  const draws = new Array<number>(count);
-  const dice = new Array<DieResult>(count);
-  let subtotal = 0;
-  for (let index = 0; index < count; index++) {
-    let value = provideDraw(sides, groupIndex, index);
-    draws[index] = value;
-    if (isFudge) value = getFaceValue(value, group);
-    const score = scoresByValue ? (scoresByValue[value] ??= scoreValue(value, rules)) : value;
-    dice[index] = { value, status: 'counted', score, isExtra: false };
-    subtotal += score;
-  }
-  return { group, draws, dice, subtotal };
-}
-
-/** Draws a group whose `rules` reroll, raise or explode its dice. */
-function drawModifiedDice(
-  group: PoolGroup,
-  groupIndex: number,
-  provideDraw: DrawProvider,
-  rules: GroupRules,
-): GroupResult {
-  const { count, sides } = group;
-  const { reroll, minimum, explode, success } = rules;
-  const draws = new Array<number>(count);
-  const dice = new Array<DieResult>(count);
-  let dieCount = 0;
-  let die: DieResult | undefined;
-  let subtotal = 0;
-  let explosionCount = 0;
-  let canReroll = true;
-
-  for (let drawIndex = 0, drawCount = count; drawIndex < drawCount; drawIndex++) {
-    const face = provideDraw(sides, groupIndex, drawIndex);
-    draws[drawIndex] = face;
-    const isExtra = explosionCount > 0;
-    if (reroll) {
-      if (canReroll && meetsCondition(face, reroll.condition)) {
-        dice[dieCount++] = { value: face, status: 'rerolled', score: 0, isExtra };
-        canReroll = reroll.mode === 'repeat';
-        drawCount++;
-        continue;
-      }
-      canReroll = true;
+/** Raises each counted die to the minimum, and adds each compounding draw to the die before it. */
+function adjustValues(result: GroupResult, rules: GroupRules): void {
+  const { dice } = result;
+  const isCompound = rules.explode?.mode === 'compound';
+  const adjustedDice: DieResult[] = [];
+  let startingDie = dice[0];
+  for (let index = 0; index < dice.length; index++) {
+    const die = dice[index];
+    if (die.status === 'rerolled') {
+      adjustedDice.push(die);
+      continue;
     }
-
-    const value = minimum ? applyMinimum(face, rules) : face;
-    if (isExtra && die && explode?.mode === 'compound') {
-      subtotal -= die.score;
-      die.faces = [...(die.faces ?? [die.value]), face];
-      die.value += value;
-      die.score = scoreValue(die.value, rules);
-      subtotal += die.score;
+    const face = die.value;
+    const value = applyMinimum(face, rules);
+    if (isCompound && die.isExtra) {
+      startingDie.faces = [...(startingDie.faces ?? [startingDie.value]), face];
+      startingDie.value += value;
+      startingDie.score += die.score;
     } else {
-      const score = success ? scoreValue(value, rules) : value;
-      die = { value, status: 'counted', score, isExtra };
+      startingDie = die;
       if (value !== face) die.faces = [face];
-      dice[dieCount++] = die;
-      subtotal += score;
+      die.value = value;
+      adjustedDice.push(die);
     }
-
-    if (explode && triggersExplosion(value, rules) && explosionCount < getExplosionLimit(rules)) {
-      explosionCount++;
-      drawCount++;
-    } else {
-      explosionCount = 0;
-    }
+    const score = scoreValue(startingDie.value, rules);
+    result.subtotal += score - startingDie.score;
+    startingDie.score = score;
   }
-  return { group, draws, dice, subtotal };
+  result.dice = adjustedDice;
 }
 
 /** Draws the dice of `group`, and applies its rules and its sign. */
@@ -114,13 +66,52 @@ export function drawGroup(
   groupIndex: number,
   provideDraw: DrawProvider,
 ): GroupResult {
-  const { rules, sign } = group;
-  const result =
-    rules && (rules.explode || rules.reroll || rules.minimum)
-      ? drawModifiedDice(group, groupIndex, provideDraw, rules)
-      : drawPlainDice(group, groupIndex, provideDraw);
-  if (rules && hasSelectionRule(rules))
-    result.subtotal -= dropDice(listDroppedItems(listCountedDice(result), rules));
-  if (sign) result.subtotal = 0 - result.subtotal;
+  const { count, sides, isFudge, rules } = group;
+  const reroll = rules && rules.reroll;
+  const explode = rules && rules.explode;
+  const scoresByValue = rules && rules.success && new Array<number | undefined>(sides + 1);
+  const draws = new Array<number>(count);
+  const dice = new Array<DieResult>(count);
+  let subtotal = 0;
+  let explosionCount = 0;
+  let canReroll = true;
+
+  for (let index = 0, drawCount = count; index < drawCount; index++) {
+    let value = provideDraw(sides, groupIndex, index);
+    draws[index] = value;
+    if (reroll) {
+      if (canReroll && meetsCondition(value, reroll.condition)) {
+        dice[index] = { value, status: 'rerolled', score: 0, isExtra: explosionCount > 0 };
+        canReroll = reroll.mode === 'repeat';
+        drawCount++;
+        continue;
+      }
+      canReroll = true;
+    }
+    if (isFudge) value = getFaceValue(value, group);
+    const score = scoresByValue
+      ? (scoresByValue[value] ?? (scoresByValue[value] = scoreValue(value, rules)))
+      : value;
+    dice[index] = { value, status: 'counted', score, isExtra: false };
+    subtotal += score;
+    if (explode) {
+      if (explosionCount) dice[index].isExtra = true;
+      // A valid minimum is below the threshold, so it causes no explosion.
+      if (value >= explode.threshold && explosionCount < getExplosionLimit(rules)) {
+        explosionCount++;
+        drawCount++;
+      } else {
+        explosionCount = 0;
+      }
+    }
+  }
+
+  const result = { group, draws, dice, subtotal };
+  if (rules) {
+    if (rules.minimum || explode?.mode === 'compound') adjustValues(result, rules);
+    if (hasSelectionRule(rules))
+      result.subtotal -= dropDice(listDroppedItems(listCountedDice(result), rules));
+  }
+  if (group.sign) result.subtotal = 0 - result.subtotal;
   return result;
 }

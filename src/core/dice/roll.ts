@@ -1,5 +1,5 @@
 import { drawGroup, dropDice, listCountedDice, type DrawProvider } from './drawGroup';
-import { applyScaling, computeMargin, getLeafGroupIndex, listGroupIndices } from './expression';
+import { applyScaling, computeMargin, getLeafGroupIndex, listChildren } from './expression';
 import { isSameLabel } from './groupInfo';
 import { applyD20Mode } from './rules';
 import { createDieSampler, type RandomSource } from './sampling';
@@ -29,30 +29,48 @@ function addSubtotal(subtotals: LabelSubtotal[], label: string, value: number): 
   subtotals.push({ label, total: value + 0 });
 }
 
-/** Drops the dice that a `diceSet` discards. Its members are consecutive groups. */
-function selectDice({ members, selection }: SetExpression, groups: readonly GroupResult[]): void {
+/** Drops the dice that a `diceSet` discards. Otherwise as `evaluateNode`. */
+function evaluateDiceSet(
+  { members, selection }: SetExpression,
+  { groups }: Evaluation,
+  subtotals: LabelSubtotal[],
+  sign: number,
+): number {
+  // The members are consecutive groups.
   const startIndex = getLeafGroupIndex(members[0]);
-  const endIndex = startIndex + members.length;
+  const memberCount = members.length;
   const countedDice: DieResult[] = [];
-  for (let index = startIndex; index < endIndex; index++)
-    countedDice.push(...listCountedDice(groups[index]));
+  for (let index = 0; index < memberCount; index++)
+    countedDice.push(...listCountedDice(groups[startIndex + index]));
   dropDice(listDroppedItems(countedDice, selection));
-  for (let groupIndex = startIndex; groupIndex < endIndex; groupIndex++) {
-    const result = groups[groupIndex];
+
+  let sum = 0;
+  for (let index = 0; index < memberCount; index++) {
+    const member = members[index];
+    const result = groups[startIndex + index];
     const { dice } = result;
-    let sum = 0;
-    for (let index = dice.length - 1; index >= 0; index--) sum += dice[index].score;
-    result.subtotal = result.group.sign ? 0 - sum : sum;
+    let value = 0;
+    for (let dieIndex = dice.length - 1; dieIndex >= 0; dieIndex--) value += dice[dieIndex].score;
+    result.subtotal = result.group.sign ? 0 - value : value;
+    if (member.kind === 'label') addSubtotal(subtotals, member.label, sign * value);
+    sum += value;
   }
+  return sum;
 }
 
-function dropMember(member: Expression, { groups, droppedMembers }: Evaluation): void {
-  droppedMembers.push(member);
-  const groupIndices = listGroupIndices(member);
-  for (let index = 0; index < groupIndices.length; index++) {
-    const result = groups[groupIndices[index]];
+/** Drops every die in `node`. */
+function dropGroups(node: Expression, groups: readonly GroupResult[]): void {
+  const { kind } = node;
+  if (kind === 'group') {
+    const result = groups[node.groupIndex];
     dropDice(result.dice);
     result.subtotal = 0;
+  } else if (kind === 'sum') {
+    const { terms } = node;
+    for (let index = terms.length - 1; index >= 0; index--)
+      dropGroups(terms[index].operand, groups);
+  } else if (kind !== 'constant') {
+    for (const child of listChildren(node)) dropGroups(child, groups);
   }
 }
 
@@ -63,10 +81,13 @@ function evaluateTotalSet(
   subtotals: LabelSubtotal[],
   sign: number,
 ): number {
-  const items: { member: Expression; value: number; shares: LabelSubtotal[] }[] = [];
+  const memberCount = members.length;
+  const items = new Array<{ member: Expression; value: number; shares: LabelSubtotal[] }>(
+    memberCount,
+  );
   let sum = 0;
   let hasShares = false;
-  for (let index = 0; index < members.length; index++) {
+  for (let index = 0; index < memberCount; index++) {
     const member = members[index];
     const shares: LabelSubtotal[] = [];
     const value = evaluateNode(member, evaluation, shares, sign);
@@ -76,8 +97,10 @@ function evaluateTotalSet(
   }
   const droppedItems = listDroppedItems(items, selection);
   for (let index = 0; index < droppedItems.length; index++) {
-    sum -= droppedItems[index].value;
-    dropMember(droppedItems[index].member, evaluation);
+    const { member, value } = droppedItems[index];
+    sum -= value;
+    evaluation.droppedMembers.push(member);
+    dropGroups(member, evaluation.groups);
   }
   if (!hasShares) return sum;
   for (const item of items) {
@@ -127,14 +150,8 @@ function evaluateNode(
     }
     case 'totalSet':
       return evaluateTotalSet(node, evaluation, subtotals, sign);
-    case 'diceSet': {
-      selectDice(node, evaluation.groups);
-      const { members } = node;
-      let sum = 0;
-      for (let index = 0; index < members.length; index++)
-        sum += evaluateNode(members[index], evaluation, subtotals, sign);
-      return sum;
-    }
+    case 'diceSet':
+      return evaluateDiceSet(node, evaluation, subtotals, sign);
   }
 }
 
