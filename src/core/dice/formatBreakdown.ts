@@ -2,9 +2,9 @@ import {
   formatAddend,
   formatGroup,
   TARGET_PREFIXES,
-  writeExpression,
-  writeOperand,
-  writeTotal,
+  appendExpression,
+  appendOperand,
+  appendPoolTerms,
   type ExpressionWriter,
 } from './formatFormula';
 import { isSameLabel } from './groupInfo';
@@ -50,16 +50,18 @@ export function formatDieFaces({ value, faces }: DieResult, group: PoolGroup): s
   return faces.map(formatFace).join('+');
 }
 
-/** Returns `success` or `successes` for a success count, and null for a sum. */
-export function getTotalUnit({ pool, total }: Pick<RollResult, 'pool' | 'total'>): string | null {
-  if (!countsSuccesses(pool)) return null;
+function getSuccessUnit(total: number): string {
   return total === 1 ? 'success' : 'successes';
 }
 
+/** Returns `success` or `successes` for a success count, and null for a sum. */
+export function getTotalUnit({ pool, total }: Pick<RollResult, 'pool' | 'total'>): string | null {
+  return countsSuccesses(pool) ? getSuccessUnit(total) : null;
+}
+
 /** Returns `17` or `7 successes`. */
-export function formatTotal(result: Pick<RollResult, 'pool' | 'total'>): string {
-  const unit = getTotalUnit(result);
-  return unit ? `${result.total} ${unit}` : `${result.total}`;
+export function formatTotal({ pool, total }: Pick<RollResult, 'pool' | 'total'>): string {
+  return countsSuccesses(pool) ? `${total} ${getSuccessUnit(total)}` : `${total}`;
 }
 
 /** `, 4` by value, which halves the concatenations for a large group. */
@@ -69,46 +71,61 @@ interface BreakdownWriter extends ExpressionWriter {
   /** True within a dropped member of a set. */
   isStruck: boolean;
   result: RollResult;
-  options: BreakdownOptions | undefined;
+  formatTerm: BreakdownOptions['formatTerm'];
   /** Absent when the breakdown is one text. */
   splitter: SegmentSplitter | undefined;
 }
 
-/** Splits the text of a writer into segments while it is written. */
+/** Splits a text into segments while it grows. */
 class SegmentSplitter {
   readonly segments: BreakdownSegment[] = [];
   isTarget = false;
-  labelIndex: number | null = null;
+  isStruck = false;
+  private labelIndex: number | null = null;
+  private endIndex = 0;
 
-  /** Moves the text of `writer`, if it has any, into a new segment. */
-  endSegment(
-    writer: BreakdownWriter,
-    kind: BreakdownSegment['kind'],
-    isStruck = writer.isStruck,
-  ): void {
-    const { isTarget, labelIndex } = this;
-    if (writer.text)
-      this.segments.push({ kind, text: writer.text, isStruck, isTarget, labelIndex });
-    writer.text = '';
+  /** Makes a segment of the end of `text` that is not yet in one, unless that is empty. */
+  endSegment(text: string, kind: BreakdownSegment['kind'], isStruck = this.isStruck): void {
+    const { isTarget, labelIndex, endIndex } = this;
+    if (text.length > endIndex)
+      this.segments.push({ kind, text: text.slice(endIndex), isStruck, isTarget, labelIndex });
+    this.endIndex = text.length;
     if (kind === 'label') this.labelIndex = null;
   }
 
-  /** The term ends with its `label` segment. */
-  startLabelledTerm(writer: BreakdownWriter, label: string): void {
-    this.endSegment(writer, 'text');
-    this.labelIndex = writer.result.subtotals.findIndex((subtotal) =>
-      isSameLabel(subtotal.label, label),
-    );
+  /** `isStruck` applies to what follows `text`. */
+  setStruck(text: string, isStruck: boolean): void {
+    this.endSegment(text, 'text');
+    this.isStruck = isStruck;
+  }
+
+  /** Makes one segment each of `prefix` and `total`, which follow `text`. */
+  addTotal(text: string, prefix: string, total: string): void {
+    this.endSegment(text, 'text');
+    this.endSegment(text + prefix, 'text');
+    this.endSegment(text + prefix + total, 'total');
+  }
+
+  /** The term follows `text`, and ends with its `label` segment. */
+  startLabelledTerm(text: string, label: string, { subtotals }: RollResult): void {
+    this.endSegment(text, 'text');
+    this.labelIndex = subtotals.findIndex((subtotal) => isSameLabel(subtotal.label, label));
   }
 }
 
-function writeDice(writer: BreakdownWriter, { group, dice }: GroupResult): void {
+function appendGroup(this: BreakdownWriter, text: string, groupIndex: number): string {
+  const { result, formatTerm, splitter } = this;
+  const groupResult = result.groups[groupIndex];
+  const { group, dice } = groupResult;
+  splitter?.endSegment(text, 'text');
+  text += formatTerm ? formatTerm(groupResult) : formatGroup(group) + ' [';
+  splitter?.endSegment(text, 'group');
+  if (formatTerm) return text;
+
   const { isFudge, rules } = group;
   const mayHaveMarks = isFudge || (rules && (rules.explode || rules.minimum));
-  const dieCount = dice.length;
   const valueTexts = separatedValueTexts;
-  let { text } = writer;
-  for (let index = 0; index < dieCount; index++) {
+  for (let index = 0, dieCount = dice.length; index < dieCount; index++) {
     const die = dice[index];
     const hasMarks = mayHaveMarks && (isFudge || die.isExtra || die.faces);
     if (!hasMarks && index && die.status === 'counted') {
@@ -121,104 +138,79 @@ function writeDice(writer: BreakdownWriter, { group, dice }: GroupResult): void 
       : `${die.value}`;
     if (die.status === 'counted') {
       text += dieText;
-    } else if (writer.splitter) {
-      writer.text = text;
-      writer.splitter.endSegment(writer, 'die');
-      writer.text = dieText;
-      writer.splitter.endSegment(writer, 'die', true);
-      text = '';
+    } else if (splitter) {
+      splitter.endSegment(text, 'die');
+      text += dieText;
+      splitter.endSegment(text, 'die', true);
     } else {
-      text += writer.isStruck
-        ? dieText
-        : STRIKETHROUGH_DELIMITER + dieText + STRIKETHROUGH_DELIMITER;
+      text += this.isStruck ? dieText : STRIKETHROUGH_DELIMITER + dieText + STRIKETHROUGH_DELIMITER;
     }
   }
-  writer.text = text;
+  splitter?.endSegment(text, 'die');
+  return text + ']';
 }
 
-function writeGroup(this: BreakdownWriter, groupIndex: number): void {
-  const { result, options, splitter } = this;
-  const groupResult = result.groups[groupIndex];
-  splitter?.endSegment(this, 'text');
-  if (options?.formatTerm) {
-    this.text += options.formatTerm(groupResult);
-    splitter?.endSegment(this, 'group');
-    return;
-  }
-  this.text += formatGroup(groupResult.group) + ' [';
-  splitter?.endSegment(this, 'group');
-  writeDice(this, groupResult);
-  splitter?.endSegment(this, 'die');
-  this.text += ']';
-}
-
-function writeLabel(
+function appendLabel(
   this: BreakdownWriter,
+  text: string,
   label: string,
   operand: Expression,
   needsParentheses: boolean,
-): void {
+): string {
   const { splitter } = this;
-  splitter?.startLabelledTerm(this, label);
-  writeOperand(operand, needsParentheses, this);
-  this.text += ' ';
-  splitter?.endSegment(this, 'text');
-  this.text += label;
-  splitter?.endSegment(this, 'label');
+  splitter?.startLabelledTerm(text, label, this.result);
+  text = appendOperand(text, operand, needsParentheses, this) + ' ';
+  splitter?.endSegment(text, 'text');
+  text += label;
+  splitter?.endSegment(text, 'label');
+  return text;
 }
 
-function setStruck(writer: BreakdownWriter, isStruck: boolean): void {
-  if (writer.splitter) writer.splitter.endSegment(writer, 'text');
-  else writer.text += STRIKETHROUGH_DELIMITER;
-  writer.isStruck = isStruck;
-}
-
-function writeMember(this: BreakdownWriter, member: Expression): void {
-  const startsStrike = !this.isStruck && this.result.droppedMembers.includes(member);
-  if (startsStrike) setStruck(this, true);
-  writeExpression(member, this);
-  if (startsStrike) setStruck(this, false);
-}
-
-/** Writes `prefix` and `total` as one segment each. */
-function writeResult(writer: BreakdownWriter, prefix: string, total: string): void {
-  const { splitter } = writer;
-  splitter?.endSegment(writer, 'text');
-  writer.text += prefix;
-  splitter?.endSegment(writer, 'text');
-  writer.text += total;
-  splitter?.endSegment(writer, 'total');
+function appendMember(this: BreakdownWriter, text: string, member: Expression): string {
+  if (this.isStruck || !this.result.droppedMembers.includes(member))
+    return appendExpression(text, member, this);
+  const { splitter } = this;
+  const delimiter = splitter ? '' : STRIKETHROUGH_DELIMITER;
+  splitter?.setStruck(text, true);
+  this.isStruck = true;
+  text = appendExpression(text + delimiter, member, this) + delimiter;
+  this.isStruck = false;
+  splitter?.setStruck(text, false);
+  return text;
 }
 
 function writeBreakdown(
   result: RollResult,
   options: BreakdownOptions | undefined,
-  splitter: SegmentSplitter | undefined,
+  splitter?: SegmentSplitter,
 ): string {
   const { pool, total } = result;
   const writer: BreakdownWriter = {
-    text: '',
     isStruck: false,
     result,
-    options,
+    formatTerm: options?.formatTerm,
     splitter,
-    writeGroup,
-    writeLabel,
-    writeMember,
+    appendGroup,
+    appendLabel,
+    appendMember,
   };
-  writeTotal(pool, writer);
+  let text = appendPoolTerms('', pool, writer);
   const adjustedTotal = options?.adjustedTotal ?? total;
-  if (adjustedTotal !== total) writer.text += formatAddend(adjustedTotal - total);
-  writeResult(writer, ' = ', formatTotal(options ? { pool, total: adjustedTotal } : result));
-  if (pool.target) {
-    const { comparison, expression } = pool.target;
-    const isRolled = expression.kind !== 'constant';
-    if (splitter) splitter.isTarget = true;
-    writer.text += TARGET_PREFIXES[comparison];
-    if (isRolled) writeExpression(expression, writer);
-    writeResult(writer, isRolled ? ' = ' : '', `${result.targetTotal}`);
-  }
-  return writer.text;
+  if (adjustedTotal !== total) text += formatAddend(adjustedTotal - total);
+  const totalText = formatTotal(options ? { pool, total: adjustedTotal } : result);
+  splitter?.addTotal(text, ' = ', totalText);
+  text += ' = ' + totalText;
+  if (!pool.target) return text;
+
+  const { comparison, expression } = pool.target;
+  const isRolled = expression.kind !== 'constant';
+  if (splitter) splitter.isTarget = true;
+  text += TARGET_PREFIXES[comparison];
+  if (isRolled) text = appendExpression(text, expression, writer);
+  const prefix = isRolled ? ' = ' : '';
+  const targetText = `${result.targetTotal}`;
+  splitter?.addTotal(text, prefix, targetText);
+  return text + prefix + targetText;
 }
 
 /** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
@@ -233,5 +225,5 @@ export function buildBreakdownSegments(
 
 /** Returns every value: `2d6 [3, 5] + 1d8 [7] + 2 = 17`. An extra die has the prefix `!`. */
 export function formatBreakdown(result: RollResult, options?: BreakdownOptions): string {
-  return writeBreakdown(result, options, undefined);
+  return writeBreakdown(result, options);
 }

@@ -49,34 +49,28 @@ export function formatRules(rules: GroupRules, sides: number): string {
 
 /** Returns the group without its sign: `4d6kh3`. */
 export function formatGroup({ count, sides, isFudge, rules }: PoolGroup): string {
-  return `${count}d${isFudge ? 'F' : sides}${rules ? formatRules(rules, sides) : ''}`;
+  const text = isFudge ? `${count}dF` : `${count}d${sides}`;
+  return rules ? text + formatRules(rules, sides) : text;
 }
 
-/** Receives the parts of an expression from left to right. */
+/** Writes the parts of an expression from left to right. Each method returns `text` and its part. */
 export interface ExpressionWriter {
-  /** Operators, brackets and constants are appended here. */
-  text: string;
-  writeGroup(groupIndex: number): void;
-  /** Must pass `operand` and `needsParentheses` to `writeOperand`. */
-  writeLabel(label: string, operand: Expression, needsParentheses: boolean): void;
-  /** Receives a member of a `totalSet`, and must pass it to `writeExpression`. */
-  writeMember(member: Expression): void;
+  appendGroup(text: string, groupIndex: number): string;
+  /** Must pass `operand` and `needsParentheses` to `appendOperand`. */
+  appendLabel(text: string, label: string, operand: Expression, needsParentheses: boolean): string;
+  /** Receives a member of a `totalSet`, and must pass it to `appendExpression`. */
+  appendMember(text: string, member: Expression): string;
 }
 
-export function writeOperand(
+export function appendOperand(
+  text: string,
   operand: Expression,
   needsParentheses: boolean,
   writer: ExpressionWriter,
-): void {
-  if (needsParentheses) writer.text += '(';
-  writeExpression(operand, writer);
-  if (needsParentheses) writer.text += ')';
-}
-
-/** Returns the operator before the term at `index` of a sum. */
-function formatSign(sign: number | undefined, index: number): string {
-  if (index > 0) return sign === -1 ? ' - ' : ' + ';
-  return sign === -1 ? '-' : '';
+): string {
+  return needsParentheses
+    ? appendExpression(text + '(', operand, writer) + ')'
+    : appendExpression(text, operand, writer);
 }
 
 /** Returns ` + 2` or ` - 1`. */
@@ -84,89 +78,89 @@ export function formatAddend(value: number): string {
   return value < 0 ? ` - ${-value}` : ` + ${value}`;
 }
 
-/** Writes the terms of the total of `pool`, its modifier and its D20 mode. */
-export function writeTotal(pool: Pool, writer: ExpressionWriter): void {
+/** Appends the terms of the total of `pool`, its modifier and its D20 mode. */
+export function appendPoolTerms(text: string, pool: Pool, writer: ExpressionWriter): string {
   const { groups, expression, modifier, d20Mode } = pool;
   if (expression) {
-    writeExpression(expression, writer);
+    text = appendExpression(text, expression, writer);
   } else {
     for (let index = 0; index < groups.length; index++) {
       const { sign } = groups[index];
-      if (index || sign) writer.text += formatSign(sign, index);
-      writer.writeGroup(index);
+      if (index) text += sign ? ' - ' : ' + ';
+      else if (sign) text += '-';
+      text = writer.appendGroup(text, index);
     }
   }
-  if (modifier)
-    writer.text += expression || groups.length > 0 ? formatAddend(modifier) : `${modifier}`;
-  if (d20Mode !== 'normal') writer.text += D20_MODE_SUFFIXES[d20Mode];
+  if (modifier) text += expression || groups.length > 0 ? formatAddend(modifier) : `${modifier}`;
+  return d20Mode === 'normal' ? text : text + D20_MODE_SUFFIXES[d20Mode];
 }
 
-/** `followsGroup` is true for the term after an unlabelled group. */
-export function writeExpression(
+/** `previousNode` is the operand before `node` in a sum. */
+export function appendExpression(
+  text: string,
   node: Expression,
   writer: ExpressionWriter,
-  followsGroup?: boolean,
-): void {
+  previousNode?: Expression,
+): string {
   switch (node.kind) {
     case 'group':
-      writer.writeGroup(node.groupIndex);
-      break;
+      return writer.appendGroup(text, node.groupIndex);
     case 'constant':
-      writer.text += `${node.value}`;
-      break;
+      return `${text}${node.value}`;
     case 'sum': {
       const { terms } = node;
-      let isAfterGroup = false;
+      let previousOperand: Expression | undefined;
       for (let index = 0; index < terms.length; index++) {
         const { sign, operand } = terms[index];
-        if (index || sign < 0) writer.text += formatSign(sign, index);
-        writeExpression(operand, writer, isAfterGroup);
-        isAfterGroup = operand.kind === 'group';
+        if (index) text += sign < 0 ? ' - ' : ' + ';
+        else if (sign < 0) text += '-';
+        text = appendExpression(text, operand, writer, previousOperand);
+        previousOperand = operand;
       }
-      break;
+      return text;
     }
-    case 'scale':
-      writeOperand(node.operand, node.operand.kind === 'sum', writer);
-      writer.text += ` ${node.operator} ${node.factor}`;
-      break;
+    case 'scale': {
+      const { operand, operator, factor } = node;
+      return (
+        appendOperand(text, operand, operand.kind === 'sum', writer) + ` ${operator} ${factor}`
+      );
+    }
     case 'label': {
-      const { kind } = node.operand;
+      const { label, operand } = node;
+      const { kind } = operand;
       // Without parentheses, the label of a constant would extend to the group before it.
       const needsParentheses =
-        kind === 'sum' || kind === 'scale' || (kind === 'constant' && followsGroup === true);
-      writer.writeLabel(node.label, node.operand, needsParentheses);
-      break;
+        kind === 'sum' ||
+        kind === 'scale' ||
+        (kind === 'constant' && previousNode?.kind === 'group');
+      return writer.appendLabel(text, label, operand, needsParentheses);
     }
     default: {
-      const { kind, members } = node;
-      const separator = kind === 'diceSet' ? ' + ' : ', ';
+      const { kind, members, selection } = node;
       for (let index = 0; index < members.length; index++) {
-        writer.text += index === 0 ? '{' : separator;
-        if (kind === 'diceSet') writeExpression(members[index], writer);
-        else writer.writeMember(members[index]);
+        text =
+          kind === 'diceSet'
+            ? appendExpression(text + (index ? ' + ' : '{'), members[index], writer)
+            : writer.appendMember(text + (index ? ', ' : '{'), members[index]);
       }
-      writer.text += `}${formatSelection(node.selection)}`;
-      break;
+      return text + '}' + formatSelection(selection);
     }
   }
 }
 
 class FormulaWriter implements ExpressionWriter {
-  text = '';
-
   constructor(private readonly groups: readonly PoolGroup[]) {}
 
-  writeGroup(groupIndex: number): void {
-    this.text += formatGroup(this.groups[groupIndex]);
+  appendGroup(text: string, groupIndex: number): string {
+    return text + formatGroup(this.groups[groupIndex]);
   }
 
-  writeLabel(label: string, operand: Expression, needsParentheses: boolean): void {
-    writeOperand(operand, needsParentheses, this);
-    this.text += `[${label}]`;
+  appendLabel(text: string, label: string, operand: Expression, needsParentheses: boolean): string {
+    return `${appendOperand(text, operand, needsParentheses, this)}[${label}]`;
   }
 
-  writeMember(member: Expression): void {
-    writeExpression(member, this);
+  appendMember(text: string, member: Expression): string {
+    return appendExpression(text, member, this);
   }
 }
 
@@ -174,11 +168,8 @@ class FormulaWriter implements ExpressionWriter {
 export function formatFormula(pool: Pool): string {
   const { groups, repeatCount = 1, target } = pool;
   const writer = new FormulaWriter(groups);
-  if (repeatCount > 1) writer.text += `${repeatCount}x `;
-  writeTotal(pool, writer);
-  if (target) {
-    writer.text += TARGET_PREFIXES[target.comparison];
-    writeExpression(target.expression, writer);
-  }
-  return writer.text;
+  const text = appendPoolTerms(repeatCount > 1 ? `${repeatCount}x ` : '', pool, writer);
+  return target
+    ? appendExpression(text + TARGET_PREFIXES[target.comparison], target.expression, writer)
+    : text;
 }
