@@ -17,7 +17,8 @@ export function createConstant(value: number): Expression {
 /** The term's constant is the magnitude of `value`. */
 export function createConstantTerm(value: number): SumTerm {
   const sign = value < 0 ? -1 : 1;
-  return { sign, operand: createConstant(sign * value) };
+  const operand: Expression = { kind: 'constant', value: sign * value };
+  return { sign, operand };
 }
 
 /** Returns the terms of a sum. Any other `expression` is one added term. */

@@ -10,7 +10,6 @@ import {
   joinTerms,
 } from './expression';
 import { isSameLabel } from './groupInfo';
-import { isSameDieKind } from './pool';
 import { sumKeptValues } from './selection';
 import type { Expression, PoolGroup, Scaling, Selection, SumTerm } from './types';
 
@@ -30,18 +29,28 @@ function getNodeLabel(node: Expression): string | null {
   return node.kind === 'label' ? node.label : null;
 }
 
-/** Adds the dice of `term` to an equal group among `terms`. Returns false when there is none. */
-function mergeGroup(term: SumTerm, terms: readonly SumTerm[], groups: PoolGroup[]): boolean {
+/**
+ * Adds the dice of `term` to an equal group among the first `termCount` of `terms`. Returns false
+ * when there is none.
+ */
+function mergeGroup(
+  term: SumTerm,
+  terms: readonly SumTerm[],
+  termCount: number,
+  groups: PoolGroup[],
+): boolean {
   const groupIndex = getLeafGroupIndex(term.operand);
   if (groupIndex < 0) return false;
-  const group = groups[groupIndex];
-  for (let termIndex = terms.length - 1; termIndex >= 0; termIndex--) {
+  const { sides, isFudge, count, rules } = groups[groupIndex];
+  for (let termIndex = 0; termIndex < termCount; termIndex++) {
     const { sign, operand } = terms[termIndex];
     const index = getLeafGroupIndex(operand);
-    if (index < 0 || !isSameDieKind(groups[index], group)) continue;
-    if (sign !== term.sign || group.rules || groups[index].rules) continue;
+    if (index < 0) continue;
+    const other = groups[index];
+    if (other.sides !== sides || !other.isFudge !== !isFudge) continue;
+    if (sign !== term.sign || rules || other.rules) continue;
     if (!isSameLabel(getNodeLabel(term.operand), getNodeLabel(operand))) continue;
-    groups[index] = { ...groups[index], count: groups[index].count + group.count };
+    groups[index] = { ...other, count: other.count + count };
     return true;
   }
   return false;
@@ -52,11 +61,10 @@ function negateTerm({ sign, operand }: SumTerm): SumTerm {
 }
 
 /**
- * Flattens nested sums into `terms`, folds the constants into a last term and merges equal groups.
- * A merge replaces the earlier item of `list`, and leaves the later one without a leaf.
+ * Flattens nested sums, folds the constants into a last term and merges equal groups, in place in
+ * `terms`. A merge replaces the earlier item of `list`, and leaves the later one without a leaf.
  */
 export function buildSum(terms: SumTerm[], list: GroupList): Expression | null {
-  const sumTerms: SumTerm[] = [];
   let termCount = 0;
   let constant = 0;
   for (let index = 0; index < terms.length; index++) {
@@ -68,14 +76,14 @@ export function buildSum(terms: SumTerm[], list: GroupList): Expression | null {
     } else if (kind === 'sum') {
       terms.splice(index + 1, 0, ...(sign < 0 ? operand.terms.map(negateTerm) : operand.terms));
     } else {
-      const isMerged = termCount > 0 && mergeGroup(term, sumTerms, list.groups);
-      if (!isMerged) sumTerms[termCount++] = term;
+      const isMerged = termCount > 0 && mergeGroup(term, terms, termCount, list.groups);
+      if (!isMerged) terms[termCount++] = term;
       if (isMerged || sign < 0) list.isDirty = true;
     }
   }
   if (termCount === 0) return terms.length > 0 ? createConstant(constant) : null;
-  if (constant !== 0) sumTerms[termCount] = createConstantTerm(constant);
-  return joinTerms(sumTerms);
+  if (constant !== 0) terms[termCount++] = createConstantTerm(constant);
+  return joinTerms(termCount < terms.length ? terms.slice(0, termCount) : terms);
 }
 
 /** A sign moves out of the label, and a labelled 0 is a plain 0. */
@@ -99,9 +107,12 @@ export function buildScale(operand: Expression | null, scaling: Scaling): Expres
 /** `selection` must be valid for the number of `members`. */
 export function buildTotalSet(members: readonly Expression[], selection: Selection): Expression {
   if (members.length === 1) return members[0];
-  if (!members.every((member) => member.kind === 'constant'))
-    return { kind: 'totalSet', members, selection };
-  const values = members.map((member) => member.value);
+  const values: number[] = [];
+  for (let index = 0; index < members.length; index++) {
+    const member = members[index];
+    if (member.kind !== 'constant') return { kind: 'totalSet', members, selection };
+    values.push(member.value);
+  }
   const isExact = values.every(Number.isSafeInteger);
   return createConstant(isExact ? toExactInteger(sumKeptValues(values, selection)) : NaN);
 }

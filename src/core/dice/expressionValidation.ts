@@ -27,24 +27,29 @@ export function findLabelError(label: string): PoolError | null {
   return LABEL_LETTER.test(label) ? null : createPoolError('label-text');
 }
 
-export function isDiceSetMember(member: Expression, groups: readonly PoolGroup[]): boolean {
+/** Returns the number of dice that `member` gives a `diceSet`, or null if it cannot be in one. */
+function countMemberDice(member: Expression, groups: readonly PoolGroup[]): number | null {
   const groupIndex = getLeafGroupIndex(member);
-  if (groupIndex < 0) return false;
-  const { rules } = groups[groupIndex];
-  return !rules || (!rules.success && !hasSelectionRule(rules));
+  if (groupIndex < 0) return null;
+  const { count, rules } = groups[groupIndex];
+  return rules && (rules.success || hasSelectionRule(rules)) ? null : count;
 }
 
-function findSetError(
+export function isDiceSetMember(member: Expression, groups: readonly PoolGroup[]): boolean {
+  return countMemberDice(member, groups) !== null;
+}
+
+export function findSetError(
   { kind, members, selection }: SetExpression,
   groups: readonly PoolGroup[],
 ): PoolError | null {
   let error;
   if (kind === 'diceSet') {
     let dieCount = 0;
-    for (let index = 0; index < members.length; index++) {
-      const member = members[index];
-      if (!isDiceSetMember(member, groups)) return createPoolError('set-members');
-      dieCount += groups[getLeafGroupIndex(member)].count;
+    for (let index = members.length - 1; index >= 0; index--) {
+      const count = countMemberDice(members[index], groups);
+      if (count === null) return createPoolError('set-members');
+      dieCount += count;
     }
     error = findSelectionError(dieCount, selection, 'die', 'dice');
   } else {

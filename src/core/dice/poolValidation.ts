@@ -1,27 +1,23 @@
 import { isIntegerInRange } from '../numbers';
 import { findExpressionLimitError } from './expressionLimits';
 import { findTreeError } from './expressionValidation';
-import {
-  MAX_DIE_COUNT,
-  MAX_GROUP_COUNT,
-  MAX_MODIFIER,
-  MAX_REPEAT_COUNT,
-  MAX_SIDES,
-  MIN_SIDES,
-} from './limits';
+import * as limits from './limits';
 import { countDice, FUDGE_DIE, supportsD20Mode } from './pool';
 import { createPoolError, type PoolError } from './poolErrors';
 import { findRuleError } from './ruleValidation';
 import type { Pool, PoolGroup } from './types';
 
+const { MAX_DIE_COUNT, MAX_GROUP_COUNT, MAX_MODIFIER, MAX_REPEAT_COUNT, MAX_SIDES, MIN_SIDES } =
+  limits;
+
 export function findGroupError(group: PoolGroup): PoolError | null {
   const { sides, count, isFudge, rules } = group;
   const hasValidSides = isFudge
     ? sides === FUDGE_DIE.sides
-    : isIntegerInRange(sides, MIN_SIDES, MAX_SIDES);
+    : sides >= MIN_SIDES && sides <= MAX_SIDES && sides % 1 === 0;
   if (!hasValidSides) return createPoolError('sides-range');
   if (count > MAX_DIE_COUNT) return createPoolError('dice-limit');
-  if (!isIntegerInRange(count, 1, MAX_DIE_COUNT)) return createPoolError('count-range');
+  if (count < 1 || count % 1 !== 0) return createPoolError('count-range');
   if (!rules) return null;
   if (isFudge) return createPoolError('fudge-rules');
   const ruleError = findRuleError(sides, count, rules);

@@ -1,5 +1,5 @@
 import { isIntegerInRange } from '../numbers';
-import { MAX_EXPLOSION_COUNT } from './limits';
+import * as limits from './limits';
 import {
   computeDrawWeights,
   countMatchingValues,
@@ -8,28 +8,13 @@ import {
 } from './rules';
 import type { Condition, GroupRules, Selection } from './types';
 
+const { MAX_CONDITION_VALUE, MAX_EXPLOSION_COUNT } = limits;
+
 export interface RuleError {
   ruleName: keyof GroupRules;
   /** Shown to the user. */
   message: string;
 }
-
-function exceedsMaxExplosionProbability(
-  sides: number,
-  threshold: number,
-  rules: GroupRules,
-): boolean {
-  const isUniform = !rules.reroll && !rules.minimum;
-  if (isUniform) return sides - threshold + 1 > sides / 2;
-  const weightDifference = computeDrawWeights(sides, rules).reduce(
-    (sum, weight, index) => sum + (triggersExplosion(index + 1, rules) ? weight : -weight),
-    0,
-  );
-  return weightDifference > 0;
-}
-
-/** Keeps the canonical text of every valid pool short enough to parse, as its record requires. */
-export const MAX_CONDITION_VALUE = 99_999;
 
 const CONDITION_EFFECTS = {
   reroll: 'be rerolled',
@@ -44,6 +29,8 @@ function findConditionError(
   sides: number,
   maxValue: number,
 ): RuleError | null {
+  // Every condition matches its own number.
+  if (isIntegerInRange(condition.value, 1, maxValue)) return null;
   if (!isIntegerInRange(condition.value, 0, MAX_CONDITION_VALUE)) {
     return { ruleName, message: `A rule's number must be 0 to ${MAX_CONDITION_VALUE}.` };
   }
@@ -51,26 +38,29 @@ function findConditionError(
   return { ruleName, message: `No roll of a D${sides} would ${CONDITION_EFFECTS[ruleName]}.` };
 }
 
-function findDrawRuleError(sides: number, rules: GroupRules): RuleError | null {
-  const { reroll, minimum, explode } = rules;
-  const rerollError = reroll && findConditionError('reroll', reroll.condition, sides, sides);
-  if (rerollError) return rerollError;
-  if (reroll?.mode === 'repeat' && countMatchingValues(reroll.condition, sides) > sides / 2) {
-    return {
-      ruleName: 'reroll',
-      message: 'A repeated reroll can cover half of the faces at most.',
-    };
-  }
-  if (minimum !== undefined && !isIntegerInRange(minimum, 2, sides)) {
-    return { ruleName: 'minimum', message: `The minimum on a D${sides} must be 2 to ${sides}.` };
-  }
-  if (explode && !isIntegerInRange(explode.threshold, 0, sides)) {
+function findRerollError(
+  { mode, condition }: NonNullable<GroupRules['reroll']>,
+  sides: number,
+): RuleError | null {
+  const error = findConditionError('reroll', condition, sides, sides);
+  if (error || mode === 'once' || countMatchingValues(condition, sides) <= sides / 2) return error;
+  return { ruleName: 'reroll', message: 'A repeated reroll can cover half of the faces at most.' };
+}
+
+function findExplodeError(threshold: number, sides: number, rules: GroupRules): RuleError | null {
+  if (!isIntegerInRange(threshold, 0, sides))
     return { ruleName: 'explode', message: `No face of a D${sides} would explode.` };
-  }
-  if (explode && exceedsMaxExplosionProbability(sides, explode.threshold, rules)) {
-    return { ruleName: 'explode', message: 'A die can explode on half of its rolls at most.' };
-  }
-  return null;
+  // The weight of the values that explode, minus that of the others.
+  const weightDifference =
+    rules.reroll || rules.minimum
+      ? computeDrawWeights(sides, rules).reduce(
+          (sum, weight, index) => sum + (triggersExplosion(index + 1, rules) ? weight : -weight),
+          0,
+        )
+      : sides - 2 * (threshold - 1);
+  return weightDifference > 0
+    ? { ruleName: 'explode', message: 'A die can explode on half of its rolls at most.' }
+    : null;
 }
 
 /** Returns the highest value that one die can reach, which exceeds `sides` when it compounds. */
@@ -78,36 +68,24 @@ export function getMaxDieValue(sides: number, { explode }: GroupRules): number {
   return explode?.mode === 'compound' ? sides * (MAX_EXPLOSION_COUNT + 1) : sides;
 }
 
-function findDoubleSuccessError(
+function findScoreRuleError(
   success: Condition,
-  doubleSuccess: Condition,
   sides: number,
-  maxValue: number,
+  rules: GroupRules,
 ): RuleError | null {
-  const error = findConditionError('doubleSuccess', doubleSuccess, sides, maxValue);
+  const { doubleSuccess, failure } = rules;
+  const maxValue = getMaxDieValue(sides, rules);
+  const error =
+    findConditionError('success', success, sides, maxValue) ??
+    (doubleSuccess && findConditionError('doubleSuccess', doubleSuccess, sides, maxValue));
   if (error) return error;
   // Each condition is a point or a ray, so two intersect when one contains the other's number.
-  const intersects =
-    meetsCondition(doubleSuccess.value, success) || meetsCondition(success.value, doubleSuccess);
-  return intersects
-    ? null
-    : { ruleName: 'doubleSuccess', message: 'Only a success can count twice.' };
-}
-
-function findScoreRuleError(sides: number, rules: GroupRules): RuleError | null {
-  const { success, doubleSuccess, failure } = rules;
-  if (!success) {
-    if (failure)
-      return { ruleName: 'failure', message: 'Counting failures needs a success rule too.' };
-    if (!doubleSuccess) return null;
-    return { ruleName: 'doubleSuccess', message: 'Counting twice needs a success rule too.' };
-  }
-  const maxValue = getMaxDieValue(sides, rules);
-  return (
-    findConditionError('success', success, sides, maxValue) ??
-    (doubleSuccess ? findDoubleSuccessError(success, doubleSuccess, sides, maxValue) : null) ??
-    (failure ? findConditionError('failure', failure, sides, maxValue) : null)
-  );
+  const isDisjoint =
+    doubleSuccess &&
+    !meetsCondition(doubleSuccess.value, success) &&
+    !meetsCondition(success.value, doubleSuccess);
+  if (isDisjoint) return { ruleName: 'doubleSuccess', message: 'Only a success can count twice.' };
+  return failure ? findConditionError('failure', failure, sides, maxValue) : null;
 }
 
 const SELECTION_RULE_NAMES = ['keepHighest', 'keepLowest', 'dropHighest', 'dropLowest'] as const;
@@ -153,9 +131,19 @@ export function findSelectionError(
 
 /** Returns the first impossible rule of a group whose `sides` and `count` are valid. */
 export function findRuleError(sides: number, count: number, rules: GroupRules): RuleError | null {
+  const { success, reroll, minimum, explode } = rules;
+  if (!success && rules.failure)
+    return { ruleName: 'failure', message: 'Counting failures needs a success rule too.' };
+  if (!success && rules.doubleSuccess)
+    return { ruleName: 'doubleSuccess', message: 'Counting twice needs a success rule too.' };
+  const error =
+    (success && findScoreRuleError(success, sides, rules)) ??
+    (reroll && findRerollError(reroll, sides));
+  if (error) return error;
+  if (minimum !== undefined && !isIntegerInRange(minimum, 2, sides))
+    return { ruleName: 'minimum', message: `The minimum on a D${sides} must be 2 to ${sides}.` };
   return (
-    findScoreRuleError(sides, rules) ??
-    findDrawRuleError(sides, rules) ??
+    (explode && findExplodeError(explode.threshold, sides, rules)) ??
     findSelectionError(count, rules, 'die', 'dice')
   );
 }

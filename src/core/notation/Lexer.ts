@@ -1,19 +1,19 @@
 import type { TextRange } from './types';
 
-export const INTEGER_TOKEN = '<integer>';
-export const END_TOKEN = '<end>';
-
 /** Letters of any script, digits and the underscore, in normalized text. */
 export const NAME_CHARACTER = '[a-z0-9_\\u00c0-\\u1fff\\u3040-\\ud7ff]';
 /** The lookahead keeps a larger pattern from backtracking into the name. */
 export const VARIABLE_SOURCE = `@${NAME_CHARACTER}+(?!${NAME_CHARACTER})`;
-export const COMPARISON_TOKENS: readonly string[] = ['>=', '<=', '=', '>', '<', '=>', '=<'];
 
 /** Returns two-character `tokens` by a key that packs their code units. */
 function indexPairs(tokens: readonly string[]): Map<number, string> {
   return new Map(tokens.map((token) => [(token.charCodeAt(0) << 16) | token.charCodeAt(1), token]));
 }
 
+/** By ASCII code: true for a character that starts no longer token. */
+const IS_PUNCTUATION = Array.from({ length: 0x80 }, (_, code) =>
+  '+-*(){},'.includes(String.fromCharCode(code)),
+);
 /** Any character may follow these. */
 const PAIR_TOKENS = indexPairs('kh kl dh dl df ds >= <= => =< !! !o'.split(' '));
 /** Frequent matches of WORD_TOKEN, which are faster to look up. */
@@ -24,39 +24,34 @@ const WORD_TOKEN = new RegExp(
   'y',
 );
 
-/** Returns the label or word that starts with `character` at `startIndex`, or else `character`. */
-function readOtherToken(
-  text: string,
-  startIndex: number,
-  character: string,
-  pairKey: number,
-): string {
-  if (character === '[')
-    return text.slice(startIndex, text.indexOf(']', startIndex) + 1 || text.length);
+/** Returns the word that starts at `startIndex`, or else the character there. */
+function readWord(text: string, startIndex: number, pairKey: number): string {
   const word = PAIR_WORDS.get(pairKey);
   if (word && text.charCodeAt(startIndex + 2) < 0x61 /* a */) return word;
-  if ('+-*(){},!'.includes(character)) return character;
   WORD_TOKEN.lastIndex = startIndex;
-  return WORD_TOKEN.test(text) ? text.slice(startIndex, WORD_TOKEN.lastIndex) : character;
+  return WORD_TOKEN.test(text) ? text.slice(startIndex, WORD_TOKEN.lastIndex) : text[startIndex];
 }
 
 /** Reads normalized text one token at a time. Spaces separate tokens and are skipped. */
 export class Lexer {
-  /** The text of the current token, or INTEGER_TOKEN, or END_TOKEN. */
-  token: string = END_TOKEN;
-  /** The value of the latest INTEGER_TOKEN, exact if it is a safe integer. */
-  integer = 0;
-  startIndex = 0;
-  endIndex = 0;
-  previousEndIndex = 0;
+  /** The text of the current token, or `<integer>`, or `<end>`. */
+  token: string;
+  /** The value of the latest `<integer>`, exact if it is a safe integer. */
+  integer: number;
+  startIndex: number;
+  endIndex: number;
+  previousEndIndex: number;
 
   constructor(readonly text: string) {
+    // Field initializers would compile to one more call.
+    this.integer = this.startIndex = this.endIndex = this.previousEndIndex = 0;
+    this.token = '';
     this.advance();
   }
 
   /**
    * Moves to the next token and returns it. The code units are literals, which an interpreter reads
-   * faster than constants: 0x20 is a space, and 0x30 to 0x39 are the digits.
+   * faster than constants: 0x20 is a space, 0x21 is `!`, and 0x30 to 0x39 are the digits.
    */
   advance(): string {
     const { text } = this;
@@ -72,21 +67,24 @@ export class Lexer {
         integer = integer * 10 + (code - 0x30);
       this.integer = integer;
       this.endIndex = index;
-      return (this.token = INTEGER_TOKEN);
+      return (this.token = '<integer>');
     }
     let token = text[index];
     if (!token) {
       this.endIndex = index;
-      return (this.token = END_TOKEN);
+      return (this.token = '<end>');
     }
-    const nextCode = text.charCodeAt(++index);
-    // A second character mostly sorts after the digits, so most tokens need no further reading.
-    if (nextCode > 0x39 || token === '!' || token === '[' || token === '@') {
-      const pairKey = (code << 16) | nextCode;
-      token = PAIR_TOKENS.get(pairKey) ?? readOtherToken(text, index - 1, token, pairKey);
-      index += token.length - 1;
+    if (token === '[') {
+      token = text.slice(index, text.indexOf(']', index) + 1 || text.length);
+    } else if (!IS_PUNCTUATION[code]) {
+      const nextCode = text.charCodeAt(index + 1);
+      // A second character mostly sorts after the digits, so most tokens need no further reading.
+      if (nextCode > 0x39 || nextCode === 0x21 || token === '@') {
+        const pairKey = (code << 16) | nextCode;
+        token = PAIR_TOKENS.get(pairKey) ?? readWord(text, index, pairKey);
+      }
     }
-    this.endIndex = index;
+    this.endIndex = index + token.length;
     return (this.token = token);
   }
 

@@ -2,7 +2,7 @@ import { listGroupIndices } from '../dice/expression';
 import { formatGroup } from '../dice/formatFormula';
 import { MAX_GROUP_COUNT } from '../dice/limits';
 import { assemblePool } from '../dice/normalizePool';
-import { countDice } from '../dice/pool';
+import { countDice, listTotalGroups } from '../dice/pool';
 import type { PoolError } from '../dice/poolErrors';
 import { findAggregateError } from '../dice/poolValidation';
 import { applyD20Mode } from '../dice/rules';
@@ -11,7 +11,10 @@ import { ParseError } from './ParseError';
 import type { FormulaSyntax } from './parseFormula';
 import type { TextRange } from './types';
 
-export function getFullRange({ lexer }: FormulaSyntax): TextRange {
+/** An `addend` is a sum for `appendTerms`. Unlike a `roll`, it may have no dice. */
+export type FormulaKind = 'roll' | 'addend';
+
+function getFullRange({ lexer }: FormulaSyntax): TextRange {
   return { startIndex: 0, endIndex: lexer.text.length };
 }
 
@@ -55,17 +58,9 @@ function createD20ModeRewrites(
   ];
 }
 
-/** Returns the valid, normalized pool of `syntax`, with or without dice, or throws a `ParseError`. */
-export function buildPool(syntax: FormulaSyntax): Pool {
-  const { total, target, repeatCount, d20Mode } = syntax;
-  const pool = assemblePool(syntax, total, target);
-  if (d20Mode) pool.d20Mode = d20Mode.value;
-  if (repeatCount && repeatCount.value !== 1) pool.repeatCount = repeatCount.value;
-
-  const error = findAggregateError(pool);
-  if (!error) return pool;
+function createAggregateError(error: PoolError, pool: Pool, syntax: FormulaSyntax): ParseError {
   const { code, message } = error;
-  throw new ParseError(
+  return new ParseError(
     code,
     code === 'dice-limit'
       ? `${message} This makes ${countDice(pool) * (pool.repeatCount ?? 1)} in all.`
@@ -73,4 +68,37 @@ export function buildPool(syntax: FormulaSyntax): Pool {
     findErrorRange(error, syntax) ?? getFullRange(syntax),
     code === 'd20-mode' ? createD20ModeRewrites(pool, syntax) : [],
   );
+}
+
+function createNoDiceError(syntax: FormulaSyntax): ParseError {
+  const message = /\) *d/.test(syntax.lexer.text)
+    ? 'This comes to 0 dice. Roll at least one die.'
+    : 'Add at least one die, such as d20 or 2d6.';
+  return new ParseError('no-dice', message, getFullRange(syntax));
+}
+
+function assertAddend(syntax: FormulaSyntax): void {
+  if (syntax.lexer.text.trim() === '') {
+    const message = 'Add dice or a number, such as +1d4 or -2.';
+    throw new ParseError('incomplete', message, getFullRange(syntax));
+  }
+  if (syntax.repeatCount || syntax.d20Mode || syntax.target) {
+    const message = 'Only dice and numbers can be added, without a repeat, advantage or a target.';
+    throw new ParseError('unsupported', message, getFullRange(syntax));
+  }
+}
+
+/** Returns the valid, normalized pool of `syntax`, or throws a `ParseError`. */
+export function buildPool(syntax: FormulaSyntax, kind: FormulaKind): Pool {
+  const { groups, total, target, repeatCount, d20Mode } = syntax;
+  if (kind === 'addend') assertAddend(syntax);
+  else if (groups.length === 0) throw createNoDiceError(syntax);
+
+  const pool = assemblePool(syntax, total, target);
+  if (d20Mode) pool.d20Mode = d20Mode.value;
+  if (repeatCount && repeatCount.value !== 1) pool.repeatCount = repeatCount.value;
+  const error = findAggregateError(pool);
+  if (error) throw createAggregateError(error, pool, syntax);
+  if (target && listTotalGroups(pool).length === 0) throw createNoDiceError(syntax);
+  return pool;
 }

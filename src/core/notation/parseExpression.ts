@@ -10,110 +10,108 @@
  * A parse function returns null for an omitted term, and undefined when no term starts there.
  */
 import { createConstant } from '../dice/expression';
-import {
-  buildLabel,
-  buildScale,
-  buildSum,
-  buildTotalSet,
-  toExactInteger,
-} from '../dice/expressionBuilders';
-import { findNodeError, normalizeLabel } from '../dice/expressionValidation';
-import { MAX_NESTING_DEPTH, MAX_TERM_LABEL_LENGTH } from '../dice/limits';
+import { buildLabel, buildSum, buildTotalSet, toExactInteger } from '../dice/expressionBuilders';
+import { findSetError, normalizeLabel } from '../dice/expressionValidation';
+import * as limits from '../dice/limits';
 import { POOL_ERROR_MESSAGES } from '../dice/poolErrors';
 import { NO_SELECTION } from '../dice/selection';
-import type { Expression, Scaling, SetExpression, SumTerm } from '../dice/types';
-import { END_TOKEN, INTEGER_TOKEN, VARIABLE_SOURCE } from './Lexer';
+import type { Expression, SetExpression, SumTerm } from '../dice/types';
+import { buildProduct } from './buildProduct';
+import { VARIABLE_SOURCE } from './Lexer';
 import { ParseError } from './ParseError';
-import { isDieMarker, parseGroup } from './parseGroup';
+import { parseGroup } from './parseGroup';
 import { parseRules } from './parseRules';
-import { readVariable, type ParserState, type RuleNode } from './parserState';
+import { assertValidNode, readVariable, type ParserState, type RuleNode } from './parserState';
 import { createSetRuleError } from './ruleErrors';
 import { createMissingPartError, createUnclosedBracketError } from './syntaxErrors';
 import { createMissingTermError, createTrailingTextError } from './unexpectedText';
 
+const { MAX_NESTING_DEPTH, MAX_TERM_LABEL_LENGTH } = limits;
+
 type ParsedTerm = Expression | null | undefined;
 
 const LABELLED_CONSTANT = new RegExp(`(?:\\d+|${VARIABLE_SOURCE}) *\\[[^\\]]*\\](?! *[*/])`, 'y');
-/** Normalized and valid as it is. */
-const PLAIN_LABEL = new RegExp(`^[a-zA-Z]{1,${MAX_TERM_LABEL_LENGTH}}$`);
+/** Normalized and, apart from its length, valid as it is. */
+const PLAIN_LABEL = /^[a-zA-Z]+(?: [a-zA-Z]+)*$/;
 
 /** A set has no die size, and `dN` after it is always a drop rule. */
 const SET_DICE = { sides: 0, count: Infinity };
 
-/** Throws the error of `node`, which spans the text from `startIndex` to the current token. */
-function assertValidNode(
-  { lexer, groups }: ParserState,
-  node: Expression,
-  startIndex: number,
-): void {
-  const error = findNodeError(node, groups);
-  if (error) throw new ParseError(error.code, error.message, lexer.getRangeFrom(startIndex));
-}
-
-/** The current token is `(` or `{`. Only braces may hold several sums. */
-function parseBracketedSums(state: ParserState, closingToken: ')' | '}'): (Expression | null)[] {
+/** Parses the sum after the current token, which is an opening bracket or a comma. */
+function parseNestedSum(state: ParserState): Expression | null {
   const { lexer } = state;
   const { startIndex } = lexer;
   if (++state.depth > MAX_NESTING_DEPTH) {
-    throw new ParseError('depth-limit', POOL_ERROR_MESSAGES['depth-limit'], {
-      startIndex,
-      endIndex: lexer.endIndex,
-    });
+    const range = { startIndex, endIndex: lexer.endIndex };
+    throw new ParseError('depth-limit', POOL_ERROR_MESSAGES['depth-limit'], range);
   }
-  const sums: (Expression | null)[] = [];
-  let token: string;
-  do {
-    const separatorIndex = lexer.startIndex;
-    lexer.advance();
-    const sum = parseSum(state);
-    if (sum === undefined) throw createMissingTermError(state, separatorIndex);
-    sums.push(sum);
-    token = lexer.token;
-    // In `1,000` the comma is a thousands separator.
-  } while (token === ',' && closingToken === '}' && !lexer.text.startsWith('000', lexer.endIndex));
-  if (token === END_TOKEN) throw createUnclosedBracketError(lexer, startIndex, closingToken);
-  if (token !== closingToken) throw createTrailingTextError(state);
   lexer.advance();
+  const sum = parseSum(state);
+  if (sum === undefined) throw createMissingTermError(state, startIndex);
   state.depth--;
-  return sums;
+  return sum;
+}
+
+/** Describes the current token, which is not the `closingToken` of the bracket at `startIndex`. */
+function createBracketError(
+  state: ParserState,
+  startIndex: number,
+  closingToken: string,
+): ParseError {
+  return state.lexer.token === '<end>'
+    ? createUnclosedBracketError(state.lexer, startIndex, closingToken)
+    : createTrailingTextError(state);
 }
 
 export function parseParenthesizedSum(state: ParserState): Expression | null {
-  return parseBracketedSums(state, ')')[0];
+  const { lexer } = state;
+  const { startIndex } = lexer;
+  const sum = parseNestedSum(state);
+  if (lexer.token !== ')') throw createBracketError(state, startIndex, ')');
+  lexer.advance();
+  return sum;
 }
 
 function parseSet(state: ParserState): Expression | null {
   const { lexer } = state;
   const { startIndex } = lexer;
-  const sums = parseBracketedSums(state, '}');
+  const firstSum = parseNestedSum(state);
+  const isDiceSet = lexer.token !== ',';
+  let members: Expression[] = [];
+  if (firstSum) members = isDiceSet ? listSetMembers(firstSum) : [firstSum];
+  // In `1,000` the comma is a thousands separator.
+  while (lexer.token === ',' && !lexer.text.startsWith('000', lexer.endIndex)) {
+    const sum = parseNestedSum(state);
+    if (sum) members.push(sum);
+  }
+  if (lexer.token !== '}') throw createBracketError(state, startIndex, '}');
+  lexer.advance();
+
   const ruleNodes: RuleNode[] = [];
   const selection = parseRules(state, SET_DICE, ruleNodes);
   if (!selection) {
-    throw createMissingPartError(lexer, lexer.previousEndIndex - 1, 'a keep or drop rule', [
-      '}kh1',
-      '}kl1',
-    ]);
+    const braceIndex = lexer.previousEndIndex - 1;
+    throw createMissingPartError(lexer, braceIndex, 'a keep or drop rule', ['}kh1', '}kl1']);
   }
   for (let index = 0; index < ruleNodes.length; index++) {
     if (!(ruleNodes[index].name in NO_SELECTION)) throw createSetRuleError(lexer, ruleNodes[index]);
   }
-
-  const isDiceSet = sums.length === 1;
-  const members = isDiceSet ? listSetMembers(sums[0]) : sums.filter((sum) => sum !== null);
   if (members.length === 0) return null;
   const set: SetExpression = { kind: isDiceSet ? 'diceSet' : 'totalSet', members, selection };
-  assertValidNode(state, set, startIndex);
+  const error = findSetError(set, state.groups);
+  if (error) throw new ParseError(error.code, error.message, lexer.getRangeFrom(startIndex));
   return isDiceSet ? set : buildTotalSet(members, selection);
 }
 
 /** A sum with a subtracted term stays one member, which the validator refuses. */
-function listSetMembers(sum: Expression | null): Expression[] {
-  if (sum?.kind !== 'sum') return sum ? [sum] : [];
+function listSetMembers(sum: Expression): Expression[] {
+  if (sum.kind !== 'sum') return [sum];
   const { terms } = sum;
   const members: Expression[] = [];
   for (let index = 0; index < terms.length; index++) {
-    if (terms[index].sign < 0) return [sum];
-    members[index] = terms[index].operand;
+    const { sign, operand } = terms[index];
+    if (sign < 0) return [sum];
+    members[index] = operand;
   }
   return members;
 }
@@ -122,7 +120,7 @@ function listSetMembers(sum: Expression | null): Expression[] {
 function parseParenthesizedTerm(state: ParserState, startIndex: number): Expression | null {
   const { lexer } = state;
   const sum = parseParenthesizedSum(state);
-  if (!isDieMarker(lexer.token)) return sum;
+  if (lexer.token !== 'd' && lexer.token !== 'df') return sum;
   if (!sum || sum.kind === 'constant') return parseGroup(state, startIndex, sum?.value ?? 0, true);
   if (lexer.hasLeadingSpace()) return sum;
   throw new ParseError(
@@ -137,7 +135,7 @@ function recordConstant(state: ParserState, value: number, startIndex: number): 
   const endIndex = state.lexer.previousEndIndex;
   if (state.constantsRange) state.constantsRange.endIndex = endIndex;
   else state.constantsRange = { startIndex, endIndex };
-  return createConstant(toExactInteger(value));
+  return { kind: 'constant', value: toExactInteger(value) };
 }
 
 /** The current token is the label of `operand`. */
@@ -147,7 +145,7 @@ function parseLabel(state: ParserState, operand: Expression | null): Expression 
   if (!token.endsWith(']')) throw createUnclosedBracketError(lexer, startIndex, ']');
   lexer.advance();
   const text = token.slice(1, -1);
-  if (operand?.kind === 'group' && PLAIN_LABEL.test(text))
+  if (operand?.kind === 'group' && text.length <= MAX_TERM_LABEL_LENGTH && PLAIN_LABEL.test(text))
     return { kind: 'label', label: text, operand };
   const label = normalizeLabel(text);
   assertValidNode(
@@ -159,14 +157,16 @@ function parseLabel(state: ParserState, operand: Expression | null): Expression 
 }
 
 /** Parses a term and, unless it `isFactor` of a product, the product that it starts. */
-function parseTerm(state: ParserState, isFactor?: boolean): ParsedTerm {
+function parseTerm(state: ParserState, isFactor: boolean): ParsedTerm {
   const { lexer } = state;
   const { token, startIndex, integer } = lexer;
   let term: Expression | null;
-  if (token === INTEGER_TOKEN) {
-    term = isDieMarker(lexer.advance())
-      ? parseGroup(state, startIndex, integer, false)
-      : recordConstant(state, integer, startIndex);
+  if (token === '<integer>') {
+    const marker = lexer.advance();
+    term =
+      marker === 'd' || marker === 'df'
+        ? parseGroup(state, startIndex, integer, false)
+        : recordConstant(state, integer, startIndex);
   } else if (token === '{') {
     term = parseSet(state);
   } else if (token === '(' || token === 'floor') {
@@ -174,7 +174,7 @@ function parseTerm(state: ParserState, isFactor?: boolean): ParsedTerm {
     if (token === 'floor' && lexer.advance() !== '(')
       throw createMissingPartError(lexer, startIndex, '“(”');
     term = parseParenthesizedTerm(state, startIndex);
-  } else if (isDieMarker(token)) {
+  } else if (token === 'd' || token === 'df') {
     term = parseGroup(state, startIndex, 1, false);
   } else if (token[0] === '@') {
     term = recordConstant(state, readVariable(state), startIndex);
@@ -189,35 +189,6 @@ function parseTerm(state: ParserState, isFactor?: boolean): ParsedTerm {
   return (nextToken === '*' || nextToken === '/') && !isFactor
     ? parseProduct(state, term, startIndex)
     : term;
-}
-
-function getFactor(node: Expression | null): number | null {
-  const leaf = node?.kind === 'label' ? node.operand : node;
-  return leaf?.kind === 'constant' ? leaf.value : null;
-}
-
-/** A label on the constant applies to the whole product. */
-function buildProduct(
-  state: ParserState,
-  startIndex: number,
-  left: Expression | null,
-  operator: Scaling['operator'],
-  right: Expression | null,
-): Expression | null {
-  const isSwapped = operator === '*' && getFactor(right) === null;
-  const operand = isSwapped ? right : left;
-  const factorNode = isSwapped ? left : right;
-  const factor = getFactor(factorNode);
-  if (factor === null || (factor === 0 && operator === '/')) {
-    const message = `You can't ${operator === '*' ? 'multiply' : 'divide'} by ${factor === null ? 'a roll. Use a whole number' : 0}.`;
-    throw new ParseError('unsupported', message, state.lexer.getRangeFrom(startIndex));
-  }
-  if (operand && operand.kind !== 'constant')
-    assertValidNode(state, { kind: 'scale', operand, operator, factor }, startIndex);
-  const product = buildScale(operand, { operator, factor });
-  if (!product || factorNode?.kind !== 'label') return product;
-  assertValidNode(state, { ...factorNode, operand: product }, startIndex);
-  return buildLabel(product, factorNode.label);
 }
 
 /** Applies the multiplications and divisions after `term`, which starts at `startIndex`. */
@@ -245,22 +216,23 @@ function parseLabelledConstant(
   sign: SumTerm['sign'],
 ): Expression | null {
   const { token, startIndex, integer } = state.lexer;
-  if (token === INTEGER_TOKEN) state.lexer.advance();
+  if (token === '<integer>') state.lexer.advance();
   const operand = recordConstant(
     state,
-    token === INTEGER_TOKEN ? integer : readVariable(state),
+    token === '<integer>' ? integer : readVariable(state),
     startIndex,
   );
   return parseLabel(state, buildSum([groupTerm, { sign, operand }], state));
 }
 
 export function parseSum(state: ParserState): ParsedTerm {
-  let operand = parseTerm(state);
+  let operand = parseTerm(state, false);
   const { lexer } = state;
   let { token } = lexer;
   if (token !== '+' && token !== '-') return operand;
 
   const terms: SumTerm[] = [];
+  let termCount = 0;
   let sign: SumTerm['sign'] = 1;
   do {
     const { startIndex } = lexer;
@@ -275,13 +247,13 @@ export function parseSum(state: ParserState): ParsedTerm {
       operand = parseLabelledConstant(state, { sign, operand }, nextSign);
       sign = 1;
     } else {
-      if (operand) terms.push({ sign, operand });
-      operand = parseTerm(state);
+      if (operand) terms[termCount++] = { sign, operand };
+      operand = parseTerm(state, false);
       sign = nextSign;
       if (operand === undefined) throw createMissingTermError(state, startIndex);
     }
     token = lexer.token;
   } while (token === '+' || token === '-');
-  if (operand) terms.push({ sign, operand });
+  if (operand) terms[termCount] = { sign, operand };
   return buildSum(terms, state);
 }

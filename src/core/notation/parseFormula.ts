@@ -6,9 +6,10 @@
 import { createConstant } from '../dice/expression';
 import type { D20Mode, Expression, PoolGroup, PoolTarget } from '../dice/types';
 import { findCorrectionError } from './correction';
-import { COMPARISON_TOKENS, END_TOKEN, INTEGER_TOKEN, Lexer, VARIABLE_SOURCE } from './Lexer';
+import { Lexer, VARIABLE_SOURCE } from './Lexer';
 import { NUMBER_CORRECTIONS } from './numberCorrections';
 import { parseParenthesizedSum, parseSum } from './parseExpression';
+import { COMPARISON_TOKENS } from './parseRules';
 import { readVariable, type GroupNode, type ParserState } from './parserState';
 import { createTargetComparisonError, createUnclosedBracketError } from './syntaxErrors';
 import type { ParseOptions, TextRange } from './types';
@@ -39,7 +40,7 @@ function parseRepeatCount(state: ParserState): SyntaxNode<number> {
   const { lexer } = state;
   const { token, startIndex } = lexer;
   let value = lexer.integer;
-  if (token === INTEGER_TOKEN) {
+  if (token === '<integer>') {
     lexer.advance();
   } else if (token === '(') {
     const sum = parseParenthesizedSum(state);
@@ -71,7 +72,7 @@ function parseTarget(state: ParserState): PoolTarget | null {
   const hasKeyword = lexer.token === 'vs';
   if (hasKeyword) lexer.advance();
   const { token, startIndex: comparisonIndex } = lexer;
-  const hasComparison = token !== INTEGER_TOKEN && COMPARISON_TOKENS.includes(token);
+  const hasComparison = token !== '<integer>' && COMPARISON_TOKENS.includes(token);
   if (!hasKeyword && (!hasComparison || lexer.text[lexer.previousEndIndex - 1] === ']'))
     return null;
   if (hasComparison) lexer.advance();
@@ -109,7 +110,7 @@ export function parseFormula(text: string, variables: ParseOptions['variables'])
     if (text.includes('x') && lexer.peekPattern(REPEAT_PREFIX))
       syntax.repeatCount = parseRepeatCount(syntax);
     syntax.total = parseSum(syntax) ?? null;
-    if (lexer.token === END_TOKEN) return syntax;
+    if (lexer.token === '<end>') return syntax;
     if (lexer.token !== 'vs') syntax.d20Mode = parseD20Mode(lexer);
     syntax.target = parseTarget(syntax);
   } catch (error) {
@@ -118,6 +119,6 @@ export function parseFormula(text: string, variables: ParseOptions['variables'])
     // In `8d6 * 0.5` the cause is the decimal, not the factor of 0 that was read before its point.
     throw findCorrectionError(syntax, NUMBER_CORRECTIONS) ?? error;
   }
-  if (lexer.token !== END_TOKEN) throw createTrailingTextError(syntax);
+  if (lexer.token !== '<end>') throw createTrailingTextError(syntax);
   return syntax;
 }

@@ -1,15 +1,10 @@
 import { createGroup, FUDGE_DIE } from '../dice/pool';
 import { findGroupError } from '../dice/poolValidation';
 import type { DieKind, Expression } from '../dice/types';
-import { INTEGER_TOKEN } from './Lexer';
 import { parseRules } from './parseRules';
 import type { GroupNode, ParserState, RuleNode } from './parserState';
 import { createGroupError } from './ruleErrors';
 import { createMissingPartError } from './syntaxErrors';
-
-export function isDieMarker(token: string): boolean {
-  return token === 'd' || token === 'df';
-}
 
 /**
  * Parses the group that starts at `startIndex`, from its die marker. Returns null for a computed
@@ -25,7 +20,7 @@ export function parseGroup(
   const markerIndex = lexer.startIndex;
   const token = lexer.token === 'df' ? 'f' : lexer.advance();
   let kind: DieKind;
-  if (token === INTEGER_TOKEN) kind = { sides: lexer.integer };
+  if (token === '<integer>') kind = { sides: lexer.integer };
   else if (token === '%') kind = { sides: 100 };
   else if (token === 'f') kind = FUDGE_DIE;
   else throw createMissingPartError(lexer, startIndex, 'the number of sides');
@@ -46,6 +41,9 @@ export function parseGroup(
   };
   const error = findGroupError(group);
   if (error) throw createGroupError(state, node, error);
-  state.groupNodes.push(node);
-  return { kind: 'group', groupIndex: state.groups.push(group) - 1 };
+  const { groups } = state;
+  const groupIndex = groups.length;
+  groups[groupIndex] = group;
+  state.groupNodes[groupIndex] = node;
+  return { kind: 'group', groupIndex };
 }

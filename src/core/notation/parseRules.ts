@@ -1,11 +1,12 @@
-import { MIN_SIDES } from '../dice/limits';
-import { MAX_CONDITION_VALUE } from '../dice/ruleValidation';
+import * as limits from '../dice/limits';
 import type { Condition, GroupRules, PoolGroup } from '../dice/types';
-import { COMPARISON_TOKENS, INTEGER_TOKEN, type Lexer } from './Lexer';
+import type { Lexer } from './Lexer';
 import { ParseError } from './ParseError';
 import { readVariable, type ParserState, type RuleNode } from './parserState';
 import { createRepeatedRuleError, createRuleOrderError } from './ruleErrors';
 import { createMissingPartError } from './syntaxErrors';
+
+const { MAX_CONDITION_VALUE, MIN_SIDES } = limits;
 
 type RuleName = keyof GroupRules;
 type RuleDice = Pick<PoolGroup, 'sides' | 'count'>;
@@ -25,6 +26,8 @@ type RuleSyntax = {
   };
 }[RuleName];
 
+export const COMPARISON_TOKENS: readonly string[] = ['>=', '<=', '=', '>', '<', '=>', '=<'];
+
 const NON_NUMERIC_DIE = /d *[%f]/y;
 const GROUP_START = /\d+ *d *[\d%f]/y;
 
@@ -39,14 +42,10 @@ function createAmbiguityError(
   return new ParseError('ambiguous', message, range, lexer.createRewrites(range, readings));
 }
 
-function isNumberToken(token: string): boolean {
-  return token === INTEGER_TOKEN || token[0] === '@';
-}
-
 function parseNumber(state: ParserState, startIndex: number): number {
   const { lexer } = state;
   const { token, integer } = lexer;
-  if (token !== INTEGER_TOKEN) {
+  if (token !== '<integer>') {
     if (token[0] === '@') return readVariable(state);
     throw createMissingPartError(lexer, startIndex, 'a number');
   }
@@ -99,7 +98,7 @@ function parseReroll(
   const condition = parseCondition(state, startIndex);
   if (keyword !== 'r') return { mode: keyword === 'ro' ? 'once' : 'repeat', condition };
   const conditionText = lexer.getText(lexer.getRangeFrom(conditionStartIndex));
-  const mayBeUpperBound = token === INTEGER_TOKEN && condition.value > 1;
+  const mayBeUpperBound = token === '<integer>' && condition.value > 1;
   const conditionTexts = mayBeUpperBound ? [`<=${conditionText}`, conditionText] : [conditionText];
   throw createAmbiguityError(
     lexer,
@@ -123,9 +122,10 @@ function parseExplode(
   const { lexer } = state;
   const { token } = lexer;
   const mode = getExplodeMode(keyword);
-  const hasCondition = isNumberToken(token)
-    ? !lexer.hasLeadingSpace()
-    : COMPARISON_TOKENS.includes(token);
+  const hasCondition =
+    token === '<integer>' || token[0] === '@'
+      ? !lexer.hasLeadingSpace()
+      : COMPARISON_TOKENS.includes(token);
   if (!hasCondition) return { mode, threshold: sides };
 
   const hasSpace = lexer.hasLeadingSpace();
@@ -157,10 +157,11 @@ function parseExplode(
 /** Parses the amount of `kh`, `kl`, `dh` or `dl`, which defaults to 1. */
 function parseOptionalAmount(state: ParserState, startIndex: number): number {
   const { lexer } = state;
-  if (!isNumberToken(lexer.token)) return 1;
-  return lexer.hasLeadingSpace() && lexer.peekPattern(GROUP_START)
-    ? 1
-    : parseNumber(state, startIndex);
+  const hasAmount =
+    lexer.token === '<integer>'
+      ? lexer.startIndex === lexer.previousEndIndex || !lexer.peekPattern(GROUP_START)
+      : lexer.token[0] === '@';
+  return hasAmount ? parseNumber(state, startIndex) : 1;
 }
 
 /** Parses the amount of `d`. `dN` is a die if it would drop every die, and may be one after a space. */

@@ -1,5 +1,6 @@
 import { toExactInteger, type GroupList } from '../dice/expressionBuilders';
-import type { GroupRules, PoolGroup } from '../dice/types';
+import { findNodeError } from '../dice/expressionValidation';
+import type { Expression, GroupRules, PoolGroup } from '../dice/types';
 import type { Lexer } from './Lexer';
 import { ParseError } from './ParseError';
 import { createMissingPartError } from './syntaxErrors';
@@ -25,6 +26,16 @@ export interface ParserState extends GroupList {
   /** From the first constant to the last. */
   constantsRange: TextRange | null;
   depth: number;
+}
+
+/** Throws the error of `node`, which spans the text from `startIndex` to the current token. */
+export function assertValidNode(
+  { lexer, groups }: ParserState,
+  node: Expression,
+  startIndex: number,
+): void {
+  const error = findNodeError(node, groups);
+  if (error) throw new ParseError(error.code, error.message, lexer.getRangeFrom(startIndex));
 }
 
 /** Returns the value of the variable at the current token, and moves past it. */

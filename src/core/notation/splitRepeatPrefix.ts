@@ -1,4 +1,4 @@
-import { INTEGER_TOKEN, Lexer } from './Lexer';
+import { Lexer } from './Lexer';
 import { mapRangeToSource, normalizeText } from './normalizeText';
 import { REPEAT_PREFIX } from './parseFormula';
 
@@ -10,7 +10,7 @@ export function splitRepeatPrefix(text: string): { repeatCount: number; body: st
   const lexer = new Lexer(normalizeText(text));
   if (lexer.token.startsWith('/r')) lexer.advance();
   const prefix = lexer.peekPattern(REPEAT_PREFIX);
-  const repeatCount = prefix && lexer.token === INTEGER_TOKEN ? lexer.integer : 1;
+  const repeatCount = prefix && lexer.token === '<integer>' ? lexer.integer : 1;
   if (prefix) lexer.skipText(prefix);
   if (lexer.previousEndIndex === 0) return { repeatCount, body: text };
   const { endIndex } = mapRangeToSource(text, lexer.getRangeFrom(0));

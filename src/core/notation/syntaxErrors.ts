@@ -1,9 +1,9 @@
 /** Errors for a part that the grammar requires. */
-import { END_TOKEN, type Lexer } from './Lexer';
+import type { Lexer } from './Lexer';
 import { ParseError } from './ParseError';
 
 export function getMissingPartCode(lexer: Lexer) {
-  return lexer.token === END_TOKEN ? 'incomplete' : 'malformed';
+  return lexer.token === '<end>' ? 'incomplete' : 'malformed';
 }
 
 /**

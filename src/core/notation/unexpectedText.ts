@@ -2,7 +2,7 @@
 import { STANDARD_SIDES } from '../dice/limits';
 import { POOL_ERROR_MESSAGES } from '../dice/poolErrors';
 import { findCorrectionError, type Correction, type TextMatch } from './correction';
-import { END_TOKEN, VARIABLE_SOURCE, type Lexer } from './Lexer';
+import { VARIABLE_SOURCE, type Lexer } from './Lexer';
 import { NUMBER_CORRECTIONS } from './numberCorrections';
 import { ParseError } from './ParseError';
 import type { ParserState } from './parserState';
@@ -223,7 +223,7 @@ function getPeekedRange({ startIndex }: Lexer, part: string): TextRange {
   return { startIndex, endIndex: startIndex + part.length };
 }
 
-/** Describes the current token, which must not be END_TOKEN. */
+/** Describes the current token, which must not be `<end>`. */
 function createUnexpectedTokenError(
   state: ParserState,
   corrections: readonly Correction[],
@@ -260,7 +260,7 @@ export function createMissingTermError(state: ParserState, startIndex: number): 
       getPeekedRange(lexer, '-'),
     );
   }
-  return [END_TOKEN, '+', '-', '*', '/', ')', '}', ','].includes(lexer.token)
+  return ['<end>', '+', '-', '*', '/', ')', '}', ','].includes(lexer.token)
     ? createMissingPartError(lexer, startIndex, 'dice or a number')
     : createUnexpectedTokenError(state, TOKEN_CORRECTIONS);
 }

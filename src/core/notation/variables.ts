@@ -2,7 +2,7 @@
 import { formatFormula } from '../dice/formatFormula';
 import { MAX_FORMULA_LENGTH } from '../dice/limits';
 import type { Pool } from '../dice/types';
-import { Lexer, END_TOKEN, NAME_CHARACTER } from './Lexer';
+import { Lexer, NAME_CHARACTER } from './Lexer';
 import { mapRangeToSource, normalizeText } from './normalizeText';
 import type { TextRange } from './types';
 
@@ -16,7 +16,7 @@ export function isVariableName(name: string): boolean {
 
 function listReferences(text: string): { name: string; range: TextRange }[] {
   const references = [];
-  for (const lexer = new Lexer(normalizeText(text)); lexer.token !== END_TOKEN; lexer.advance()) {
+  for (const lexer = new Lexer(normalizeText(text)); lexer.token !== '<end>'; lexer.advance()) {
     const { token, startIndex, endIndex } = lexer;
     if (token[0] === '@' && token.length > 1)
       references.push({ name: token.slice(1).toLowerCase(), range: { startIndex, endIndex } });

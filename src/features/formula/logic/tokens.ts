@@ -1,5 +1,5 @@
 /** The units that the keypad edits. Text need not be a valid formula to have tokens. */
-import { COMPARISON_TOKENS, END_TOKEN, getRuleName, INTEGER_TOKEN, Lexer } from '@/core';
+import { COMPARISON_TOKENS, getRuleName, Lexer } from '@/core';
 
 export type TokenKind =
   | 'number'
@@ -25,7 +25,7 @@ export interface Token {
 }
 
 const SYMBOL_KINDS = new Map<string, TokenKind>([
-  [INTEGER_TOKEN, 'number'],
+  ['<integer>', 'number'],
   ['+', 'sign'],
   ['-', 'sign'],
   ['*', 'factor'],
@@ -62,7 +62,7 @@ function readToken(lexer: Lexer, previous: Token | undefined): Token {
 /** `text` is a result of `normalizeText`. */
 export function listTokens(text: string): (Token & { startIndex: number; endIndex: number })[] {
   const tokens = [];
-  for (const lexer = new Lexer(text); lexer.token !== END_TOKEN;) {
+  for (const lexer = new Lexer(text); lexer.token !== '<end>';) {
     const { startIndex } = lexer;
     const token: Token = readToken(lexer, tokens.at(-1));
     tokens.push({ ...token, startIndex, endIndex: lexer.previousEndIndex });
