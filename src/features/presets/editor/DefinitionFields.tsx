@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, DeferredMount, type ButtonProps } from '@/components';
 import { FormulaEditor } from '@/features/formula';
@@ -41,6 +42,8 @@ export function DefinitionFields({
   const [showsRules, setShowsRules] = useState(draft.rulesText !== '');
   const nameRef = useRef<TextInput>(null);
   const outcomesRef = useRef<TextInput>(null);
+  // `onSubmit` changes with each keystroke, which must not render the other fields.
+  const handleSubmit = useLatestCallback(onSubmit);
   const hideKeypad = () => setIsKeypadVisible(false);
   const focusFormula = () => formula.applyEdit((current) => current);
 
@@ -66,7 +69,7 @@ export function DefinitionFields({
         error={draft.nameError}
         onFocus={hideKeypad}
         onChangeText={draft.setName}
-        onSubmitEditing={formula.text ? onSubmit : focusFormula}
+        onSubmitEditing={formula.text ? handleSubmit : focusFormula}
       />
 
       <FormulaEditor
@@ -75,7 +78,7 @@ export function DefinitionFields({
         placeholder={placeholders.formula}
         isKeypadVisible={isKeypadVisible}
         onActivate={() => setIsKeypadVisible(true)}
-        onSubmit={onSubmit}
+        onSubmit={handleSubmit}
       />
       <DeferredMount>
         {showsOutcomes && (

@@ -78,20 +78,22 @@ export function useTableDraft(
     /** True after an edit that was dropped for its length. */
     isTextRefused,
 
+    /** Returns false if `nextText` is refused. */
     changeText: (nextText: string) => {
       const isTooLong = exceedsTableTextLimit(nextText);
       setIsTextRefused(isTooLong);
-      if (isTooLong) return;
+      if (isTooLong) return false;
       setText(nextText);
       setInference(null);
-      if (!drivesFormula) return;
-      const nextTable = parseOutcomeTable(nextText);
-      fillFormula(
-        nextTable,
-        nextTable.ok ? nextTable : (findReading(nextTable) ?? nextTable.readings.at(0)),
-      );
+      if (drivesFormula) {
+        const nextTable = parseOutcomeTable(nextText);
+        fillFormula(
+          nextTable,
+          nextTable.ok ? nextTable : (findReading(nextTable) ?? nextTable.readings.at(0)),
+        );
+      }
+      return true;
     },
-    refuseText: () => setIsTextRefused(true),
     chooseReading: (chosenReading: TableReading | null) => {
       setChosenKey(chosenReading?.key ?? null);
       if (drivesFormula && chosenReading) fillFormula(table, chosenReading);

@@ -4,10 +4,10 @@ import type { TextInput, TextInputProps } from 'react-native';
 import { MAX_TABLE_TEXT_LENGTH } from '@/core/tables';
 
 /**
- * Keeps a field from laying out a paste that is too long for a table. A phone cuts the text just
- * past the limit, so that `onChangeText` still sees and refuses it.
+ * Limits how much of a long paste the field lays out before `onChangeText` receives it. A phone
+ * cuts the text just past a table's limit, so that `onChangeText` still sees and refuses it.
  */
-export const usePasteLimit: (
+export const useLongPaste: (
   inputRef: RefObject<TextInput | null>,
-  onRefuse: () => void,
+  onChangeText: (text: string) => void,
 ) => Pick<TextInputProps, 'maxLength'> = () => ({ maxLength: MAX_TABLE_TEXT_LENGTH + 2 });
