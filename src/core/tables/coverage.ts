@@ -73,7 +73,7 @@ export function computeCoverage<Range extends TotalBounds>(
   runs: readonly TotalRange[],
 ): { gaps: TotalRange[]; unreachableRanges: Range[] } {
   const gaps: TotalRange[] = [];
-  const reachedRanges = new Set<Range>();
+  const isReached = new Array<boolean>(ranges.length).fill(false);
   let rangeIndex = 0;
   for (const run of runs) {
     let nextTotal = run.min;
@@ -83,7 +83,7 @@ export function computeCoverage<Range extends TotalBounds>(
       const max = range.max ?? Infinity;
       if (min > run.max) break;
       if (max < run.min) continue;
-      reachedRanges.add(range);
+      isReached[rangeIndex] = true;
       if (min > nextTotal) gaps.push({ min: nextTotal, max: min - 1 });
       nextTotal = max + 1;
       // The range may also reach the next run.
@@ -91,5 +91,5 @@ export function computeCoverage<Range extends TotalBounds>(
     }
     if (nextTotal <= run.max) gaps.push({ min: nextTotal, max: run.max });
   }
-  return { gaps, unreachableRanges: ranges.filter((range) => !reachedRanges.has(range)) };
+  return { gaps, unreachableRanges: ranges.filter((_, index) => !isReached[index]) };
 }

@@ -23,39 +23,50 @@ export interface RangeColumn {
 
 /** Bounds the number of candidates in a wide table of numbers. */
 const MAX_RANGE_COLUMN_COUNT = 20;
+const MAX_HEADING_ROW_COUNT = 3;
 
-/** Returns the columns in which at least half of the filled cells below the headings are ranges. */
+/** Returns null unless at least half of the filled cells below the headings are ranges. */
+function parseRangeColumn(rows: readonly Row[], index: number): RangeColumn | null {
+  const rowRanges: (RangeToken | null)[] = [];
+  const ranges: RangeToken[] = [];
+  let labelCount = 0;
+  for (const { cells } of rows) {
+    const cell = cells.length > 1 ? cells[index] : '';
+    const range = parseRangeCell(cell);
+    const mayBeHeading = ranges.length === 0 && rowRanges.length < MAX_HEADING_ROW_COUNT;
+    if (range) ranges.push(range);
+    else if (!mayBeHeading && !isBlankCell(cell)) labelCount++;
+    if (labelCount > rows.length / 2) return null;
+    rowRanges.push(range);
+  }
+  if (ranges.length === 0 || labelCount > ranges.length) return null;
+  return { index, rowRanges, ranges, adjacentFraction: computeAdjacentFraction(ranges) };
+}
+
 export function listRangeColumns(rows: readonly Row[]): RangeColumn[] {
   const columnCount = Math.max(...rows.map(({ cells }) => cells.length));
   if (columnCount < 2 || columnCount > MAX_COLUMN_COUNT) return [];
   const columns: RangeColumn[] = [];
   for (let index = 0; index < columnCount && columns.length < MAX_RANGE_COLUMN_COUNT; index++) {
-    const rowRanges = rows.map(({ cells }) =>
-      cells.length > 1 ? parseRangeCell(cells[index]) : null,
-    );
-    const ranges = rowRanges.filter((range) => range !== null);
-    if (ranges.length === 0) continue;
-    const bodyRows = rows.slice(Math.min(rowRanges.indexOf(ranges[0]), 3));
-    const filledCount = bodyRows.filter(
-      ({ cells }) => cells.length > 1 && !isBlankCell(cells[index]),
-    ).length;
-    if (ranges.length < filledCount / 2) continue;
-    columns.push({ index, rowRanges, ranges, adjacentFraction: computeAdjacentFraction(ranges) });
+    const column = parseRangeColumn(rows, index);
+    if (column) columns.push(column);
   }
   return columns;
 }
 
 function joinOtherCells(
   { cells }: Row,
-  columns: readonly RangeColumn[],
+  rangeColumnIndices: readonly number[],
   headings?: ReadonlyMap<number, string>,
 ): string {
-  return cells
-    .map((cell, index) =>
-      headings?.has(index) && !isBlankCell(cell) ? `${headings.get(index)}: ${cell}` : cell,
-    )
-    .filter((_, index) => !columns.some((column) => column.index === index))
-    .join('\t');
+  const labelCells: string[] = [];
+  for (let index = 0; index < cells.length; index++) {
+    if (rangeColumnIndices.includes(index)) continue;
+    const cell = cells[index];
+    const heading = headings?.get(index);
+    labelCells.push(heading && !isBlankCell(cell) ? `${heading}: ${cell}` : cell);
+  }
+  return labelCells.join('\t');
 }
 
 function getLastRange({ ranges }: RangeColumn): RangeToken {
@@ -99,15 +110,15 @@ export function readSingleColumns(
   );
   return keyColumns.map((column) => {
     const alternatives = columns.filter((other) => areAlternatives(column, other));
-    const rangeColumns = [column, ...alternatives];
+    const rangeColumnIndices = [column, ...alternatives].map(({ index }) => index);
     const headings = findAmountHeadings(
       rows[column.rowRanges.findIndex(Boolean) - 1],
       rows.filter((_, index) => column.rowRanges[index]),
-      rangeColumns.map(({ index }) => index),
+      rangeColumnIndices,
     );
     const rowEntries = rows.map((row, index) => {
       const range = column.rowRanges[index];
-      return range && { row, range, label: joinOtherCells(row, rangeColumns, headings) };
+      return range && { row, range, label: joinOtherCells(row, rangeColumnIndices, headings) };
     });
     const isOwnRow = (_: unknown, index: number) =>
       rowEntries[index] !== null || !alternatives.some(({ rowRanges }) => rowRanges[index]);
@@ -137,7 +148,11 @@ export function readBoundColumns(
       const upper = isBlankCell(row.cells[maxColumn.index]) ? lower : maxColumn.rowRanges[index];
       if (!lower || !upper) return null;
       const max = lower.min === 0 ? upper.max : (upper.zeroValue ?? upper.max);
-      return { row, range: { ...lower, max }, label: joinOtherCells(row, [minColumn, maxColumn]) };
+      return {
+        row,
+        range: { ...lower, max },
+        label: joinOtherCells(row, [minColumn.index, maxColumn.index]),
+      };
     });
     const candidate = collectEntries(rows, rowEntries);
     const ranges = candidate.entries.map(({ range }) => range);
