@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 
+import type * as native from './useUnloadWarning';
+
 /** While `isEnabled`, the browser asks before it reloads or closes the page. */
-export function useUnloadWarning(isEnabled: boolean): void {
+function useWebUnloadWarning(isEnabled: boolean): void {
   useEffect(() => {
     if (!isEnabled) return;
     const requestConfirmation = (event: Event) => event.preventDefault();
@@ -9,3 +11,5 @@ export function useUnloadWarning(isEnabled: boolean): void {
     return () => window.removeEventListener('beforeunload', requestConfirmation);
   }, [isEnabled]);
 }
+
+export const useUnloadWarning = useWebUnloadWarning satisfies typeof native.useUnloadWarning;
