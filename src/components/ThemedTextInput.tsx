@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme, useThemeScheme } from '@/theme';
 
@@ -22,7 +22,7 @@ export function ThemedTextInput({
   style,
   ...props
 }: ThemedTextInputProps) {
-  const { colors } = useTheme();
+  const { colors, textColorStyles } = useTheme();
   const scheme = useThemeScheme();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
@@ -65,11 +65,12 @@ export function ThemedTextInput({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
-      style={[
-        { fontFamily: FONT_FAMILIES.medium, fontSize: INPUT_FONT_SIZE, color: colors.textPrimary },
-        style,
-      ]}
+      style={[styles.input, textColorStyles.textPrimary, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { fontFamily: FONT_FAMILIES.medium, fontSize: INPUT_FONT_SIZE },
+});

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { listRecentFormulas, type Pool } from '@/core';
-import { useActions, usePoolState, useRollRecords } from '@/data';
+import { useActions, useDataLayer, usePoolState } from '@/data';
 import { FormulaSheet, GroupSheet } from '@/features/formula';
 import { PresetEditorSheet, SavePresetSheet, useActiveCollection } from '@/features/presets';
 
@@ -9,23 +9,16 @@ const RECENT_FORMULA_COUNT = 8;
 
 export type PoolSheet = { kind: 'formula' | 'save' } | { kind: 'group'; groupIndex: number };
 
-/** Connects the open sheet of the control panel to the pool. */
-export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () => void }) {
-  const { setPool, loadPool, loadAndRollPool } = useActions();
-  const pool = usePoolState((state) => state.pool);
-  const records = useRollRecords();
+function PoolFormulaSheet({ onClose }: { onClose: () => void }) {
+  const { stores, actions } = useDataLayer();
+  // Read without a subscription, so that the roll that closes the sheet does not render it.
+  const [pool] = useState(() => stores.pool.getState().pool);
+  const [recentFormulas] = useState(() =>
+    listRecentFormulas(stores.history.getValue(), RECENT_FORMULA_COUNT),
+  );
   const { variables } = useActiveCollection();
   const [typedFormula, setTypedFormula] = useState<string | null>(null);
   const isClosing = useRef(false);
-
-  if (sheet.kind === 'group') {
-    return (
-      <GroupSheet pool={pool} groupIndex={sheet.groupIndex} onChange={setPool} onClose={onClose} />
-    );
-  }
-  if (sheet.kind === 'save') {
-    return <SavePresetSheet pool={pool} onSaved={onClose} onClose={onClose} />;
-  }
 
   const closeAfter = (applyPool: (newPool: Pool) => void) => (newPool: Pool) => {
     if (isClosing.current) return;
@@ -38,10 +31,10 @@ export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () =
     <>
       <FormulaSheet
         pool={pool}
-        recentFormulas={listRecentFormulas(records, RECENT_FORMULA_COUNT)}
+        recentFormulas={recentFormulas}
         variables={variables}
-        onLoad={closeAfter(loadPool)}
-        onRoll={closeAfter(loadAndRollPool)}
+        onLoad={closeAfter(actions.loadPool)}
+        onRoll={closeAfter(actions.loadAndRollPool)}
         onSave={(_pool, formula) => setTypedFormula(formula)}
         onClose={onClose}
       />
@@ -54,4 +47,25 @@ export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () =
       )}
     </>
   );
+}
+
+/** Connects the open sheet of the control panel to the pool. */
+export function PoolSheets({ sheet, onClose }: { sheet: PoolSheet; onClose: () => void }) {
+  const { setPool } = useActions();
+  const pool = usePoolState((state) => state.pool);
+  switch (sheet.kind) {
+    case 'group':
+      return (
+        <GroupSheet
+          pool={pool}
+          groupIndex={sheet.groupIndex}
+          onChange={setPool}
+          onClose={onClose}
+        />
+      );
+    case 'save':
+      return <SavePresetSheet pool={pool} onSaved={onClose} onClose={onClose} />;
+    case 'formula':
+      return <PoolFormulaSheet onClose={onClose} />;
+  }
 }

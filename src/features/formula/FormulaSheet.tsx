@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, IconButton, Sheet } from '@/components';
 import { formatFormula, type Pool, type Variable } from '@/core';
@@ -49,11 +50,11 @@ export function FormulaSheet({
     dismissedTexts.delete(pool);
     requestedAction.current(submitted.pool, submitted.formula);
   };
-  const requestAction = (action: FormulaAction) => {
+  const requestAction = useLatestCallback((action: FormulaAction) => {
     requestedAction.current = action;
     const submitted = draft.submit();
     if (submitted) completeAction(submitted);
-  };
+  });
   const handleRoll = () => requestAction((typedPool) => onRoll(typedPool));
   const handleClose = () => {
     if (draft.text.trim()) dismissedTexts.set(pool, { text: draft.text, isTyped: draft.isTyped });

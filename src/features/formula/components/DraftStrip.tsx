@@ -30,6 +30,9 @@ export function DraftStrip({ draft, recentFormulas, showsKeys, isFullWidth }: Dr
         : replaceFormula(current.text, formula, initialText)),
       isTyped: false,
     }));
+  const { repeatCount } = splitRepeatPrefix(text);
+  const changeRepeatCount = (count: number) =>
+    applyEdit((current) => replaceRepeatCount(current, count), true);
 
   return (
     <FormulaStrip
@@ -39,10 +42,7 @@ export function DraftStrip({ draft, recentFormulas, showsKeys, isFullWidth }: Dr
       onSelect={handleSelect}
     >
       {!hasSuggestions && !draft.isAddend && (
-        <RepeatCountStepper
-          repeatCount={splitRepeatPrefix(text).repeatCount}
-          onChange={(count) => applyEdit((current) => replaceRepeatCount(current, count), true)}
-        />
+        <RepeatCountStepper repeatCount={repeatCount} onChange={changeRepeatCount} />
       )}
       {!hasSuggestions && variables && <VariableKeys variables={variables} onEdit={applyEdit} />}
     </FormulaStrip>

@@ -79,6 +79,21 @@ export function useFormulaDraft(
     return () => clearTimeout(timeoutId);
   }, [hasDelayedError, text]);
 
+  /** Applies `edit`, then focuses the field at the resulting selection unless `preservesFocus`. */
+  const applyEdit = (
+    edit: (current: TextState) => TextState & DraftText,
+    preservesFocus?: boolean,
+  ) =>
+    setState((current) => {
+      const next = edit(current);
+      return {
+        isTyped: current.isTyped && next.text !== '',
+        ...next,
+        requestedSelection: { ...next.selection },
+        preservesFocus,
+      };
+    });
+
   return {
     text,
     initialText,
@@ -103,17 +118,7 @@ export function useFormulaDraft(
           ? current
           : { ...current, selection, requestedSelection: undefined },
       ),
-    /** Applies `edit`, then focuses the field at the resulting selection unless `preservesFocus`. */
-    applyEdit: (edit: (current: TextState) => TextState & DraftText, preservesFocus?: boolean) =>
-      setState((current) => {
-        const next = edit(current);
-        return {
-          isTyped: current.isTyped && next.text !== '',
-          ...next,
-          requestedSelection: { ...next.selection },
-          preservesFocus,
-        };
-      }),
+    applyEdit,
     /** Sets text that needs no choice of reading, and leaves the focus where it is. */
     replaceText: (nextText: string) => {
       const next = createTextState(nextText);

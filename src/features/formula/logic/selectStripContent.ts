@@ -19,9 +19,11 @@ export function selectStripContent(result: ParseResult, recentFormulas?: readonl
   const suggestions = result.ok ? result.alternatives : result.error.suggestions;
   if (suggestions.length > 0 || !recentFormulas)
     return { variant: 'suggestion', formulas: suggestions } as const;
-  const currentFormula = result.ok ? formatFormula(result.pool) : null;
-  const isOtherFormula = (formula: string) => formula !== currentFormula;
-  const formulas = recentFormulas.filter(isOtherFormula);
+  const currentFormula = result.ok ? formatFormula(result.pool) : '';
+  // An unchanged list keeps its identity, so that a keystroke does not render the strip.
+  const omitCurrentFormula = (list: readonly string[]) =>
+    list.includes(currentFormula) ? list.filter((formula) => formula !== currentFormula) : list;
+  const formulas = omitCurrentFormula(recentFormulas);
   if (formulas.length > 0) return { variant: 'recent', formulas } as const;
-  return { variant: 'example', formulas: EXAMPLE_FORMULAS.filter(isOtherFormula) } as const;
+  return { variant: 'example', formulas: omitCurrentFormula(EXAMPLE_FORMULAS) } as const;
 }
