@@ -20,12 +20,14 @@ import {
   type PresetContext,
 } from './subjects';
 
-function usePresetContext(): PresetContext {
+/** Holds only the target of `subject`, so that setting a target renders no other tile. */
+function usePresetContext(subject: RollSubject): PresetContext {
+  const targetKey = getTargetKey(subject);
   return {
     collections: usePresetCollections(),
     activeBonusIds: useSetting('activeBonusIds'),
     presetD20Mode: useStageState((state) => state.presetD20Mode),
-    targetChoices: useStageState((state) => state.targetChoices),
+    targetChoices: { [targetKey]: useStageState((state) => state.targetChoices[targetKey]) },
   };
 }
 
@@ -43,8 +45,8 @@ export function useStageSubject(): StageSubject {
   const chosenRules = usePoolState((state) => state.chosenRules);
   const stageSubject = useStageState((state) => state.subject);
   const isRolled = useStageState((state) => isSubjectRolled(state, pool.modifier));
-  const presetContext = usePresetContext();
   const subject = normalizeSubject(stageSubject, { pool });
+  const presetContext = usePresetContext(subject);
   const resolution = resolveSubject(subject, { ...presetContext, pool, presetTag, chosenRules });
   return { request: resolution?.ok ? resolution.request : null, origin: subject.origin, isRolled };
 }
@@ -61,8 +63,8 @@ export function usePresetPreview(
   { id }: Pick<Preset, 'id'>,
   options?: PresetRollOptions,
 ): RequestResolution {
-  const context = usePresetContext();
-  const resolution = resolvePresetSubject({ origin: 'preset', presetId: id, ...options }, context);
+  const subject = { origin: 'preset', presetId: id, ...options } as const;
+  const resolution = resolvePresetSubject(subject, usePresetContext(subject));
   return resolution ?? { ok: false, message: 'This roll was deleted.' };
 }
 
@@ -74,9 +76,9 @@ export interface NextStep {
 }
 
 export function useNextStep(): NextStep | null {
-  const context = usePresetContext();
   const roll = useStageState((state) => (state.showsRolledDice ? state.roll : null));
-  const step = findNextStep(roll, context.collections);
+  const step = findNextStep(roll, usePresetCollections());
+  const context = usePresetContext(step?.subject ?? POOL_SUBJECT);
   const resolution = step && resolvePresetSubject(step.subject, context);
   if (!resolution) return null;
   return {
@@ -103,8 +105,8 @@ export function useTargetChoice(request: RollRequest | null) {
 
 /** True when a session target overrides one in the formula of the preset on the stage. */
 export function useCanResetTarget(): boolean {
-  const context = usePresetContext();
   const subject = useStageState((state) => state.subject);
+  const context = usePresetContext(subject);
   const choice = context.targetChoices[getTargetKey(subject)];
   if (subject.origin !== 'preset' || choice?.target === undefined) return false;
   const resolution = resolvePresetSubject(subject, { ...context, targetChoices: {} });

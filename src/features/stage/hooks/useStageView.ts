@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/shallow';
 import { usePoolState, useStageState, useStageSubject } from '@/data';
 
 /**
- * Returns what the stage displays. `view` shows a roll in the tap's own commit. Any other change
+ * Returns what the stage displays. `view` shows a new roll in the tap's own commit. Any other change
  * reaches it in an interruptible render after the control that made it, so a burst of edits lays
  * out the dice once. `deferredView` takes every change that way.
  */
@@ -22,7 +22,8 @@ export function useStageView() {
   const latestView = { ...subject, ...rollState, isPoolEmpty };
   const deferredView = useDeferredValue(latestView);
   const isRollChanged =
-    latestView.roll !== deferredView.roll || latestView.isRolling !== deferredView.isRolling;
+    latestView.roll?.id !== deferredView.roll?.id ||
+    latestView.isRolling !== deferredView.isRolling;
   return { view: isRollChanged ? latestView : deferredView, deferredView };
 }
 

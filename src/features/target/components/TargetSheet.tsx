@@ -8,7 +8,7 @@ import { RADII, TEXT_STYLES, useLayoutMode, useTheme } from '@/theme';
 
 import { useTargetDraft } from '../hooks/useTargetDraft';
 import { formatTarget } from '../logic/formatTarget';
-import { listRuleOptions } from '../logic/ruleOptions';
+import type { RuleOption } from '../logic/ruleOptions';
 import { Chip } from './Chip';
 import { NumberPad } from './NumberPad';
 import { NO_TARGET_HINT, TargetChance } from './TargetChance';
@@ -18,9 +18,14 @@ const COMPARISON_OPTIONS: readonly { comparison: TargetComparison; label: string
   { comparison: '<=', label: 'At most' },
 ];
 
-function RuleChoice({ draft }: { draft: ReturnType<typeof useTargetDraft> }) {
-  const { pool, defaultRulesText, initialRulesText, rulesText } = draft;
-  const ruleOptions = listRuleOptions(pool, [defaultRulesText, initialRulesText]);
+interface RuleChoiceProps {
+  listOptions: () => RuleOption[];
+  rulesText: string;
+  onChange: (rulesText: string) => void;
+}
+
+function RuleChoice({ listOptions, rulesText, onChange }: RuleChoiceProps) {
+  const ruleOptions = listOptions();
   return (
     <View style={styles.section}>
       <AppText aria-hidden variant="label" color="textSecondary">
@@ -33,7 +38,7 @@ function RuleChoice({ draft }: { draft: ReturnType<typeof useTargetDraft> }) {
             role="radio"
             label={name}
             isSelected={text === rulesText}
-            onPress={() => draft.setRulesText(text)}
+            onPress={() => onChange(text)}
           />
         ))}
       </View>
@@ -44,6 +49,18 @@ function RuleChoice({ draft }: { draft: ReturnType<typeof useTargetDraft> }) {
   );
 }
 
+function DraftStatus({ draft }: { draft: ReturnType<typeof useTargetDraft> }) {
+  if (draft.error) return <ErrorText>{draft.error}</ErrorText>;
+  const preview = draft.buildPreview();
+  return preview ? (
+    <TargetChance request={preview} isPassOrFail={draft.rulesText === PASS_OR_FAIL_RULE_SET.text} />
+  ) : (
+    <AppText variant="captionStrong">
+      {draft.value === null ? NO_TARGET_HINT : 'Your next roll takes this target.'}
+    </AppText>
+  );
+}
+
 /** Closing the sheet in any way applies a valid draft, so a typed number is never lost. */
 export function TargetSheet({ onClose }: { onClose: () => void }) {
   const { colors } = useTheme();
@@ -51,7 +68,7 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
   const { resetTarget } = useActions();
   const canResetTarget = useCanResetTarget();
   const draft = useTargetDraft();
-  const { error, preview, recentTargets, rulesText } = draft;
+  const { error, recentTargets, rulesText } = draft;
   const closeAfter = (action: () => void) => () => {
     action();
     onClose();
@@ -79,15 +96,7 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
   const footer = (
     <>
       <View style={isSplit ? styles.column : styles.chance}>
-        {error ? <ErrorText>{error}</ErrorText> : null}
-        {preview && (
-          <TargetChance request={preview} isPassOrFail={rulesText === PASS_OR_FAIL_RULE_SET.text} />
-        )}
-        {!error && !preview && (
-          <AppText variant="captionStrong">
-            {draft.value === null ? NO_TARGET_HINT : 'Your next roll takes this target.'}
-          </AppText>
-        )}
+        <DraftStatus draft={draft} />
       </View>
       <Button
         label="Done"
@@ -121,7 +130,9 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
                 { backgroundColor: colors.background, borderColor: colors.border },
               ]}
             />
-            <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
+            <DeferredMount>
+              <Chip label="No target" onPress={closeAfter(draft.removeTarget)} />
+            </DeferredMount>
           </View>
           <DeferredMount>
             {canResetTarget && (
@@ -151,7 +162,11 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
       </View>
       <DeferredMount>
         {isSplit && recentRow}
-        <RuleChoice draft={draft} />
+        <RuleChoice
+          listOptions={draft.listRuleOptions}
+          rulesText={rulesText}
+          onChange={draft.setRulesText}
+        />
       </DeferredMount>
     </Sheet>
   );

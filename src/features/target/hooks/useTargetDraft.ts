@@ -14,6 +14,7 @@ import type { OddsRequest } from '@/core/probability';
 import { useActions, useSetting, useStageSubject, useTargetChoice } from '@/data';
 
 import { listRecentTargets, trimRecentTargets } from '../logic/recentTargets';
+import { listRuleOptions } from '../logic/ruleOptions';
 import { applyNumberKey, type NumberKey } from '../logic/targetText';
 
 /** The state of the target sheet. Nothing reaches the stage before `applyDraft`. */
@@ -33,7 +34,8 @@ export function useTargetDraft() {
   const [selectedComparison, setComparison] = useState<TargetComparison | null>(null);
   const [selectedRulesText, setRulesText] = useState(initialRulesText);
 
-  const text = typedText ?? `${choice.target?.value ?? ''}`;
+  const initialText = `${choice.target?.value ?? ''}`;
+  const text = typedText ?? initialText;
   const value = parseInteger(text);
   const keepsOpposedRoll = choice.isOpposed && value === null;
   const comparison = selectedComparison ?? initialComparison;
@@ -56,12 +58,12 @@ export function useTargetDraft() {
   const readsTargetDice = choice.isOpposed && lacksLabel(selectedRulesText);
   const unopposedRulesText = readsTargetDice ? PASS_OR_FAIL_RULE_SET.text : selectedRulesText;
   const rulesText = keepsOpposedRoll ? selectedRulesText : unopposedRulesText;
-  const outcomeRules = resolveRules(rulesText);
-  const hasPreview = pool && isValid && outcomeRules;
-  const preview: OddsRequest | null = hasPreview
-    ? { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, draftTarget), outcomeRules }
-    : null;
 
+  const listOptions = () => listRuleOptions(pool, [defaultRulesText, initialRulesText]);
+  const pressKey = (key: NumberKey) =>
+    setTypedText((previousText) =>
+      applyNumberKey(previousText ?? initialText, key, previousText === null),
+    );
   const getChosenRules = (source: string) => (source === defaultRulesText ? null : source);
   const applyTarget = (target: ConstantTarget | null) => {
     setTarget({
@@ -77,19 +79,19 @@ export function useTargetDraft() {
     comparison,
     rulesText,
     keepsOpposedRoll,
-    preview,
     error: isValid ? null : `Use a whole number from ${-MAX_TOTAL} to ${MAX_TOTAL}.`,
-    pool,
-    defaultRulesText,
-    initialRulesText,
     recentTargets: listRecentTargets(recentTargets, selectedComparison),
     setText: setTypedText,
     setComparison,
     setRulesText,
-    pressKey: (key: NumberKey) =>
-      setTypedText((previousText) =>
-        applyNumberKey(previousText ?? text, key, previousText === null),
-      ),
+    pressKey,
+    // These two parse rules, so they are left to the components that mount after the field.
+    listRuleOptions: listOptions,
+    buildPreview: (): OddsRequest | null => {
+      const outcomeRules = resolveRules(rulesText);
+      if (!pool || !outcomeRules) return null;
+      return { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, draftTarget), outcomeRules };
+    },
     applyTarget,
     /** Does nothing while the draft is unchanged or invalid. */
     applyDraft: () => {
