@@ -2,7 +2,6 @@
  * Every component that loads after start-up. They form one bundle, because Expo downloads a module
  * at start-up if two lazy bundles share it.
  */
-export { FormSheet } from '@/components/FormSheet';
 export { BackupSection } from '@/features/backup/BackupSection';
 export { FormulaEditor } from '@/features/formula/FormulaEditor';
 export { FormulaSheet } from '@/features/formula/FormulaSheet';
@@ -26,3 +25,9 @@ export { HistoryScreen } from '@/screens/HistoryScreen';
 export { HowToScreen } from '@/screens/HowToScreen';
 export { PresetsScreen } from '@/screens/PresetsScreen';
 export { SettingsScreen } from '@/screens/SettingsScreen';
+
+// A barrel evaluates a module at its first use, so these would insert their CSS rules during a tap.
+export * from '@/components';
+export * from '@/features/diceSets';
+export { ResultSummary } from '@/features/results';
+export * from '@/features/settings';
