@@ -66,3 +66,20 @@ test.describe('a touch', () => {
     await expect(page.getByTestId('formula-input')).toHaveValue('8');
   });
 });
+
+test('a sheet covers the screen within the task of its opening tap', async ({ page }) => {
+  await openApp(page, { settings });
+  await page.getByTestId('quick-roll-die-6').click();
+  const isRollButtonCovered = await page
+    .getByTestId('roll-total')
+    .evaluate(async (total: HTMLElement) => {
+      total.click();
+      await Promise.resolve();
+      const bounds = document.querySelector('[data-testid="roll-button"]')?.getBoundingClientRect();
+      const topElement =
+        bounds &&
+        document.elementFromPoint(bounds.x + bounds.width / 2, bounds.y + bounds.height / 2);
+      return Boolean(topElement?.closest('[aria-modal]'));
+    });
+  expect(isRollButtonCovered).toBe(true);
+});

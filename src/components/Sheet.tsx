@@ -1,4 +1,4 @@
-import { createContext, memo, use, useDeferredValue, useState, type ReactNode } from 'react';
+import { createContext, memo, use, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,6 @@ import { PanView } from './gestures';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { RevealingScrollView } from './RevealingScrollView';
-import { hasOpenModal } from './TopLayer';
 import { useDragToDismiss } from './useDragToDismiss';
 import { useSurfaceStyle } from './useSurfaceStyle';
 
@@ -28,7 +27,7 @@ interface SheetProps {
   height?: number;
   /** False for content that has its own list. Requires `height`. */
   isScrollable?: boolean;
-  /** Mounts within the opening event, so that no keystroke is lost and Safari shows its keyboard. */
+  /** Mounts `children` in the opening event: no keystroke is lost, and Safari shows its keyboard. */
   hasAutoFocus?: boolean;
 }
 
@@ -96,17 +95,18 @@ function SheetFrame({
 
 const MemoizedSheetFrame = memo(SheetFrame);
 
-/** A bottom sheet, open while mounted. A change of its content does not render its frame. */
+/**
+ * A bottom sheet, open while mounted. Its frame mounts at once, so that no input reaches the screen
+ * while the content renders. A change of the content does not render the frame.
+ */
 export function Sheet({ children, footer, hasAutoFocus, onClose, ...props }: SheetProps) {
   const handleClose = useLatestCallback(onClose);
-  // A sheet that replaces another must not uncover the screen in between.
-  const [followsModal] = useState(hasOpenModal);
-  const sheet = (
-    <ContentContext value={{ children, footer }}>
+  const content = hasAutoFocus ? children : <DeferredMount>{children}</DeferredMount>;
+  return (
+    <ContentContext value={{ children: content, footer }}>
       <MemoizedSheetFrame {...props} hasFooter={Boolean(footer)} onClose={handleClose} />
     </ContentContext>
   );
-  return hasAutoFocus || followsModal ? sheet : <DeferredMount>{sheet}</DeferredMount>;
 }
 
 const styles = StyleSheet.create({

@@ -6,13 +6,9 @@ const ContentContext = createContext<ReactNode>(null);
 /** The ids of the mounted outlets, topmost last. */
 const outletStore = createStore<readonly string[]>(() => []);
 
-export function hasOpenModal(): boolean {
-  return outletStore.getState().length > 0;
-}
-
 /** Draws `content` over `children`, or in the topmost modal, which would otherwise cover it. */
 export function TopLayer({ content, children }: { content: ReactNode; children: ReactNode }) {
-  const hasOutlet = useStore(outletStore, hasOpenModal);
+  const hasOutlet = useStore(outletStore, (ids) => ids.length > 0);
   return (
     <ContentContext value={content}>
       {children}
