@@ -14,6 +14,8 @@ describe.each<[kind: string, cause: RegExp, examples: Example[]]>([
       ['5d6-2L', '-2L', '5d6dl2'],
       ['5d6 - lowest 2 dice', '- lowest 2 dice', '5d6dl2'],
       ['5d6-L-H', '-L', '5d6dh1dl1'],
+      ['5d6-L-L', '-L', '5d6dl2'],
+      ['6d6-L-H-2L+1', '-L', '6d6dh1dl3 + 1'],
       ['4d6+2-L', '-L', '4d6dl1 + 2'],
       ['1d20 - low', '- low', '1d20 - @low'],
     ],
@@ -74,6 +76,11 @@ describe.each<[kind: string, cause: RegExp, examples: Example[]]>([
       ['2d6+3 ×1.5', '×1.5', '(2d6 + 3) * 3 / 2'],
       ['2d6 × 1,000 gp', '× 1,000', '(2d6 * 1000)[gp]'],
     ],
+  ],
+  [
+    'a factor past the repeat limit',
+    /^To multiply, use “\* 21”\.$/,
+    [['2d6 × 21', '× 21', '2d6 * 21']],
   ],
 ])('%s', (_kind, cause, examples) => {
   it.each(examples)('is corrected in %s', (...[text, markedText, ...suggestions]) => {

@@ -39,7 +39,7 @@ function describeFraction(match: TextMatch): [string, ...string[]] {
   const isPercentage = match.part.endsWith('%');
   const decimalCount = (/[.,](\d+)/.exec(match.part)?.[1].length ?? 0) + (isPercentage ? 2 : 0);
   const rewrite = rewriteFactor(match, 10 ** decimalCount);
-  const message = `${isPercentage ? 'Percentages' : 'Decimals'} aren't supported. Use whole numbers, as in * 3 / 2, which rounds down.`;
+  const message = `${isPercentage ? 'Percentages' : 'Decimals'} aren't supported. Use whole numbers, as in / 2 for half. Division rounds down.`;
   return rewrite === null ? [message] : [message, rewrite];
 }
 

@@ -30,6 +30,23 @@ export function createRuleOrderError(
   );
 }
 
+/** Returns the text in which one rule drops the dice of `node` and of the earlier rule of its name. */
+function mergeDropRules(
+  lexer: Lexer,
+  previousNodes: readonly RuleNode[],
+  node: RuleNode,
+): string[] {
+  const readCount = (range: TextRange) => Number(lexer.getText(range).replace(/\D/g, '') || 1);
+  const keyword = node.name === 'dropLowest' ? 'dl' : 'dh';
+  const [text] = lexer.createRewrites(node, [' ']);
+  return previousNodes
+    .filter(({ name }) => name === node.name)
+    .map(
+      (first) =>
+        `${text.slice(0, first.startIndex)}${keyword}${readCount(first) + readCount(node)}${text.slice(first.endIndex)}`,
+    );
+}
+
 /** `node` repeats one of `previousNodes`. A rewrite keeps the numbers of both. */
 export function createRepeatedRuleError(
   lexer: Lexer,
@@ -38,8 +55,10 @@ export function createRepeatedRuleError(
 ): ParseError {
   const ruleText = lexer.getText(range);
   const isDuplicate = previousNodes.some((node) => lexer.getText(node) === ruleText);
+  const isDrop = name === 'dropLowest' || name === 'dropHighest';
   const rewrites = [
-    ...(isDuplicate ? lexer.createRewrites(range, [' ']) : []),
+    ...(isDrop ? mergeDropRules(lexer, previousNodes, { name, ...range }) : []),
+    ...(isDuplicate && !isDrop ? lexer.createRewrites(range, [' ']) : []),
     ...(name === 'success' ? [rewriteAsTarget(lexer, range)] : []),
     ...(name === 'reroll' ? [lexer.text.replace(/(r[or])=?1 *\1=?2(?!\d)/, '$1<=2')] : []),
   ];

@@ -1,5 +1,5 @@
 /** Errors for text outside the grammar, each with what the text may have meant. */
-import { STANDARD_SIDES } from '../dice/limits';
+import { MAX_REPEAT_COUNT, STANDARD_SIDES } from '../dice/limits';
 import { POOL_ERROR_MESSAGES } from '../dice/poolErrors';
 import { findCorrectionError, type Correction, type TextMatch } from './correction';
 import { VARIABLE_SOURCE, type Lexer } from './Lexer';
@@ -56,11 +56,12 @@ function describeMisplacedRepeat({ part, before, after }: TextMatch): [string, .
   const count = part.replace(/^x *| *x$/, '');
   const sum = before.replace(CHAT_COMMAND, '');
   const isInteger = !/[.,%]/.test(count);
-  const repeatAdvice = isInteger ? ` To roll several times, start with “${count}x”.` : '';
+  const canRepeat = isInteger && !(Number(count) > MAX_REPEAT_COUNT);
+  const repeatAdvice = canRepeat ? ` To roll several times, start with “${count}x”.` : '';
   const message = `To multiply, use “*${isInteger ? ` ${count}` : ''}”.${repeatAdvice}`;
   const products = part.startsWith('x') ? [`${sum}*${count}${after}`] : [];
   if (after.trim() !== '') return [message, ...products];
-  const repeats = isInteger ? [`${count} x ${sum}`] : [];
+  const repeats = canRepeat ? [`${count} x ${sum}`] : [];
   return [message, ...products.map(() => `(${sum})*${count}`), ...repeats];
 }
 
