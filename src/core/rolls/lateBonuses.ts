@@ -1,4 +1,4 @@
-import { findPoolError, type Pool } from '../dice';
+import { computeTotalBounds, findPoolError, type Pool } from '../dice';
 import { parseTerms } from '../notation';
 import type { Bonus, PresetCollection } from '../presets/types';
 import { appendBonus, isBonusInScope, isRandomTable } from './bonuses';
@@ -9,6 +9,8 @@ import { getVariableValues } from './variables';
 /** A bonus without dice, which can therefore be added after the roll. */
 export interface LateBonus {
   bonus: Bonus;
+  /** What it adds to the total. */
+  amount: number;
   /** The rolled pool with the bonus. */
   pool: Pool;
 }
@@ -28,6 +30,6 @@ export function listLateBonuses(
     const parsed = parseTerms(bonus.formula, { variables });
     if (!parsed.ok || parsed.pool.groups.length > 0) return [];
     const pool = appendBonus(result.pool, parsed.pool);
-    return findPoolError(pool) ? [] : { bonus, pool };
+    return findPoolError(pool) ? [] : { bonus, amount: computeTotalBounds(parsed.pool).min, pool };
   });
 }

@@ -28,6 +28,7 @@ async function rollCheck(content: Partial<Preset>, options?: PresetRollOptions) 
   return {
     app,
     listOfferedNames: () => listOffers().map(({ bonus }) => bonus.name),
+    listAmounts: () => listOffers().map(({ amount }) => amount),
     addInvoke: () => app.actions.addLateBonus(getStageRoll(), listOffers()[0]),
   };
 }
@@ -71,5 +72,21 @@ test('a late bonus is added once, and its toggle is spent', async () => {
   expect(app.stores.history.getValue()).toMatchObject([
     { formula: '1d20' },
     { formula: '1d20 + 2' },
+  ]);
+});
+
+test('the amount of a bonus includes the values of its variables', async () => {
+  expect((await rollCheck({})).listAmounts()).toEqual([2, 3]);
+});
+
+test('Undo restores a record with the bonus that was added after its deletion', async () => {
+  const { app, addInvoke } = await rollCheck({});
+  app.actions.deleteRollRecords([app.stores.history.getValue()[0].id]);
+  addInvoke();
+  app.actions.rollPreset('check');
+  app.stores.app.getState().toast?.action?.run();
+  expect(app.stores.history.getValue()).toMatchObject([
+    { total: 2 },
+    { total: 5, bonusNames: ['Invoke'] },
   ]);
 });

@@ -1,4 +1,4 @@
-import { createEntryRecord, prependRollRecords } from '@/core';
+import { createEntryRecord, prependRollRecords, type RollRecord } from '@/core';
 import type { Services } from '@/services/types';
 
 import type { Stores } from '../stores/createStores';
@@ -55,16 +55,20 @@ export function publishRoll(
   stores.reportEvent('roll_completed');
 }
 
+/** Rebuilds those of `records` that belong to `roll` from its entries. */
+export function amendRecords(records: readonly RollRecord[], roll: StageRoll): RollRecord[] {
+  return records.map((record) => {
+    const { id, createdAt } = record;
+    const index = roll.recordIds.indexOf(id);
+    return index < 0 ? record : createEntryRecord(roll.entries[index], { id, createdAt });
+  });
+}
+
 /** Replaces the stage's roll, and its records, with a new evaluation of the same dice. */
 export function amendRoll(stores: Stores, roll: StageRoll): void {
   stores.stage.setState({ roll });
   void stores.history.updateValue(
-    (records) =>
-      records.map((record) => {
-        const { id, createdAt } = record;
-        const index = roll.recordIds.indexOf(id);
-        return index < 0 ? record : createEntryRecord(roll.entries[index], { id, createdAt });
-      }),
+    (records) => amendRecords(records, roll),
     "Couldn't save to history.",
   );
 }

@@ -17,6 +17,7 @@ import {
 import type { Stores } from '../stores/createStores';
 import { INITIAL_POOL_STATE, INITIAL_STAGE_STATE } from '../stores/sessionState';
 import type { PoolActions } from './poolActions';
+import { amendRecords } from './publishRoll';
 
 /** Inserts each record of `deletedIds` above the record that followed it in `previousRecords`. */
 function restoreRollRecords(
@@ -67,10 +68,15 @@ export function createStoredDataActions(
     );
     stores.showToast(`${deletedCount === 1 ? 'Roll' : `${deletedCount} rolls`} deleted.`, {
       label: 'Undo',
-      run: () =>
+      run: () => {
+        // A deleted roll stays on the stage, where it can still take a target or a bonus.
+        const { roll, previousRolls } = stores.stage.getState();
+        const stageRolls = roll ? [roll, ...previousRolls] : [];
+        const amendedRecords = stageRolls.reduce(amendRecords, [...previousRecords]);
         void history.updateValue((records) =>
-          restoreRollRecords(records, previousRecords, deletedIds),
-        ),
+          restoreRollRecords(records, amendedRecords, deletedIds),
+        );
+      },
     });
   }
 

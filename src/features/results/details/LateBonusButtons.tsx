@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/components';
-import { listLateBonuses } from '@/core';
+import { listLateBonuses, type LateBonus } from '@/core';
 import { useActions, usePresetCollections, type StageRoll } from '@/data';
+
+function formatLateBonus({ bonus, amount }: LateBonus): string {
+  return `${bonus.name} ${amount < 0 ? '−' : '+'}${Math.abs(amount)}`;
+}
 
 /** Offers the bonuses that can still be added to `roll`. It renders nothing if there is none. */
 export function LateBonusButtons({ roll, onAdded }: { roll: StageRoll; onAdded: () => void }) {
@@ -17,9 +21,8 @@ export function LateBonusButtons({ roll, onAdded }: { roll: StageRoll; onAdded: 
       {lateBonuses.map((lateBonus) => (
         <Button
           key={lateBonus.bonus.id}
-          icon="add"
-          label={lateBonus.bonus.name}
-          aria-label={`Add ${lateBonus.bonus.name} to this roll`}
+          label={formatLateBonus(lateBonus)}
+          aria-label={`Add ${formatLateBonus(lateBonus)} to this roll`}
           onPress={() => {
             onAdded();
             addLateBonus(roll, lateBonus);
