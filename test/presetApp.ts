@@ -1,4 +1,6 @@
 import type { PresetCollection } from '@/core';
+import { findPromptError } from '@/data/prompts';
+import { getSubjectContext } from '@/data/subjects';
 
 import { createTestDataLayer, type TestDataLayer } from './createTestDataLayer';
 import { MemoryStorage } from './MemoryStorage';
@@ -13,6 +15,11 @@ export function createPresetApp(content: Partial<PresetCollection>, dieValues?: 
 export async function restartApp({ services: { storage } }: TestDataLayer) {
   await storage.waitUntilIdle();
   return createTestDataLayer({ storage });
+}
+
+export function findPendingPromptError({ stores }: TestDataLayer, value: number): string | null {
+  const { pendingPrompt } = stores.stage.getState();
+  return pendingPrompt && findPromptError(pendingPrompt, value, getSubjectContext(stores));
 }
 
 /** Returns the formulas in the history, oldest first. */

@@ -26,6 +26,9 @@ interface IntegerStepperProps {
   step?: number;
   /** Called with an integer in [min, max], for each step and each keystroke that yields one. */
   onChange: (value: number) => void;
+  /** Called for Enter, unless the text differs from the value. */
+  onSubmit?: (value: number) => void;
+  autoFocus?: boolean;
 }
 
 /** A labelled row with a stepper. Typed text outside the range is clamped, with a notice. */
@@ -36,6 +39,8 @@ export function IntegerStepper({
   max,
   step = 1,
   onChange,
+  onSubmit,
+  autoFocus,
 }: IntegerStepperProps) {
   const [draft, setDraft] = useState<Draft | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
@@ -66,6 +71,11 @@ export function IntegerStepper({
     onChange(clampNumber(value + delta * step, min, max));
   };
 
+  const text = draft?.text ?? `${value}`;
+  const handleSubmit = () => {
+    if (parseInteger(text) === value) onSubmit?.(value);
+  };
+
   return (
     <View style={styles.container}>
       <View style={styles.row}>
@@ -74,11 +84,13 @@ export function IntegerStepper({
         </AppText>
         <StepperField
           label={label}
-          value={draft?.text ?? `${value}`}
+          value={text}
+          autoFocus={autoFocus}
           canDecrease={value > min}
           canIncrease={value < max}
           onChangeText={handleTextChange}
           onBlur={handleBlur}
+          onSubmitEditing={handleSubmit}
           onStep={handleStep}
           style={styles.stepper}
         />

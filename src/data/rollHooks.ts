@@ -9,7 +9,13 @@ import {
 } from '@/core';
 
 import { usePoolState, usePresetCollections, useSetting, useStageState } from './hooks';
-import { POOL_SUBJECT, type PresetRollOptions, type RollSubject } from './stores/sessionState';
+import { findPromptError } from './prompts';
+import {
+  POOL_SUBJECT,
+  type PendingPrompt,
+  type PresetRollOptions,
+  type RollSubject,
+} from './stores/sessionState';
 import {
   findNextStep,
   getTargetKey,
@@ -34,6 +40,8 @@ function usePresetContext(subject: RollSubject): PresetContext {
 export interface StageSubject {
   /** Null while the stage has no dice to roll but the quick ones. */
   request: RollRequest | null;
+  /** That of the last roll while `isRolled`, with its spent and late bonuses; otherwise `request`. */
+  displayedRequest: RollRequest | null;
   origin: RollSubject['origin'];
   /** True when the stage's last roll is of this subject, with the present modifier. */
   isRolled: boolean;
@@ -45,10 +53,12 @@ export function useStageSubject(): StageSubject {
   const chosenRules = usePoolState((state) => state.chosenRules);
   const stageSubject = useStageState((state) => state.subject);
   const isRolled = useStageState((state) => isSubjectRolled(state, pool.modifier));
+  const rolledRequest = useStageState((state) => (isRolled ? state.roll?.request : undefined));
   const subject = normalizeSubject(stageSubject, { pool });
   const presetContext = usePresetContext(subject);
   const resolution = resolveSubject(subject, { ...presetContext, pool, presetTag, chosenRules });
-  return { request: resolution?.ok ? resolution.request : null, origin: subject.origin, isRolled };
+  const request = resolution?.ok ? resolution.request : null;
+  return { request, displayedRequest: rolledRequest ?? request, origin: subject.origin, isRolled };
 }
 
 /** Returns the preset roll that the pool is tagged with. */
@@ -66,6 +76,12 @@ export function usePresetPreview(
   const subject = { origin: 'preset', presetId: id, ...options } as const;
   const resolution = resolvePresetSubject(subject, usePresetContext(subject));
   return resolution ?? { ok: false, message: 'This roll was deleted.' };
+}
+
+/** Returns a function that finds why `prompt` refuses a value. */
+export function usePromptValidator(prompt: PendingPrompt): (value: number) => string | null {
+  const context = usePresetContext(prompt.subject);
+  return (value) => findPromptError(prompt, value, context);
 }
 
 export interface NextStep {

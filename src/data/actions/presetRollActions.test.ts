@@ -1,6 +1,11 @@
 import type { Bonus, Preset, PresetStep } from '@/core';
 import { getRuleSet } from '@/core/outcomes/ruleSets';
-import { createPresetApp, listRolledFormulas, restartApp } from '@test/presetApp';
+import {
+  createPresetApp,
+  findPendingPromptError,
+  listRolledFormulas,
+  restartApp,
+} from '@test/presetApp';
 
 const DAMAGE: PresetStep = { name: 'Damage', formula: '1d6 + 2', onCritical: 'doubleDice' };
 const BONUSES: Bonus[] = [
@@ -166,7 +171,7 @@ test('a prompted variable is asked once per chain, and again after an invalid va
   });
   app.actions.rollPreset('roll');
   app.actions.submitPrompt(101);
-  expect(app.stores.stage.getState().pendingPrompt?.error).toContain('100');
+  expect(findPendingPromptError(app, 101)).toContain('100');
   expect(app.stores.presets.getValue()[0].variables?.[0].value).toBe(2);
   app.actions.submitPrompt(5);
   app.actions.submitPrompt(5);

@@ -1,9 +1,7 @@
 /** Rolls tiles and their steps, after asking for the prompted variables that they name. */
 import {
   findPresetRoll,
-  findVariableError,
   listUsedVariables,
-  upsertItem,
   upsertVariable,
   type D20Mode,
   type PresetCollection,
@@ -11,9 +9,10 @@ import {
   type Variable,
 } from '@/core';
 
+import { findPromptError } from '../prompts';
 import type { Stores } from '../stores/createStores';
 import type { PresetRollOptions, PresetSubject, StageRoll } from '../stores/sessionState';
-import { findNextStep, getSubjectContext, resolvePresetSubject } from '../subjects';
+import { findNextStep, getSubjectContext } from '../subjects';
 import type { PresetActions } from './presetActions';
 import type { RollActions } from './rollActions';
 
@@ -37,7 +36,7 @@ export function createPresetRollActions(
     variables: readonly Variable[],
   ) {
     const [variable, ...remainingVariables] = variables;
-    const prompt = { subject, presetName, variable, remainingVariables, error: null };
+    const prompt = { subject, presetName, variable, remainingVariables };
     stores.stage.setState({ pendingPrompt: variables.length > 0 ? prompt : null });
     if (variables.length === 0) rollSubject(subject);
   }
@@ -69,24 +68,11 @@ export function createPresetRollActions(
       const context = getSubjectContext(stores);
       const { pendingPrompt: prompt } = stores.stage.getState();
       const roll = prompt && findPresetRoll(context.collections, prompt.subject);
-      if (!roll) return;
-      const { subject, presetName, remainingVariables } = prompt;
-      const variable = { ...prompt.variable, value };
-      const applyValue = (collection: PresetCollection) => upsertVariable(collection, variable);
-      const collections = upsertItem(context.collections, applyValue(roll.collection));
-      const resolution =
-        remainingVariables.length === 0
-          ? resolvePresetSubject(subject, { ...context, collections })
-          : null;
-      const error =
-        findVariableError(roll.collection, variable, variable.name) ??
-        (resolution?.ok === false ? resolution.message : null);
-      if (error) {
-        stores.stage.setState({ pendingPrompt: { ...prompt, error } });
-        return;
-      }
-      if (value !== prompt.variable.value && !updateCollection(roll.collection.id, applyValue))
-        return;
+      if (!roll || findPromptError(prompt, value, context)) return;
+      const { subject, presetName, variable, remainingVariables } = prompt;
+      const applyValue = (collection: PresetCollection) =>
+        upsertVariable(collection, { ...variable, value });
+      if (value !== variable.value && !updateCollection(roll.collection.id, applyValue)) return;
       promptOrRoll(subject, presetName, remainingVariables);
     },
     cancelPrompt: () => stores.stage.setState({ pendingPrompt: null }),

@@ -71,8 +71,6 @@ export interface PendingPrompt {
   /** Holds the value that was last used. */
   variable: Variable;
   remainingVariables: readonly Variable[];
-  /** Why the last submitted value was refused. */
-  error: string | null;
 }
 
 export interface StageState {

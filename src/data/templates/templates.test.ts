@@ -1,5 +1,5 @@
 import { computeOutcomeOdds, findNameError, type RollRequest } from '@/core';
-import { createPresetApp, restartApp } from '@test/presetApp';
+import { createPresetApp, findPendingPromptError, restartApp } from '@test/presetApp';
 
 import { COLLECTION_TEMPLATES } from '.';
 import { RISK_DICE_TEMPLATE } from './poolTemplates';
@@ -51,11 +51,11 @@ describe.each(COLLECTION_TEMPLATES)('the template $name', (template) => {
 });
 
 test('a pool that is smaller than its risk dice is refused with both values', async () => {
-  const { actions, stores } = await createPresetApp(RISK_DICE_TEMPLATE);
-  actions.saveVariable('bag', { name: 'risk', value: 3 }, 'risk');
-  actions.rollPreset(RISK_DICE_TEMPLATE.presets[0].id);
-  actions.submitPrompt(2);
-  expect(stores.stage.getState().pendingPrompt?.error).toBe(
+  const app = await createPresetApp(RISK_DICE_TEMPLATE);
+  app.actions.saveVariable('bag', { name: 'risk', value: 3 }, 'risk');
+  app.actions.rollPreset(RISK_DICE_TEMPLATE.presets[0].id);
+  app.actions.submitPrompt(2);
+  expect(findPendingPromptError(app, 2)).toBe(
     'A group needs at least 1 die. In (@dice - @risk)d10>=6, dice is 2 and risk is 3.',
   );
 });

@@ -26,7 +26,7 @@ interface StageHeaderProps {
 
 /** The title over the odds line, and the target button. */
 export function StageHeader({ view, width, onOpenOdds }: StageHeaderProps) {
-  const { request, isRolled, roll: lastRoll, isRolling } = view;
+  const { request, displayedRequest, isRolled, roll: lastRoll, isRolling } = view;
   const showsOdds = useSetting('showOdds');
   const customDice = useCustomDice();
   const { isCompact, fontScale } = useStageScale();
@@ -34,7 +34,6 @@ export function StageHeader({ view, width, onOpenOdds }: StageHeaderProps) {
 
   const roll = isRolled ? lastRoll : null;
   const total = roll && !isRolling ? getRollOddsSubject(roll).total : null;
-  const displayedRequest = roll?.request ?? request;
   const isPartial = roll !== null && isPartialReroll(roll.entries[0].result);
   const { text, fontSize, lineCount } = displayedRequest
     ? fitRollTitle(
