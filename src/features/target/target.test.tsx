@@ -70,3 +70,18 @@ test('removing the target keeps rules that need none', async () => {
   await pressButton('No target');
   expect(getVerdict()).toEqual(['2d6', 'Partial success']);
 });
+
+test('the chance includes a bonus that the roll on the stage has spent', async () => {
+  const presets = [{ id: 'bow', name: 'Bow', formula: '1d20 + 4 vs 15' }];
+  const bonuses = [{ id: 'aim', name: 'Aim', formula: '+2', scope: 'all' }];
+  const storage = new MemoryStorage({ presets: [{ id: 'game', name: 'Game', presets, bonuses }] });
+  const { actions } = await renderWithProviders(<></>, { storage });
+  await act(() =>
+    Promise.resolve().then(() => {
+      actions.toggleBonus('aim');
+      actions.rollPreset('bow');
+    }),
+  );
+  await screen.rerenderAsync(<TargetSheet onClose={jest.fn()} />);
+  expect(await screen.findByText('15 or more succeeds: 60%')).toBeOnTheScreen();
+});

@@ -20,10 +20,10 @@ import { applyNumberKey, type NumberKey } from '../logic/targetText';
 /** The state of the target sheet. Nothing reaches the stage before `applyDraft`. */
 export function useTargetDraft() {
   const { setTarget, updateSettings } = useActions();
-  const { request } = useStageSubject();
+  const { request, displayedRequest } = useStageSubject();
   const choice = useTargetChoice(request);
   const recentTargets = useSetting('recentTargets');
-  const pool = request?.pool;
+  const pool = displayedRequest?.pool;
 
   const defaultRulesText = choice.savedRules ?? PASS_OR_FAIL_RULE_SET.text;
   const initialRulesText = choice.outcomeRules ?? defaultRulesText;
