@@ -115,3 +115,13 @@ test('builds a rule in the group sheet and keeps it on Escape', async ({ page })
   await page.getByTestId('roll-button').click();
   await expectLastRoll(page, '4d6kh3');
 });
+
+test('the browser asks before a reload discards a typed formula', async ({ page }) => {
+  await openApp(page);
+  await page.getByTestId('formula-button').click();
+  await page.getByTestId('formula-input').fill('2d6[fire]');
+  const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => location.reload());
+  await dismissal;
+  await expect(page.getByTestId('formula-input')).toHaveValue('2d6[fire]');
+});

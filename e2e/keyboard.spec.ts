@@ -2,7 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 
 import { createPlainHistory } from '@test/recordFactories';
 
-import { addDice, getButton, openApp, openTab, readStoredRecords } from './support/app';
+import {
+  addDice,
+  getButton,
+  openApp,
+  openTab,
+  readStoredRecords,
+  rollTypedFormula,
+} from './support/app';
 import { expect, test } from './support/test';
 
 const MAX_TAB_COUNT = 80;
@@ -129,4 +136,15 @@ test('Tab reaches no control of a hidden tab', async ({ page }) => {
   }
   focusedNames.delete(null);
   expect(focusedNames).toEqual(new Set(['Fairness', 'Roll', 'History', 'Settings']));
+});
+
+test('a formula that is typed directly after Enter is rolled too', async ({ page }) => {
+  await openApp(page);
+  await rollTypedFormula(page, '1d4');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await page.keyboard.type('/d6\n/d8\n');
+  await expect
+    .poll(async () => (await readStoredRecords(page)).map(({ formula }) => formula))
+    .toEqual(['1d8', '1d6', '1d4']);
 });

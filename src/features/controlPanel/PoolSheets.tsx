@@ -5,6 +5,8 @@ import { useActions, useDataLayer, usePoolState } from '@/data';
 import { FormulaSheet, GroupSheet } from '@/features/formula';
 import { PresetEditorSheet, SavePresetSheet, useActiveCollection } from '@/features/presets';
 
+import { scheduleClose } from './scheduleClose';
+
 const RECENT_FORMULA_COUNT = 8;
 
 export type PoolSheet = { kind: 'formula' | 'save' } | { kind: 'group'; groupIndex: number };
@@ -24,8 +26,8 @@ function PoolFormulaSheet({ onClose }: { onClose: () => void }) {
     if (isClosing.current) return;
     isClosing.current = true;
     applyPool(newPool);
-    // The keypad unmounts in the next task. A transition would wait for the roll's frames.
-    setTimeout(onClose);
+    // Unmounting the keypad would delay the roll's first frame.
+    scheduleClose(onClose);
   };
   return (
     <>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Sheet, TextField } from '@/components';
+import { Button, Sheet, TextField, useUnloadWarning } from '@/components';
 import { MAX_DIE_LABEL_LENGTH, MAX_SIDES, MIN_SIDES, parseCustomDieForm } from '@/core';
 import { useActions, useCustomDice } from '@/data';
 
@@ -19,6 +19,7 @@ export function AddDieSheet({ draft, onChangeDraft, onClose }: AddDieSheetProps)
   const [submittedSides, setSubmittedSides] = useState<string | null>(null);
   const form = parseCustomDieForm(draft.sides, draft.label, useCustomDice());
   const errors = form.ok ? null : form.errors;
+  useUnloadWarning(draft.sides !== '' || draft.label !== '');
 
   const submitForm = () => {
     setSubmittedSides(draft.sides);

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { Button, IconButton, Sheet } from '@/components';
+import { Button, IconButton, Sheet, useUnloadWarning } from '@/components';
 import { formatFormula, type Pool, type Variable } from '@/core';
 import { useLayoutMode } from '@/theme';
 
@@ -43,6 +43,7 @@ export function FormulaSheet({
     isInitiallySelected: true,
     restoredText: dismissedTexts.get(pool),
   });
+  useUnloadWarning(draft.isChanged);
   // A choice of reading completes the action that asked for it.
   const requestedAction = useRef<FormulaAction>(onRoll);
 
