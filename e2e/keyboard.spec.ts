@@ -148,3 +148,12 @@ test('a formula that is typed directly after Enter is rolled too', async ({ page
     .poll(async () => (await readStoredRecords(page)).map(({ formula }) => formula))
     .toEqual(['1d8', '1d6', '1d4']);
 });
+
+test('a value that Enter refuses can be corrected at once', async ({ page }) => {
+  await openApp(page);
+  await page.getByTestId('target-button').click();
+  await page.getByLabel('Target number').pressSequentially('15x\n', { delay: 50 });
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('target-button')).toContainText('vs 15');
+});

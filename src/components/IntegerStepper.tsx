@@ -90,7 +90,7 @@ export function IntegerStepper({
           canIncrease={value < max}
           onChangeText={handleTextChange}
           onBlur={handleBlur}
-          onSubmitEditing={handleSubmit}
+          onSubmitEditing={onSubmit && handleSubmit}
           onStep={handleStep}
           style={styles.stepper}
         />

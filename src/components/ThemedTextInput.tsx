@@ -15,6 +15,12 @@ const INPUT_FONT_SIZE = 16;
 /** An Android `Modal` gains the window focus after it mounts, and shows no keyboard before. */
 const ANDROID_FOCUS_DELAY_MS = 150;
 
+/**
+ * Enter keeps the focus, so that a refused value can be corrected. react-native-web lacks
+ * `submitBehavior`, the successor of `blurOnSubmit`.
+ */
+const SUBMIT_PROPS = { returnKeyType: 'done', blurOnSubmit: false } as const;
+
 export function ThemedTextInput({
   ref,
   autoFocus,
@@ -55,6 +61,7 @@ export function ThemedTextInput({
       onFocus={handleFocus}
       {...viewProps}
       {...(autoFocus && { dataSet: { ...viewProps.dataSet, autoFocus } })}
+      {...(props.onSubmitEditing && !props.multiline && SUBMIT_PROPS)}
       {...(isTouchIgnored && { readOnly: true })}
       onTouchStart={handleTouchStart}
       onTouchEnd={() => setIsTouchIgnored(false)}

@@ -44,7 +44,6 @@ export function AddDieSheet({ draft, onChangeDraft, onClose }: AddDieSheetProps)
         hint={`A whole number from ${MIN_SIDES} to ${MAX_SIDES}.`}
         error={submittedSides === draft.sides ? errors?.sides : null}
         keyboardType="number-pad"
-        returnKeyType="done"
         value={draft.sides}
         onChangeText={(sides) => onChangeDraft({ ...draft, sides })}
         onSubmitEditing={submitForm}
@@ -53,7 +52,6 @@ export function AddDieSheet({ draft, onChangeDraft, onClose }: AddDieSheetProps)
         label="Label (optional)"
         hint={`Up to ${MAX_DIE_LABEL_LENGTH} characters.`}
         error={errors?.label}
-        returnKeyType="done"
         value={draft.label}
         onChangeText={(label) => onChangeDraft({ ...draft, label })}
         onSubmitEditing={submitForm}

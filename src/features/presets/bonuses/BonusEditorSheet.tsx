@@ -6,6 +6,7 @@ import {
   FormSheet,
   SegmentedControl,
   SwitchRow,
+  TextField,
   type SegmentOption,
 } from '@/components';
 import {
@@ -16,8 +17,6 @@ import {
 } from '@/core';
 import { useActions } from '@/data';
 import { FormulaEditor, useFormulaDraft } from '@/features/formula';
-
-import { FormField } from '../FormField';
 
 const SCOPE_OPTIONS: readonly SegmentOption<Bonus['scope']>[] = [
   { value: 'd20', label: 'D20 rolls' },
@@ -75,7 +74,7 @@ export function BonusEditorSheet({ collection, bonus, onClose }: BonusEditorShee
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormField
+      <TextField
         autoFocus={!bonus}
         label="Bonus name"
         placeholder="e.g. Blessed"

@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { AppText, FormSheet } from '@/components';
+import { AppText, FormSheet, TextField } from '@/components';
 import { findNameError, PRESET_STORAGE_FULL_MESSAGE, type PresetCollection } from '@/core';
 import { useActions } from '@/data';
 import type { CollectionTemplate } from '@/data/templates';
 
-import { FormField } from '../FormField';
 import { TemplateList } from './TemplateList';
 
 interface CollectionNameSheetProps {
@@ -55,7 +54,7 @@ export function CollectionNameSheet({
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormField
+      <TextField
         ref={nameRef}
         autoFocus
         label="Bag name"

@@ -2,11 +2,10 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { StyleSheet, View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { Button, DeferredMount, type ButtonProps } from '@/components';
+import { Button, DeferredMount, TextField, type ButtonProps } from '@/components';
 import { FormulaEditor } from '@/features/formula';
 import { OutcomeRulesField } from '@/features/outcomeRules';
 
-import { FormField } from '../FormField';
 import { OutcomesField } from './OutcomesField';
 import type { DefinitionDraft } from './useDefinitionDraft';
 
@@ -58,7 +57,7 @@ export function DefinitionFields({
 
   return (
     <>
-      <FormField
+      <TextField
         ref={nameRef}
         testID={nameTestID}
         autoFocus={isNew}

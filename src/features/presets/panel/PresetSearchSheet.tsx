@@ -1,12 +1,11 @@
 import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, IconButton, ListRow, Sheet } from '@/components';
+import { AppText, IconButton, ListRow, Sheet, TextField } from '@/components';
 import type { Preset, PresetCollection } from '@/core';
 import { useActions } from '@/data';
 import { RADII, useTheme } from '@/theme';
 
-import { FormField } from '../FormField';
 import { searchPresets } from './searchPresets';
 import { findTileColor } from './tileColors';
 import { usePresetCaption } from './usePresetCaption';
@@ -59,7 +58,7 @@ export function PresetSearchSheet({ collection, onOpenMenu, onClose }: PresetSea
   };
   return (
     <Sheet title={collection.name} height={height} isScrollable={false} onClose={onClose}>
-      <FormField
+      <TextField
         label="Search"
         placeholder="A name or a formula"
         autoCapitalize="none"

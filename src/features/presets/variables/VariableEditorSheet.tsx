@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, FormSheet, IntegerStepper, SwitchRow } from '@/components';
+import { Button, FormSheet, IntegerStepper, SwitchRow, TextField } from '@/components';
 import {
   findVariableError,
   MAX_VARIABLE_VALUE,
@@ -8,8 +8,6 @@ import {
   type Variable,
 } from '@/core';
 import { useActions } from '@/data';
-
-import { FormField } from '../FormField';
 
 interface VariableEditorSheetProps {
   collection: PresetCollection;
@@ -55,7 +53,7 @@ export function VariableEditorSheet({ collection, variable, onClose }: VariableE
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormField
+      <TextField
         autoFocus={!variable}
         label="Stat name"
         placeholder="e.g. str"

@@ -124,7 +124,7 @@ export function TargetSheet({ onClose }: { onClose: () => void }) {
               maxFontSizeMultiplier={1}
               value={draft.text}
               onChangeText={draft.setText}
-              onSubmitEditing={submitDraft}
+              onSubmitEditing={() => submitDraft?.()}
               style={[
                 styles.value,
                 { backgroundColor: colors.background, borderColor: colors.border },
