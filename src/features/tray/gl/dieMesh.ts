@@ -26,7 +26,7 @@ import { DIGIT_ATLAS } from './digitAtlas.generated';
  * | Part      | `normal`   | `adjacentNormal`     | `detail`                                      |
  * | --------- | ---------- | -------------------- | --------------------------------------------- |
  * | shadow    | first face | second face          | end (-1, 1), inradius or 0 outside, rounding  |
- * | rim       | first face | second face          | end (-1, 1), side (0, 1), edge length         |
+ * | rim       | first face | second face          | corner x, corner y, edge length               |
  * | disc      | the face   |                      | corner x, corner y, radius                    |
  * | face      | the face   | face across the edge | distance from the edge, metal tone, back sign |
  * | engraving | the face   |                      | corner x, corner y, atlas cell                |
@@ -56,6 +56,16 @@ const QUAD_CORNERS = [
   [-1, -1],
   [1, -1],
   [1, 1],
+  [-1, 1],
+] as const;
+
+/**
+ * A triangle around the strip from (-1, 0) to (1, 1), which the far plane cuts at x = 1. Pixels are
+ * shaded in 2×2 blocks, so the two triangles of a thin quad would shade most blocks twice.
+ */
+const RIM_CORNERS = [
+  [-1, -1 / 7],
+  [15, 1],
   [-1, 1],
 ] as const;
 
@@ -128,12 +138,11 @@ function addShadow(builder: MeshBuilder, edges: readonly HalfEdge[], shape: DieS
 
 function addRim(builder: MeshBuilder, edges: readonly HalfEdge[]): void {
   for (const { start, end, length, face, adjacentFace } of edges) {
-    builder.addQuad(MESH_PARTS.rim, (x, y) => [
-      scaleVector(addVectors(start, end), 0.5),
-      face.normal,
-      adjacentFace.normal,
-      [x, Math.max(0, y), length],
-    ]);
+    const center = scaleVector(addVectors(start, end), 0.5);
+    builder.addPolygon(
+      MESH_PARTS.rim,
+      RIM_CORNERS.map(([x, y]) => [center, face.normal, adjacentFace.normal, [x, y, length]]),
+    );
   }
 }
 

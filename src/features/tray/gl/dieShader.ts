@@ -40,12 +40,11 @@ void main() {
   border.rgb += inset * (vBorderSlope + inset * vBorderCurvature);
 #endif
   border.rgb *= 1.0 - vec3(0.3, 0.38, 0.5) * squaredRadius;
-  float borderCoverage = (1.0 - squaredRadius) * vShape.y;
-  if (vGlyph.x > 0.0) {
-    float glyphInset = textureLod(digitAtlas, vCoordinates.xy, 0.0).r - 0.5;
-    fillCoverage = glyphInset * vGlyph.x + 0.5;
-    borderCoverage = min(borderCoverage, glyphInset * ${formatFloat(ATLAS_RANGE / OUTLINE_BLUR)} + vGlyph.y);
-  }
+  float atlasValue = 0.0;
+  if (vGlyph.x > 0.0) atlasValue = textureLod(digitAtlas, vCoordinates.yz, 0.0).r;
+  fillCoverage += atlasValue * vGlyph.x;
+  float outlineCoverage = atlasValue * ${formatFloat(ATLAS_RANGE / OUTLINE_BLUR)} + vGlyph.y;
+  float borderCoverage = min((1.0 - squaredRadius) * vShape.y, outlineCoverage);
   fragmentColor = mix(border * clampUnit(borderCoverage), fill, clampUnit(fillCoverage));
 }
 `;

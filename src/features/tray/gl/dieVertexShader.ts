@@ -22,12 +22,13 @@ export function declareVaryings(qualifier: 'in' | 'out'): string {
   return /* glsl */ `
 // Along and across a capsule of radius 1 that bounds the border. A disc is a capsule of length 0.
 ${qualifier} vec2 vCapsule;
-// On a glyph, xy is the atlas position. On a face, x is the fill's unclamped coverage at one edge,
-// and yzw is that at three more edges at low detail, or else the marbling and reflection position.
+// x is the fill's unclamped coverage: at one edge of a face, or at atlas value 0 of a glyph, where
+// it is below yzw. yzw is a glyph's atlas position, a low-detail face's coverage at three more
+// edges, or else the marbling and reflection position.
 ${qualifier} vec4 vCoordinates;
 // The capsule's half length, and the slopes of the border's and the fill's coverage toward it.
 flat ${qualifier} vec3 vShape;
-// A glyph's pixels per atlas value, 0 on other parts, and its outline's coverage at its edge.
+// A glyph's pixels per atlas value, 0 on other parts, and the border's coverage at atlas value 0.
 flat ${qualifier} vec2 vGlyph;
 // Premultiplied colours.
 flat ${qualifier} vec4 vFill;
@@ -79,24 +80,25 @@ float computeCircleSlope(float radiusPixels) {
   return radiusPixels * radiusPixels / max(2.0 * radiusPixels - 1.0, 1.0);
 }
 
-// Expands a silhouette edge into the outer half of a capsule, and collapses any other edge.
+// Expands a silhouette edge into the outer half of a capsule.
 vec2 expandRim(vec3 first, vec3 second, float width, out vec2 outward) {
   outward = normalize(first.xy * abs(second.z) + second.xy * abs(first.z) + 1e-6);
   float halfLength = 0.5 * detail.z * length(normalize(cross(first, second)).xy) / width;
   // Short edges meet at shallow angles, where a full cap would cover the next edge.
   float capLength = clamp(4.0 * detail.z - 0.3, 0.08, 1.0);
-  // The quad starts inside the silhouette, so that no crack opens between it and the faces.
+  // The rim starts inside the silhouette, so that no crack opens between it and the faces.
   vCapsule = vec2(detail.x * (halfLength + capLength), mix(-0.2, 1.0, detail.y));
   vShape.x = halfLength;
   vec2 offset = vec2(outward.y, -outward.x) * vCapsule.x + outward * vCapsule.y;
-  return first.z * second.z > 0.0 ? vec2(0.0) : offset * width;
+  return offset * width;
 }
 
 void selectGlyph(float cell, vec2 corner, float pixelHeight, float dilation) {
   vec2 cellPoint = 0.5 + corner * ${formatFloat(digitHeight / cellSize)};
-  vCoordinates.xy = vec2(cellPoint.x, (cell + cellPoint.y) / ${formatFloat(characters.length)});
+  vCoordinates.yz = vec2(cellPoint.x, (cell + cellPoint.y) / ${formatFloat(characters.length)});
   vGlyph.x = max(pixelHeight * ${formatFloat(ATLAS_RANGE)}, 2.0);
-  vGlyph.y = 0.5 + dilation / ${formatFloat(OUTLINE_BLUR)};
+  vCoordinates.x = 0.5 - 0.5 * vGlyph.x;
+  vGlyph.y = 0.5 + (dilation - ${formatFloat(ATLAS_RANGE / 2)}) / ${formatFloat(OUTLINE_BLUR)};
 }
 
 void main() {
@@ -135,10 +137,11 @@ void main() {
 
   vec3 metalColor = edgeColor;
   vec3 endNormal = crest;
+  float clipDepth = 0.0;
   vCapsule = vec2(0.0);
   vCoordinates = vec4(0.0);
   vShape = vec3(0.0, 1.0, 0.0);
-  vGlyph = vec2(0.0);
+  vGlyph = vec2(0.0, 1.0);
   vFill = vec4(bodyColor, appearance.x);
   vBorder = vec4(0.0);
   vBorderSlope = vBorderCurvature = vec3(0.0);
@@ -151,6 +154,8 @@ void main() {
     point.xy += expandRim(faceNormal, adjacent, rimWidth / pixelRadius, outward);
     endNormal = vec3(outward, 0.7);
     vInset = vCapsule.y;
+    // An edge that is not on the silhouette is clipped whole.
+    clipDepth = faceNormal.z * adjacent.z > 0.0 ? 2.0 : 0.5 + 0.5 * detail.x;
   } else if (isFace) {
     // Inner edges fade behind a numeral that covers them.
     metalColor = mix(edgeColor, bodyColor, 0.4 * overflow);
@@ -227,6 +232,6 @@ void main() {
   }
   if (part < ENGRAVING_PART) shadeBorder(metalColor, crest, endNormal);
   vFill.rgb *= vFill.a;
-  gl_Position = projectOffset(point.xy);
+  gl_Position = projectOffset(point.xy, clipDepth);
 }
 `;

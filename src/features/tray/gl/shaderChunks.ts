@@ -52,10 +52,11 @@ vec3 rotateVector(vec3 vector, vec4 rotation) {
   return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
 }
 
-// Projects an offset from the die's centre, in radii with y up, orthographically.
-vec4 projectOffset(vec2 offset) {
+// Projects an offset from the die's centre, in radii with y up, orthographically. A triangle is
+// clipped where clipDepth exceeds 1.
+vec4 projectOffset(vec2 offset, float clipDepth) {
   vec2 point = (placement.xy + vec2(offset.x, -offset.y) * placement.z - bufferFrame.xy) / bufferFrame.zw;
-  return vec4(2.0 * point.x - 1.0, 1.0 - 2.0 * point.y, 0.0, 1.0);
+  return vec4(2.0 * point.x - 1.0, 1.0 - 2.0 * point.y, clipDepth, 1.0);
 }
 `;
 

@@ -32,7 +32,7 @@ void main() {
   float outerScale = 1.26 + 1.5 * detail.z - 0.06 * height;
   // The outermost 2.5% of the radius would be invisible.
   float scale = detail.y > 0.0 ? computeCoveredScale(point, shift, detail.y) : 0.975 * outerScale;
-  gl_Position = projectOffset(point * scale + shift);
+  gl_Position = projectOffset(point * scale + shift, 0.0);
   vFalloff = vec2(1.0 / (0.44 + detail.z + 0.2 * height), detail.z);
   vCoordinates = vec2(detail.x, 1.0) * vFalloff.x * scale / outerScale;
   vColor = shadowColor * appearance.x * (1.0 - 0.5 * height);
