@@ -27,6 +27,7 @@ import type { RendererProps } from '../types';
 import { DieBatch } from './DieBatch';
 import { DIE_SHADER } from './dieShader';
 import { DIGIT_ATLAS } from './digitAtlas.generated';
+import { endFrame } from './endFrame';
 import { fitCanvas, type FitOptions } from './fitCanvas';
 import { SHADOW_SHADER } from './shadowShader';
 
@@ -216,6 +217,6 @@ export class GlRenderer {
     const progress = time - this.startTime;
     for (const batch of this.batches.values()) batch.updateInstances(progress);
     this.renderer.render(this.root, this.camera);
-    this.gl.endFrameEXP();
+    endFrame(this.gl);
   }
 }
