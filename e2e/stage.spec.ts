@@ -121,6 +121,31 @@ test('the 3D stage survives a tab change, a rotation and a context loss', async 
   await expectDiceOnCanvas(page);
 });
 
+test('a roll that a tab change interrupts is on the canvas when the tab returns', async ({
+  page,
+}) => {
+  await openApp(page, { settings: SETTINGS });
+  await page.getByTestId('gl-dice').waitFor();
+  await getButton(page, /^Throw /).click();
+  await openTab(page, 'History');
+  await expect(page.locator('canvas')).toHaveAttribute('width', '0');
+  const frameHasDice = await page.locator('canvas').evaluateHandle((canvas: HTMLCanvasElement) => {
+    const results: boolean[] = [];
+    const gl = canvas.getContext('webgl2');
+    if (!gl) throw new Error('the stage has no WebGL 2 context');
+    const inspectFrame = () => {
+      const pixels = new Uint8Array(4 * canvas.width * canvas.height);
+      gl.readPixels(0, 0, canvas.width, canvas.height, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
+      results.push(pixels.includes(255));
+    };
+    Object.assign(gl, { endFrameEXP: inspectFrame });
+    return results;
+  });
+  await openTab(page, 'Roll');
+  await expectDiceOnCanvas(page);
+  expect(new Set(await frameHasDice.jsonValue())).toEqual(new Set([true]));
+});
+
 test('a renderer error in mid-roll hands the roll to the SVG stage', async ({ page }) => {
   await openRolledStage(page);
   await page.evaluate(() => {

@@ -22,6 +22,11 @@ function computeRequiredBounds({ scene, layer, progress }: FitOptions) {
 export function fitCanvas(options: FitOptions): Frame {
   const { gl, layer, progress } = options;
   const canvas = gl.canvas as HTMLCanvasElement;
+  // `GLView` sets the width some frames after a layout, and to 0 while its tab is hidden.
+  if (parseFloat(canvas.style.width) !== layer.width) {
+    canvas.style.width = `${layer.width}px`;
+    canvas.width = layer.width * devicePixelRatio;
+  }
   const { top, bottom } = computeRequiredBounds(options);
   const stepCount = Math.max(1, Math.ceil((bottom - top) / HEIGHT_STEP));
   const requiredHeight = Math.min(stepCount * HEIGHT_STEP, layer.height);
