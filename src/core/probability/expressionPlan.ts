@@ -99,8 +99,11 @@ function* planTerms(terms: readonly SumTerm[], groups: Groups): Steps<Expression
   }
 
   // A convolution costs a multiple of the length so far, so the ones with many passes come first.
-  let plan = planConstant(constant);
-  for (const model of models) if ('plan' in model) plan = planSum(plan, model.plan);
+  let plan = constant === 0 ? null : planConstant(constant);
+  for (const model of models) {
+    if ('plan' in model) plan = plan ? planSum(plan, model.plan) : model.plan;
+  }
+  plan ??= planConstant(0);
   const getGrowthPerPass = ({ variance, kernel }: DieModel) => variance / kernel.passCount;
   const diceModels = models
     .filter((model) => 'die' in model)
