@@ -12,9 +12,8 @@ import type { DieResult, GroupResult, GroupRules, PoolGroup } from './types';
 /** Supplies the raw draw, in [1, sides], at `drawIndex` of the group at `groupIndex`. */
 export type DrawProvider = (sides: number, groupIndex: number, drawIndex: number) => number;
 
-/** Lists the dice that a keep or drop rule chooses among. No die may be dropped yet. */
-export function listCountedDice({ group, dice }: GroupResult): readonly DieResult[] {
-  return group.rules?.reroll ? dice.filter((die) => die.status === 'counted') : dice;
+export function isCounted(die: DieResult): boolean {
+  return die.status === 'counted';
 }
 
 /** Drops those of `dice` that are counted, and returns the sum of their previous scores. */
@@ -109,8 +108,10 @@ export function drawGroup(
   const result = { group, draws, dice, subtotal };
   if (rules) {
     if (rules.minimum || explode?.mode === 'compound') adjustValues(result, rules);
-    if (hasSelectionRule(rules))
-      result.subtotal -= dropDice(listDroppedItems(listCountedDice(result), rules));
+    if (hasSelectionRule(rules)) {
+      const countedDice = reroll ? result.dice.filter(isCounted) : result.dice;
+      result.subtotal -= dropDice(listDroppedItems(countedDice, rules));
+    }
   }
   if (group.sign) result.subtotal = 0 - result.subtotal;
   return result;

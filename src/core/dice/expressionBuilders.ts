@@ -25,10 +25,6 @@ export function toExactInteger(value: number): number {
   return Number.isSafeInteger(value) ? value + 0 : NaN;
 }
 
-function getNodeLabel(node: Expression): string | null {
-  return node.kind === 'label' ? node.label : null;
-}
-
 /**
  * Adds the dice of `term` to an equal group among the first `termCount` of `terms`. Returns false
  * when there is none.
@@ -39,18 +35,23 @@ function mergeGroup(
   termCount: number,
   groups: PoolGroup[],
 ): boolean {
-  const groupIndex = getLeafGroupIndex(term.operand);
+  const node = term.operand;
+  const groupIndex = getLeafGroupIndex(node);
   if (groupIndex < 0) return false;
-  const { sides, isFudge, count, rules } = groups[groupIndex];
+  const group = groups[groupIndex];
   for (let termIndex = 0; termIndex < termCount; termIndex++) {
     const { sign, operand } = terms[termIndex];
     const index = getLeafGroupIndex(operand);
     if (index < 0) continue;
     const other = groups[index];
-    if (other.sides !== sides || !other.isFudge !== !isFudge) continue;
-    if (sign !== term.sign || rules || other.rules) continue;
-    if (!isSameLabel(getNodeLabel(term.operand), getNodeLabel(operand))) continue;
-    groups[index] = { ...other, count: other.count + count };
+    if (other.sides !== group.sides) continue;
+    const hasSameLabel =
+      node.kind === 'label' && operand.kind === 'label'
+        ? isSameLabel(node.label, operand.label)
+        : node.kind === operand.kind;
+    if (!hasSameLabel || sign !== term.sign || group.rules || other.rules) continue;
+    if (!other.isFudge !== !group.isFudge) continue;
+    groups[index] = { ...other, count: other.count + group.count };
     return true;
   }
   return false;

@@ -14,61 +14,56 @@ const { MAX_EXPLOSION_COUNT, MAX_FORMULA_LENGTH, MAX_MODIFIER, MAX_NESTING_DEPTH
  * bracket at most, so a sum of bounds within MAX_FORMULA_LENGTH also implies MAX_NESTING_DEPTH.
  */
 const MAX_NODE_LENGTH = 66;
-/** The same bound for a constant or a group without rules. */
-const MAX_PLAIN_LEAF_LENGTH = 14;
+const MAX_CONSTANT_LENGTH = 11;
+/** Bounds the repeat count, the modifier, the D20 mode and `vs <=` together. */
+const MAX_AFFIX_LENGTH = 22;
+
+const MAX_DICE_SUM = limits.MAX_DIE_COUNT * limits.MAX_SIDES * (MAX_EXPLOSION_COUNT + 1);
 
 interface TreeSummary {
   /** An upper bound of the length of the canonical text. */
   maxLength: number;
+  /** The sum of the magnitudes of the constants. */
+  constantSum: number;
+  multiplierProduct: number;
   /** True when a constant term of a sum exceeds MAX_MODIFIER. */
   exceedsModifierRange: boolean;
 }
 
-/**
- * Adds `node` to `summary`, and returns an upper bound of the magnitude of it and its parts.
- * `isTerm` is true for a term of a sum.
- */
-function summarizeTree(
-  node: Expression,
-  groups: readonly PoolGroup[],
-  summary: TreeSummary,
-  isTerm: boolean,
-): number {
+/** Adds `node`, without its groups, to `summary`. `isTerm` is true for a term of a sum. */
+function summarizeTree(node: Expression, summary: TreeSummary, isTerm?: boolean): void {
   const { kind } = node;
-  if (kind === 'group') {
-    const { count, sides, rules } = groups[node.groupIndex];
-    summary.maxLength += rules ? MAX_NODE_LENGTH : MAX_PLAIN_LEAF_LENGTH;
-    return count * sides * (rules ? MAX_EXPLOSION_COUNT + 1 : 1);
-  }
+  if (kind === 'group') return;
   if (kind === 'constant') {
     const { value } = node;
-    summary.maxLength += MAX_PLAIN_LEAF_LENGTH;
+    summary.maxLength += MAX_CONSTANT_LENGTH;
+    summary.constantSum += value < 0 ? -value : value;
     if (isTerm && !(value <= MAX_MODIFIER)) summary.exceedsModifierRange = true;
-    return value < 0 ? -value : value;
+    return;
   }
   summary.maxLength += MAX_NODE_LENGTH;
-  let bound = 0;
-  switch (kind) {
-    case 'sum': {
-      const { terms } = node;
-      for (let index = terms.length - 1; index >= 0; index--)
-        bound += summarizeTree(terms[index].operand, groups, summary, true);
-      return bound;
-    }
-    case 'label':
-      return summarizeTree(node.operand, groups, summary, isTerm);
-    case 'scale':
-      return (
-        summarizeTree(node.operand, groups, summary, false) *
-        (node.operator === '*' ? node.factor : 1)
-      );
-    default: {
-      const { members } = node;
-      for (let index = members.length - 1; index >= 0; index--)
-        bound += summarizeTree(members[index], groups, summary, false);
-      return bound;
-    }
+  if (kind === 'sum') {
+    const { terms } = node;
+    for (let index = terms.length - 1; index >= 0; index--)
+      summarizeTree(terms[index].operand, summary, true);
+  } else if (kind === 'label') {
+    summarizeTree(node.operand, summary, isTerm);
+  } else if (kind === 'scale') {
+    if (node.operator === '*') summary.multiplierProduct *= node.factor;
+    summarizeTree(node.operand, summary);
+  } else {
+    const { members } = node;
+    for (let index = members.length - 1; index >= 0; index--)
+      summarizeTree(members[index], summary);
   }
+}
+
+/** Returns an upper bound of the sum of all dice of `groups`. */
+function computeDiceBound(groups: readonly PoolGroup[]): number {
+  return groups.reduce(
+    (sum, { count, sides, rules }) => sum + count * sides * (rules ? MAX_EXPLOSION_COUNT + 1 : 1),
+    0,
+  );
 }
 
 function isWithinTotalRange(pool: Pool): boolean {
@@ -95,14 +90,18 @@ function findTextLimitError(formula: string): PoolError | null {
 /** Each group and node must be valid. The exact range and text are needed only near a limit. */
 export function findExpressionLimitError(pool: Pool): PoolError | null {
   const { groups, expression, target } = pool;
-  // The repeat count, the modifier, the D20 mode and `vs <=` are together shorter than two leaves.
-  const maxLength = 2 * MAX_PLAIN_LEAF_LENGTH + (expression ? 0 : groups.length * MAX_NODE_LENGTH);
-  const summary: TreeSummary = { maxLength, exceedsModifierRange: false };
-  // A plain sum of valid groups is always within MAX_TOTAL.
-  const bound =
-    (expression ? MAX_MODIFIER + summarizeTree(expression, groups, summary, false) : 0) +
-    (target ? summarizeTree(target.expression, groups, summary, false) : 0);
-  if (summary.exceedsModifierRange) return createPoolError('modifier-range');
+  const summary: TreeSummary = {
+    maxLength: MAX_AFFIX_LENGTH + groups.length * MAX_NODE_LENGTH,
+    constantSum: MAX_MODIFIER,
+    multiplierProduct: 1,
+    exceedsModifierRange: false,
+  };
+  if (expression) summarizeTree(expression, summary);
+  if (target) summarizeTree(target.expression, summary);
+  const { maxLength, constantSum, multiplierProduct, exceedsModifierRange } = summary;
+  if (exceedsModifierRange) return createPoolError('modifier-range');
+  const diceBound = multiplierProduct > 1 ? computeDiceBound(groups) : MAX_DICE_SUM;
+  const bound = (diceBound + constantSum) * multiplierProduct;
   if (!(bound <= MAX_TOTAL) && !isWithinTotalRange(pool)) return createPoolError('total-range');
-  return summary.maxLength > MAX_FORMULA_LENGTH ? findTextLimitError(formatFormula(pool)) : null;
+  return maxLength > MAX_FORMULA_LENGTH ? findTextLimitError(formatFormula(pool)) : null;
 }

@@ -1,6 +1,6 @@
 import { isIntegerInRange } from '../numbers';
 import { countCharacters } from '../text';
-import { containsNode, getLeafGroupIndex, listChildren } from './expression';
+import { containsNode, listChildren } from './expression';
 import { MAX_FACTOR, MAX_TERM_LABEL_LENGTH } from './limits';
 import { createPoolError, type PoolError } from './poolErrors';
 import { hasSelectionRule } from './rules';
@@ -29,9 +29,9 @@ export function findLabelError(label: string): PoolError | null {
 
 /** Returns the number of dice that `member` gives a `diceSet`, or null if it cannot be in one. */
 function countMemberDice(member: Expression, groups: readonly PoolGroup[]): number | null {
-  const groupIndex = getLeafGroupIndex(member);
-  if (groupIndex < 0) return null;
-  const { count, rules } = groups[groupIndex];
+  const leaf = member.kind === 'label' ? member.operand : member;
+  if (leaf.kind !== 'group') return null;
+  const { count, rules } = groups[leaf.groupIndex];
   return rules && (rules.success || hasSelectionRule(rules)) ? null : count;
 }
 

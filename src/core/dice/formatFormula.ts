@@ -1,5 +1,4 @@
 import type {
-  Condition,
   DieKind,
   Expression,
   GroupRules,
@@ -20,10 +19,6 @@ export function formatDieName({ sides, isFudge }: DieKind): string {
   return isFudge ? 'DF' : `D${sides}`;
 }
 
-function formatCondition({ operator, value }: Condition): string {
-  return `${operator}${value}`;
-}
-
 function formatSelection(selection: Selection): string {
   let text = '';
   if (selection.keepHighest) text += `kh${selection.keepHighest}`;
@@ -37,10 +32,13 @@ function formatSelection(selection: Selection): string {
 export function formatRules(rules: GroupRules, sides: number): string {
   const { success, doubleSuccess, failure, reroll, minimum, explode } = rules;
   let text = '';
-  if (success) text += formatCondition(success);
-  if (doubleSuccess) text += 'ds' + formatCondition(doubleSuccess);
-  if (failure) text += 'f' + formatCondition(failure);
-  if (reroll) text += (reroll.mode === 'once' ? 'ro' : 'rr') + formatCondition(reroll.condition);
+  if (success) text += `${success.operator}${success.value}`;
+  if (doubleSuccess) text += `ds${doubleSuccess.operator}${doubleSuccess.value}`;
+  if (failure) text += `f${failure.operator}${failure.value}`;
+  if (reroll) {
+    const { operator, value } = reroll.condition;
+    text += (reroll.mode === 'once' ? 'ro' : 'rr') + `${operator}${value}`;
+  }
   if (minimum) text += `min${minimum}`;
   if (explode) text += EXPLODE_MARKS[explode.mode];
   if (explode && explode.threshold !== sides) text += `>=${explode.threshold}`;

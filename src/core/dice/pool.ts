@@ -10,10 +10,15 @@ const STANDARD_DIE_IDS: Partial<Record<number, string>> = Object.fromEntries(
   STANDARD_SIDES.map((sides) => [sides, `std-${sides}`]),
 );
 
-/** Creates a group without rules. A size with no saved `DieType` gets the id `sides-<n>`. */
+/** Returns the id of a numbered die that has no custom `DieType`. */
+export function getDefaultDieId(sides: number): string {
+  return STANDARD_DIE_IDS[sides] ?? `sides-${sides}`;
+}
+
+/** Creates a group without rules. */
 export function createGroup({ sides, isFudge }: DieKind, count: number, dieId?: string): PoolGroup {
   if (isFudge) return { dieId: 'std-F', sides, count, isFudge };
-  return { dieId: dieId ?? STANDARD_DIE_IDS[sides] ?? `sides-${sides}`, sides, count };
+  return { dieId: dieId ?? getDefaultDieId(sides), sides, count };
 }
 
 /** Counts the starting dice of one repetition. */

@@ -1,4 +1,4 @@
-import { drawGroup, dropDice, listCountedDice, type DrawProvider } from './drawGroup';
+import { drawGroup, dropDice, isCounted, type DrawProvider } from './drawGroup';
 import { applyScaling, computeMargin, getLeafGroupIndex, listChildren } from './expression';
 import { isSameLabel } from './groupInfo';
 import { applyD20Mode } from './rules';
@@ -40,8 +40,10 @@ function evaluateDiceSet(
   const startIndex = getLeafGroupIndex(members[0]);
   const memberCount = members.length;
   const countedDice: DieResult[] = [];
-  for (let index = 0; index < memberCount; index++)
-    countedDice.push(...listCountedDice(groups[startIndex + index]));
+  for (let index = 0; index < memberCount; index++) {
+    const { group, dice } = groups[startIndex + index];
+    countedDice.push(...(group.rules?.reroll ? dice.filter(isCounted) : dice));
+  }
   dropDice(listDroppedItems(countedDice, selection));
 
   let sum = 0;

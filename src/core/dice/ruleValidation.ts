@@ -29,9 +29,10 @@ function findConditionError(
   sides: number,
   maxValue: number,
 ): RuleError | null {
+  const { value } = condition;
   // Every condition matches its own number.
-  if (isIntegerInRange(condition.value, 1, maxValue)) return null;
-  if (!isIntegerInRange(condition.value, 0, MAX_CONDITION_VALUE)) {
+  if (value >= 1 && value <= maxValue && value % 1 === 0) return null;
+  if (!isIntegerInRange(value, 0, MAX_CONDITION_VALUE)) {
     return { ruleName, message: `A rule's number must be 0 to ${MAX_CONDITION_VALUE}.` };
   }
   if (countMatchingValues(condition, maxValue) > 0) return null;
@@ -101,7 +102,7 @@ export function findSelectionError(
   const keepAmount = keepHighest ?? keepLowest;
   if (keepAmount !== undefined) {
     const hasOtherRule = (dropHighest ?? dropLowest ?? (keepHighest && keepLowest)) !== undefined;
-    const isInRange = isIntegerInRange(keepAmount, 1, count);
+    const isInRange = keepAmount >= 1 && keepAmount <= count && keepAmount % 1 === 0;
     if (isInRange && !hasOtherRule) return null;
     const [ruleName, otherRuleName] = SELECTION_RULE_NAMES.filter(
       (name) => rules[name] !== undefined,

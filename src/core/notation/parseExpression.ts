@@ -107,8 +107,8 @@ function parseSet(state: ParserState): Expression | null {
 function listSetMembers(sum: Expression): Expression[] {
   if (sum.kind !== 'sum') return [sum];
   const { terms } = sum;
-  const members: Expression[] = [];
-  for (let index = 0; index < terms.length; index++) {
+  const members = new Array<Expression>(terms.length);
+  for (let index = terms.length - 1; index >= 0; index--) {
     const { sign, operand } = terms[index];
     if (sign < 0) return [sum];
     members[index] = operand;

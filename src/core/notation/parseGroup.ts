@@ -1,6 +1,6 @@
-import { createGroup, FUDGE_DIE } from '../dice/pool';
+import { createGroup, FUDGE_DIE, getDefaultDieId } from '../dice/pool';
 import { findGroupError } from '../dice/poolValidation';
-import type { DieKind, Expression } from '../dice/types';
+import type { Expression, PoolGroup } from '../dice/types';
 import { parseRules } from './parseRules';
 import type { GroupNode, ParserState, RuleNode } from './parserState';
 import { createGroupError } from './ruleErrors';
@@ -19,14 +19,17 @@ export function parseGroup(
   const { lexer } = state;
   const markerIndex = lexer.startIndex;
   const token = lexer.token === 'df' ? 'f' : lexer.advance();
-  let kind: DieKind;
-  if (token === '<integer>') kind = { sides: lexer.integer };
-  else if (token === '%') kind = { sides: 100 };
-  else if (token === 'f') kind = FUDGE_DIE;
-  else throw createMissingPartError(lexer, startIndex, 'the number of sides');
+  let group: PoolGroup;
+  if (token === '<integer>' || token === '%') {
+    const sides = token === '%' ? 100 : lexer.integer;
+    group = { dieId: getDefaultDieId(sides), sides, count };
+  } else if (token === 'f') {
+    group = createGroup(FUDGE_DIE, count);
+  } else {
+    throw createMissingPartError(lexer, startIndex, 'the number of sides');
+  }
   lexer.advance();
 
-  const group = createGroup(kind, count);
   const ruleNodes: RuleNode[] = [];
   const rules = parseRules(state, group, ruleNodes);
   if (isCountComputed && count === 0) return null;
