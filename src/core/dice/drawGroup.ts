@@ -31,7 +31,8 @@ export function dropDice(dice: readonly DieResult[]): number {
 /** Raises each counted die to the minimum, and adds each compounding draw to the die before it. */
 function adjustValues(result: GroupResult, rules: GroupRules): void {
   const { dice } = result;
-  const isCompound = rules.explode?.mode === 'compound';
+  const { minimum, explode } = rules;
+  const isCompound = explode?.mode === 'compound';
   const adjustedDice: DieResult[] = [];
   let startingDie = dice[0];
   for (let index = 0; index < dice.length; index++) {
@@ -41,16 +42,17 @@ function adjustValues(result: GroupResult, rules: GroupRules): void {
       continue;
     }
     const face = die.value;
-    const value = applyMinimum(face, rules);
+    const value = minimum ? applyMinimum(face, rules) : face;
     if (isCompound && die.isExtra) {
       startingDie.faces = [...(startingDie.faces ?? [startingDie.value]), face];
       startingDie.value += value;
       startingDie.score += die.score;
     } else {
       startingDie = die;
-      if (value !== face) die.faces = [face];
-      die.value = value;
       adjustedDice.push(die);
+      if (value === face) continue;
+      die.faces = [face];
+      die.value = value;
     }
     const score = scoreValue(startingDie.value, rules);
     result.subtotal += score - startingDie.score;

@@ -76,40 +76,40 @@ interface BreakdownWriter extends ExpressionWriter {
   splitter: SegmentSplitter | undefined;
 }
 
-/** Splits a text into segments while it grows. */
+/** Moves a text into segments while it is written. Each method returns the empty remainder. */
 class SegmentSplitter {
   readonly segments: BreakdownSegment[] = [];
   isTarget = false;
-  isStruck = false;
+  private isStruck = false;
   private labelIndex: number | null = null;
-  private endIndex = 0;
 
-  /** Makes a segment of the end of `text` that is not yet in one, unless that is empty. */
-  endSegment(text: string, kind: BreakdownSegment['kind'], isStruck = this.isStruck): void {
-    const { isTarget, labelIndex, endIndex } = this;
-    if (text.length > endIndex)
-      this.segments.push({ kind, text: text.slice(endIndex), isStruck, isTarget, labelIndex });
-    this.endIndex = text.length;
+  /** Makes a segment of `text`, unless it is empty. */
+  endSegment(text: string, kind: BreakdownSegment['kind'], isStruck = this.isStruck): '' {
+    const { isTarget, labelIndex } = this;
+    if (text) this.segments.push({ kind, text, isStruck, isTarget, labelIndex });
     if (kind === 'label') this.labelIndex = null;
+    return '';
   }
 
   /** `isStruck` applies to what follows `text`. */
-  setStruck(text: string, isStruck: boolean): void {
+  setStruck(text: string, isStruck: boolean): '' {
     this.endSegment(text, 'text');
     this.isStruck = isStruck;
+    return '';
   }
 
-  /** Makes one segment each of `prefix` and `total`, which follow `text`. */
-  addTotal(text: string, prefix: string, total: string): void {
+  /** Makes one segment of each argument. */
+  addTotal(text: string, prefix: string, total: string): '' {
     this.endSegment(text, 'text');
-    this.endSegment(text + prefix, 'text');
-    this.endSegment(text + prefix + total, 'total');
+    this.endSegment(prefix, 'text');
+    return this.endSegment(total, 'total');
   }
 
   /** The term follows `text`, and ends with its `label` segment. */
-  startLabelledTerm(text: string, label: string, { subtotals }: RollResult): void {
+  startLabelledTerm(text: string, label: string, { subtotals }: RollResult): '' {
     this.endSegment(text, 'text');
     this.labelIndex = subtotals.findIndex((subtotal) => isSameLabel(subtotal.label, label));
+    return '';
   }
 }
 
@@ -117,9 +117,9 @@ function appendGroup(this: BreakdownWriter, text: string, groupIndex: number): s
   const { result, formatTerm, splitter } = this;
   const groupResult = result.groups[groupIndex];
   const { group, dice } = groupResult;
-  splitter?.endSegment(text, 'text');
+  if (splitter) text = splitter.endSegment(text, 'text');
   text += formatTerm ? formatTerm(groupResult) : formatGroup(group) + ' [';
-  splitter?.endSegment(text, 'group');
+  if (splitter) text = splitter.endSegment(text, 'group');
   if (formatTerm) return text;
 
   const { isFudge, rules } = group;
@@ -140,13 +140,12 @@ function appendGroup(this: BreakdownWriter, text: string, groupIndex: number): s
       text += dieText;
     } else if (splitter) {
       splitter.endSegment(text, 'die');
-      text += dieText;
-      splitter.endSegment(text, 'die', true);
+      text = splitter.endSegment(dieText, 'die', true);
     } else {
       text += this.isStruck ? dieText : STRIKETHROUGH_DELIMITER + dieText + STRIKETHROUGH_DELIMITER;
     }
   }
-  splitter?.endSegment(text, 'die');
+  if (splitter) text = splitter.endSegment(text, 'die');
   return text + ']';
 }
 
@@ -158,25 +157,22 @@ function appendLabel(
   needsParentheses: boolean,
 ): string {
   const { splitter } = this;
-  splitter?.startLabelledTerm(text, label, this.result);
+  if (splitter) text = splitter.startLabelledTerm(text, label, this.result);
   text = appendOperand(text, operand, needsParentheses, this) + ' ';
-  splitter?.endSegment(text, 'text');
-  text += label;
-  splitter?.endSegment(text, 'label');
-  return text;
+  if (!splitter) return text + label;
+  splitter.endSegment(text, 'text');
+  return splitter.endSegment(label, 'label');
 }
 
 function appendMember(this: BreakdownWriter, text: string, member: Expression): string {
   if (this.isStruck || !this.result.droppedMembers.includes(member))
     return appendExpression(text, member, this);
   const { splitter } = this;
-  const delimiter = splitter ? '' : STRIKETHROUGH_DELIMITER;
-  splitter?.setStruck(text, true);
   this.isStruck = true;
-  text = appendExpression(text + delimiter, member, this) + delimiter;
+  text = splitter ? splitter.setStruck(text, true) : text + STRIKETHROUGH_DELIMITER;
+  text = appendExpression(text, member, this);
   this.isStruck = false;
-  splitter?.setStruck(text, false);
-  return text;
+  return splitter ? splitter.setStruck(text, false) : text + STRIKETHROUGH_DELIMITER;
 }
 
 function writeBreakdown(
@@ -198,8 +194,7 @@ function writeBreakdown(
   const adjustedTotal = options?.adjustedTotal ?? total;
   if (adjustedTotal !== total) text += formatAddend(adjustedTotal - total);
   const totalText = formatTotal(options ? { pool, total: adjustedTotal } : result);
-  splitter?.addTotal(text, ' = ', totalText);
-  text += ' = ' + totalText;
+  text = splitter ? splitter.addTotal(text, ' = ', totalText) : text + ' = ' + totalText;
   if (!pool.target) return text;
 
   const { comparison, expression } = pool.target;
@@ -209,8 +204,7 @@ function writeBreakdown(
   if (isRolled) text = appendExpression(text, expression, writer);
   const prefix = isRolled ? ' = ' : '';
   const targetText = `${result.targetTotal}`;
-  splitter?.addTotal(text, prefix, targetText);
-  return text + prefix + targetText;
+  return splitter ? splitter.addTotal(text, prefix, targetText) : text + prefix + targetText;
 }
 
 /** The texts of the segments join to `1d20 [9] + 3 = 12 vs 1d20 [14] + 1 = 15`. */
