@@ -23,7 +23,7 @@ function useWebRollShortcuts({ isEnabled, onRoll, onOpenFormula }: native.RollSh
     document.addEventListener(
       'keydown',
       (event) => {
-        isTabbing ||= event.key === 'Tab';
+        if (event.key === 'Tab') isTabbing = true;
         handleKeyDown(event, isTabbing);
       },
       options,

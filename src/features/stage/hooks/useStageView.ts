@@ -21,9 +21,9 @@ export function useStageView() {
   );
   const latestView = { ...subject, ...rollState, isPoolEmpty };
   const deferredView = useDeferredValue(latestView);
-  const isRollChanged =
-    latestView.roll?.id !== deferredView.roll?.id ||
-    latestView.isRolling !== deferredView.isRolling;
+  // The React Compiler skips a function with an optional chain to the left of `||`.
+  const isNewRoll = latestView.roll?.id !== deferredView.roll?.id;
+  const isRollChanged = isNewRoll || latestView.isRolling !== deferredView.isRolling;
   return { view: isRollChanged ? latestView : deferredView, deferredView };
 }
 
