@@ -41,6 +41,15 @@ export function listUsedVariables(
   return [...new Set(names.flatMap((name) => findVariable(scope, name) ?? []))];
 }
 
+/** Returns the variables that a roll of `definitions` asks for, in order of first use. */
+export function listPromptedVariables(
+  scope: VariableScope,
+  definitions: readonly RollDefinition[],
+): Variable[] {
+  const variables = scope.variables?.filter(({ isPrompted }) => isPrompted) ?? [];
+  return variables.length > 0 ? listUsedVariables({ variables }, definitions) : [];
+}
+
 /** Returns the first roll of `preset`, then its steps. */
 export function listDefinitions(preset: PresetContent): RollDefinition[] {
   return [preset, ...(preset.steps ?? [])];

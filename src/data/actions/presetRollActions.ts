@@ -1,7 +1,7 @@
 /** Rolls tiles and their steps, after asking for the prompted variables that they name. */
 import {
   findPresetRoll,
-  listUsedVariables,
+  listPromptedVariables,
   upsertVariable,
   type D20Mode,
   type PresetCollection,
@@ -46,12 +46,12 @@ export function createPresetRollActions(
     const roll = findPresetRoll(collections, subject);
     if (!roll) return;
     const { collection, definition } = roll;
-    const answered = listUsedVariables(
+    const answered = listPromptedVariables(
       collection,
       listChainDefinitions(subject.previous, collections),
     );
-    const variables = listUsedVariables(collection, [definition]).filter(
-      (variable) => variable.isPrompted && !answered.includes(variable),
+    const variables = listPromptedVariables(collection, [definition]).filter(
+      (variable) => !answered.includes(variable),
     );
     promptOrRoll(subject, definition.name, variables);
   }

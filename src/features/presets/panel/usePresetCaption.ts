@@ -1,4 +1,4 @@
-import { formatFormula, listUsedVariables, type Preset } from '@/core';
+import { formatFormula, listPromptedVariables, type Preset } from '@/core';
 import { usePresetPreview } from '@/data';
 
 import { useActiveCollection } from '../collections/useActiveCollection';
@@ -6,9 +6,9 @@ import { useActiveCollection } from '../collections/useActiveCollection';
 /** Returns the texts that a tile or a row shows for `preset`. */
 export function usePresetCaption(preset: Preset) {
   const preview = usePresetPreview(preset);
-  const variables = useActiveCollection().variables?.filter(({ isPrompted }) => isPrompted) ?? [];
-  const promptedNames =
-    variables.length > 0 ? listUsedVariables({ variables }, [preset]).map(({ name }) => name) : [];
+  const promptedNames = listPromptedVariables(useActiveCollection(), [preset]).map(
+    ({ name }) => name,
+  );
   const stepNames = preset.steps?.map(({ name }) => name) ?? [];
   const notes = [
     promptedNames.length > 0 && `Asks for ${promptedNames.join(', ')}`,
