@@ -26,8 +26,9 @@ export { HowToScreen } from '@/screens/HowToScreen';
 export { PresetsScreen } from '@/screens/PresetsScreen';
 export { SettingsScreen } from '@/screens/SettingsScreen';
 
-// A barrel evaluates a module at its first use, so these would insert their CSS rules during a tap.
+// A barrel evaluates a module at its first use, which for these would be during a tap.
 export * from '@/components';
+export { parseOutcomeTable } from '@/core/tables';
 export * from '@/features/diceSets';
 export { ResultSummary } from '@/features/results';
 export * from '@/features/settings';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ConfirmDialog, FormSheet } from '@/components';
+import { AppText, ConfirmDialog, DeferredMount, FormSheet } from '@/components';
 import {
   addMissingVariables,
   MAX_STEP_COUNT,
@@ -110,12 +110,14 @@ export function PresetEditorSheet({ preset, onClose, onSaved }: PresetEditorShee
         )}
         {showsColor && <TileColorPicker value={color} onChange={setColor} />}
       </DefinitionFields>
-      <View style={styles.collectionRow}>
-        <AppText aria-hidden variant="label" color="textSecondary">
-          Bag
-        </AppText>
-        <CollectionSelector collection={collection} onSelect={setCollectionId} />
-      </View>
+      <DeferredMount>
+        <View style={styles.collectionRow}>
+          <AppText aria-hidden variant="label" color="textSecondary">
+            Bag
+          </AppText>
+          <CollectionSelector collection={collection} onSelect={setCollectionId} />
+        </View>
+      </DeferredMount>
       {stepDialog?.kind === 'edit' && (
         <StepEditorSheet
           step={steps[stepDialog.index] ?? NEW_STEP}
