@@ -5,6 +5,7 @@ import {
   hasSelectionRule,
   meetsCondition,
   scoreValue,
+  triggersExplosion,
 } from './rules';
 import { listDroppedItems } from './selection';
 import type { DieResult, GroupResult, GroupRules, PoolGroup } from './types';
@@ -98,7 +99,7 @@ export function drawGroup(
     if (explode) {
       if (explosionCount) dice[index].isExtra = true;
       // A valid minimum is below the threshold, so it causes no explosion.
-      if (value >= explode.threshold && explosionCount < getExplosionLimit(rules)) {
+      if (triggersExplosion(value, rules) && explosionCount < getExplosionLimit(rules)) {
         explosionCount++;
         drawCount++;
       } else {

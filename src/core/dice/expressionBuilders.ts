@@ -10,6 +10,7 @@ import {
   joinTerms,
 } from './expression';
 import { isSameLabel } from './groupInfo';
+import { isSameDieKind } from './pool';
 import { sumKeptValues } from './selection';
 import type { Expression, PoolGroup, Scaling, Selection, SumTerm } from './types';
 
@@ -50,7 +51,7 @@ function mergeGroup(
         ? isSameLabel(node.label, operand.label)
         : node.kind === operand.kind;
     if (!hasSameLabel || sign !== term.sign || group.rules || other.rules) continue;
-    if (!other.isFudge !== !group.isFudge) continue;
+    if (!isSameDieKind(other, group)) continue;
     groups[index] = { ...other, count: other.count + group.count };
     return true;
   }
