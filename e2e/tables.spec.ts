@@ -92,30 +92,3 @@ test('a table of 1,000 rows outlasts a 10 MB paste and is saved with a step', as
     .toMatchObject([{ formula: '1d1000', steps: [{ name: 'Value', formula: '2d6 * 10' }] }]);
   expect((await readStoredPresets(page))[0].outcomes).toHaveLength(1000);
 });
-
-test('a long paste is edited in pages, and typing continues at its end', async ({ page }) => {
-  const lines = Array.from({ length: 300 }, (_, index) => `${index + 1}\tTrinket`);
-  await openPresets(page);
-  await getButton(page, 'New saved roll').click();
-  await getField(page, 'Name').fill('Loot');
-  await getButton(page, 'Add outcomes').click();
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.evaluate((text) => navigator.clipboard.writeText(text), lines.join('\r\n'));
-  await page.keyboard.press('ControlOrMeta+v');
-  await page.keyboard.type(' of brass');
-  await expect(getField(page, 'Outcomes')).toHaveValue(`${lines.slice(250).join('\n')} of brass`);
-  await expect(page.getByText('Lines 251–300 of 300')).toBeVisible();
-  await expectNoAxeViolations(page);
-
-  await getButton(page, 'Later lines').click();
-  await getField(page, 'Outcomes').press('End');
-  await page.keyboard.type(' of tin');
-  await getButton(page, 'Save').click();
-  await expect.poll(() => readStoredPresets(page)).toMatchObject([{ formula: '1d300' }]);
-  const [{ outcomes = [] }] = await readStoredPresets(page);
-  expect(outcomes.map(({ label }) => label)).toEqual([
-    'Trinket of tin',
-    ...Array<string>(298).fill('Trinket'),
-    'Trinket of brass',
-  ]);
-});

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, useTheme } from '@/theme';
@@ -12,11 +11,9 @@ export interface TextFieldProps extends ThemedTextInputProps {
   /** Replaces `hint` and marks the field as invalid. */
   error?: string | null;
   hint?: string;
-  /** Shown between the input and its hint or error. */
-  accessory?: ReactNode;
 }
 
-export function TextField({ label, error, hint, accessory, style, ...props }: TextFieldProps) {
+export function TextField({ label, error, hint, style, ...props }: TextFieldProps) {
   const { colors } = useTheme();
   const borderColor = error ? colors.danger : colors.borderStrong;
   return (
@@ -30,7 +27,6 @@ export function TextField({ label, error, hint, accessory, style, ...props }: Te
         style={[styles.input, { backgroundColor: colors.background, borderColor }, style]}
         {...props}
       />
-      {accessory}
       {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? (
         <AppText variant="caption" color="textSecondary">

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, useSurfaceStyle } from '@/components';
+import { AppText, IconButton, LiveText, useSurfaceStyle } from '@/components';
 import { formatOutcomeBounds, sortByMinimum, type OutcomeRange } from '@/core';
 import { RADII } from '@/theme';
-
-import { Pager } from './Pager';
 
 /** A page holds a whole D20 table, and bounds the cost of a render. */
 const PAGE_SIZE = 20;
@@ -28,13 +26,23 @@ export function OutcomeTable({ outcomes, gaps = [] }: OutcomeTableProps) {
   return (
     <View style={[styles.table, useSurfaceStyle('surfaceRaised')]}>
       {pageCount > 1 && (
-        <Pager
-          text={`Page ${pageIndex + 1} of ${pageCount}`}
-          previousLabel="Previous page"
-          nextLabel="Next page"
-          onStep={turnPage}
-          style={styles.pager}
-        />
+        <View style={styles.pager}>
+          <IconButton
+            variant="plain"
+            icon="chevron-back"
+            label="Previous page"
+            onPress={() => turnPage(-1)}
+          />
+          <LiveText variant="captionStrong" color="textSecondary" style={styles.label}>
+            {`Page ${pageIndex + 1} of ${pageCount}`}
+          </LiveText>
+          <IconButton
+            variant="plain"
+            icon="chevron-forward"
+            label="Next page"
+            onPress={() => turnPage(1)}
+          />
+        </View>
       )}
       <View role="list" aria-label="Outcome table" style={styles.rows}>
         {pageRows.map((row) => (
@@ -68,7 +76,12 @@ function OutcomeRow({ boundsText, label }: { boundsText: string; label: string |
 
 const styles = StyleSheet.create({
   table: { borderRadius: RADII.small },
-  pager: { marginBottom: -12 },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -12,
+  },
   rows: { gap: 8, paddingHorizontal: 16, marginVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   bounds: { minWidth: 56 },

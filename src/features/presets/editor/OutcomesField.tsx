@@ -1,14 +1,14 @@
 import { useState, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { Button, DeferredMount } from '@/components';
+import { Button, DeferredMount, TextField } from '@/components';
 import { formatCount, formatList, quoteExcerpt } from '@/core';
 import { formatRanges, TABLE_TEXT_LIMIT_MESSAGE, type TableReading } from '@/core/tables';
 import type { FormulaDraft } from '@/features/formula';
 
 import { OutcomeTable } from '../OutcomeTable';
-import { PagedTextField } from './PagedTextField';
 import { TableReadingChoice } from './TableReadingChoice';
+import { usePasteLimit } from './usePasteLimit';
 import type { TableDraft } from './useTableDraft';
 
 const MAX_LISTED_LINE_COUNT = 3;
@@ -47,6 +47,7 @@ export function OutcomesField({
 }: OutcomesFieldProps) {
   const { table, reading, firstReading } = draft;
   const [isFocused, setIsFocused] = useState(false);
+  const pasteLimitProps = usePasteLimit(inputRef, draft.refuseText);
   const readings = table.ok ? [] : table.readings;
   const previewReading = reading ?? (readings.length === 1 ? firstReading : undefined);
   const outcomes = draft.outcomes ?? previewReading?.outcomes ?? [];
@@ -59,8 +60,10 @@ export function OutcomesField({
 
   return (
     <>
-      <PagedTextField
-        inputRef={inputRef}
+      <TextField
+        ref={inputRef}
+        {...pasteLimitProps}
+        multiline
         autoFocus={draft.text === ''}
         autoCorrect={false}
         spellCheck={false}

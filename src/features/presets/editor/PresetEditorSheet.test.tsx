@@ -1,5 +1,4 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
 
 import type { PresetContent } from '@/core';
 import { MemoryStorage } from '@test/MemoryStorage';
@@ -104,41 +103,6 @@ test('keeps variables, gaps and unknown fields through an edit of the steps', as
     onCritical: 'doubleDice',
   };
   expect(await readPresets()).toStrictEqual([{ ...preset, color: 'teal', steps: [expectedStep] }]);
-});
-
-test('edits a long table one page at a time, and saves all of its rows', async () => {
-  const lines = Array.from({ length: 200 }, (_, index) => `${index + 1}: Trinket`);
-  const expectLines = (startIndex: number, endIndex: number) =>
-    expect(screen.getByLabelText('Outcomes')).toHaveDisplayValue(
-      lines.slice(startIndex, endIndex).join('\n'),
-    );
-  const { readPresets } = await renderEditor();
-  await typeText('Name', 'Loot');
-  await pressControls('Add outcomes');
-  // The preset's mock of `TextInput` lacks this command.
-  const setSelection = jest.fn();
-  Object.assign(TextInput.prototype, { setSelection });
-  await typeText('Outcomes', lines.join('\n'));
-  expectLines(150, 200);
-  const caretIndex = lines.slice(150).join('\n').length;
-  expect(setSelection).toHaveBeenLastCalledWith(caretIndex, caretIndex);
-  // A keystroke that arrives before the native field has received its page.
-  lines[199] += 's';
-  await typeText('Outcomes', lines.join('\n'));
-  expectLines(150, 200);
-
-  await pressControls('Earlier lines');
-  expect(screen.getByText('Lines 101–150 of 200')).toBeOnTheScreen();
-  lines[120] = '121: Crown';
-  await typeText('Outcomes', lines.slice(100, 150).join('\n'));
-  await typeText('Outcomes', '1 Wolves\n'.repeat(20_000));
-  expectLines(100, 150);
-  await pressControls('Show all lines');
-  expectLines(0, 200);
-
-  await pressControls('Save');
-  const outcomes = lines.map((line, index) => ({ min: index + 1, label: line.split(': ')[1] }));
-  expect(await readPresets()).toMatchObject([{ formula: '1d200', outcomes }]);
 });
 
 test('keeps the table when a paste is too long, and asks before discarding it', async () => {

@@ -78,22 +78,20 @@ export function useTableDraft(
     /** True after an edit that was dropped for its length. */
     isTextRefused,
 
-    /** Returns false if `nextText` is refused. */
     changeText: (nextText: string) => {
       const isTooLong = exceedsTableTextLimit(nextText);
       setIsTextRefused(isTooLong);
-      if (isTooLong) return false;
+      if (isTooLong) return;
       setText(nextText);
       setInference(null);
-      if (drivesFormula) {
-        const nextTable = parseOutcomeTable(nextText);
-        fillFormula(
-          nextTable,
-          nextTable.ok ? nextTable : (findReading(nextTable) ?? nextTable.readings.at(0)),
-        );
-      }
-      return true;
+      if (!drivesFormula) return;
+      const nextTable = parseOutcomeTable(nextText);
+      fillFormula(
+        nextTable,
+        nextTable.ok ? nextTable : (findReading(nextTable) ?? nextTable.readings.at(0)),
+      );
     },
+    refuseText: () => setIsTextRefused(true),
     chooseReading: (chosenReading: TableReading | null) => {
       setChosenKey(chosenReading?.key ?? null);
       if (drivesFormula && chosenReading) fillFormula(table, chosenReading);

@@ -4,10 +4,10 @@ import type { TextInput, TextInputProps } from 'react-native';
 import { MAX_TABLE_TEXT_LENGTH } from '@/core/tables';
 
 /**
- * Limits how much of a long paste the field lays out before `onChangeText` receives it. A phone
- * cuts the text just past a table's limit, so that `onChangeText` still sees and refuses it.
+ * Keeps a field from laying out a paste that is too long for a table. A phone cuts the text just
+ * past the limit, so that `onChangeText` still sees and refuses it.
  */
-export const useLongPaste: (
+export const usePasteLimit: (
   inputRef: RefObject<TextInput | null>,
-  onChangeText: (text: string) => void,
+  onRefuse: () => void,
 ) => Pick<TextInputProps, 'maxLength'> = () => ({ maxLength: MAX_TABLE_TEXT_LENGTH + 2 });
