@@ -157,3 +157,17 @@ test('a value that Enter refuses can be corrected at once', async ({ page }) => 
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('target-button')).toContainText('vs 15');
 });
+
+test('the first digits replace the number in a field that has just taken the focus', async ({
+  page,
+}) => {
+  await openApp(page);
+  await rollTypedFormula(page, '1d20 + 3 vs 10');
+  await page.getByTestId('target-button').focus();
+  await page.keyboard.type('\n12\n');
+  await expect(page.getByTestId('target-button')).toContainText(/vs 12$/);
+
+  await page.getByTestId('modifier-input').click();
+  await page.keyboard.type('45');
+  await expect(page.getByTestId('modifier-input')).toHaveValue('45');
+});

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 
 import { FONT_FAMILIES, MAX_FONT_SCALE, useTheme, useThemeScheme } from '@/theme';
 
+import { selectFocusedText } from './selectFocusedText';
 import { useTapGuard } from './tapGuard/useTapGuard';
 
 export interface ThemedTextInputProps extends TextInputProps {
@@ -25,6 +26,7 @@ export function ThemedTextInput({
   ref,
   autoFocus,
   onFocus,
+  selectTextOnFocus,
   style,
   ...props
 }: ThemedTextInputProps) {
@@ -47,10 +49,7 @@ export function ThemedTextInput({
     setIsTouchIgnored(isIgnored(event) && !autoFocus && !inputRef.current?.isFocused());
 
   const handleFocus: TextInputProps['onFocus'] = (event) => {
-    // iOS applies `selectTextOnFocus` to the `focus` command only, not to a tap.
-    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
-      inputRef.current?.setSelection(0, props.value?.length ?? 0);
-    }
+    if (selectTextOnFocus) selectFocusedText(event, inputRef.current, props.value);
     onFocus?.(event);
   };
 
@@ -59,6 +58,7 @@ export function ThemedTextInput({
       ref={inputRef}
       autoFocus={autoFocus && !delaysFocus}
       onFocus={handleFocus}
+      selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
       {...viewProps}
       {...(autoFocus && { dataSet: { ...viewProps.dataSet, autoFocus } })}
       {...(props.onSubmitEditing && !props.multiline && SUBMIT_PROPS)}
