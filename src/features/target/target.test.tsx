@@ -85,3 +85,10 @@ test('the chance includes a bonus that the roll on the stage has spent', async (
   await screen.rerenderAsync(<TargetSheet onClose={jest.fn()} />);
   expect(await screen.findByText('15 or more succeeds: 60%')).toBeOnTheScreen();
 });
+
+test('a sign without digits keeps the target', async () => {
+  const getVerdict = await openSheetAfterRoll('1d20 vs 10', [12]);
+  fireEvent.changeText(screen.getByLabelText('Target number'), '-');
+  await pressButton('Done');
+  expect(getVerdict()).toEqual(['1d20 vs 10', 'Success']);
+});

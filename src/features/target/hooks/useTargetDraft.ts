@@ -93,11 +93,11 @@ export function useTargetDraft() {
       return { pool: keepsOpposedRoll ? pool : setPoolTarget(pool, draftTarget), outcomeRules };
     },
     applyTarget,
-    /** Does nothing while the draft is unchanged or invalid. */
+    /** Does nothing while the draft is unchanged, invalid or only a sign. */
     applyDraft: () => {
       const isChanged =
         typedText !== null || comparison !== initialComparison || rulesText !== initialRulesText;
-      if (isChanged && isValid) applyTarget(draftTarget);
+      if (isChanged && isValid && text.trim() !== '-') applyTarget(draftTarget);
     },
     /** Keeps the chosen rules if they need no target, or if the default rules lack their dice. */
     removeTarget: () => {
