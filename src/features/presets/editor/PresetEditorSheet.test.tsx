@@ -117,3 +117,12 @@ test('keeps the table when a paste is too long, and asks before discarding it', 
   await pressControls('Close', 'Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+test('reports an invalid table, not the empty formula that it would fill in', async () => {
+  await renderEditor({ name: 'Loot', formula: '' });
+  await pressControls('Add outcomes');
+  await typeText('Outcomes', '1-2 Axe\n3-4 Bow\n4-6 Cup');
+  await pressControls('Save');
+  expect(screen.getByRole('alert', { name: 'Check the outcomes.' })).toBeOnTheScreen();
+  expect(screen.queryByRole('alert', { name: /^Add at least one die/ })).toBeNull();
+});

@@ -49,10 +49,12 @@ export function useDefinitionDraft(
   const name = typedName ?? (table.reading ?? table.firstReading)?.title ?? '';
   const nameError = findNameError(name.trim());
   const variableValues = getVariableValues({ variables });
+  // An empty formula is filled in once the table can be read.
+  const awaitsTable = formula.text === '' && !table.outcomes;
 
   function findInvalidField() {
     if (nameError) return 'name';
-    if (!formula.pool) return 'formula';
+    if (!formula.pool && !awaitsTable) return 'formula';
     if (!table.outcomes) return table.firstReading ? 'reading' : 'outcomes';
     return parseOutcomeRules(rulesText, { variables: variableValues }).ok ? null : 'rules';
   }
@@ -75,7 +77,7 @@ export function useDefinitionDraft(
     setRulesText,
     /** Returns the fields for `applyChanges`, or null after revealing the errors. */
     submit: (): NamedDefinition | null => {
-      const submittedFormula = formula.submit();
+      const submittedFormula = awaitsTable ? null : formula.submit();
       if (invalidField) setRefusal({ field: invalidField });
       if (invalidField || !submittedFormula) return null;
       return {
