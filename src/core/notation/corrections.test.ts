@@ -95,3 +95,12 @@ describe.each<[kind: string, cause: RegExp, examples: Example[]]>([
     });
   });
 });
+
+it.each([
+  ['8d6d1dl2', ['8d6dl3']],
+  ['8d6kh3kh3', ['8d6kh3']],
+  ['8d6dl@n2 dl1', []],
+  ['8d6dl@n2 dl@n2', ['8d6dl@n2']],
+])('the repeated rule in %s has the suggestions %j', (text, suggestions) => {
+  expect(parseNotation(text, { variables: { n2: 3 } })).toMatchObject({ error: { suggestions } });
+});

@@ -6,6 +6,11 @@ import type { GroupNode, ParserState, RuleNode } from './parserState';
 import { rewriteAsOneGroup, rewriteAsTarget } from './rewrites';
 import type { TextRange } from './types';
 
+const DROP_KEYWORDS: Partial<Record<RuleNode['name'], string>> = {
+  dropHighest: 'dh',
+  dropLowest: 'dl',
+};
+
 /**
  * The rewrite moves the draw rule at `drawRange` before the selection rule at `startIndex`. Dice
  * that explode after they are kept are compounding dice.
@@ -30,21 +35,23 @@ export function createRuleOrderError(
   );
 }
 
-/** Returns the text in which one rule drops the dice of `node` and of the earlier rule of its name. */
-function mergeDropRules(
-  lexer: Lexer,
-  previousNodes: readonly RuleNode[],
-  node: RuleNode,
-): string[] {
-  const readCount = (range: TextRange) => Number(lexer.getText(range).replace(/\D/g, '') || 1);
-  const keyword = node.name === 'dropLowest' ? 'dl' : 'dh';
+/**
+ * Returns the text with one rule in place of `firstNode` and its repetition `node`. Literal drop
+ * counts add up; any other rule merges only with an identical one.
+ */
+function mergeRules(lexer: Lexer, firstNode: RuleNode, node: TextRange): string[] {
+  const ruleTexts = [firstNode, node].map((range) => lexer.getText(range));
   const [text] = lexer.createRewrites(node, [' ']);
-  return previousNodes
-    .filter(({ name }) => name === node.name)
-    .map(
-      (first) =>
-        `${text.slice(0, first.startIndex)}${keyword}${readCount(first) + readCount(node)}${text.slice(first.endIndex)}`,
-    );
+  const keyword = DROP_KEYWORDS[firstNode.name];
+  if (!keyword || ruleTexts.some((ruleText) => ruleText.includes('@')))
+    return ruleTexts[0] === ruleTexts[1] ? [text] : [];
+  const count = ruleTexts.reduce(
+    (sum, ruleText) => sum + Number(ruleText.replace(/\D/g, '') || 1),
+    0,
+  );
+  return [
+    `${text.slice(0, firstNode.startIndex)}${keyword}${count}${text.slice(firstNode.endIndex)}`,
+  ];
 }
 
 /** `node` repeats one of `previousNodes`. A rewrite keeps the numbers of both. */
@@ -54,11 +61,8 @@ export function createRepeatedRuleError(
   { name, ...range }: RuleNode,
 ): ParseError {
   const ruleText = lexer.getText(range);
-  const isDuplicate = previousNodes.some((node) => lexer.getText(node) === ruleText);
-  const isDrop = name === 'dropLowest' || name === 'dropHighest';
   const rewrites = [
-    ...(isDrop ? mergeDropRules(lexer, previousNodes, { name, ...range }) : []),
-    ...(isDuplicate && !isDrop ? lexer.createRewrites(range, [' ']) : []),
+    ...previousNodes.flatMap((node) => (node.name === name ? mergeRules(lexer, node, range) : [])),
     ...(name === 'success' ? [rewriteAsTarget(lexer, range)] : []),
     ...(name === 'reroll' ? [lexer.text.replace(/(r[or])=?1 *\1=?2(?!\d)/, '$1<=2')] : []),
   ];
