@@ -1,7 +1,7 @@
 import { findPresetRoll, findVariableError, upsertItem, upsertVariable } from '@/core';
 
 import type { PendingPrompt } from './stores/sessionState';
-import { resolvePresetSubject, type PresetContext } from './subjects';
+import { DELETED_PRESET_MESSAGE, resolvePresetSubject, type PresetContext } from './subjects';
 
 /** Returns why `prompt` refuses `value`, or null. The roll is checked with its last variable. */
 export function findPromptError(
@@ -10,7 +10,7 @@ export function findPromptError(
   context: PresetContext,
 ): string | null {
   const collection = findPresetRoll(context.collections, subject)?.collection;
-  if (!collection) return 'This roll was deleted.';
+  if (!collection) return DELETED_PRESET_MESSAGE;
   const newVariable = { ...variable, value };
   const variableError = findVariableError(collection, newVariable, variable.name);
   if (variableError || remainingVariables.length > 0) return variableError;

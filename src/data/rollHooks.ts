@@ -17,6 +17,7 @@ import {
   type RollSubject,
 } from './stores/sessionState';
 import {
+  DELETED_PRESET_MESSAGE,
   findNextStep,
   getTargetKey,
   isSubjectRolled,
@@ -75,7 +76,7 @@ export function usePresetPreview(
 ): RequestResolution {
   const subject = { origin: 'preset', presetId: id, ...options } as const;
   const resolution = resolvePresetSubject(subject, usePresetContext(subject));
-  return resolution ?? { ok: false, message: 'This roll was deleted.' };
+  return resolution ?? { ok: false, message: DELETED_PRESET_MESSAGE };
 }
 
 /** Returns a function that finds why `prompt` refuses a value. */

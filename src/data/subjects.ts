@@ -21,6 +21,8 @@ import type {
   StageState,
 } from './stores/sessionState';
 
+export const DELETED_PRESET_MESSAGE = 'This roll was deleted.';
+
 export interface PresetContext
   extends Pick<StageState, 'targetChoices' | 'presetD20Mode'>, Pick<Settings, 'activeBonusIds'> {
   collections: readonly PresetCollection[];

@@ -27,7 +27,6 @@ export function LateBonusButtons({ roll, onAdded }: { roll: StageRoll; onAdded: 
             onAdded();
             addLateBonus(roll, lateBonus);
           }}
-          style={styles.button}
         />
       ))}
     </View>
@@ -37,5 +36,4 @@ export function LateBonusButtons({ roll, onAdded }: { roll: StageRoll; onAdded: 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   label: { width: '100%' },
-  button: { maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import { clampNumber } from '@/core';
 
 import type { Frame } from '../logic/grid';
-import type { FitOptions } from './fitCanvas';
+import type * as native from './fitCanvas';
 import { computeMotionBounds } from './motionBounds';
 
 /** In points. A multiple of it is a whole number of pixels at the common fractional pixel ratios. */
@@ -10,7 +10,7 @@ const HEIGHT_STEP = 16;
 const MAX_HEIGHT_RATIO = 1.11;
 
 /** Relative to `layer`. A pool edit takes all of it, so that further edits do not reallocate. */
-function computeRequiredBounds({ scene, layer, progress }: FitOptions) {
+function computeRequiredBounds({ scene, layer, progress }: native.FitOptions) {
   const isPoolEdit = progress === undefined && !scene.motion.isRoll;
   if (isPoolEdit || scene.dice.length === 0) return { top: 0, bottom: layer.height };
   const { top, bottom } = computeMotionBounds(scene.dice, progress);
@@ -19,7 +19,7 @@ function computeRequiredBounds({ scene, layer, progress }: FitOptions) {
 }
 
 /** Fits the canvas vertically around the dice, since every frame copies and blends all of it. */
-export function fitCanvas(options: FitOptions): Frame {
+function fitWebCanvas(options: native.FitOptions): Frame {
   const { gl, layer, progress } = options;
   const canvas = gl.canvas as HTMLCanvasElement;
   // `GLView` sets the width some frames after a layout, and to 0 while its tab is hidden.
@@ -44,3 +44,5 @@ export function fitCanvas(options: FitOptions): Frame {
   Object.assign(canvas.style, { top: `${y}px`, height: `${height}px`, transform: 'scaleY(-1)' });
   return { ...layer, y: layer.y + y + height, height: -height };
 }
+
+export const fitCanvas = fitWebCanvas satisfies typeof native.fitCanvas;
